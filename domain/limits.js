@@ -1,0 +1,12 @@
+export const MAX_FIELDS = 2000;
+export const MAX_FORM_BYTES = 2_000_000;
+export const MAX_OPTIONS = 10_000;
+export const MAX_CONDITION_DEPTH = 10;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_BATCH_RECORDS = 100;
+export const MAX_PHOTOS = 5;
+export const MAX_PHOTO_BYTES = 1_000_000;
+export const MAX_IMPORT_BYTES = 10_000_000;
+export const MAX_PAGE_SIZE = 1000;
+export const MAX_NAME_LENGTH = 200;
+export const MIN_PASSWORD_LENGTH = 8;

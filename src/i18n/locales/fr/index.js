@@ -1,0 +1,35 @@
+import account from './account';
+import auth from './auth';
+import builder from './builder';
+import common from './common';
+import fill from './fill';
+import logframe from './logframe';
+import map from './map';
+import notifications from './notifications';
+import portfolios from './portfolios';
+import projects from './projects';
+import reports from './reports';
+import review from './review';
+import sync from './sync';
+import tasks from './tasks';
+import team from './team';
+import xlsform from './xlsform';
+
+export default {
+  account,
+  auth,
+  builder,
+  common,
+  fill,
+  logframe,
+  map,
+  notifications,
+  portfolios,
+  projects,
+  reports,
+  review,
+  sync,
+  tasks,
+  team,
+  xlsform,
+};
