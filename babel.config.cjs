@@ -1,0 +1,5 @@
+// Used by Metro and Jest. The web build has its own settings in vite.config.js.
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: ['react-native-worklets/plugin'],
+};

@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#92DDF6" />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <title>Fieldframe</title>
+  </head>
+  <body>
+    <noscript>Fieldframe needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script type="module" src="/index.web.js"></script>
+  </body>
+</html>
