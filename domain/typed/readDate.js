@@ -1,0 +1,74 @@
+import { foldForSearch } from './foldForSearch.js';
+import { isCalendarDate } from './isCalendarDate.js';
+
+const MONTH_NAMES = [
+  ['january', 'janvier'],
+  ['february', 'fevrier'],
+  ['march', 'mars'],
+  ['april', 'avril'],
+  ['may', 'mai'],
+  ['june', 'juin'],
+  ['july', 'juillet'],
+  ['august', 'aout'],
+  ['september', 'septembre'],
+  ['october', 'octobre'],
+  ['november', 'novembre'],
+  ['december', 'decembre'],
+];
+
+const refusal = (code, params = {}) => ({ problem: { code, params } });
+
+const isDigits = (part) => /^\d+$/.test(part);
+
+/** The month that a name or its first three letters or more stand for; "jui" stands for none. */
+const monthNamed = (word) => {
+  const matches = MONTH_NAMES.filter((names) => names.some((name) => name.startsWith(word)));
+  return word.length >= 3 && matches.length === 1 ? `${MONTH_NAMES.indexOf(matches[0]) + 1}` : '';
+};
+
+const split = (text) =>
+  text
+    .replace(/(\d)(?:st|nd|rd|th|er)\b/g, '$1')
+    .replace(/\b(?:of|le|the)\b/g, '')
+    .replace(/([a-z]+)/g, ' $1 ')
+    .split(/[ /.,،]+/)
+    .filter(Boolean);
+
+/** Every [year, month, day] that three parts could mean. */
+const readingsOf = ([first, second, third]) => {
+  const month = isDigits(second) ? second : monthNamed(second);
+  if (!isDigits(first)) return [[third, monthNamed(first), second]];
+  if (first.length === 4) return [[first, month, third]];
+  if (!isDigits(second)) return [[third, month, first]];
+  return [
+    [third, second, first],
+    [third, first, second],
+  ];
+};
+
+const existingDates = (parts) => {
+  if (parts.length !== 3) return [];
+  const dates = readingsOf(parts).map((reading) =>
+    reading.map((part) => part.padStart(2, '0')).join('-'),
+  );
+  return [...new Set(dates.filter(isCalendarDate))];
+};
+
+/** Eight bare digits have their year first or last; only a recent century tells which. */
+const datesInDigits = (text) =>
+  [/^((?:19|20)\d\d)(\d\d)(\d\d)$/, /^(\d\d)(\d\d)((?:19|20)\d\d)$/].flatMap((pattern) =>
+    existingDates(pattern.exec(text)?.slice(1) ?? []),
+  );
+
+/** Reads a date as people type it: `{ value: "YYYY-MM-DD" }`, undefined when blank, or `{ problem }`. */
+export const readDate = (typed) => {
+  const text = foldForSearch(typed);
+  if (typed.trim() === '') return { value: undefined };
+
+  const parts = split(text);
+  const [first, second] = isDigits(text) ? datesInDigits(text) : existingDates(parts);
+  if (second) return refusal('ambiguousDate', { first, second });
+  if (first) return { value: first };
+  const hasShortYear = parts.length === 3 && /^\d\d$/.test(parts[2]) && parts[0].length !== 4;
+  return refusal(hasShortYear ? 'shortYear' : 'notADate');
+};
