@@ -2,6 +2,7 @@ import account from './account';
 import auth from './auth';
 import builder from './builder';
 import common from './common';
+import errors from './errors';
 import fill from './fill';
 import logframe from './logframe';
 import map from './map';
@@ -20,6 +21,7 @@ export default {
   auth,
   builder,
   common,
+  errors,
   fill,
   logframe,
   map,

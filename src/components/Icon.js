@@ -1,0 +1,9 @@
+import MaterialIcons from '@react-native-vector-icons/material-icons/static';
+import { colors } from '../themes';
+
+/** A Material icon. It is decoration: whatever holds it carries the name that is read aloud. */
+const Icon = ({ name, size = 24, color = colors.ink, style }) => (
+  <MaterialIcons name={name} size={size} color={color} style={style} aria-hidden />
+);
+
+export default Icon;

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import useIsWide from '../hooks/useIsWide';
+import { colors, space } from '../themes';
+import Avatar from './Avatar';
+import Inline from './Inline';
+import Text from './Text';
+import Touchable from './Touchable';
+import UnsentMark from './UnsentMark';
+
+/**
+ * A list row. It starts with `icon`, or the initials of `avatar` or the title. Children, such as
+ * badges, go below the subtitle, or in a column of their own on a wide screen. `leading` and
+ * `trailing` hold controls, outside the part that `onPress` covers.
+ */
+const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children, ...rest }) => {
+  const { leading, trailing, testID } = rest;
+  const wide = useIsWide();
+  const Main = onPress ? Touchable : View;
+  return (
+    <View style={styles.row} testID={testID}>
+      {leading}
+      <Main style={[styles.main, leading && styles.afterControl]} {...(onPress && { onPress })}>
+        {!leading && <Avatar name={avatar} icon={icon} />}
+        <View style={[styles.words, wide && styles.columns]}>
+          <View style={wide && styles.firstColumn}>
+            <Text variant='strong' numberOfLines={3} style={styles.text}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant='small' color='muted' numberOfLines={3} style={styles.text}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {(children || unsent) && (
+            <Inline wrap style={wide && styles.lastColumn}>
+              {children}
+              {unsent && <UnsentMark />}
+            </Inline>
+          )}
+        </View>
+      </Main>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 72,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  afterControl: { paddingLeft: 0 },
+  words: { flex: 1, gap: space.xs },
+  text: { textAlign: 'left' },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  firstColumn: { flex: 3 },
+  lastColumn: { flex: 2, justifyContent: 'flex-end' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
+});
+
+export default Row;

@@ -1,0 +1,84 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useIsWide from '../hooks/useIsWide';
+import { t } from '../i18n';
+import { colors, sizes, space } from '../themes';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** The look of a sheet: it rises from the bottom of a phone, and is a dialog on a wide screen. */
+const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, above }) => {
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={wide ? 'none' : 'slide'}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior='padding'
+        style={[styles.screen, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.panel,
+            wide && styles.dialog,
+            tall && styles.tall,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.top}>
+            <Text variant='title' role='heading' aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon='close' label={t('common.close')} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: space.lg,
+    borderTopRightRadius: space.lg,
+  },
+  dialog: {
+    width: 560,
+    marginBottom: space.xl,
+    borderRadius: sizes.corner,
+    borderTopLeftRadius: sizes.corner,
+    borderTopRightRadius: sizes.corner,
+  },
+  tall: { height: 720 },
+  top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
+});
+
+export default SheetFrame;

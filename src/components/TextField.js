@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { t } from '../i18n';
+import { colors, sizes, space, type } from '../themes';
+import IconButton from './IconButton';
+import InputFrame from './InputFrame';
+
+/**
+ * An outlined input that takes TextInput's props. `secret` hides a password behind an eye button;
+ * `hideLabel` keeps the label for screen readers only; `trailing` sits inside the outline.
+ */
+const TextField = ({ label, hideLabel, error, hint, secret, trailing, style, ...input }) => {
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <InputFrame {...{ error, hint, focused, style }} label={hideLabel ? undefined : label}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        secureTextEntry={secret && !revealed}
+        {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.lines]}
+      />
+      {secret && (
+        <IconButton
+          icon={revealed ? 'visibility-off' : 'visibility'}
+          label={t(revealed ? 'common.hidePassword' : 'common.showPassword')}
+          color={colors.muted}
+          onPress={() => setRevealed(!revealed)}
+        />
+      )}
+      {trailing}
+    </InputFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    padding: space.md,
+    fontSize: type.body.fontSize,
+    color: colors.ink,
+    // The frame shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 92, textAlignVertical: 'top' },
+});
+
+export default TextField;

@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+
+/**
+ * Runs an action that the user waits for. `run` ignores a second tap and resolves to whether the
+ * action worked. `fields` holds a refusal's message for each input.
+ */
+const useAttempt = (action) => {
+  const [{ busy, error }, setState] = useState({ busy: false });
+  const running = useRef(false);
+
+  const run = async (...args) => {
+    if (running.current) return false;
+    running.current = true;
+    setState({ busy: true });
+    try {
+      await action(...args);
+      setState({ busy: false });
+      return true;
+    } catch (failure) {
+      setState({ busy: false, error: failure });
+      return false;
+    } finally {
+      running.current = false;
+    }
+  };
+
+  return { run, busy, error, fields: error?.fields ?? {} };
+};
+
+/** Stops an attempt when any input has a message, and shows each beside its input. */
+export const checkInputs = (messages) => {
+  const fields = Object.fromEntries(Object.entries(messages).filter(([, message]) => message));
+  if (Object.keys(fields).length > 0) {
+    throw Object.assign(new Error('Some inputs are not valid'), {
+      fields,
+      shownBesideInputs: true,
+    });
+  }
+};
+
+export default useAttempt;

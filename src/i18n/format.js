@@ -1,0 +1,47 @@
+import { currentLanguage, t } from '.';
+
+// Day before month, with the month in letters, reads the same in every country.
+const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' };
+const TIME = { hour: '2-digit', minute: '2-digit' };
+const MINUTE = 60_000;
+
+const formats = new Map();
+
+/** Making an Intl format is slow, and lists need the same one for every row. */
+const formatWith = (Format, options, value) => {
+  const key = currentLanguage() + JSON.stringify(options);
+  if (!formats.has(key)) formats.set(key, new Format(LOCALES[currentLanguage()], options));
+  return formats.get(key).format(value);
+};
+
+/** A calendar date such as "2027-03-01", which no time zone may shift. */
+export const formatDate = (date, parts = DAY) =>
+  formatWith(Intl.DateTimeFormat, { ...parts, timeZone: 'UTC' }, new Date(`${date}T00:00:00Z`));
+
+/** The day of an instant, in the given time zone or the device's. */
+export const formatDay = (instant, timeZone) =>
+  formatWith(Intl.DateTimeFormat, { ...DAY, timeZone }, new Date(instant));
+
+export const formatTime = (instant, timeZone) =>
+  formatWith(Intl.DateTimeFormat, { ...TIME, timeZone }, new Date(instant));
+
+export const formatDateTime = (instant, timeZone) =>
+  formatWith(Intl.DateTimeFormat, { ...DAY, ...TIME, timeZone }, new Date(instant));
+
+export const formatNumber = (value, maximumFractionDigits = 2) =>
+  formatWith(Intl.NumberFormat, { maximumFractionDigits }, value);
+
+export const formatPercent = (percent) => t('common.percent', { value: formatNumber(percent, 0) });
+
+/** Five decimals are about a metre on the ground. */
+export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** How long ago an instant was, such as "5 minutes ago". Hermes has no RelativeTimeFormat. */
+export const formatAge = (instant) => {
+  const minutes = Math.floor((Date.now() - new Date(instant).getTime()) / MINUTE);
+  if (minutes < 1) return t('common.justNow');
+  if (minutes < 60) return t('common.minutesAgo', { count: minutes });
+  if (minutes < 24 * 60) return t('common.hoursAgo', { count: Math.floor(minutes / 60) });
+  return t('common.daysAgo', { count: Math.floor(minutes / (24 * 60)) });
+};

@@ -1,0 +1,31 @@
+import { I18n } from 'i18n-js';
+import en from './locales/en';
+import fr from './locales/fr';
+
+export const LANGUAGES = [
+  { value: 'en', label: 'English' },
+  { value: 'fr', label: 'Français' },
+];
+
+const i18n = new I18n({ en, fr }, { enableFallback: true });
+
+// The library fills placeholders one after another, which would expand one typed by a user.
+i18n.interpolate = (_, message, params) =>
+  message.replace(/%\{(\w+)\}/g, (__, name) => String(params[name] ?? ''));
+
+i18n.pluralization.register('fr', (_, count) => (count < 2 ? ['one'] : ['other']));
+
+const deviceLanguage = () => new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
+
+/** Switches to the chosen language or, with no choice made, to the device's. */
+export const applyLanguage = (chosen) => {
+  const wanted = chosen ?? deviceLanguage();
+  i18n.locale = LANGUAGES.some(({ value }) => value === wanted) ? wanted : 'en';
+  return i18n.locale;
+};
+
+export const currentLanguage = () => i18n.locale;
+
+export const t = (key, params) => i18n.t(key, params);
+
+export const hasText = (key) => i18n.t(key, { defaultValue: key }) !== key;
