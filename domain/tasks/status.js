@@ -1,0 +1,24 @@
+const MOVES = {
+  todo: ['in_progress', 'blocked'],
+  in_progress: ['done', 'blocked'],
+  blocked: ['in_progress'],
+  done: ['blocked'],
+};
+
+export const TASK_STATUSES = Object.keys(MOVES);
+
+/** The statuses that a task may move to next, the usual one first. */
+export const movesFrom = (status) => MOVES[status];
+
+/** Staying put passes, so that a move which is sent twice does no harm. */
+export const findMoveProblem = (from, to) =>
+  from === to || MOVES[from].includes(to) ? undefined : { code: 'wrongMove', params: { from, to } };
+
+/** A task that is due today is not yet overdue. */
+export const isOverdue = ({ dueDate, status }, today) => dueDate < today && status !== 'done';
+
+/** How many tasks have each status. */
+export const countByStatus = (tasks) =>
+  Object.fromEntries(
+    TASK_STATUSES.map((status) => [status, tasks.filter((task) => task.status === status).length]),
+  );
