@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import DatePicker from 'react-native-date-picker';
+import { deviceDate } from '../../domain/answers/deviceTime';
+import { currentLanguage, t } from '../i18n';
+import IconButton from './IconButton';
+
+/** The picker works in instants. Local noon is on the same date whatever the clocks do. */
+const noonOn = (date) => {
+  if (!date) return undefined;
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+};
+
+/** Opens the phone's date picker. All dates are "YYYY-MM-DD"; cancelling changes nothing. */
+const CalendarButton = ({ label, value, min, max, onPick }) => {
+  const [open, setOpen] = useState(false);
+  // The middle of these three is the date nearest to the wanted one that lies within the bounds.
+  const [, start] = [min ?? '0', value ?? deviceDate(), max ?? '9999'].sort();
+  return (
+    <>
+      <IconButton
+        icon='calendar-month'
+        label={t('fill.date.calendarFor', { label })}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+      />
+      {/* Mounted only while open: each picker removes every other one's listeners when it updates. */}
+      {open && (
+        <DatePicker
+          modal
+          open
+          mode='date'
+          theme='light'
+          title={label}
+          locale={currentLanguage() === 'en' ? 'en-GB' : currentLanguage()}
+          date={noonOn(start)}
+          minimumDate={noonOn(min)}
+          maximumDate={noonOn(max)}
+          confirmText={t('common.done')}
+          cancelText={t('common.cancel')}
+          onCancel={() => setOpen(false)}
+          onConfirm={(instant) => {
+            setOpen(false);
+            onPick(deviceDate(instant));
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default CalendarButton;

@@ -1,0 +1,55 @@
+import { cameraAccess } from './permissions';
+import { storePhoto } from './storePhoto';
+
+/** Phones open their camera for this input, and computers their file dialog. */
+const chooseImage = () =>
+  new Promise((resolve) => {
+    const input = document.createElement('input');
+    const finish = () => {
+      resolve(input.files[0]);
+      input.remove();
+    };
+    Object.assign(input, { type: 'file', accept: 'image/*', hidden: true });
+    input.setAttribute('capture', 'environment');
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    // Safari drops the events of an input that is not in the page.
+    document.body.append(input);
+    input.click();
+  });
+
+/** Decoding turns the picture upright, and a canvas holds none of its metadata. */
+const encode = async (picture, { side, quality }) => {
+  const scale = Math.min(1, side / Math.max(picture.width, picture.height));
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.ceil(picture.width * scale);
+  canvas.height = Math.ceil(picture.height * scale);
+
+  const context = canvas.getContext('2d');
+  // JPEG has no transparency, and would turn it black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  const file = await new Promise((resolve) => {
+    canvas.toBlob(resolve, 'image/jpeg', quality / 100);
+  });
+  return { size: file.size, file };
+};
+
+/**
+ * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
+ * 'denied', 'unreadable' or 'notSaved'.
+ */
+export const takePhoto = async () => {
+  if ((await cameraAccess()) === 'denied') return { failure: 'denied' };
+  const file = await chooseImage();
+  if (!file) return {};
+
+  const picture = await createImageBitmap(file).catch(() => null);
+  if (!picture) return { failure: 'unreadable' };
+  return storePhoto((step) => encode(picture, step)).finally(() => picture.close());
+};
+
+/** A page that was closed behind the camera has no way to reach the photo. */
+export const recoverPhoto = async () => ({});
