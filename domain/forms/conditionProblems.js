@@ -1,11 +1,12 @@
+import { isCalendarDate } from '../typed/isCalendarDate.js';
 import { partsOf } from './conditions.js';
 import { comparesFields, hasOptions, OPS_FOR_TYPE } from './fieldTypes.js';
-import { isBlank, isDate, isSet } from './values.js';
+import { isBlank, isSet } from './values.js';
 
 const FITS_TYPE = {
   text: (value) => typeof value === 'string',
   number: Number.isFinite,
-  date: isDate,
+  date: isCalendarDate,
   yesno: (value) => typeof value === 'boolean',
 };
 

@@ -1,6 +1,7 @@
 import { MAX_PHOTOS, MAX_TEXT_LENGTH } from '../limits.js';
+import { isCalendarDate } from '../typed/isCalendarDate.js';
 import { BOUNDS_FOR_TYPE, hasOptions } from './fieldTypes.js';
-import { isBlank, isDate, isSet, repeatsIn } from './values.js';
+import { isBlank, isSet, repeatsIn } from './values.js';
 
 const REPEATS_NAMED = 5;
 
@@ -25,7 +26,7 @@ const boundKindProblems = (field) => {
     return bounds.every(Number.isFinite) ? [] : [problem('boundNotNumber')];
   }
   if (field.type === 'date') {
-    const areDates = bounds.every((bound) => bound === 'today' || isDate(bound));
+    const areDates = bounds.every((bound) => bound === 'today' || isCalendarDate(bound));
     return areDates ? [] : [problem('boundNotDate')];
   }
   return countProblems(field);

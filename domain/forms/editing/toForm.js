@@ -1,0 +1,83 @@
+import { BOUNDS_FOR_TYPE, hasOptions } from '../fieldTypes.js';
+import { isBlank, isSet } from '../values.js';
+import { mapItemComparisons } from './openDraft.js';
+
+const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
+const onlySet = (object) =>
+  Object.fromEntries(Object.entries(object).filter(([, value]) => isSet(value)));
+
+const optionsOf = ({ type, options }) => {
+  const rows = options.map(({ value, label }) => [value.trim(), label.trim()]);
+  const labels = rows.filter(([value, label]) => label !== '' && label !== value);
+  const exclusive = options.filter((row) => type === 'multiselect' && row.exclusive);
+  return {
+    options: rows.map(([value]) => value),
+    optionLabels: labels.length > 0 ? Object.fromEntries(labels) : undefined,
+    exclusiveOptions: unlessEmpty(exclusive.map(({ value }) => value.trim())),
+  };
+};
+
+/** An item keeps the settings of its former types, in case the change is taken back. A field does not. */
+const settingsOf = (item) => {
+  const { key, label, type, hint, required, integer, min, max, specialValues, extra } = item;
+  return onlySet({
+    key: key.trim(),
+    label: label.trim(),
+    type,
+    hint: isBlank(hint) ? undefined : hint.trim(),
+    required: required && type !== 'note',
+    ...(BOUNDS_FOR_TYPE[type] && { min, max }),
+    ...(type === 'number' && {
+      integer: integer || undefined,
+      specialValues: unlessEmpty(specialValues),
+    }),
+    ...(hasOptions(item) && optionsOf(item)),
+    ...extra,
+  });
+};
+
+// An edit replaces one item, so the others, with their thousands of options, are not redone.
+const settingsByItem = new WeakMap();
+
+/** The form that a draft stands for: `{ name, fields, sections }`. */
+export const toForm = ({ name, items }) => {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  // No field or option may be blank, so '' marks a reference to one that is gone.
+  const keyOf = (id) => id && (byId.get(id)?.key.trim() ?? '');
+
+  const withKeys = ({ field, op, value, option, otherField }) => {
+    const chosen = option && byId.get(field)?.options.find(({ id }) => id === option);
+    return onlySet({
+      field: keyOf(field),
+      op,
+      value: option ? (chosen?.value.trim() ?? '') : value,
+      otherField: keyOf(otherField),
+    });
+  };
+
+  const fieldOf = (item) => {
+    if (!settingsByItem.has(item)) settingsByItem.set(item, settingsOf(item));
+    const settings = settingsByItem.get(item);
+    if (!item.section && !item.showIf && item.checks.length === 0) return settings;
+    const { showIf, checks } = mapItemComparisons(item, withKeys);
+    return {
+      ...settings,
+      ...onlySet({
+        section: keyOf(item.section),
+        showIf,
+        checks: item.type === 'note' ? undefined : unlessEmpty(checks),
+      }),
+    };
+  };
+
+  const sectionOf = (item) => {
+    const { key, label, showIf, extra } = mapItemComparisons(item, withKeys);
+    return onlySet({ key, title: label.trim(), showIf, ...extra });
+  };
+
+  return {
+    name: name.trim(),
+    fields: items.filter(({ kind }) => kind === 'question').map(fieldOf),
+    sections: items.filter(({ kind }) => kind === 'section').map(sectionOf),
+  };
+};
