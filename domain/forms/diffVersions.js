@@ -65,7 +65,10 @@ const diffList = (before, after, kind) => {
   };
 
   const removed = before.filter(({ key }) => !keptKeys.has(key));
-  return [...removed.map((old) => ({ change: 'removed', ...about(old) })), ...after.flatMap(changeOf)];
+  return [
+    ...removed.map((old) => ({ change: 'removed', ...about(old) })),
+    ...after.flatMap(changeOf),
+  ];
 };
 
 /** What was removed, added and changed between two versions. Entries are matched by key. */

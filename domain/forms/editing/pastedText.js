@@ -69,7 +69,10 @@ const withOptions = ({ labels, ...entry }) => {
  */
 export const readPastedQuestions = (text) => {
   const entries = [];
-  for (const line of text.split(/[\r\n]+/).map(tidy).filter(Boolean)) {
+  for (const line of text
+    .split(/[\r\n]+/)
+    .map(tidy)
+    .filter(Boolean)) {
     const [heading, tickBox, bullet] = [HEADING, TICK_BOX, BULLET].map((at) => at.exec(line)?.[1]);
     const question = entries.at(-1)?.labels && entries.at(-1);
     if (heading) {

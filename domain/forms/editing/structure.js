@@ -12,7 +12,11 @@ import { mapItemComparisons } from './openDraft.js';
 /** The section that a question placed straight after `item` falls in. */
 const sectionAfter = (item) => (item && !isQuestion(item) ? item.id : item?.section);
 
-const inserted = (items, index, added) => [...items.slice(0, index), ...added, ...items.slice(index)];
+const inserted = (items, index, added) => [
+  ...items.slice(0, index),
+  ...added,
+  ...items.slice(index),
+];
 
 /** Where an item starts and ends (exclusive) in the list. A section spans its questions. */
 export const spanOf = (draft, id) => {
@@ -68,7 +72,11 @@ export const duplicateItem = (draft, id, publishedKeys) => {
     suggested: true,
     published: false,
   }));
-  return { ...draft, items: inserted(draft.items, end, copies), nextId: draft.nextId + copies.length };
+  return {
+    ...draft,
+    items: inserted(draft.items, end, copies),
+    nextId: draft.nextId + copies.length,
+  };
 };
 
 /** Deletes a question, or a section with its questions. */

@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findFormProblems } from '../findFormProblems.js';
+import { itemOf, newIdIn, setKey, setLabel, settleItem, setType } from './items.js';
+import { openDraft } from './openDraft.js';
+import {
+  addOptions,
+  addOtherSpecify,
+  removeOption,
+  removeRepeatedOptions,
+  updateOption,
+} from './options.js';
+import {
+  addItems,
+  duplicateItem,
+  moveItem,
+  moveToSection,
+  removeItem,
+  stepItem,
+  ungroupSection,
+} from './structure.js';
+import { toForm } from './toForm.js';
+
+const text = (key, section) => ({ key, label: key, type: 'text', section });
+const sectionsOf = (...keys) => keys.map((key) => ({ key, title: key }));
+const open = (fields, rest) => openDraft({ name: 'Survey', fields, ...rest });
+const idOf = (draft, key) => draft.items.find((item) => item.key === key).id;
+const fieldOf = (draft, key) => toForm(draft).fields.find((field) => field.key === key);
+const codesOf = (draft) => findFormProblems(toForm(draft)).map(({ code }) => code);
+const layoutOf = (draft) =>
+  toForm(draft)
+    .fields.map(({ key, section }) => (section ? `${section}:${key}` : key))
+    .join(' ');
+
+const WATER = open([
+  { key: 'source', label: 'Source', type: 'select', options: ['well', 'tap'] },
+  { ...text('depth'), showIf: { field: 'source', op: 'eq', value: 'well' } },
+]);
+const [SOURCE, DEPTH] = WATER.items.map(({ id }) => id);
+const WELL = WATER.items[0].options[0].id;
+
+const PARTS = open([text('a'), text('b', 'X'), text('c', 'X'), text('d', 'Y'), text('e')], {
+  sections: sectionsOf('X', 'Y'),
+});
+const inParts = (edit, key, ...rest) => layoutOf(edit(PARTS, idOf(PARTS, key), ...rest));
+
+test('a key follows the label while it is first typed, and never afterwards', () => {
+  const id = newIdIn(WATER);
+  const typed = setLabel(addItems(WATER, DEPTH, [{}], []), id, 'Pump age', []);
+  assert.equal(itemOf(typed, id).key, 'pump_age');
+  assert.equal(itemOf(setLabel(settleItem(typed, id), id, 'Years', []), id).key, 'pump_age');
+  assert.equal(itemOf(setLabel(WATER, SOURCE, 'Main source', []), SOURCE).key, 'source');
+});
+
+test('a published key cannot be edited, and is not suggested for a new question', () => {
+  const draft = open([text('households')], { publishedTypes: { households: 'text', age: 'date' } });
+  assert.equal(setKey(draft, idOf(draft, 'households'), 'homes'), draft);
+  assert.equal(layoutOf(addItems(draft, null, [{ label: 'Age' }], ['age'])), 'households age_2');
+});
+
+test('conditions follow a key and an option value through any spelling on the way', () => {
+  const renamed = ['', 'depth', 'water'].reduce((draft, key) => setKey(draft, SOURCE, key), WATER);
+  const revalued = ['', 'tap', 'borehole'].reduce(
+    (draft, value) => updateOption(draft, SOURCE, WELL, { value }),
+    renamed,
+  );
+  assert.deepEqual(fieldOf(revalued, 'depth').showIf, {
+    field: 'water',
+    op: 'eq',
+    value: 'borehole',
+  });
+});
+
+test('rewording an option keeps its stored value', () => {
+  const { options, optionLabels } = fieldOf(
+    updateOption(WATER, SOURCE, WELL, { label: 'Dug well' }),
+    'source',
+  );
+  assert.deepEqual([options, optionLabels], [['well', 'tap'], { well: 'Dug well' }]);
+});
+
+test('a condition on what was deleted is a problem, even once its name is used again', () => {
+  const replaced = addItems(removeItem(WATER, SOURCE), null, [{ label: 'Source' }], []);
+  assert.deepEqual(codesOf(replaced), ['conditionFieldMissing']);
+  assert.deepEqual(codesOf(openDraft(toForm(replaced))), ['conditionFieldMissing']);
+  assert.deepEqual(codesOf(removeOption(WATER, SOURCE, WELL)), ['conditionOptionMissing']);
+});
+
+test('changing type drops the settings that no longer apply', () => {
+  const draft = open([{ key: 'n', label: 'N', type: 'number', min: 1, integer: true }]);
+  assert.deepEqual(fieldOf(setType(draft, idOf(draft, 'n'), 'date'), 'n'), {
+    key: 'n',
+    label: 'N',
+    type: 'date',
+    required: false,
+  });
+});
+
+test('different labels get different values, and a repeated label is reported', () => {
+  const labels = ['<5', '>5', '-1', '1.5', 'São Tomé', 'são tomé'].map((label) => ({ label }));
+  const draft = addOptions(WATER, SOURCE, labels);
+  const values = ['well', 'tap', '5', '5_2', '-1', '1.5', 'sao_tome'];
+  assert.deepEqual(fieldOf(draft, 'source').options, [...values, 'sao_tome']);
+  assert.deepEqual(codesOf(draft), ['repeatedOptions']);
+  assert.deepEqual(fieldOf(removeRepeatedOptions(draft, SOURCE), 'source').options, values);
+});
+
+test('"Other, specify" adds the option and a question that it reveals', () => {
+  const draft = addOtherSpecify(WATER, SOURCE, { option: 'Other', question: 'Which?' }, []);
+  assert.deepEqual(fieldOf(draft, 'source').options, ['well', 'tap', 'other']);
+  assert.deepEqual(toForm(draft).fields[1], {
+    key: 'source_other',
+    label: 'Which?',
+    type: 'text',
+    required: true,
+    showIf: { field: 'source', op: 'eq', value: 'other' },
+  });
+});
+
+test('a moved question joins the section that it lands in', () => {
+  assert.equal(inParts(stepItem, 'a', 1), 'X:a X:b X:c Y:d e');
+  assert.equal(inParts(stepItem, 'b', -1), 'a b X:c Y:d e');
+  assert.equal(inParts(stepItem, 'c', 1), 'a X:b Y:c Y:d e');
+  assert.equal(inParts(stepItem, 'a', -1), layoutOf(PARTS));
+  assert.equal(inParts(moveItem, 'a', 6), 'X:b X:c Y:d a e');
+  assert.equal(inParts(moveToSection, 'e', idOf(PARTS, 'X')), 'a X:b X:c X:e Y:d');
+  assert.equal(inParts(moveToSection, 'b', undefined), 'a X:c b Y:d e');
+});
+
+test('a section moves, and is deleted, with its questions', () => {
+  assert.equal(inParts(stepItem, 'X', 1), 'a Y:d X:b X:c e');
+  assert.equal(inParts(stepItem, 'Y', -1), 'a Y:d X:b X:c e');
+  assert.equal(inParts(removeItem, 'X'), 'a Y:d e');
+  assert.equal(inParts(ungroupSection, 'X'), 'a b c Y:d e');
+});
+
+test('a new section takes the rest of the run that it splits', () => {
+  assert.equal(inParts(addItems, 'b', [{ kind: 'section', label: 'Z' }], []), 'a X:b z:c Y:d e');
+});
+
+test('conditions inside a copied section read the copy', () => {
+  const form = toForm(WATER);
+  const fields = form.fields.map((field) => ({ ...field, section: 'X' }));
+  const draft = open(fields, { sections: sectionsOf('X') });
+  const copied = duplicateItem(draft, idOf(draft, 'X'), []);
+  assert.equal(layoutOf(copied), 'X:source X:depth x_2:source_2 x_2:depth_2');
+  assert.equal(fieldOf(copied, 'depth_2').showIf.field, 'source_2');
+});
+
+test('opening mends a split section, and keeps empty sections and unknown settings', () => {
+  const draft = open([text('a', 'X'), { ...text('b'), mark: 7 }, text('c', 'X')], {
+    sections: sectionsOf('empty', 'X'),
+  });
+  assert.equal(layoutOf(draft), 'X:a b X_2:c');
+  assert.deepEqual(
+    toForm(draft).sections.map(({ key }) => key),
+    ['empty', 'X', 'X_2'],
+  );
+  assert.equal(fieldOf(draft, 'b').mark, 7);
+});
