@@ -21,14 +21,37 @@ const worklets = () => ({
   },
 });
 
+/**
+ * The drag list measures its rows against its frame. A browser counts scrolling into that distance
+ * and a phone does not, so a scrolled list dropped rows in the wrong place. Measure them against
+ * the list's content instead.
+ */
+const dragInScrolledLists = () => ({
+  name: 'drag-in-scrolled-lists',
+  transform: {
+    filter: { id: /react-native-draggable-flatlist.*CellRendererComponent\./ },
+    handler(code) {
+      const faulty = 'viewNode.measureLayout(nodeHandle,';
+      if (!code.includes(faulty)) this.error('The drag list has changed: review this fix.');
+      return {
+        code: code.replace(faulty, 'viewNode.measureLayout(viewNode.parentNode,'),
+        map: null,
+      };
+    },
+  },
+});
+
 export default defineConfig({
   base: '/app/',
   cacheDir: '.cache/vite',
-  plugins: [rnw(), worklets()],
+  plugins: [rnw(), dragInScrolledLists(), worklets()],
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,
     rolldownOptions: { checks: { pluginTimings: false } },
   },
-  optimizeDeps: { entries: ['index.html'], rolldownOptions: { plugins: [worklets()] } },
+  optimizeDeps: {
+    entries: ['index.html'],
+    rolldownOptions: { plugins: [dragInScrolledLists(), worklets()] },
+  },
 });

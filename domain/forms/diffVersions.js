@@ -29,7 +29,7 @@ const optionsMissingFrom = (field, other) => {
 const longestRising = (positions) => {
   const ends = [];
   for (const position of positions) {
-    let length = ends.length;
+    let { length } = ends;
     while (length > 0 && ends[length - 1].position > position) length -= 1;
     ends[length] = { position, previous: ends[length - 1] };
   }

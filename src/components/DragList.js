@@ -1,0 +1,81 @@
+import { useCallback, useState } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { colors, sizes } from '../themes';
+import Icon from './Icon';
+
+const idOf = (item) => item.id;
+
+// A drop counts only once its spring has come to rest, which the default takes seconds to do.
+const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 0.001 };
+
+// In a browser the library's scrolling at the edges runs away from the pointer.
+const AUTOSCROLL_SPEED = Platform.OS === 'web' ? 0 : 100;
+
+/**
+ * A FlatList whose rows are reordered by dragging. `renderRow(item, handle)` places the handle,
+ * and `onMove({ from, to })` gets the row's old and new index. Dragging needs a pointer, so offer
+ * moves in a menu too. Import this only from screens that load on demand: its libraries are large.
+ */
+const DragList = ({ items, keyOf = idOf, renderRow, onMove, ...list }) => {
+  const [dragging, setDragging] = useState(false);
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }) => (
+      <View style={isActive && styles.lifted}>
+        {renderRow(
+          item,
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID='drag-handle'
+            delayPressIn={0}
+            onPressIn={drag}
+            style={styles.handle}
+          >
+            <Icon name='drag-indicator' color={colors.muted} />
+          </Pressable>,
+        )}
+      </View>
+    ),
+    [renderRow],
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <DraggableFlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onDragBegin={() => setDragging(true)}
+        onDragEnd={({ from, to }) => {
+          setDragging(false);
+          if (from !== to) onMove({ from, to });
+        }}
+        // Until a row is lifted, a swipe must be left to scroll the list.
+        activationDistance={dragging ? 1 : 20}
+        animationConfig={QUICK_SPRING}
+        autoscrollSpeed={AUTOSCROLL_SPEED}
+        keyboardShouldPersistTaps='handled'
+        containerStyle={styles.fill}
+        {...list}
+      />
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  lifted: { backgroundColor: colors.page, boxShadow: `0 2px 8px ${colors.scrim}` },
+  handle: {
+    width: sizes.target,
+    minHeight: sizes.target,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    ...Platform.select({ web: { cursor: 'grab', touchAction: 'none' } }),
+  },
+});
+
+export default DragList;
