@@ -2,4 +2,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  // Metro handles import() itself, and Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -1,0 +1,38 @@
+import { chromium } from 'playwright-core';
+import { buildWeb } from '../../../scripts/build-web.js';
+import { findChromium } from '../../../scripts/find-chromium.js';
+
+export const VIEWPORTS = {
+  phone: { width: 360, height: 740 },
+  desktop: { width: 1280, height: 800 },
+};
+
+/** Starts Chromium, after building the web app if it is stale. It can reach only this machine. */
+export const launchChromium = async () => {
+  await buildWeb();
+  return chromium.launch({
+    executablePath: findChromium(),
+    headless: !process.env.HEADED,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    ],
+  });
+};
+
+/** A page in a new, empty profile. Other options go to Playwright's `newContext`. */
+export const openPage = async (browser, { width = 'phone', cpuSlowdown, ...options } = {}) => {
+  const context = await browser.newContext({
+    viewport: VIEWPORTS[width],
+    locale: 'en-GB',
+    reducedMotion: 'reduce',
+    ...options,
+  });
+  const page = await context.newPage();
+  if (cpuSlowdown) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown });
+  }
+  return page;
+};

@@ -1,0 +1,41 @@
+const PERMISSION_NAMES = {
+  location: 'geolocation',
+  camera: 'camera',
+  notifications: 'notifications',
+};
+
+/** Every permission starts granted, and the camera starts with no photo to take. */
+export default async ({ app, page, url }) => {
+  const session = await page.context().newCDPSession(page);
+  const { targetInfo } = await session.send('Target.getTargetInfo');
+  // Playwright can grant a permission, but not refuse it as a user does.
+  const setPermission = (name, setting) =>
+    session.send('Browser.setPermission', {
+      permission: { name: PERMISSION_NAMES[name] },
+      setting,
+      origin: url,
+      browserContextId: targetInfo.browserContextId,
+    });
+  await Promise.all(Object.keys(PERMISSION_NAMES).map((name) => setPermission(name, 'granted')));
+
+  const photos = [];
+  const handOver = (chooser) => {
+    if (photos.length === 1) page.off('filechooser', handOver);
+    return chooser.setFiles(photos.shift());
+  };
+
+  return {
+    allow: (name) => setPermission(name, 'granted'),
+    deny: (name) => setPermission(name, 'denied'),
+    setLocation: ({ lat, lng, accuracyM }) =>
+      page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM }),
+    /** Each later use of the camera takes the next of these files. */
+    supplyPhotos: async (...files) => {
+      if (photos.length === 0) page.on('filechooser', handOver);
+      photos.push(...files);
+      // A round trip, so that the page hands over file dialogs before the next press.
+      await page.evaluate(() => {});
+    },
+    pickDate: app.type,
+  };
+};

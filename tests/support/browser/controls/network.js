@@ -1,0 +1,4 @@
+export default ({ page }) => ({
+  goOffline: () => page.context().setOffline(true),
+  goOnline: () => page.context().setOffline(false),
+});

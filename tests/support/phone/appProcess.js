@@ -1,0 +1,51 @@
+import { cutConnections, phone } from './phone';
+
+const TIMERS = ['setTimeout', 'setInterval'];
+
+/** Lets all timers that are set from now on be cancelled together, by the returned function. */
+const ownTimers = () => {
+  const timers = [];
+  const restorers = TIMERS.map((name) => {
+    const original = globalThis[name];
+    globalThis[name] = (...args) => {
+      const timer = original(...args);
+      timers.push(timer);
+      return timer;
+    };
+    return () => {
+      globalThis[name] = original;
+    };
+  });
+  return () => {
+    restorers.forEach((restore) => restore());
+    timers.forEach((timer) => clearTimeout(timer));
+  };
+};
+
+/** Starts the app from nothing but the phone's storage and files. */
+export const startApp = async () => {
+  jest.resetModules();
+  phone.processId = Symbol('running');
+  const cancelTimers = ownTimers();
+  // The app updates when the network answers, not only inside a test's steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+  const { renderAsync, fireEventAsync } = require('@testing-library/react-native/pure');
+  const { createElement } = require('react');
+  const { emit } = require('./nativeEvents');
+  const view = await renderAsync(createElement(jest.requireActual('../../../App').default));
+
+  return {
+    root: () => view.UNSAFE_root,
+    // A handler or a render that throws has crashed the app. The step must not be tried again.
+    fire: (...event) => fireEventAsync(...event).catch((error) => phone.problems.push(error.stack)),
+    emit,
+    /** As the system does it: with no chance to save anything. */
+    kill: async () => {
+      phone.processId = Symbol('killed');
+      cutConnections();
+      await view.unmountAsync();
+      cancelTimers();
+    },
+  };
+};

@@ -1,0 +1,26 @@
+import { phone } from '../phone';
+
+export default ({ app, running }) => ({
+  allow: async (name) => {
+    phone.permissions[name] = 'granted';
+  },
+  deny: async (name) => {
+    phone.permissions[name] = 'denied';
+  },
+  setLocation: async (position) => {
+    phone.position = position;
+  },
+  supplyPhotos: async (...files) => {
+    phone.photos.push(...files);
+  },
+  /** Opens the system's date dialog and confirms local noon of that day. */
+  pickDate: async (label, date, where) => {
+    await app.press(label, where);
+    const [dialog] = running()
+      .root()
+      .findAll(({ props }) => props.open && props.onConfirm);
+    await running().fire(dialog, 'confirm', new Date(`${date}T12:00`));
+  },
+  /** Sends the app to the 'background', or makes it 'active' again. */
+  setAppState: async (state) => running().emit('appStateDidChange', { app_state: state }),
+});

@@ -1,0 +1,7 @@
+import { eventSource } from '../nativeEvents';
+
+export default {
+  ...eventSource,
+  getConstants: () => ({ initialAppState: 'active' }),
+  getCurrentAppState: (report) => report({ app_state: 'active' }),
+};

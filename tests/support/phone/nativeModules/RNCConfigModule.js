@@ -1,0 +1,3 @@
+import { phone } from '../phone';
+
+export default { getConfig: () => ({ config: phone.config }) };
