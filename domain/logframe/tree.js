@@ -5,7 +5,7 @@ export const LEVELS = ['goal', 'outcome', 'output', 'activity'];
 export const levelUnder = (parent) => LEVELS[LEVELS.indexOf(parent?.level) + 1];
 
 /** Maps each parent's id (null for the top) to its children, in their order. */
-export const childrenByParent = (nodes) => {
+const childrenByParent = (nodes) => {
   const children = new Map();
   for (const node of [...nodes].sort((a, b) => a.order - b.order)) {
     if (!children.has(node.parentId)) children.set(node.parentId, []);
@@ -14,18 +14,30 @@ export const childrenByParent = (nodes) => {
   return children;
 };
 
-/** The nodes in reading order, each with its `number`, such as "2.1". The goal's is empty. */
+/**
+ * The nodes in reading order, each with its `position` among its siblings, whether it `isLast` of
+ * them, and its `number`, such as "2.1". The goal's number is empty.
+ */
 export const outline = (nodes) => {
   const children = childrenByParent(nodes);
-  const walk = (node, path) => [
-    { ...node, number: path.join('.') },
-    ...(children.get(node.id) ?? []).flatMap((child, index) => walk(child, [...path, index + 1])),
-  ];
-  return (children.get(null) ?? []).flatMap((goal) => walk(goal, []));
+  const walk = (parentId, path) =>
+    (children.get(parentId) ?? []).flatMap((node, position, siblings) => {
+      const own = parentId === null ? [] : [...path, position + 1];
+      const isLast = position === siblings.length - 1;
+      return [{ ...node, number: own.join('.'), position, isLast }, ...walk(node.id, own)];
+    });
+  return walk(null, []);
 };
 
+/** Where a row of the outline lands among its siblings when it is dragged to another row's place. */
+export const positionAfterDrag = (rows, from, to) =>
+  rows
+    .filter((_, index) => index !== from)
+    .slice(0, to)
+    .filter(({ parentId }) => parentId === rows[from].parentId).length;
+
 /** The ids of a node and of everything under it. */
-export const subtreeIds = (nodes, id) => {
+const subtreeIds = (nodes, id) => {
   const children = childrenByParent(nodes);
   const ids = new Set([id]);
   for (const parentId of ids) children.get(parentId)?.forEach((child) => ids.add(child.id));

@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { findLogframeProblems } from './findLogframeProblems.js';
-import { levelUnder, lossesFrom, outline, withNode, withNodeAt, withoutNode } from './tree.js';
+import {
+  levelUnder,
+  lossesFrom,
+  outline,
+  positionAfterDrag,
+  withNode,
+  withNodeAt,
+  withoutNode,
+} from './tree.js';
 
 const node = (id, level, parentId = null) => ({
   id,
@@ -29,6 +37,14 @@ test('the outline reads top down and is numbered by position', () => {
     '2.1 clinics',
     '2.1.1 train',
   ]);
+});
+
+test('a dragged node stays under its parent, wherever it is dropped', () => {
+  const rows = outline(TREE);
+  const landings = (from) => rows.map((_, to) => positionAfterDrag(rows, from, to));
+  assert.deepEqual(landings(1), [0, 0, 0, 0, 1]);
+  assert.deepEqual(landings(4), [0, 0, 1, 1, 1]);
+  assert.deepEqual(landings(2), [0, 0, 0, 0, 0]);
 });
 
 test('deleting a node counts and takes all that is under it', () => {

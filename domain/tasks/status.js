@@ -1,3 +1,5 @@
+import { can } from '../roles.js';
+
 const MOVES = {
   todo: ['in_progress', 'blocked'],
   in_progress: ['done', 'blocked'],
@@ -22,3 +24,7 @@ export const countByStatus = (tasks) =>
   Object.fromEntries(
     TASK_STATUSES.map((status) => [status, tasks.filter((task) => task.status === status).length]),
   );
+
+/** People move their own tasks; whoever may edit tasks moves anyone's. */
+export const mayMoveTask = ({ assigneeId }, userId, role) =>
+  can(role, assigneeId === userId ? 'moveOwnTask' : 'editTasks');

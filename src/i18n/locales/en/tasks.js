@@ -1,1 +1,37 @@
-export default {};
+import problems from '../../../../domain/tasks/messages';
+
+export default {
+  add: 'Add task',
+  edit: 'Edit task',
+  title: 'Title',
+  dueDate: 'Due date',
+  assigneeId: 'Assignee',
+  assigneeHint: 'Anyone on the project’s team',
+  nodeId: 'Log frame entry',
+  formId: 'Form to fill',
+  none: 'None',
+  noNode: 'Not linked to the log frame',
+  whoAndWhen: '%{name} · due %{date}',
+  filterAssignee: 'Assigned to',
+  filterStatus: 'Status',
+  status: {
+    todo: 'To do',
+    in_progress: 'In progress',
+    done: 'Done',
+    blocked: 'Blocked',
+    overdue: 'Overdue',
+  },
+  move: { in_progress: 'Start', done: 'Finish', blocked: 'Block', resume: 'Resume' },
+  fill: 'Fill',
+  actionOn: '%{action}: %{title}',
+  confirmDelete: 'Delete this task?',
+  empty: 'No tasks yet – add one',
+  noneForYou: 'No tasks for you yet. The project’s manager assigns them.',
+  noMatches: 'No task matches these filters',
+  sync: {
+    create: 'New task: %{title}',
+    change: 'Task changed: %{title}',
+    delete: 'Task deleted: %{title}',
+  },
+  problems,
+};
