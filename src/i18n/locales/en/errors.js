@@ -2,4 +2,15 @@ export default {
   forbidden: "You don't have access to this project",
   serverDown: 'The server could not do this just now. Try again in a moment.',
   unexpected: 'Something went wrong. Try again.',
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+  timedOut: 'The connection is too slow or has dropped. Try again.',
+  notOurServer:
+    'Something else answered in place of the server. The Wi-Fi may need a sign-in, or the server address may be wrong.',
+  needsConnection: 'This needs a connection. Try again when you are online.',
+  badServerAddress: 'Enter the server’s address, such as data.example.org',
+  signInAgain: 'Your sign-in has expired. Sign in again.',
+  storageFull:
+    'Not saved: this device’s storage is full or failing. Free some space and try again.',
+  draftGone: 'This draft was submitted or discarded in another tab.',
+  unreadable: 'This cannot be read. It is kept, and goes into the file of unsent work.',
 };

@@ -2,4 +2,16 @@ export default {
   forbidden: 'Vous n’avez pas accès à ce projet',
   serverDown: 'Le serveur ne peut pas le faire pour le moment. Réessayez dans un instant.',
   unexpected: 'Un problème est survenu. Réessayez.',
+  unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+  timedOut: 'La connexion est trop lente ou a été coupée. Réessayez.',
+  notOurServer:
+    'Autre chose a répondu à la place du serveur. Le Wi-Fi demande peut-être une identification, ou l’adresse du serveur est fausse.',
+  needsConnection: 'Il faut une connexion. Réessayez quand vous serez en ligne.',
+  badServerAddress: 'Saisissez l’adresse du serveur, par exemple data.example.org',
+  signInAgain: 'Votre connexion a expiré. Reconnectez-vous.',
+  storageFull:
+    'Non enregistré : le stockage de cet appareil est plein ou défaillant. Libérez de l’espace et réessayez.',
+  draftGone: 'Ce brouillon a été envoyé ou abandonné dans un autre onglet.',
+  unreadable:
+    'Cet élément est illisible. Il est conservé et figure dans le fichier du travail non envoyé.',
 };

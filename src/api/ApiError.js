@@ -1,0 +1,18 @@
+const REFUSALS = [400, 403, 404, 409, 410, 413, 415, 422];
+
+/** Why a read or write failed. `status` is 0 when the server gave no answer. */
+export default class ApiError extends Error {
+  constructor({ status = 0, code, message = code, fields, cause }) {
+    super(message, { cause });
+    Object.assign(this, { name: 'ApiError', status, code, fields });
+  }
+
+  /** The part that can be stored. */
+  toJSON() {
+    const { status, code, message, fields } = this;
+    return { status, code, message, fields };
+  }
+}
+
+/** Whether the server said no, so that asking again with the same request is pointless. */
+export const isRefusal = ({ status }) => REFUSALS.includes(status);

@@ -1,0 +1,11 @@
+import { mySubmissions } from './submissions';
+
+/**
+ * The reads that are downloaded at sign-in, so that they open offline unvisited. `perProject` ones
+ * take `{ projectId }`. Each project's forms and their published versions always come too.
+ */
+export const fieldKit = {
+  lists: [],
+  projects: { name: 'projects.list', kind: 'list', request: () => ({ url: '/projects' }) },
+  perProject: [mySubmissions],
+};

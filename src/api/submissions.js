@@ -1,0 +1,66 @@
+import { eachChange } from './previews.js';
+
+const shared = {
+  record: ({ id }) => `submission:${id}`,
+  refreshes: ['submissions.mine', 'submissions.one', 'submissions.list', 'map.points'],
+  photos: ({ localPhotos }) => localPhotos,
+};
+
+export const createSubmission = {
+  ...shared,
+  name: 'submissions.create',
+  request: ({ id, formId, formVersion, taskId, answers, capturedAt }) => ({
+    method: 'post',
+    url: '/submissions',
+    data: { id, formId, formVersion, answers, capturedAt, ...(taskId && { taskId }) },
+  }),
+  batch: '/submissions/batch',
+  dependsOn: ({ taskId }) => (taskId ? [`task:${taskId}`] : []),
+  title: ({ formName }) => ['sync.submission', { formName }],
+};
+
+export const correctSubmission = {
+  ...shared,
+  name: 'submissions.correct',
+  request: ({ id, answers }) => ({ method: 'put', url: `/submissions/${id}`, data: { answers } }),
+  title: ({ formName }) => ['sync.correction', { formName }],
+};
+
+/** A record made or corrected on this device, shown before the server's copy is read. */
+const asRow = (stored, { localPhotos, capturedAt, ...change }) => ({
+  capturedAt,
+  lat: null,
+  lng: null,
+  photoUrls: [],
+  ...stored,
+  ...change,
+  status: change.unsent ? 'queued' : 'submitted',
+  rejectReason: null,
+});
+
+/** The user's own submissions in a project, newest first. */
+export const mySubmissions = {
+  name: 'submissions.mine',
+  kind: 'list',
+  request: ({ projectId }) => ({ url: '/submissions', params: { projectId, mine: true } }),
+  // One pass for all changes, since thousands may be waiting.
+  preview: (stored, changes, { projectId }) => {
+    const rows = new Map([...stored].reverse().map((row) => [row.id, row]));
+    const own = changes.filter(
+      ({ write, change }) =>
+        [createSubmission.name, correctSubmission.name].includes(write) &&
+        change.projectId === projectId,
+    );
+    own.forEach(({ change }) => rows.set(change.id, asRow(rows.get(change.id), change)));
+    return own.length > 0 ? [...rows.values()].reverse() : stored;
+  },
+};
+
+const ifSame = (stored, change, { id }) => (change.id === id ? asRow(stored, change) : stored);
+
+export const submission = {
+  name: 'submissions.one',
+  request: ({ id }) => ({ url: `/submissions/${id}` }),
+  foundIn: mySubmissions,
+  preview: eachChange({ [createSubmission.name]: ifSame, [correctSubmission.name]: ifSame }),
+};

@@ -1,0 +1,67 @@
+import { areRelated, isConflict } from './items.js';
+
+/**
+ * Adds items to the ledger, joining each save of a document to the one before it.
+ *
+ * Only saves that this run of the app made, or found when it started, are joined. One from another
+ * open tab is someone else's edit, and the server's revision check must see it.
+ */
+export const createIntake = (ledger) => {
+  const lastOwn = new Map();
+
+  const note = (item) => {
+    if (item.merges || item.creates) lastOwn.set(item.record, item.id);
+  };
+
+  const canReplace = (earlier, item) =>
+    earlier.write === item.write &&
+    // A save that got no answer may have arrived, and only its repeat will tell the new revision.
+    (!earlier.tried || earlier.refusal) &&
+    !ledger.unsent().some((other) => other.order > earlier.order && areRelated(other, item));
+
+  /** A screen may still hold a revision that only our own saves have moved on from. */
+  const afterReceipt = (receipt, item) => {
+    const revision = item.revision ?? 0;
+    const isOwn = revision >= (receipt.base ?? 0) && revision < receipt.revision;
+    return item.document && isOwn
+      ? { ...item, revision: receipt.revision, base: receipt.base ?? 0 }
+      : item;
+  };
+
+  const join = (earlier, item) => {
+    if (earlier.sent) return { item: afterReceipt(earlier, item) };
+    const chained = {
+      ...item,
+      base: earlier.base ?? 0,
+      revision: earlier.revision ?? item.revision,
+    };
+    if (!canReplace(earlier, item)) return { item: { ...chained, after: earlier.id } };
+    const { order, after, refusal } = earlier;
+    return {
+      item: {
+        ...chained,
+        order,
+        after,
+        holdsEarlier: true,
+        ...(isConflict(earlier) && { refusal }),
+      },
+      replaced: earlier.id,
+    };
+  };
+
+  return {
+    adoptAll: () => ledger.unsent().forEach(note),
+    isLastOwn: (item) => item.revision !== undefined && lastOwn.get(item.record) === item.id,
+    /** Stores an item within a ledger edit, together with any `other` change to the storage. */
+    add: async (step, given, other) => {
+      const fresh = { ...given, base: given.revision };
+      const earlierId = given.merges && lastOwn.get(given.record);
+      const [earlier] = earlierId ? await step.reread([earlierId]) : [];
+      const { item, replaced } =
+        earlier && !earlier.unreadable ? join(earlier, fresh) : { item: fresh };
+      const put = [{ ...item, order: item.order ?? (await step.next()) }];
+      await step.commit({ put, remove: replaced ? [replaced] : [], other });
+      note(item);
+    },
+  };
+};

@@ -1,0 +1,122 @@
+import { createSignal } from '../signal.js';
+
+const FOLDER = 'queue/';
+const COUNTER = 'counter';
+
+const nameOf = (id) => FOLDER + id;
+
+const unreadableItem = (id, { text }) => ({
+  id,
+  text,
+  unreadable: true,
+  order: 0,
+  record: nameOf(id),
+  dependsOn: [],
+  refreshes: [],
+  photos: [],
+  title: ['sync.unreadable'],
+  refusal: { status: 0, code: 'unreadable' },
+});
+
+/** The counter's last value. What is read from the server next holds every write sent up to it. */
+export const readCounter = async (store) => Number(await store.read(COUNTER)) || 0;
+
+/**
+ * The queue's items, one storage key each, and a copy in memory. Browser tabs share the storage,
+ * so each change is made under a lock, and announced to the others.
+ *
+ * A confirmed item stays for a while as a receipt, with the counter's value in `sent`, so that it
+ * still shows over lists that were downloaded before it.
+ */
+export const createLedger = ({ store, tabs }) => {
+  const byId = new Map();
+  const changed = createSignal();
+  let sorted = null;
+  let highest = 0;
+
+  const remember = (ids, items) => {
+    const news = ids.filter((id, at) => byId.has(id) || items[at]);
+    ids.forEach((id, at) => {
+      if (items[at]) byId.set(id, items[at]);
+      else byId.delete(id);
+      highest = Math.max(highest, items[at]?.order ?? 0, items[at]?.sent ?? 0);
+    });
+    if (news.length === 0) return;
+    sorted = null;
+    changed.emit(items.filter(Boolean));
+  };
+
+  const read = async (ids) =>
+    (await store.readMany(ids.map(nameOf))).map((item, at) =>
+      item?.unreadable ? unreadableItem(ids[at], item) : item,
+    );
+
+  /** Reads items again, since another tab may have changed them. */
+  const reread = async (ids) => {
+    const items = await read(ids);
+    const differs = (id, at) => byId.get(id)?.edits !== items[at]?.edits || !byId.get(id)?.write;
+    remember(
+      ids.filter(differs),
+      items.filter((_, at) => differs(ids[at], at)),
+    );
+    return items.filter(Boolean);
+  };
+
+  /** Picks up the items that other tabs, or the last run of the app, added or removed. */
+  const catchUp = async () => {
+    const stored = new Set((await store.namesIn(FOLDER)).map((name) => name.slice(FOLDER.length)));
+    const added = [...stored].filter((id) => !byId.get(id)?.write);
+    await reread([...added, ...[...byId.keys()].filter((id) => !stored.has(id))]);
+  };
+
+  const edit = (work) =>
+    tabs.lock('store', () => {
+      let counter;
+      const next = async () => {
+        counter ??= await store.read(COUNTER);
+        if (counter?.unreadable) await catchUp();
+        counter = Math.max(Number(counter) || 0, highest) + 1;
+        return counter;
+      };
+      /** Stores and removes items, and any `other` records, all or nothing. */
+      const commit = async ({ put = [], remove = [], other = {} }) => {
+        const items = put.map((item) => ({ ...item, edits: (item.edits ?? 0) + 1 }));
+        await store.commit({
+          put: {
+            ...Object.fromEntries(items.map((item) => [nameOf(item.id), item])),
+            ...(counter && items.length > 0 && { [COUNTER]: counter }),
+            ...other.put,
+          },
+          remove: [...remove.map(nameOf), ...(other.remove ?? [])],
+        });
+        const ids = [...items.map(({ id }) => id), ...remove];
+        remember(ids, items);
+        tabs.announce({ queueItems: ids });
+      };
+      return work({ reread, catchUp, next, commit });
+    });
+
+  const all = () => {
+    sorted ??= [...byId.values()].sort((one, other) => one.order - other.order);
+    return sorted;
+  };
+
+  return {
+    all,
+    edit,
+    get: (id) => byId.get(id),
+    unsent: () => all().filter((item) => !item.sent),
+    subscribe: changed.subscribe,
+    catchUp: () => tabs.lock('store', catchUp),
+    reread: (ids) => tabs.lock('store', () => reread(ids)),
+    /** Changes those of the items that are still unsent, and resolves to them. */
+    update: (ids, change) =>
+      edit(async (step) => {
+        const items = (await step.reread(ids)).filter((item) => !item.sent && !item.unreadable);
+        const put = items.map(change);
+        const differing = put.filter((item, at) => item !== items[at]);
+        if (differing.length > 0) await step.commit({ put: differing });
+        return put;
+      }),
+  };
+};

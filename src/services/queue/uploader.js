@@ -1,0 +1,75 @@
+import ApiError from '../../api/ApiError.js';
+import { photosLeft } from './items.js';
+
+// Two at a time keep the link busy between replies. More would only starve each other.
+const LANES = 2;
+const PHOTOS_AHEAD = 3;
+
+/** Uploads the photos of queue items, and notes each address so that none is sent twice. */
+export const createUploader = ({ client, ledger, photoFiles }) => {
+  const underWay = new Map();
+  const waiting = [];
+  let busyLanes = 0;
+
+  const send = async (itemId, photo) => {
+    // A missing file would look like a dead network, and hold up the whole queue.
+    if (!(await photoFiles.exists(photo.name))) {
+      throw Object.assign(new ApiError({ status: 410, code: 'photoMissing' }), { photo });
+    }
+    const data = new FormData();
+    data.append('file', await photoFiles.uploadPart(photo.name));
+    const headers = { 'Content-Type': 'multipart/form-data' };
+    const reply = await client
+      .request({ method: 'post', url: '/uploads', data, headers })
+      .catch((error) => {
+        throw Object.assign(error, { photo });
+      });
+    if (typeof reply.data.url !== 'string') throw new ApiError({ code: 'notOurServer' });
+    await ledger.update([itemId], (item) => ({
+      ...item,
+      uploaded: { ...item.uploaded, [photo.name]: reply.data.url },
+    }));
+  };
+
+  const startWaiting = () => {
+    if (busyLanes === LANES || waiting.length === 0) return;
+    const { itemId, photo, resolve, reject } = waiting.shift();
+    busyLanes += 1;
+    send(itemId, photo)
+      .then(resolve, (error) => {
+        reject(error);
+        // With no answer to this one, the others would fare no better.
+        if (error.status === 0) waiting.splice(0).forEach((other) => other.reject(error));
+      })
+      .finally(() => {
+        busyLanes -= 1;
+        startWaiting();
+      });
+  };
+
+  const upload = (itemId, photo) => {
+    if (!underWay.has(photo.name)) {
+      const done = new Promise((resolve, reject) => {
+        waiting.push({ itemId, photo, resolve, reject });
+      });
+      underWay.set(
+        photo.name,
+        done.finally(() => underWay.delete(photo.name)),
+      );
+      startWaiting();
+    }
+    return underWay.get(photo.name);
+  };
+
+  /** Resolves when the first item has all its addresses, having started on the next few photos. */
+  return ([first, ...later]) => {
+    const own = photosLeft(first).map((photo) => upload(first.id, photo));
+    later
+      .slice(0, PHOTOS_AHEAD)
+      .flatMap((item) => photosLeft(item).map((photo) => [item.id, photo]))
+      .slice(0, PHOTOS_AHEAD)
+      // A failure here is met again, and dealt with, when the item's turn comes.
+      .forEach(([itemId, photo]) => upload(itemId, photo).catch(() => {}));
+    return Promise.all(own);
+  };
+};
