@@ -1,1 +1,69 @@
-export default {};
+export default {
+  title: 'Synchronisation',
+  statusIs: 'Synchronisation : %{status}',
+  state: {
+    signIn: {
+      one: 'Connectez-vous pour envoyer 1 élément',
+      other: 'Connectez-vous pour envoyer %{count} éléments',
+    },
+    offline: {
+      one: 'Hors ligne – 1 élément en attente',
+      other: 'Hors ligne – %{count} éléments en attente',
+    },
+    sending: 'Envoi de %{number} sur %{total}',
+    attention: { one: '1 élément à vérifier', other: '%{count} éléments à vérifier' },
+    waiting: { one: '1 élément en attente', other: '%{count} éléments en attente' },
+  },
+  idle: {
+    signIn: 'Votre connexion a expiré',
+    offline: 'Hors ligne',
+    downloading: 'Téléchargement pour le travail hors ligne',
+    outdated: 'Les listes et formulaires ne sont peut-être pas à jour',
+    synced: 'Tout est envoyé',
+  },
+  item: {
+    sending: 'Envoi en cours',
+    waiting: 'En attente',
+    held: 'Attend un élément précédent',
+    failed: 'Envoi impossible',
+    refused: 'Mis de côté',
+  },
+  progress: 'Éléments envoyés',
+  lastSync: 'Dernière synchronisation %{age}',
+  neverSynced: 'Pas encore synchronisé',
+  nextTry: 'Prochain essai à %{time}',
+  syncNow: 'Synchroniser',
+  retryAll: 'Tout réessayer',
+  signIn: 'Se reconnecter',
+  correct: 'Corriger',
+  retake: 'Reprendre la photo',
+  fixFor: '%{fix} : %{title}',
+  saveToFile: 'Enregistrer le travail non envoyé dans un fichier',
+  submission: '%{formName}',
+  correction: 'Correction : %{formName}',
+  unreadable: 'Élément endommagé',
+  photoMissing: 'La photo %{number} de « %{question} » n’est plus sur cet appareil.',
+  photoRefused: 'La photo %{number} de « %{question} » n’a pas été envoyée.',
+  discardQuestion: 'Abandonner cet élément ?',
+  discardLoses: '« %{title} » sera supprimé de cet appareil avec ses photos, définitivement.',
+  conflict: 'Quelqu’un a modifié ceci en même temps que vous. Choisissez la version à garder.',
+  keepMine: 'Garder ma version',
+  keepMineQuestion: 'Garder votre version ?',
+  keepMineLoses:
+    'Votre version remplace celle du serveur, et les autres modifications sont perdues.',
+  takeTheirs: 'Prendre l’autre version',
+  takeTheirsQuestion: 'Prendre l’autre version ?',
+  takeTheirsLoses: 'Vos modifications non envoyées sont perdues.',
+  lowSpaceShort: 'Cet appareil est presque plein',
+  lowSpace:
+    'Cet appareil est presque plein. Libérez de l’espace, sinon les nouvelles réponses et photos risquent de ne pas être enregistrées.',
+  notKept:
+    'Ce navigateur peut effacer le travail non envoyé si l’appareil manque d’espace. Installez l’application depuis le menu du navigateur et évitez la navigation privée.',
+  signOutQuestion: 'Se déconnecter sans tout envoyer ?',
+  signOutKeeps: {
+    one: '1 élément n’a pas été envoyé. Il reste sur cet appareil jusqu’à votre prochaine connexion ici.',
+    other:
+      '%{count} éléments n’ont pas été envoyés. Ils restent sur cet appareil jusqu’à votre prochaine connexion ici.',
+  },
+  signOutAnyway: 'Se déconnecter quand même',
+};

@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import useAccount from '../../redux/useAccount';
+import useSession from '../../redux/useSession';
+import useSyncStatus from '../../redux/useSyncStatus';
+import { sizes, space, tones } from '../../themes';
+import Button from '../Button';
+import Icon from '../Icon';
+import Text from '../Text';
+import { toastError } from '../toast';
+import Touchable from '../Touchable';
+import { LOOKS, summaryOf } from './summary';
+import SyncSheet from './SyncSheet';
+import useStorageWarning from './useStorageWarning';
+
+// A save that goes through at once must not make the page jump.
+const QUIET_MS = 1500;
+
+/** Whether the queue has been in trouble, or busy for a while, since it was last empty. */
+const useIsWorthShowing = ({ entries, state, pause }) => {
+  const isEmpty = entries.length === 0;
+  const isTrouble = !isEmpty && (Boolean(pause) || state === 'attention');
+  const [isLasting, setLasting] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(!isEmpty), isEmpty || isTrouble ? 0 : QUIET_MS);
+    return () => clearTimeout(timer);
+  }, [isEmpty, isTrouble]);
+  return state === 'signIn' || isTrouble || (!isEmpty && isLasting);
+};
+
+const Banner = () => {
+  const account = useAccount();
+  const { signOut } = useSession();
+  const status = useSyncStatus();
+  const isWorthShowing = useIsWorthShowing(status);
+  const isLowOnSpace = useStorageWarning(status.entries.length) === 'lowSpace';
+  const [isOpen, setOpen] = useState(false);
+
+  const { state, needAttention } = status;
+  const { icon, tone } = isWorthShowing ? LOOKS[state] : { icon: 'storage', tone: 'warning' };
+  const [headline, ...notes] = [
+    isWorthShowing && summaryOf(status),
+    needAttention > 0 &&
+      state !== 'attention' &&
+      t('sync.state.attention', { count: needAttention }),
+    isLowOnSpace && t('sync.lowSpaceShort'),
+  ].filter(Boolean);
+  const action =
+    state === 'signIn'
+      ? { title: t('sync.signIn'), onPress: signOut }
+      : { title: t('common.retry'), onPress: () => account.syncNow().catch(toastError) };
+
+  return (
+    <>
+      {headline && (
+        <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} testID='sync-banner'>
+          <Touchable style={styles.main} onPress={() => setOpen(true)}>
+            <Icon name={icon} size={20} color={tones[tone].color} />
+            <View style={styles.words} aria-live='polite'>
+              <Text variant='small'>{headline}</Text>
+              {notes.length > 0 && <Text variant='caption'>{notes.join(' · ')}</Text>}
+            </View>
+          </Touchable>
+          {isWorthShowing && state !== 'sending' && <Button kind='plain' compact {...action} />}
+        </View>
+      )}
+      {isOpen && <SyncSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+};
+
+/** Says what is unsent and why, under the header. A tap opens the sync sheet. */
+const SyncBanner = () => (useAccount() ? <Banner /> : null);
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: sizes.target,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});
+
+export default SyncBanner;

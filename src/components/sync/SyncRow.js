@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errorText';
+import { formatDateTime, formatTime } from '../../i18n/format';
+import useAccount from '../../redux/useAccount';
+import { canReopen } from '../../services/drafts';
+import { isConflict } from '../../services/queue/items';
+import { colors, space } from '../../themes';
+import Badge from '../Badge';
+import Button from '../Button';
+import { confirm } from '../confirm';
+import Inline from '../Inline';
+import Stack from '../Stack';
+import Text from '../Text';
+import { toastError } from '../toast';
+import ConflictChoice from './ConflictChoice';
+
+const BADGES = {
+  sending: { tone: 'info', icon: 'cloud-upload' },
+  waiting: { tone: 'quiet', icon: 'schedule' },
+  held: { tone: 'warning', icon: 'pause' },
+  failed: { tone: 'error' },
+  refused: { tone: 'error' },
+};
+
+const reasonText = (item, reason) => {
+  if (isConflict(item)) return t('sync.conflict');
+  const photo = reason.photo && { number: reason.photo.index + 1, question: reason.photo.label };
+  if (reason.code === 'photoMissing') return t('sync.photoMissing', photo);
+  const details = [errorText(reason), ...Object.values(reason.fields ?? {})];
+  return [...new Set([photo && t('sync.photoRefused', photo), ...details])]
+    .filter(Boolean)
+    .join('\n');
+};
+
+/** One unsent item: its state, why, when it is next tried, and what the user can do about it. */
+const SyncRow = ({ entry: { item, state, reason }, nextTryAt, onLeave }) => {
+  const { queue, drafts } = useAccount();
+  const navigation = useNavigation();
+  const title = t(...item.title);
+  const isStuck = state === 'failed' || state === 'refused';
+
+  const reopen = async () => {
+    const { id: draftId, projectId, formId } = await drafts.reopen(item.id);
+    onLeave();
+    navigation.navigate('Fill', { projectId, formId, draftId });
+  };
+
+  const discard = async () => {
+    const message = t('sync.discardLoses', { title });
+    if (await confirm({ title: t('sync.discardQuestion'), message, action: t('common.discard') })) {
+      await queue.discard(item.id);
+    }
+  };
+
+  const fixes = [
+    canReopen(item) && [t(reason.photo ? 'sync.retake' : 'sync.correct'), reopen, 'outlined'],
+    isStuck && !item.unreadable && [t('common.retry'), () => queue.retry(item.id)],
+    (isStuck || state === 'held') && [t('common.discard'), discard],
+  ].filter(Boolean);
+
+  return (
+    <Stack gap='xs' style={styles.row} testID='sync-item'>
+      <Text variant='strong'>{title}</Text>
+      <Inline wrap>
+        <Badge text={t(`sync.item.${state}`)} {...BADGES[state]} />
+        {item.queuedAt !== undefined && (
+          <Text variant='caption' color='muted'>
+            {formatDateTime(item.queuedAt)}
+          </Text>
+        )}
+      </Inline>
+      {reason && <Text variant='small'>{reasonText(item, reason)}</Text>}
+      {reason && !isStuck && nextTryAt ? (
+        <Text variant='small' color='muted'>
+          {t('sync.nextTry', { time: formatTime(nextTryAt) })}
+        </Text>
+      ) : null}
+      {isConflict(item) ? (
+        <ConflictChoice item={item} />
+      ) : (
+        <Inline wrap>
+          {fixes.map(([name, fix, kind = 'plain']) => (
+            <Button
+              key={name}
+              kind={kind}
+              compact
+              title={name}
+              label={t('sync.fixFor', { fix: name, title })}
+              onPress={() => fix().catch(toastError)}
+            />
+          ))}
+        </Inline>
+      )}
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.divider },
+});
+
+export default SyncRow;

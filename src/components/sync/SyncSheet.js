@@ -1,0 +1,111 @@
+import { FlatList, StyleSheet } from 'react-native';
+import * as photoFiles from '../../device/photoFiles';
+import { shareFile } from '../../device/share';
+import useAttempt from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import { errorText } from '../../i18n/errorText';
+import { formatAge } from '../../i18n/format';
+import useAccount from '../../redux/useAccount';
+import useDrafts from '../../redux/useDrafts';
+import useSession from '../../redux/useSession';
+import useSyncStatus from '../../redux/useSyncStatus';
+import { rescueFile } from '../../services/rescueFile';
+import { space } from '../../themes';
+import Button from '../Button';
+import ErrorNotice from '../ErrorNotice';
+import Notice from '../Notice';
+import ProgressBar from '../ProgressBar';
+import Sheet from '../Sheet';
+import Stack from '../Stack';
+import Text from '../Text';
+import { toastError } from '../toast';
+import { LOOKS, summaryOf } from './summary';
+import SyncRow from './SyncRow';
+import useStorageWarning from './useStorageWarning';
+
+/** Items that need the user come first, so that they are not buried under a long queue. */
+const byUrgency = (entries) => [
+  ...entries.filter(({ reason }) => reason),
+  ...entries.filter(({ reason }) => !reason),
+];
+
+const Overview = ({ status }) => {
+  const { state, entries, progress, download } = status;
+  const warning = useStorageWarning(entries.length);
+  return (
+    <Stack gap='sm' style={styles.overview}>
+      <Notice {...LOOKS[state]} text={summaryOf(status)}>
+        {progress && (
+          <ProgressBar
+            percent={(100 * progress.sent) / (progress.total || 1)}
+            label={t('sync.progress')}
+          />
+        )}
+        {state === 'outdated' && <Text variant='small'>{errorText(download.error)}</Text>}
+        <Text variant='small' color='muted'>
+          {download.syncedAt
+            ? t('sync.lastSync', { age: formatAge(download.syncedAt) })
+            : t('sync.neverSynced')}
+        </Text>
+      </Notice>
+      {warning && <Notice tone='warning' text={t(`sync.${warning}`)} />}
+    </Stack>
+  );
+};
+
+/** Lists each unsent item with its state and fix, and offers a sync or a rescue file. */
+const SyncSheet = ({ onClose }) => {
+  const account = useAccount();
+  const { user, signOut } = useSession();
+  const status = useSyncStatus();
+  const { drafts } = useDrafts();
+  const rescue = useAttempt(async () =>
+    shareFile(await rescueFile({ account, user, photoFiles, now: Date.now() })),
+  );
+
+  const { state, entries, pause } = status;
+  const main =
+    state === 'signIn'
+      ? { title: t('sync.signIn'), onPress: signOut }
+      : {
+          title: t(entries.length > 0 ? 'sync.retryAll' : 'sync.syncNow'),
+          busy: state === 'sending' || state === 'downloading',
+          onPress: () => account.syncNow().catch(toastError),
+        };
+  const footer = (
+    <>
+      <ErrorNotice error={rescue.error} />
+      <Button {...main} />
+      {entries.length + drafts.length > 0 && (
+        <Button
+          kind='plain'
+          icon='save-alt'
+          title={t('sync.saveToFile')}
+          busy={rescue.busy}
+          onPress={rescue.run}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={t('sync.title')} onClose={onClose} scroll={false} footer={footer}>
+      <FlatList
+        data={byUrgency(entries)}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: entry }) => (
+          <SyncRow entry={entry} nextTryAt={pause?.nextTryAt} onLeave={onClose} />
+        )}
+        ListHeaderComponent={<Overview status={status} />}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg },
+  overview: { paddingBottom: space.md },
+});
+
+export default SyncSheet;

@@ -1,0 +1,23 @@
+import { t } from '../../i18n';
+
+/** The icon and theme tone of each sync state. */
+export const LOOKS = {
+  signIn: { icon: 'lock', tone: 'error' },
+  offline: { icon: 'cloud-off', tone: 'warning' },
+  sending: { icon: 'cloud-upload', tone: 'info' },
+  attention: { icon: 'sync-problem', tone: 'error' },
+  waiting: { icon: 'schedule', tone: 'warning' },
+  downloading: { icon: 'cloud-download', tone: 'info' },
+  outdated: { icon: 'cloud-off', tone: 'warning' },
+  synced: { icon: 'cloud-done', tone: 'good' },
+};
+
+/** The sync status in a few words. */
+export const summaryOf = ({ state, entries, progress, needAttention }) => {
+  if (state === 'sending') {
+    const { sent, total } = progress;
+    return t('sync.state.sending', { number: Math.min(sent + 1, total), total });
+  }
+  const count = state === 'attention' ? needAttention : entries.length;
+  return count > 0 ? t(`sync.state.${state}`, { count }) : t(`sync.idle.${state}`);
+};

@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { reads } from './reads';
+import useAccount from './useAccount';
+
+/**
+ * Gives a function that makes a declared write. It resolves to `{ data }` once the server has it,
+ * or to `{ queued: true }` once it is safe on the device and the server is not answering promptly.
+ * It throws an ApiError, and keeps nothing, if the server refuses while the user waits.
+ */
+const useWrite = (write) => {
+  const account = useAccount();
+  const dispatch = useDispatch();
+  return useCallback(
+    async (arg) => {
+      if (!write.needsConnection) return account.queue.send(write, arg);
+      const { data } = await account.client.request(write.request(arg)).catch((error) => {
+        const isCutOff = ['unreachable', 'notOurServer'].includes(error.code);
+        throw isCutOff ? Object.assign(error, { code: 'needsConnection' }) : error;
+      });
+      // There is no preview of such a write, so screens must have the new lists before going on.
+      account.refreshReads(write.refreshes ?? []);
+      const running = dispatch(reads.util.getRunningQueriesThunk());
+      await Promise.all(running.filter((query) => write.refreshes?.includes(query.arg.name)));
+      return { data };
+    },
+    [account, dispatch, write],
+  );
+};
+
+export default useWrite;
