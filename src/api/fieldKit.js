@@ -1,3 +1,6 @@
+import { myOrgs } from './orgs';
+import { myPortfolios } from './portfolios';
+import { myProjects } from './projects';
 import { mySubmissions } from './submissions';
 
 /**
@@ -5,7 +8,7 @@ import { mySubmissions } from './submissions';
  * take `{ projectId }`. Each project's forms and their published versions always come too.
  */
 export const fieldKit = {
-  lists: [],
-  projects: { name: 'projects.list', kind: 'list', request: () => ({ url: '/projects' }) },
+  lists: [myOrgs, myPortfolios],
+  projects: myProjects,
   perProject: [mySubmissions],
 };

@@ -5,6 +5,7 @@ import { colors, space, widths } from '../themes';
 import Button from './Button';
 import PageContext from './PageContext';
 import PageHeader from './PageHeader';
+import SyncBanner from './sync/SyncBanner';
 
 /**
  * The frame of every screen. The header takes `title`, `subtitle`, `onBack`, `actions` (icon
@@ -27,6 +28,7 @@ const Page = ({
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.page}>
       <PageHeader {...header} />
+      <SyncBanner />
       <View style={[styles.page, clear]}>
         <View style={styles.page}>
           {scroll ? (

@@ -6,6 +6,7 @@ import { colors, space, widths } from '../themes';
 import IconButton from './IconButton';
 import PageContext from './PageContext';
 import SearchBox from './SearchBox';
+import SyncIcon from './sync/SyncIcon';
 import Text from './Text';
 
 /** The sky-blue band at the top of every page. */
@@ -29,6 +30,7 @@ const PageHeader = ({ title, actions, search, ...own }) => {
           ) : null}
         </View>
         {actions}
+        <SyncIcon />
         {given.tools}
       </View>
       {search && (

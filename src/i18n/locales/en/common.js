@@ -1,4 +1,5 @@
 export default {
+  account: 'Account',
   add: 'Add',
   all: 'All',
   back: 'Back',
@@ -12,6 +13,8 @@ export default {
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
+  email: 'Email',
+  emailNeeded: 'Enter an email address',
   keepEditing: 'Keep editing',
   discardChanges: 'Discard your changes?',
   hidePassword: 'Hide password',

@@ -1,1 +1,30 @@
-export default {};
+import problems from '../../../../domain/projects/messages';
+
+export default {
+  title: 'Projects',
+  project: 'Project',
+  search: 'Search projects',
+  add: 'Add project',
+  new: 'New project',
+  empty: 'No projects yet – create one',
+  name: 'Project name',
+  startDate: 'Start date',
+  endDate: 'End date',
+  portfolio: 'Portfolio',
+  progress: 'Progress',
+  status: 'Status',
+  statuses: { planned: 'Planned', active: 'Active', closed: 'Closed' },
+  timeZone: 'Time zone',
+  timeZoneHint: 'Decides the project’s “today”, and the period that a submission counts in',
+  sites: 'Sites',
+  site: 'Site',
+  noSites: 'Add the places where this project works, to see them on its map.',
+  addSite: 'Add site',
+  removeSite: 'Remove %{name}',
+  latitude: 'Latitude',
+  latitudeHint: 'Decimal degrees; south is negative, as in -1.2921',
+  longitude: 'Longitude',
+  longitudeHint: 'Decimal degrees; west is negative, as in -17.4467',
+  sync: 'Project: %{name}',
+  problems,
+};

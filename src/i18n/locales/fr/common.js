@@ -1,4 +1,5 @@
 export default {
+  account: 'Compte',
   add: 'Ajouter',
   all: 'Tous',
   back: 'Retour',
@@ -12,6 +13,8 @@ export default {
   discard: 'Abandonner',
   done: 'Terminé',
   edit: 'Modifier',
+  email: 'E-mail',
+  emailNeeded: 'Saisissez une adresse e-mail',
   keepEditing: 'Continuer la saisie',
   discardChanges: 'Abandonner vos modifications ?',
   hidePassword: 'Masquer le mot de passe',

@@ -1,1 +1,24 @@
-export default {};
+export default {
+  organisations: 'Organisations',
+  newOrganisation: 'Nouvelle organisation',
+  createOrganisation: 'Créer l’organisation',
+  organisationName: 'Nom de l’organisation',
+  inviteTeam: 'Invitez votre équipe',
+  inviteLater: 'Vous pouvez laisser ceci vide et inviter des personnes plus tard.',
+  haveCode: 'J’ai un code d’invitation',
+  title: 'Portefeuilles',
+  add: 'Ajouter un portefeuille',
+  new: 'Nouveau portefeuille',
+  rename: 'Renommer le portefeuille',
+  name: 'Nom du portefeuille',
+  empty: 'Aucun portefeuille – créez-en un',
+  noneShared:
+    'Rien pour l’instant. Demandez à un chef de projet ou à un administrateur de vous ajouter à un projet.',
+  projectCount: { one: '%{count} projet', other: '%{count} projets' },
+  onTrack: 'Indicateurs en bonne voie : %{share}',
+  archive: 'Archiver',
+  archived: 'Archivé',
+  restore: 'Restaurer',
+  showArchived: 'Afficher les archives',
+  sync: { org: 'Organisation : %{name}', portfolio: 'Portefeuille : %{name}' },
+};

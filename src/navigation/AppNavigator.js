@@ -1,0 +1,30 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { applyLanguage } from '../i18n';
+import usePreferences from '../redux/usePreferences';
+import { linking } from './linking';
+import RootStack from './RootStack';
+
+const documentTitle = {
+  formatter: (options) => [options?.title, 'Fieldframe'].filter(Boolean).join(' · '),
+};
+
+/** Draws the whole app afresh when the language changes, keeping the user where they were. */
+const AppNavigator = () => {
+  const { language: chosen } = usePreferences();
+  const language = useMemo(() => applyLanguage(chosen), [chosen]);
+  const [place] = useState({});
+  return (
+    <NavigationContainer
+      key={language}
+      linking={linking}
+      documentTitle={documentTitle}
+      initialState={place.state}
+      onStateChange={(state) => Object.assign(place, { state })}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

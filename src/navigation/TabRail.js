@@ -1,0 +1,74 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
+import Icon from '../components/Icon';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import useProject from '../hooks/useProject';
+import { t } from '../i18n';
+import { colors, sizes, space } from '../themes';
+import useProjectTabs from './useProjectTabs';
+
+/** The left rail that takes the bottom bar's place on a wide screen. */
+const TabRail = ({ state, navigation, insets }) => {
+  const { project } = useProject();
+  const { all, leave } = useProjectTabs();
+  return (
+    <View role='navigation' style={[styles.rail, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Button
+          kind='plain'
+          compact
+          icon='arrow-back'
+          title={t('projects.title')}
+          onPress={leave}
+        />
+        <Text variant='heading' style={styles.project}>
+          {project.name}
+        </Text>
+        <View role='tablist' aria-orientation='vertical'>
+          {all.map(({ name, icon }) => {
+            const current = state.routes[state.index].name === name;
+            return (
+              <Touchable
+                key={name}
+                role='tab'
+                label={t(`common.tabs.${name}`)}
+                aria-selected={current}
+                onPress={() => navigation.navigate(name)}
+                style={[styles.tab, current && styles.current]}
+              >
+                <Icon name={icon} color={current ? colors.ink : colors.muted} />
+                <Text variant={current ? 'strong' : 'body'} style={styles.label}>
+                  {t(`common.tabs.${name}`)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  rail: {
+    width: sizes.rail,
+    borderRightWidth: 1,
+    borderRightColor: colors.divider,
+    backgroundColor: colors.quietTint,
+  },
+  content: { padding: space.sm },
+  project: { padding: space.md },
+  tab: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: sizes.corner,
+  },
+  current: { backgroundColor: colors.band },
+  label: { flex: 1 },
+});
+
+export default TabRail;

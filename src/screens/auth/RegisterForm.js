@@ -1,0 +1,71 @@
+import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../../domain/limits';
+import Button from '../../components/Button';
+import EmailField from '../../components/EmailField';
+import ErrorNotice from '../../components/ErrorNotice';
+import TextField from '../../components/TextField';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { t } from '../../i18n';
+import useSession from '../../redux/useSession';
+import ServerField from './ServerField';
+
+/** Makes an account. An invitation link supplies the `code`; otherwise one may be typed. */
+const RegisterForm = ({ code, onRegistered }) => {
+  const { register, serverUrl } = useSession();
+  const { values, typed } = useInputs({
+    serverUrl,
+    name: '',
+    email: '',
+    password: '',
+    inviteCode: code ?? '',
+  });
+  const passwordRule = t('auth.passwordRule', { min: MIN_PASSWORD_LENGTH });
+  const attempt = useAttempt(async () => {
+    checkInputs({
+      serverUrl: !values.serverUrl?.trim() && t('auth.serverNeeded'),
+      name: !values.name.trim() && t('common.nameNeeded'),
+      email: !values.email.trim() && t('common.emailNeeded'),
+      password: values.password.length < MIN_PASSWORD_LENGTH && passwordRule,
+    });
+    await register({ ...values, inviteCode: values.inviteCode.trim() || undefined });
+    onRegistered?.();
+  });
+  const input = (key) => ({
+    ...typed(key),
+    error: attempt.fields[key],
+    onSubmitEditing: () => attempt.run(),
+  });
+
+  return (
+    <>
+      <ServerField {...input('serverUrl')} />
+      <TextField
+        label={t('auth.yourName')}
+        autoComplete='name'
+        maxLength={MAX_NAME_LENGTH}
+        {...input('name')}
+      />
+      <EmailField {...input('email')} />
+      <TextField
+        label={t('auth.password')}
+        hint={passwordRule}
+        secret
+        autoComplete='new-password'
+        {...input('password')}
+      />
+      {!code && (
+        <TextField
+          label={t('auth.inviteCode')}
+          hint={t('auth.inviteCodeHint')}
+          autoCapitalize='none'
+          autoCorrect={false}
+          {...input('inviteCode')}
+        />
+      )}
+      <ErrorNotice error={attempt.error} />
+      <Button title={t('auth.createAccount')} busy={attempt.busy} onPress={attempt.run} />
+    </>
+  );
+};
+
+export default RegisterForm;

@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import Button from '../../components/Button';
+import EmailField from '../../components/EmailField';
+import ErrorNotice from '../../components/ErrorNotice';
+import TextField from '../../components/TextField';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { t } from '../../i18n';
+import useSession from '../../redux/useSession';
+import ServerField from './ServerField';
+
+const SignInForm = () => {
+  const { signIn, serverUrl, lastEmail } = useSession();
+  const { values, typed } = useInputs({ serverUrl, email: lastEmail ?? '', password: '' });
+  const password = useRef();
+  const attempt = useAttempt(() => {
+    checkInputs({
+      serverUrl: !values.serverUrl?.trim() && t('auth.serverNeeded'),
+      email: !values.email.trim() && t('common.emailNeeded'),
+      password: !values.password && t('auth.passwordNeeded'),
+    });
+    return signIn(values);
+  });
+  const failed = attempt.error && !attempt.error.shownBesideInputs;
+
+  return (
+    <>
+      <ServerField {...typed('serverUrl')} error={attempt.fields.serverUrl} />
+      <EmailField
+        {...typed('email')}
+        error={attempt.fields.email}
+        enterKeyHint='next'
+        onSubmitEditing={() => password.current.focus()}
+      />
+      <TextField
+        ref={password}
+        label={t('auth.password')}
+        secret
+        autoComplete='current-password'
+        {...typed('password')}
+        error={attempt.fields.password}
+        onSubmitEditing={() => attempt.run()}
+      />
+      <ErrorNotice error={attempt.error} />
+      <Button
+        title={t(failed ? 'common.retry' : 'auth.signIn')}
+        busy={attempt.busy}
+        onPress={attempt.run}
+      />
+    </>
+  );
+};
+
+export default SignInForm;

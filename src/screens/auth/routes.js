@@ -1,0 +1,11 @@
+import JoinScreen from './JoinScreen';
+import RegisterScreen from './RegisterScreen';
+import SignInScreen from './SignInScreen';
+
+export const screens = [
+  { name: 'SignIn', path: 'sign-in', component: SignInScreen, access: 'signedOut' },
+  { name: 'Register', path: 'register', component: RegisterScreen, access: 'signedOut' },
+  { name: 'Join', path: 'join/:code?', component: JoinScreen, access: 'anyone' },
+];
+
+export const tabs = {};

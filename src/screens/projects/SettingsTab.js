@@ -1,0 +1,59 @@
+import {
+  findProjectProblems,
+  PROJECT_STATUSES,
+} from '../../../domain/projects/findProjectProblems';
+import { changeProject } from '../../api/projects';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Page from '../../components/Page';
+import SelectField from '../../components/SelectField';
+import TextField from '../../components/TextField';
+import { toast } from '../../components/toast';
+import UnsentMark from '../../components/UnsentMark';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import useProject from '../../hooks/useProject';
+import { t } from '../../i18n';
+import useWrite from '../../redux/useWrite';
+import { problemTexts } from './problemTexts';
+import ProjectInputs from './ProjectInputs';
+import SiteList from './SiteList';
+
+const SettingsTab = () => {
+  const { project } = useProject();
+  const save = useWrite(changeProject);
+  const inputs = useInputs(project);
+  const attempt = useAttempt(async () => {
+    checkInputs(problemTexts(findProjectProblems(inputs.values)));
+    if (inputs.changed) await save({ id: project.id, name: project.name, change: inputs.changes });
+    inputs.reset();
+    toast(t('common.saved'));
+  });
+  return (
+    <Page title={t('common.tabs.Settings')}>
+      {project.unsent && <UnsentMark />}
+      <ProjectInputs inputs={inputs} errors={attempt.fields} />
+      <SelectField
+        label={t('projects.status')}
+        options={PROJECT_STATUSES.map((value) => ({
+          value,
+          label: t(`projects.statuses.${value}`),
+        }))}
+        {...inputs.picked('status')}
+      />
+      <TextField
+        label={t('projects.timeZone')}
+        hint={t('projects.timeZoneHint')}
+        autoCapitalize='none'
+        autoCorrect={false}
+        {...inputs.typed('timeZone')}
+        error={attempt.fields.timeZone}
+      />
+      <ErrorNotice error={attempt.error} />
+      <Button title={t('common.save')} busy={attempt.busy} onPress={attempt.run} />
+      <SiteList />
+    </Page>
+  );
+};
+
+export default SettingsTab;

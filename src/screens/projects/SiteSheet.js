@@ -1,0 +1,50 @@
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
+import { findSiteProblems } from '../../../domain/projects/findProjectProblems';
+import { readDegrees } from '../../../domain/projects/readDegrees';
+import FormSheet from '../../components/FormSheet';
+import TextField from '../../components/TextField';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { t } from '../../i18n';
+import { problemTexts } from './problemTexts';
+
+const SiteSheet = ({ site: { name = '', lat = '', lng = '' } = {}, onSave, onClose }) => {
+  const { values, changed, typed } = useInputs({ name, lat: String(lat), lng: String(lng) });
+  const attempt = useAttempt(async () => {
+    const site = {
+      name: values.name.trim(),
+      lat: readDegrees(values.lat),
+      lng: readDegrees(values.lng),
+    };
+    checkInputs(problemTexts(findSiteProblems(site)));
+    await onSave(site);
+    onClose();
+  });
+  const input = (key) => ({
+    ...typed(key),
+    error: attempt.fields[key],
+    onSubmitEditing: () => attempt.run(),
+  });
+  return (
+    <FormSheet title={t('projects.site')} {...{ attempt, changed, onClose }}>
+      <TextField
+        label={t('common.name')}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+        {...input('name')}
+      />
+      <TextField
+        label={t('projects.latitude')}
+        hint={t('projects.latitudeHint')}
+        {...input('lat')}
+      />
+      <TextField
+        label={t('projects.longitude')}
+        hint={t('projects.longitudeHint')}
+        {...input('lng')}
+      />
+    </FormSheet>
+  );
+};
+
+export default SiteSheet;

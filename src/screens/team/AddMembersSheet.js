@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Choice from '../../components/Choice';
+import FormSheet from '../../components/FormSheet';
+import ReadState from '../../components/ReadState';
+import SearchBox from '../../components/SearchBox';
+import Text from '../../components/Text';
+import useAttempt from '../../hooks/useAttempt';
+import useSearch from '../../hooks/useSearch';
+import { t } from '../../i18n';
+
+const wordsOf = ({ name, email }) => `${name} ${email}`;
+
+/** Picks, from the read of `everybody` in the organisation, people to join a project's `members`. */
+const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
+  const [chosen, setChosen] = useState({});
+  const others = useMemo(() => {
+    const inside = new Set(members.map(({ id }) => id));
+    return (everybody.data ?? [])
+      .filter(({ status, userId }) => status === 'active' && !inside.has(userId))
+      .map(({ userId, name, email, role }) => ({ id: userId, name, email, role }));
+  }, [everybody.data, members]);
+  const { query, setQuery, found } = useSearch(others, wordsOf);
+
+  const attempt = useAttempt(async () => {
+    const people = others.filter(({ id }) => chosen[id]);
+    if (people.length === 0) throw new Error(t('team.chooseSomebody'));
+    await onAdd(people);
+    onClose();
+  });
+
+  return (
+    <FormSheet title={t('team.addMembers')} action={t('common.add')} {...{ attempt, onClose }}>
+      <ReadState read={everybody}>
+        {() =>
+          others.length === 0 ? (
+            <Text color='muted'>{t('team.allAdded')}</Text>
+          ) : (
+            <View>
+              <SearchBox label={t('team.search')} value={query} onChangeText={setQuery} />
+              {found.map(({ id, name, email, role }) => (
+                <Choice
+                  key={id}
+                  label={name}
+                  hint={`${t(`common.roles.${role}`)} · ${email}`}
+                  checked={chosen[id]}
+                  onChange={(checked) => setChosen({ ...chosen, [id]: checked })}
+                />
+              ))}
+            </View>
+          )
+        }
+      </ReadState>
+    </FormSheet>
+  );
+};
+
+export default AddMembersSheet;
