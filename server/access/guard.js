@@ -1,0 +1,41 @@
+import { can } from '../../domain/roles.js';
+import { findTokenHolder } from '../accounts/sessions.js';
+import { ApiError, forbidden } from '../errors.js';
+import { PUBLIC } from './permissions.js';
+
+const authenticate = async (request) => {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+  const holder = await findTokenHolder(request.server.db, token);
+  if (!holder) throw new ApiError(401, 'not_signed_in', 'Sign in to continue');
+  request.userId = holder.userId;
+  request.sessionId = holder.sessionId;
+};
+
+const authorise = async (request) => {
+  const { permission, scopes } = request.routeOptions.config;
+  for (const scope of scopes) {
+    const access = await scope.find(request.server.db, request);
+    if (access) {
+      if (!can(access.role, permission)) throw forbidden();
+      request.access = access;
+    }
+  }
+};
+
+/**
+ * Enforces the permission that each route declares, and refuses to start with a route that has no
+ * permission or no schema. A handler finds the caller in `request.userId` and `request.access`.
+ */
+export const guardRoutes = (app) => {
+  app.decorateRequest('userId', null);
+  app.decorateRequest('sessionId', null);
+  app.decorateRequest('access', null);
+  app.addHook('onRoute', (route) => {
+    const { permission, scopes } = route.config ?? {};
+    if (!permission || !route.schema) {
+      throw new Error(`${route.method} ${route.url} must declare a permission and a schema`);
+    }
+    if (permission !== PUBLIC) route.onRequest = [authenticate].concat(route.onRequest ?? []);
+    if (scopes) route.preValidation = [authorise].concat(route.preValidation ?? []);
+  });
+};

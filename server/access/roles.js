@@ -1,0 +1,55 @@
+import { can, ROLES } from '../../domain/roles.js';
+
+export const rolesThatCan = (action) => ROLES.filter((role) => can(role, action));
+
+const SEE_EVERY_PROJECT = rolesThatCan('viewAllProjects');
+
+/** True where a row of `memberships` opens a row of `projects` to its holder. */
+const opensProject = (eb) =>
+  eb.and([
+    eb('memberships.orgId', '=', eb.ref('projects.orgId')),
+    eb('memberships.status', '=', 'active'),
+    eb.or([
+      eb('memberships.role', 'in', SEE_EVERY_PROJECT),
+      eb.exists(
+        eb
+          .selectFrom('projectMembers')
+          .select('projectMembers.userId')
+          .whereRef('projectMembers.projectId', '=', 'projects.id')
+          .whereRef('projectMembers.userId', '=', 'memberships.userId'),
+      ),
+    ]),
+  ]);
+
+const heldBy = (userId) => (join) => join.on('memberships.userId', '=', userId).on(opensProject);
+
+/** A query on the projects that a user may see, joined to their row of `memberships`. */
+export const visibleProjects = (db, userId) =>
+  db.selectFrom('projects').innerJoin('memberships', heldBy(userId));
+
+/** `{ orgId, projectId, timeZone, role }`, with a null role for an outsider; undefined if unknown. */
+export const accessToProject = (db, userId, projectId) =>
+  db
+    .selectFrom('projects')
+    .leftJoin('memberships', heldBy(userId))
+    .select(['projects.orgId', 'projects.id as projectId', 'timeZone', 'memberships.role'])
+    .where('projects.id', '=', projectId)
+    .executeTakeFirst();
+
+/** `{ orgId, role }`, with a null role for an outsider; undefined if there is no such organisation. */
+export const accessToOrg = (db, userId, orgId) =>
+  db
+    .selectFrom('orgs')
+    .leftJoin('memberships', (join) =>
+      join
+        .onRef('memberships.orgId', '=', 'orgs.id')
+        .on('memberships.userId', '=', userId)
+        .on('memberships.status', '=', 'active'),
+    )
+    .select(['orgs.id as orgId', 'memberships.role'])
+    .where('orgs.id', '=', orgId)
+    .executeTakeFirst();
+
+/** A query with a row for each project and each row of `memberships` that opens it. */
+export const projectAccess = (db) =>
+  db.selectFrom('projects').innerJoin('memberships', (join) => join.on(opensProject));

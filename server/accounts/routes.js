@@ -1,0 +1,77 @@
+import { normalEmail } from '../../domain/emails.js';
+import { anyone } from '../access/permissions.js';
+import { ApiError } from '../errors.js';
+import { anyObject, emailAddress, name, object, orNull } from '../http/schemas.js';
+import { hashPassword, isRightPassword } from './passwords.js';
+import { newPassword, secret, session } from './schemas.js';
+import { digestOf, endSession, refreshSession, startSession } from './sessions.js';
+import { createThrottle } from './throttle.js';
+import { createAccount, findPasswordAccount } from './users.js';
+
+export default async (app) => {
+  const { db, settings } = app;
+  const throttled = createThrottle();
+
+  app.post('/auth/register', {
+    config: anyone,
+    schema: {
+      summary: 'Create an account and sign in',
+      body: object(
+        { name, email: emailAddress, password: newPassword },
+        { inviteCode: orNull(secret) },
+      ),
+      response: { 201: session },
+    },
+    handler: async (request, reply) => {
+      const { password, ...person } = request.body;
+      const passwordHash = await hashPassword(password, settings);
+      reply.code(201);
+      return request.write(async (trx) => {
+        const userId = await createAccount(trx, settings, { ...person, passwordHash });
+        return startSession(trx, settings, userId);
+      });
+    },
+  });
+
+  app.post('/auth/login', {
+    config: anyone,
+    schema: {
+      summary: 'Sign in with a password',
+      body: object({ email: secret, password: secret }),
+      response: { 200: session },
+    },
+    handler: async (request, reply) => {
+      const { email, password } = request.body;
+      const user = await throttled(`${request.ip} ${normalEmail(email)}`, reply, async () => {
+        const account = await findPasswordAccount(db, email);
+        return (await isRightPassword(password, account?.passwordHash, settings)) && account;
+      });
+      if (!user) throw new ApiError(401, 'wrong_credentials', 'Wrong email address or password');
+      return request.write((trx) => startSession(trx, settings, user.id));
+    },
+  });
+
+  app.post('/auth/refresh', {
+    config: anyone,
+    schema: {
+      summary: 'Get a new access token',
+      body: object({ refreshToken: secret }),
+      response: { 200: session },
+    },
+    handler: (request) =>
+      request.write((trx) => refreshSession(trx, settings, request.body.refreshToken)),
+  });
+
+  app.post('/auth/logout', {
+    config: anyone,
+    schema: {
+      summary: 'End a session',
+      body: object({ refreshToken: secret }),
+      response: { 200: anyObject },
+    },
+    handler: async (request) => {
+      await request.write((trx) => endSession(trx, digestOf(request.body.refreshToken)));
+      return {};
+    },
+  });
+};

@@ -1,0 +1,58 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { announce } from '../db/commits.js';
+import { findRow, insertRows, now, updateRow } from '../db/rows.js';
+import { ApiError } from '../errors.js';
+import { describeUser } from './users.js';
+
+const IDLE_SESSION_SECONDS = 180 * 86_400;
+
+export const newSecret = () => randomBytes(32).toString('base64url');
+
+/** Tokens are random and only their digests are stored, so there is no signing key to keep. */
+export const digestOf = (secret) => createHash('sha256').update(secret).digest('base64url');
+
+export const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
+
+const dropExpired = (trx, table, column, value) =>
+  trx.deleteFrom(table).where(column, '=', value).where('expiresAt', '<', now()).execute();
+
+const issueToken = async (trx, settings, userId, refreshToken) => {
+  const token = newSecret();
+  const sessionId = digestOf(refreshToken);
+  const expiresAt = inSeconds(settings.tokenSeconds);
+  await dropExpired(trx, 'accessTokens', 'sessionId', sessionId);
+  await insertRows(trx, 'accessTokens', [{ id: digestOf(token), sessionId, userId, expiresAt }]);
+  return { token, refreshToken, user: describeUser(await findRow(trx, 'users', userId)) };
+};
+
+/** Signs a user in, however they proved who they are: `{ token, refreshToken, user }`. */
+export const startSession = async (trx, settings, userId) => {
+  const refreshToken = newSecret();
+  const expiresAt = inSeconds(IDLE_SESSION_SECONDS);
+  await dropExpired(trx, 'sessions', 'userId', userId);
+  await insertRows(trx, 'sessions', [{ id: digestOf(refreshToken), userId, expiresAt }]);
+  return issueToken(trx, settings, userId, refreshToken);
+};
+
+/** The refresh token stays the same, so a lost reply or a second tab signs nobody out. */
+export const refreshSession = async (trx, settings, refreshToken) => {
+  const session = await findRow(trx, 'sessions', digestOf(refreshToken));
+  if (!session || session.expiresAt < now()) {
+    throw new ApiError(401, 'session_ended', 'Your session has ended. Sign in again.');
+  }
+  await updateRow(trx, 'sessions', session.id, { expiresAt: inSeconds(IDLE_SESSION_SECONDS) });
+  return issueToken(trx, settings, session.userId, refreshToken);
+};
+
+/** Ends a session and all of its tokens at once. */
+export const endSession = async (trx, sessionId) => {
+  await trx.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  announce(trx, 'session:ended', { sessionId });
+};
+
+/** `{ userId, sessionId, expiresAt }` for a live access token, and undefined for anything else. */
+export const findTokenHolder = async (db, token) => {
+  if (typeof token !== 'string') return undefined;
+  const holder = await findRow(db, 'accessTokens', digestOf(token));
+  return holder && holder.expiresAt > now() ? holder : undefined;
+};

@@ -1,0 +1,11 @@
+import { buildServer, listen } from '../app.js';
+
+export const summary = 'Serve the API and the web app';
+
+export const run = async (settings) => {
+  const app = await buildServer(settings);
+  const address = await listen(app);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+  const data = settings.databaseUrl ? 'Photos are' : 'Data is';
+  process.stdout.write(`Fieldframe is at ${address}\n${data} kept in ${settings.dataDir}\n`);
+};

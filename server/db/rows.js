@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { conflict } from '../errors.js';
+
+// Both databases limit a statement's parameters: SQLite to 32,766 and PostgreSQL to 65,535.
+const ROWS_PER_STATEMENT = 1000;
+
+export const now = () => new Date().toISOString();
+
+/** Splits rows into runs that each fit in one statement. */
+export const inChunks = (rows, size = ROWS_PER_STATEMENT) =>
+  Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+
+export const findRow = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+
+/** Inserts any number of rows, none included. */
+export const insertRows = async (trx, table, rows) => {
+  for (const chunk of inChunks(rows)) await trx.insertInto(table).values(chunk).execute();
+};
+
+/** Sets those of the changes that are not undefined. */
+export const updateRow = async (trx, table, id, changes) => {
+  if (Object.values(changes).every((value) => value === undefined)) return;
+  await trx.updateTable(table).set(changes).where('id', '=', id).execute();
+};
+
+/**
+ * Inserts a row whose id the client may have chosen, and gives `{ id, created }`. An id that is
+ * already stored is a repeat if the `sameIn` columns agree, and a conflict if not.
+ */
+export const insertOnce = async (trx, table, { id = randomUUID(), ...values }, sameIn) => {
+  const stored = await findRow(trx, table, id);
+  if (!stored) await insertRows(trx, table, [{ id, ...values }]);
+  else if (sameIn.some((column) => stored[column] !== values[column])) {
+    throw conflict('id_taken', 'Another record has this id');
+  }
+  return { id, created: !stored };
+};

@@ -1,0 +1,46 @@
+import { EventEmitter } from 'node:events';
+import fs from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+import { FileMigrationProvider, Migrator } from 'kysely';
+import { packagePath } from '../package.js';
+import { createCommits } from './commits.js';
+
+const migrate = async (db) => {
+  const provider = new FileMigrationProvider({
+    fs,
+    // The provider imports what `join` gives it, and Windows imports only URLs.
+    path: { join: (folder, file) => pathToFileURL(`${folder}/${file}`).href },
+    migrationFolder: packagePath('server/db/migrations'),
+  });
+  const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+};
+
+const connect = async ({ databaseUrl, sqliteFile }) =>
+  databaseUrl
+    ? (await import('./postgres.js')).openPostgres(databaseUrl)
+    : (await import('./sqlite.js')).openSqlite(sqliteFile);
+
+/**
+ * Opens and migrates the database. `db` reads; `write` and `gather` commit; `events` emits what
+ * writes announce; `pool` is there on PostgreSQL only.
+ */
+export const openStore = async (settings) => {
+  let connection;
+  try {
+    connection = await connect(settings);
+    await migrate(connection.writer);
+  } catch (cause) {
+    await connection?.close();
+    const place = settings.databaseUrl ? 'that DATABASE_URL names' : settings.sqliteFile;
+    throw new Error(`Cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
+  }
+  const events = new EventEmitter();
+  const { write, gather, idle } = createCommits(connection, events);
+  const close = async () => {
+    await idle();
+    await connection.close();
+  };
+  return { db: connection.reader, pool: connection.pool, write, gather, events, close };
+};

@@ -1,0 +1,45 @@
+import { inEnglish } from '../domain/problems.js';
+
+/** A refusal that the caller can act on. `details` joins `code` and `message` in the reply. */
+export class ApiError extends Error {
+  constructor(status, code, message, details) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+export const malformed = (message, fields) => new ApiError(400, 'malformed', message, { fields });
+
+export const forbidden = () =>
+  new ApiError(403, 'forbidden', "You don't have access to this project");
+
+export const notFound = (thing = 'record') => new ApiError(404, 'not_found', `No such ${thing}`);
+
+export const conflict = (code, message) => new ApiError(409, code, message);
+
+export const tooLarge = (message) => new ApiError(413, 'too_large', message);
+
+/** A well-formed request that a rule refuses. `field` names the input at fault, if one is. */
+export const breaksRule = (code, message, field) =>
+  new ApiError(422, code, message, field && { fields: { [field]: message } });
+
+/** A 422 for a domain rule's problems, given as key → `{ code, params }`, with their wording. */
+export const hasProblems = (code, messages, problems) => {
+  const worded = Object.entries(problems).map(([key, found]) => [key, inEnglish(messages, found)]);
+  const fields = Object.fromEntries(worded);
+  return new ApiError(422, code, worded[0].join(': '), { fields, problems });
+};
+
+/** Refuses a whole-document save that did not start from the stored revision. */
+export const requireRevision = (given, current) => {
+  if (given === current) return;
+  throw new ApiError(409, 'stale_revision', 'This has changed since you opened it', {
+    revision: current,
+  });
+};

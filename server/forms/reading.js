@@ -1,0 +1,66 @@
+import { can } from '../../domain/roles.js';
+import { rolesThatCan, visibleProjects } from '../access/roles.js';
+import { oldestFirst, readPage } from '../db/paging.js';
+import { forbidden, notFound } from '../errors.js';
+import { contentOf, findVersion } from './versions.js';
+
+const formsOf = (db, userId) =>
+  visibleProjects(db, userId)
+    .innerJoin('forms', 'forms.projectId', 'projects.id')
+    .selectAll('forms')
+    .select('memberships.role');
+
+const readHistories = async (db, forms) => {
+  const histories = new Map(forms.map(({ id }) => [id, []]));
+  const versions = await db
+    .selectFrom('formVersions')
+    .leftJoin('users', 'users.id', 'formVersions.publishedBy')
+    .select(['formId', 'version', 'formVersions.name', 'fieldCount', 'updatedAt', 'publishedAt'])
+    .select(['publishedBy', 'users.name as publishedByName'])
+    .where('formId', 'in', [...histories.keys()])
+    .orderBy('version')
+    .execute();
+  for (const { formId, ...version } of versions) histories.get(formId).push(version);
+  return histories;
+};
+
+const statusOf = (form, { publishedAt }) => {
+  if (form.retired) return 'retired';
+  return publishedAt ? 'published' : 'draft';
+};
+
+/** A form as one of its versions: the one asked for, or else the newest that the role may see. */
+const summarise = ({ role, newestVersion, ...form }, history, number) => {
+  const versions = history.filter(({ publishedAt }) => publishedAt || can(role, 'editForms'));
+  const shown = number ? versions.find(({ version }) => version === number) : versions.at(-1);
+  if (!shown) throw notFound('version');
+  const publishedTypes = JSON.parse(form.publishedTypes);
+  return { ...form, ...shown, status: statusOf(form, shown), publishedTypes, versions };
+};
+
+const withContent = async (db, form) => {
+  const row = await findVersion(db, form.id, form.version);
+  if (!row) throw notFound('version');
+  return { ...form, ...contentOf(row) };
+};
+
+export const listForms = async (db, userId, { projectId, summary, ...paging }) => {
+  const query = formsOf(db, userId)
+    .where((eb) => eb.and({ 'forms.projectId': projectId }))
+    .where((eb) =>
+      eb.or([eb('publishedVersion', 'is not', null), eb('role', 'in', rolesThatCan('editForms'))]),
+    );
+  const { items, next } = await readPage(query, paging, oldestFirst('forms'));
+  if (items.length === 0) return { items, next };
+  const histories = await readHistories(db, items);
+  const forms = items.map((form) => summarise(form, histories.get(form.id)));
+  if (summary) return { items: forms, next };
+  return { items: await Promise.all(forms.map((form) => withContent(db, form))), next };
+};
+
+/** A form, whole, as this user sees it: at `version`, or else at the newest that they may see. */
+export const readForm = async (db, userId, id, version) => {
+  const query = formsOf(db, userId).where('forms.id', '=', id);
+  const form = await query.executeTakeFirstOrThrow(forbidden);
+  return withContent(db, summarise(form, (await readHistories(db, [form])).get(id), version));
+};

@@ -1,0 +1,47 @@
+import helmet from '@fastify/helmet';
+
+const SELF = "'self'";
+
+const OWN_SOURCES = {
+  'default-src': [SELF],
+  'script-src': [SELF],
+  // react-native-web writes its styles at run time.
+  'style-src': [SELF, "'unsafe-inline'"],
+  'img-src': [SELF, 'blob:', 'data:'],
+  'font-src': [SELF, 'data:'],
+  'connect-src': [SELF, 'blob:', 'data:'],
+  'worker-src': [SELF],
+  'frame-src': [SELF],
+  'frame-ancestors': ["'none'"],
+  'object-src': ["'none'"],
+  'base-uri': [SELF],
+  'form-action': [SELF],
+};
+
+// What the Maps JavaScript API's content security policy guide asks for.
+const GOOGLE = ['googleapis', 'gstatic', 'google', 'ggpht', 'googleusercontent'].map(
+  (domain) => `https://*.${domain}.com`,
+);
+const MAP_SOURCES = {
+  'script-src': [...GOOGLE, "'unsafe-eval'", 'blob:'],
+  'style-src': ['https://fonts.googleapis.com'],
+  'img-src': GOOGLE,
+  'font-src': ['https://fonts.gstatic.com'],
+  'connect-src': GOOGLE,
+  'worker-src': ['blob:'],
+  'frame-src': ['https://*.google.com'],
+};
+
+/** Sets the security headers. Pages may load from this server alone, and Google Maps given a key. */
+export const setSecurityHeaders = (app) => {
+  const extra = app.settings.googleMapsApiKey ? MAP_SOURCES : {};
+  const directives = Object.fromEntries(
+    Object.entries(OWN_SOURCES).map(([name, own]) => [name, [...own, ...(extra[name] ?? [])]]),
+  );
+  return app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives },
+    strictTransportSecurity: { includeSubDomains: false },
+    // Google checks a restricted key against the page's origin.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+};

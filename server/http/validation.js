@@ -1,0 +1,67 @@
+import AjvCompiler from '@fastify/ajv-compiler';
+import { isEmail, normalEmail } from '../../domain/emails.js';
+import { ApiError, malformed } from '../errors.js';
+
+const WORDING = {
+  required: () => 'is required',
+  pattern: ({ pattern }) => (pattern === '\\S' ? 'must not be blank' : 'is not valid'),
+  format: ({ format }) => `must be a valid ${format.replace('-address', ' address')}`,
+  enum: ({ allowedValues }) => `must be one of ${allowedValues.join(', ')}`,
+  minLength: ({ limit }) => `must have at least ${limit} characters`,
+  maxLength: ({ limit }) => `must have at most ${limit} characters`,
+  maxItems: ({ limit }) => `must have at most ${limit} items`,
+};
+
+const formats = { 'email-address': (text) => isEmail(normalEmail(text)) };
+
+const RULE_KEYWORDS = /^(pattern|minItems|(min|max)(Length|imum))$/;
+
+/** Words the first thing that a schema found wrong with one part of a request. */
+export const schemaRefusal = ([{ instancePath, keyword, params, message }], part) => {
+  const path = [...instancePath.split('/'), params.missingProperty].filter(Boolean).join('.');
+  const sentence = `${path || part} ${WORDING[keyword]?.(params) ?? message}`;
+  const fields = path ? { [path]: sentence } : undefined;
+  if (keyword === 'maxItems') return new ApiError(413, 'too_large', sentence, { fields });
+  if (part === 'body' && (RULE_KEYWORDS.test(keyword) || params.format in formats)) {
+    return new ApiError(422, 'invalid', sentence, { fields });
+  }
+  return malformed(sentence, fields);
+};
+
+// PostgreSQL cannot store a NUL or half a surrogate pair, and neither means anything to a reader.
+const UNSTORABLE = /\\u(0000|d[89a-f])/i;
+const storable = (_, value) =>
+  typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
+
+const parseJson = (app) => {
+  const parse = app.getDefaultJsonParser('error', 'ignore');
+  return (request, text, done) => {
+    if (text === '') return done(null, undefined);
+    return parse(request, text, (error, body) => {
+      if (error) return done(malformed('The body is not valid JSON'));
+      return done(null, UNSTORABLE.test(text) ? JSON.parse(text, storable) : body);
+    });
+  };
+};
+
+/** Parses bodies and checks requests against their schemas. Only URLs have their types coerced. */
+export const checkInput = (app) => {
+  const compilerWith = (coerceTypes) =>
+    AjvCompiler()({}, { customOptions: { coerceTypes, formats } });
+  const [exact, coercing] = [compilerWith(false), compilerWith(true)];
+  // Compiling on first use keeps start-up short.
+  app.setValidatorCompiler((route) => {
+    let validate;
+    return (input) => {
+      validate ??= (route.httpPart === 'body' ? exact : coercing)(route);
+      return validate(input) || { error: schemaRefusal(validate.errors, route.httpPart) };
+    };
+  });
+  // Reply schemas describe, and do not filter: JSON.stringify is faster on free-form answers.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, parseJson(app));
+  app.addHook('preValidation', (request, reply, done) => {
+    if (request.body === undefined) request.body = {};
+    done(request.url.includes('%00') ? malformed('The address holds a NUL character') : undefined);
+  });
+};

@@ -1,0 +1,48 @@
+import { visibleProjects } from '../access/roles.js';
+import { oldestFirst, readPage } from '../db/paging.js';
+import { insertOnce, now, updateRow } from '../db/rows.js';
+import { forbidden } from '../errors.js';
+
+const portfoliosOf = (db, userId) =>
+  db
+    .selectFrom('portfolios')
+    .innerJoin('memberships', 'memberships.orgId', 'portfolios.orgId')
+    .selectAll('portfolios')
+    .where('memberships.userId', '=', userId)
+    .where('memberships.status', '=', 'active');
+
+/** Adds each portfolio's figures, which cover only the projects that the user may see. */
+const withFigures = async (db, userId, portfolios) => {
+  if (portfolios.length === 0) return [];
+  const projectsOf = new Map(portfolios.map(({ id }) => [id, []]));
+  const projects = await visibleProjects(db, userId)
+    .select(['projects.id', 'portfolioId', 'startDate', 'endDate', 'timeZone'])
+    .where('portfolioId', 'in', [...projectsOf.keys()])
+    .execute();
+  for (const project of projects) projectsOf.get(project.portfolioId).push(project);
+  return portfolios.map((portfolio) => ({
+    ...portfolio,
+    projectCount: projectsOf.get(portfolio.id).length,
+  }));
+};
+
+export const listPortfolios = async (db, userId, { orgId, ...paging }) => {
+  const query = portfoliosOf(db, userId).$if(Boolean(orgId), (all) =>
+    all.where('portfolios.orgId', '=', orgId),
+  );
+  const { items, next } = await readPage(query, paging, oldestFirst('portfolios'));
+  return { items: await withFigures(db, userId, items), next };
+};
+
+export const readPortfolio = async (db, userId, id) => {
+  const query = portfoliosOf(db, userId).where('portfolios.id', '=', id);
+  return (await withFigures(db, userId, [await query.executeTakeFirstOrThrow(forbidden)]))[0];
+};
+
+export const createPortfolio = (trx, userId, { id, orgId, name }) => {
+  const row = { id, orgId, name: name.trim(), archived: false, createdAt: now() };
+  return insertOnce(trx, 'portfolios', row, ['orgId']);
+};
+
+export const changePortfolio = (trx, userId, id, { name, archived }) =>
+  updateRow(trx, 'portfolios', id, { name: name?.trim(), archived });

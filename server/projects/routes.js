@@ -1,0 +1,78 @@
+import { PROJECT_STATUSES } from '../../domain/projects/findProjectProblems.js';
+import { needs } from '../access/permissions.js';
+import { ifGiven, inOrg, inOrgOf, inProject } from '../access/scopes.js';
+import { changing, creating } from '../http/replies.js';
+import * as is from '../http/schemas.js';
+import { changeProject, createProject, listProjects, readProject } from './queries.js';
+
+const MAX_SITES = 1000;
+
+const site = is.object({ name: is.name, lat: is.number, lng: is.number }, { id: is.id });
+
+const essentials = { portfolioId: is.id, name: is.name, startDate: is.date, endDate: is.date };
+const extras = {
+  timeZone: is.name,
+  status: is.oneOf(PROJECT_STATUSES),
+  memberIds: is.listOf(is.id),
+  sites: is.listOf(site, { maxItems: MAX_SITES }),
+};
+const project = is.record({
+  id: is.id,
+  orgId: is.id,
+  ...essentials,
+  ...extras,
+  members: is.listOf(is.record({ id: is.id, name: is.text, email: is.text, role: is.role })),
+  role: is.role,
+  progress: is.number,
+});
+
+export default async (app) => {
+  app.get('/projects', {
+    config: needs(
+      'viewProject',
+      ifGiven(inOrg('query.orgId')),
+      ifGiven(inOrgOf('portfolios', 'query.portfolioId')),
+    ),
+    schema: {
+      summary: "List the caller's projects",
+      querystring: is.listQuery({ orgId: is.id, portfolioId: is.id }),
+      response: { 200: is.pageOf(project) },
+    },
+    handler: ({ userId, query }) => listProjects(app.db, userId, query),
+  });
+
+  app.post('/projects', {
+    config: needs('createProject', inOrgOf('portfolios', 'body.portfolioId')),
+    schema: {
+      summary: 'Create a project',
+      body: is.object(essentials, { id: is.id, ...extras }),
+      response: is.createdOrRepeated(project),
+    },
+    handler: creating(createProject, readProject),
+  });
+
+  app.get('/projects/:id', {
+    config: needs('viewProject', inProject()),
+    schema: { summary: 'Read a project', params: is.byId, response: { 200: project } },
+    handler: ({ userId, params }) => readProject(app.db, userId, params.id),
+  });
+
+  app.patch('/projects/:id', {
+    config: needs('editProject', inProject()),
+    schema: {
+      summary: "Change a project's details, team or sites",
+      params: is.byId,
+      body: is.object(
+        {},
+        {
+          ...essentials,
+          ...extras,
+          addMemberIds: is.listOf(is.id),
+          removeMemberIds: is.listOf(is.id),
+        },
+      ),
+      response: { 200: project },
+    },
+    handler: changing(changeProject, readProject),
+  });
+};

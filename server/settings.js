@@ -1,0 +1,65 @@
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/i;
+
+const userDataFolder = (env) => {
+  if (process.platform === 'win32') return env.LOCALAPPDATA ?? join(homedir(), 'AppData', 'Local');
+  if (process.platform === 'darwin') return join(homedir(), 'Library', 'Application Support');
+  return env.XDG_DATA_HOME || join(homedir(), '.local', 'share');
+};
+
+/** Readers for one environment. A blank value counts as unset; a bad one throws, naming it. */
+const readersOf = (env) => {
+  const text = (name) => env[name]?.trim() || undefined;
+  const checked = (name, expected, isValid) => {
+    const value = text(name);
+    if (value !== undefined && !isValid(value)) throw new Error(`${name} must be ${expected}`);
+    return value;
+  };
+  const oneOf = (name, choices) =>
+    checked(name, `one of ${choices.join(', ')}`, (value) =>
+      choices.includes(value.toLowerCase()),
+    )?.toLowerCase();
+  return {
+    text,
+    oneOf,
+    flag: (name) => ['true', '1'].includes(oneOf(name, ['true', 'false', '1', '0'])),
+    whole: (name, min, max, fallback) =>
+      Number(
+        checked(
+          name,
+          `a whole number from ${min} to ${max}`,
+          (value) => /^\d+$/.test(value) && value >= min && value <= max,
+        ) ?? fallback,
+      ),
+    url: (name, schemes) =>
+      checked(name, `an address that starts with ${schemes.join(':// or ')}://`, (value) =>
+        schemes.some((scheme) => value.startsWith(`${scheme}://`)),
+      ),
+  };
+};
+
+/** The server's settings, from environment variables. */
+export const readSettings = (env = process.env) => {
+  const { text, oneOf, flag, whole, url } = readersOf(env);
+  const host = text('HOST') ?? '127.0.0.1';
+  const publicUrl = url('PUBLIC_URL', ['https', 'http'])?.replace(/\/+$/, '');
+  const dataDir = resolve(text('DATA_DIR') ?? join(userDataFolder(env), 'fieldframe'));
+  return {
+    host,
+    port: whole('PORT', 0, 65_535, 4000),
+    publicUrl,
+    trustProxy: flag('TRUST_PROXY'),
+    dataDir,
+    sqliteFile: join(dataDir, 'fieldframe.db'),
+    photosDir: join(dataDir, 'photos'),
+    databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql']),
+    openSignup: flag('OPEN_SIGNUP') || (LOOPBACK.test(host) && !publicUrl),
+    tokenSeconds: whole('TOKEN_SECONDS', 1, 86_400, 900),
+    scryptCost: whole('SCRYPT_COST', 8, 17, 14),
+    googleMapsApiKey: text('GOOGLE_MAPS_API_KEY'),
+    logLevel: oneOf('LOG_LEVEL', LOG_LEVELS) ?? 'info',
+  };
+};

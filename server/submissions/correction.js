@@ -1,0 +1,36 @@
+import { findRow, insertRows, now, updateRow } from '../db/rows.js';
+import { conflict, forbidden } from '../errors.js';
+import { findUploaders } from '../uploads/queries.js';
+import { claimPhotos, examineAnswers, refuseStrangePhotos } from './answers.js';
+import { afterReceiving } from './consequences.js';
+import { AWAITING_REVIEW } from './review.js';
+
+/** Replaces the answers of the caller's own rejected submission, and keeps the earlier ones. */
+export const correctSubmission = async (trx, userId, id, version, given) => {
+  const stored = await findRow(trx, 'submissions', id);
+  if (stored.submittedBy !== userId) throw forbidden();
+  const content = examineAnswers(version, given, stored.capturedAt);
+  const { corrections } = await trx
+    .selectFrom('earlierAnswers')
+    .select((eb) => eb.fn.countAll().as('corrections'))
+    .where('submissionId', '=', id)
+    .executeTakeFirst();
+  if (stored.status !== 'rejected') {
+    if (corrections > 0 && content.columns?.answers === stored.answers) return;
+    throw conflict('not_rejected', 'Only a rejected submission can be corrected');
+  }
+  const refusal =
+    content.refusal ??
+    refuseStrangePhotos(content, userId, await findUploaders(trx, content.photoUrls));
+  if (refusal) throw refusal;
+
+  const { answers, rejectReason, reviewedBy, reviewedAt } = stored;
+  const earlier = { answers, rejectReason, reviewedBy, reviewedAt, replacedAt: now() };
+  await insertRows(trx, 'earlierAnswers', [
+    { submissionId: id, position: corrections, ...earlier },
+  ]);
+  const changes = { ...content.columns, ...AWAITING_REVIEW };
+  await updateRow(trx, 'submissions', id, changes);
+  await claimPhotos(trx, [{ id, photoUrls: content.photoUrls }]);
+  await afterReceiving(trx, [{ ...stored, ...changes }]);
+};

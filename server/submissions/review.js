@@ -1,0 +1,45 @@
+import { can } from '../../domain/roles.js';
+import { accessToProject } from '../access/roles.js';
+import { now } from '../db/rows.js';
+import { breaksRule, forbidden, notFound } from '../errors.js';
+import { afterReviewing } from './consequences.js';
+
+const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
+
+export const DECISIONS = Object.keys(STATUS_AFTER);
+
+export const AWAITING_REVIEW = {
+  status: 'submitted',
+  rejectReason: null,
+  reviewedBy: null,
+  reviewedAt: null,
+};
+
+const findReviewable = async (trx, userId, ids) => {
+  const rows = await trx.selectFrom('submissions').selectAll().where('id', 'in', ids).execute();
+  for (const projectId of new Set(rows.map((row) => row.projectId))) {
+    if (!can((await accessToProject(trx, userId, projectId)).role, 'review')) throw forbidden();
+  }
+  if (rows.length < new Set(ids).size) throw notFound('submission');
+  return rows;
+};
+
+/** Approves or rejects all of these submissions or none. A decision that already stands is kept. */
+export const reviewSubmissions = async (trx, userId, ids, { decision, reason }) => {
+  const rows = await findReviewable(trx, userId, ids);
+  const status = STATUS_AFTER[decision];
+  const rejectReason = status === 'rejected' ? (reason ?? '').trim() : null;
+  if (rejectReason === '') throw breaksRule('reason_needed', 'Say why it is rejected', 'reason');
+
+  const review = { status, rejectReason, reviewedBy: userId, reviewedAt: now() };
+  const altered = rows.filter((row) => row.status !== status || row.rejectReason !== rejectReason);
+  if (altered.length > 0) {
+    const keys = altered.map(({ seq }) => seq);
+    await trx.updateTable('submissions').set(review).where('seq', 'in', keys).execute();
+  }
+  const moved = rows
+    .filter((row) => row.status !== status)
+    .map((row) => ({ ...row, ...review, previousStatus: row.status }));
+  if (moved.length > 0) await afterReviewing(trx, moved);
+  return rows.map(({ id }) => ({ id, status }));
+};

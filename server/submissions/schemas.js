@@ -1,0 +1,32 @@
+import { versionNumber } from '../forms/schemas.js';
+import * as is from '../http/schemas.js';
+
+export const status = is.oneOf(['submitted', 'approved', 'rejected']);
+
+export const filters = { formId: is.id, status, from: is.date, to: is.date, mine: is.flag };
+
+export const newSubmission = is.object(
+  { formId: is.id, formVersion: versionNumber, answers: is.anyObject, capturedAt: is.timestamp },
+  { id: is.id, taskId: is.orNull(is.id) },
+);
+
+export const submission = is.record({
+  ...newSubmission.properties,
+  projectId: is.id,
+  formName: is.text,
+  status,
+  submittedBy: is.id,
+  submittedByName: is.text,
+  syncedAt: is.timestamp,
+  lat: is.orNull(is.number),
+  lng: is.orNull(is.number),
+  accuracyM: is.orNull(is.number),
+  photoUrls: is.listOf(is.text),
+  clockFlagged: is.flag,
+  mocked: is.flag,
+  rejectReason: is.orNull(is.text),
+  reviewedBy: is.orNull(is.id),
+  reviewedByName: is.orNull(is.text),
+  reviewedAt: is.orNull(is.timestamp),
+  history: is.listOf(is.anyObject),
+});

@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
+import { signedIn } from '../access/permissions.js';
+import { findRow, now } from '../db/rows.js';
+import { breaksRule, forbidden, notFound } from '../errors.js';
+import { readUploadedFile, takesFile } from '../http/files.js';
+import * as is from '../http/schemas.js';
+import { imageTypeOf } from './imageType.js';
+import { photoPath, savePhoto } from './photoFolder.js';
+import { maySeeUpload, recordUploads, urlOfUpload } from './queries.js';
+
+export default async (app) => {
+  const { db, settings } = app;
+  const recordUpload = app.store.gather(recordUploads);
+
+  app.post('/uploads', {
+    config: signedIn,
+    schema: {
+      summary: 'Upload a photo; the same bytes from the same user give the same url',
+      ...takesFile,
+      response: { 201: is.record({ url: is.text }) },
+    },
+    handler: async (request, reply) => {
+      const { userId } = request;
+      const { bytes } = await readUploadedFile(request, MAX_PHOTO_BYTES);
+      const contentType = imageTypeOf(bytes);
+      if (!contentType) {
+        throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
+      }
+      const id = createHash('sha256').update(userId).update(bytes).digest('hex');
+      await savePhoto(settings.photosDir, id, bytes);
+      await recordUpload({ id, userId, contentType, uploadedAt: now() });
+      reply.code(201);
+      return { url: urlOfUpload(id) };
+    },
+  });
+
+  app.get('/uploads/:id', {
+    config: signedIn,
+    schema: {
+      summary: 'Download a photo, given the right to see it or its submission',
+      params: is.object({ id: is.text }),
+      response: { 200: is.fileOf('image/*') },
+    },
+    handler: async ({ userId, params, headers }, reply) => {
+      const upload = await findRow(db, 'uploads', params.id);
+      if (!upload) throw notFound('photo');
+      if (!(await maySeeUpload(db, userId, upload))) throw forbidden();
+      // A cached copy is asked about each time, since the right to see it can end.
+      const etag = `"${upload.id}"`;
+      reply.headers({ etag, 'cache-control': 'private, no-cache' });
+      if (headers['if-none-match'] === etag) return reply.code(304).send();
+      const bytes = await readFile(photoPath(settings.photosDir, upload.id));
+      return reply.type(upload.contentType).send(bytes);
+    },
+  });
+};

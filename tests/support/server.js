@@ -1,0 +1,95 @@
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+// Tests run from the project's root. Jest cannot parse `import.meta`, so the path starts there.
+const CLI = resolve('server/cli.js');
+
+const running = new Set();
+process.once('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+
+/** Runs one statement on the PostgreSQL server that DATABASE_URL names. */
+export const administer = async (statement) => {
+  const { default: pg } = await import('pg');
+  const client = new pg.Client(process.env.DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+};
+
+/** An empty data folder and, when DATABASE_URL is set, an empty database on that server. */
+export const createStorage = async () => {
+  const dataDir = await mkdtemp(join(tmpdir(), 'fieldframe-'));
+  const removeFolder = () => rm(dataDir, { recursive: true, force: true });
+  if (!process.env.DATABASE_URL) return { env: { DATA_DIR: dataDir }, remove: removeFolder };
+  const database = `fieldframe_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${database}`);
+  const url = new URL(process.env.DATABASE_URL);
+  url.pathname = database;
+  return {
+    env: { DATA_DIR: dataDir, DATABASE_URL: url.href },
+    remove: () => administer(`drop database ${database} with (force)`).then(removeFolder),
+  };
+};
+
+const launch = (env, onLog) =>
+  new Promise((started, failed) => {
+    const child = spawn(process.execPath, [CLI, 'serve'], { env: { ...process.env, ...env } });
+    running.add(child);
+    let log = '';
+    const hear = (chunk) => {
+      onLog(String(chunk));
+      log = `${log}${chunk}`.slice(-2000);
+      const url = /listening on (http:[^"]+)/.exec(chunk)?.[1];
+      if (url) started({ child, url });
+    };
+    child.stdout.on('data', hear);
+    child.stderr.on('data', hear);
+    child.once('close', () => {
+      running.delete(child);
+      failed(new Error(`The server did not start:\n${log}`));
+    });
+  });
+
+/**
+ * Starts the real server in its own process, on a free port and empty storage. `settings` are
+ * environment variables; pass another server's `env` to share its storage. `kill` ends the process
+ * and keeps the data, `restart` brings it back at the same address, and `stop` clears up.
+ */
+export const startServer = async (settings = {}) => {
+  const storage = settings.DATA_DIR ? undefined : await createStorage();
+  const env = { HOST: '127.0.0.1', PORT: '0', SCRYPT_COST: '8', ...storage?.env, ...settings };
+  const server = { env, dataDir: env.DATA_DIR, log: '' };
+  let child;
+
+  const start = async (changes) => {
+    const launched = await launch({ ...env, ...changes }, (text) => {
+      server.log += text;
+      if (text.includes('"level":50') && !server.expectsErrors) process.stderr.write(text);
+    });
+    child = launched.child;
+    Object.assign(server, { url: launched.url, pid: child.pid });
+  };
+
+  server.kill = async (signal = 'SIGKILL') => {
+    if (!running.has(child)) return child.exitCode;
+    child.kill(signal);
+    return (await once(child, 'close'))[0];
+  };
+  server.restart = async (changes) => {
+    await server.kill('SIGTERM');
+    await start({ PORT: new URL(server.url).port, ...changes });
+  };
+  server.stop = async () => {
+    await server.kill();
+    await storage?.remove();
+  };
+
+  await start().catch(async (error) => {
+    await storage?.remove();
+    throw error;
+  });
+  return server;
+};
