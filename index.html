@@ -8,11 +8,13 @@
     />
     <meta name="theme-color" content="#92DDF6" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Fieldframe</title>
   </head>
   <body>
     <noscript>Fieldframe needs JavaScript.</noscript>
     <div id="root"></div>
     <script type="module" src="/index.web.js"></script>
+    <script type="module" src="/src/device/serviceWorker.web.js"></script>
   </body>
 </html>

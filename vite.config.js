@@ -1,5 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 
 /**
@@ -41,10 +42,36 @@ const dragInScrolledLists = () => ({
   },
 });
 
+/** Makes the app installable, and writes the service worker that opens it with no network. */
+const offline = () =>
+  VitePWA({
+    injectRegister: false,
+    manifest: {
+      name: 'Fieldframe',
+      short_name: 'Fieldframe',
+      theme_color: '#92DDF6',
+      background_color: '#FFFFFF',
+      icons: [192, 512].flatMap((size) =>
+        ['any', 'maskable'].map((purpose) => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+          purpose,
+        })),
+      ),
+    },
+    // Screens that load on demand are stored too, so that they open offline unvisited.
+    workbox: {
+      globPatterns: ['**/*.{js,css,html,svg,ttf,woff2}'],
+      clientsClaim: true,
+      inlineWorkboxRuntime: true,
+    },
+  });
+
 export default defineConfig({
   base: '/app/',
   cacheDir: '.cache/vite',
-  plugins: [rnw(), dragInScrolledLists(), worklets()],
+  plugins: [rnw(), dragInScrolledLists(), worklets(), offline()],
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,
