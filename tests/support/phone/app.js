@@ -78,7 +78,7 @@ export const driveApp = () => {
     isOpen: () => Boolean(current),
     /** Follows an app link, which starts the app only if it is not running. */
     open: async (path) => {
-      const url = path ? `fieldframe://${path}` : null;
+      const url = path ? `fieldframe://app/${path}` : null;
       await (current && url ? current.emit('url', { url }) : start(url));
     },
     restart: () => start(null),
