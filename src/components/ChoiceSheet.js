@@ -2,6 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import useSearch from '../hooks/useSearch';
 import { t } from '../i18n';
 import { space } from '../themes';
+import Button from './Button';
 import Choice from './Choice';
 import EmptyState from './EmptyState';
 import SearchBox from './SearchBox';
@@ -9,15 +10,24 @@ import Sheet from './Sheet';
 
 const labelOf = (option) => option.label;
 
-/** Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first. */
-const ChoiceSheet = ({ title, options, value, onChange, onClose }) => {
+/**
+ * Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first.
+ * With `multiple`, `value` is a list, `onChange` gets each option tapped, and the sheet stays open.
+ */
+const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => {
   const { query, setQuery, found } = useSearch(options, labelOf);
   const choose = (option) => {
-    onClose();
+    if (!multiple) onClose();
     onChange(option.value);
   };
   return (
-    <Sheet title={title} onClose={onClose} scroll={false} tall>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      scroll={false}
+      tall
+      footer={multiple && <Button title={t('common.done')} onPress={onClose} />}
+    >
       <SearchBox
         value={query}
         onChangeText={setQuery}
@@ -35,10 +45,10 @@ const ChoiceSheet = ({ title, options, value, onChange, onClose }) => {
         ListEmptyComponent={<EmptyState icon='search-off' text={t('common.noMatches')} />}
         renderItem={({ item }) => (
           <Choice
-            role='radio'
+            role={multiple ? 'checkbox' : 'radio'}
             label={item.label}
             hint={item.hint}
-            checked={item.value === value}
+            checked={multiple ? value.includes(item.value) : item.value === value}
             onChange={() => choose(item)}
           />
         )}

@@ -7,9 +7,10 @@ import InputFrame from './InputFrame';
 
 /**
  * An outlined input that takes TextInput's props. `secret` hides a password behind an eye button;
- * `hideLabel` keeps the label for screen readers only; `trailing` sits inside the outline.
+ * `hideLabel` keeps the label for screen readers only; `trailing` sits inside the outline;
+ * `grows` starts as one line and wraps.
  */
-const TextField = ({ label, hideLabel, error, hint, secret, trailing, style, ...input }) => {
+const TextField = ({ label, hideLabel, error, hint, secret, grows, trailing, style, ...input }) => {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   return (
@@ -20,6 +21,7 @@ const TextField = ({ label, hideLabel, error, hint, secret, trailing, style, ...
         placeholderTextColor={colors.muted}
         secureTextEntry={secret && !revealed}
         {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+        multiline={grows}
         {...input}
         onFocus={(event) => {
           setFocused(true);
@@ -29,7 +31,7 @@ const TextField = ({ label, hideLabel, error, hint, secret, trailing, style, ...
           setFocused(false);
           input.onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.lines]}
+        style={[styles.input, input.multiline && styles.lines, grows && styles.growing]}
       />
       {secret && (
         <IconButton
@@ -56,6 +58,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Phones grow a multi-line input by themselves; browsers need `fieldSizing`.
+  growing: { maxHeight: 200, paddingVertical: 15, fieldSizing: 'content' },
   lines: { minHeight: 92, textAlignVertical: 'top' },
 });
 
