@@ -12,6 +12,7 @@ import { describeRoutes } from './http/openapi.js';
 import { setSecurityHeaders } from './http/securityHeaders.js';
 import { checkInput } from './http/validation.js';
 import { notFound } from './errors.js';
+import { createMailer } from './mail/mailer.js';
 import { packagePath } from './package.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
@@ -43,6 +44,7 @@ export const buildServer = async (settings) => {
   app.decorate('settings', settings);
   app.decorate('store', store);
   app.decorate('db', store.db);
+  app.decorate('mailer', await createMailer(app));
   app.addHook('preClose', async () => {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   });

@@ -41,11 +41,32 @@ const readersOf = (env) => {
   };
 };
 
+const readMail = ({ text, url }) => {
+  const smtpUrl = url('SMTP_URL', ['smtp', 'smtps']);
+  return smtpUrl && { smtpUrl, from: text('MAIL_FROM') };
+};
+
+const readOidc = ({ text, url }) => {
+  const issuer = url('OIDC_ISSUER', ['https', 'http']);
+  const clientId = text('OIDC_CLIENT_ID');
+  if (!issuer && !clientId) return undefined;
+  if (!issuer || !clientId) throw new Error('Set both OIDC_ISSUER and OIDC_CLIENT_ID, or neither');
+  if (issuer.startsWith('http:') && !LOOPBACK.test(new URL(issuer).hostname)) {
+    throw new Error('OIDC_ISSUER must start with https:// unless it is on this machine');
+  }
+  return { issuer, clientId, clientSecret: text('OIDC_CLIENT_SECRET'), name: text('OIDC_NAME') };
+};
+
 /** The server's settings, from environment variables. */
 export const readSettings = (env = process.env) => {
   const { text, oneOf, flag, whole, url } = readersOf(env);
   const host = text('HOST') ?? '127.0.0.1';
   const publicUrl = url('PUBLIC_URL', ['https', 'http'])?.replace(/\/+$/, '');
+  const mail = readMail({ text, url });
+  const oidc = readOidc({ text, url });
+  if ((mail || oidc) && !publicUrl && !LOOPBACK.test(host)) {
+    throw new Error('Mail and single sign-on need PUBLIC_URL, for their links to this server');
+  }
   const dataDir = resolve(text('DATA_DIR') ?? join(userDataFolder(env), 'fieldframe'));
   return {
     host,
@@ -60,6 +81,8 @@ export const readSettings = (env = process.env) => {
     tokenSeconds: whole('TOKEN_SECONDS', 1, 86_400, 900),
     scryptCost: whole('SCRYPT_COST', 8, 17, 14),
     googleMapsApiKey: text('GOOGLE_MAPS_API_KEY'),
+    mail,
+    oidc,
     logLevel: oneOf('LOG_LEVEL', LOG_LEVELS) ?? 'info',
   };
 };

@@ -4,7 +4,12 @@ import { insertRows, now } from '../db/rows.js';
 import { ApiError } from '../errors.js';
 import { acceptInvitation } from '../orgs/invitations.js';
 
-export const describeUser = ({ id, name, email }) => ({ id, name, email });
+export const describeUser = ({ id, name, email, passwordHash }) => ({
+  id,
+  name,
+  email,
+  hasPassword: Boolean(passwordHash),
+});
 
 export const findPasswordAccount = (db, email) =>
   db

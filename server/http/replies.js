@@ -2,6 +2,9 @@
 export const originOf = (request) =>
   request.server.settings.publicUrl ?? `${request.protocol}://${request.host}`;
 
+/** The address for links that go to somebody other than the caller, who must not choose it. */
+export const trustedOriginOf = (app) => app.settings.publicUrl ?? app.listeningOrigin;
+
 /**
  * The handler of a create that may be sent twice. `create(trx, userId, body)` gives
  * `{ id, created }`, and `read(trx, userId, id)` gives the record to reply with.

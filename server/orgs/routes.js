@@ -4,6 +4,8 @@ import { inOrg, inOrgOf } from '../access/scopes.js';
 import { secret } from '../accounts/schemas.js';
 import { creating, originOf } from '../http/replies.js';
 import * as is from '../http/schemas.js';
+import { mailInvitations } from '../mail/invitations.js';
+import { language } from '../mail/wording.js';
 import { acceptInvitation, createInvitations } from './invitations.js';
 import { changeMembership, listMemberships, readMemberships } from './memberships.js';
 import { createOrg, listOrgs, readOrg } from './queries.js';
@@ -22,6 +24,7 @@ const membership = is.record({
   status,
   code: is.text,
   link: is.text,
+  emailed: is.flag,
   expiresAt: is.timestamp,
 });
 
@@ -51,20 +54,24 @@ export default async (app) => {
     schema: {
       summary: 'Invite people',
       params: is.byId,
-      body: is.object({
-        invites: is.listOf(is.object({ email: is.emailAddress, role: is.role }), {
-          minItems: 1,
-          maxItems: MAX_INVITES,
-        }),
-      }),
+      body: is.object(
+        {
+          invites: is.listOf(is.object({ email: is.emailAddress, role: is.role }), {
+            minItems: 1,
+            maxItems: MAX_INVITES,
+          }),
+        },
+        { language },
+      ),
       response: { 201: is.record({ items: is.listOf(membership) }) },
     },
-    handler: (request, reply) => {
+    handler: async (request, reply) => {
       reply.code(201);
-      return request.write(async (trx) => {
+      const { items } = await request.write(async (trx) => {
         const ids = await createInvitations(trx, request.params.id, request.body.invites);
         return { items: await readMemberships(trx, ids, originOf(request)) };
       });
+      return { items: await mailInvitations(request, items) };
     },
   });
 

@@ -60,7 +60,7 @@ export default async (app) => {
       version,
       signup: await signupMode(app.db, app.settings),
       googleMapsApiKey: app.settings.googleMapsApiKey ?? null,
-      sso: null,
+      sso: app.settings.oidc ? { name: app.settings.oidc.name ?? null } : null,
     }),
   });
 

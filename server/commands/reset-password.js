@@ -1,0 +1,25 @@
+import { findPasswordAccount } from '../accounts/users.js';
+import { openStore } from '../db/store.js';
+import { createResetLink } from '../passwords/resets.js';
+
+// Longer than a mailed link, since the operator has to pass it on.
+const VALID_HOURS = 24;
+
+export const summary = "Print a link that sets a person's password";
+export const parameters = ['EMAIL'];
+
+export const run = async (settings, email) => {
+  const store = await openStore(settings);
+  try {
+    const user = await findPasswordAccount(store.db, email);
+    if (!user) throw new Error(`Nobody signs in with a password as ${email}`);
+    const origin = settings.publicUrl ?? `http://localhost:${settings.port}`;
+    const wanted = { userId: user.id, origin, validSeconds: VALID_HOURS * 3600 };
+    const link = await store.write((trx) => createResetLink(trx, wanted));
+    process.stdout.write(
+      `Give this link to ${user.email}. It works once, for ${VALID_HOURS} hours.\n${link}\n`,
+    );
+  } finally {
+    await store.close();
+  }
+};
