@@ -11,6 +11,7 @@ import { logRequests } from './http/logging.js';
 import { describeRoutes } from './http/openapi.js';
 import { setSecurityHeaders } from './http/securityHeaders.js';
 import { checkInput } from './http/validation.js';
+import { serveLiveUpdates } from './live/sockets.js';
 import { notFound } from './errors.js';
 import { createMailer } from './mail/mailer.js';
 import { packagePath } from './package.js';
@@ -65,6 +66,7 @@ export const buildServer = async (settings) => {
     matchFilter: /[\\/]routes\.js$/,
     dirNameRoutePrefix: false,
   });
+  await serveLiveUpdates(app);
   return app;
 };
 

@@ -11,6 +11,15 @@ const types = {
     oid === INT8 || oid === NUMERIC ? Number : pg.types.getTypeParser(oid, format),
 };
 
+/** A connection for LISTEN. It is outside the pool, which would never get a broken one back. */
+const openListener = async (options) => {
+  const client = new pg.Client(options);
+  client.on('error', () => {});
+  await client.connect();
+  client.unref();
+  return Object.assign(client, { release: () => client.end() });
+};
+
 /** Opens a pool on a PostgreSQL database. */
 export const openPostgres = (connectionString) => {
   const pool = new pg.Pool({
@@ -25,6 +34,7 @@ export const openPostgres = (connectionString) => {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
     pool,
+    openListener: () => openListener(pool.options),
     reader: db,
     writer: db,
     excludeOtherWriters: (trx) => sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`.execute(trx),

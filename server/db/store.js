@@ -24,7 +24,7 @@ const connect = async ({ databaseUrl, sqliteFile }) =>
 
 /**
  * Opens and migrates the database. `db` reads; `write` and `gather` commit; `events` emits what
- * writes announce; `pool` is there on PostgreSQL only.
+ * writes announce; `pool` and `openListener` are there on PostgreSQL only.
  */
 export const openStore = async (settings) => {
   let connection;
@@ -42,5 +42,6 @@ export const openStore = async (settings) => {
     await idle();
     await connection.close();
   };
-  return { db: connection.reader, pool: connection.pool, write, gather, events, close };
+  const { reader, pool, openListener } = connection;
+  return { db: reader, pool, openListener, write, gather, events, close };
 };

@@ -1,0 +1,66 @@
+import { visibleProjects } from '../access/roles.js';
+import { readPage } from '../db/paging.js';
+import { notFound } from '../errors.js';
+import { describeItem } from './items.js';
+
+const PAGE_SIZE = 100;
+const MAX_COUNTED = 1000;
+const NEWEST_FIRST = { by: { seq: 'number' }, direction: 'desc' };
+
+/** Items quote a project's data, so they are hidden from someone who has left it. */
+const inboxOf = (db, userId) =>
+  db
+    .selectFrom('notifications')
+    .where('notifications.userId', '=', userId)
+    .where('projectId', 'in', visibleProjects(db, userId).select('projects.id'));
+
+/** Read and unread items are two runs of one index, so a page is merged from the top of each. */
+export const listItems = async (db, userId, { read, cursor, limit = PAGE_SIZE }) => {
+  const runs = await Promise.all(
+    (read === undefined ? [false, true] : [read]).map((isRead) => {
+      const run = inboxOf(db, userId).select('seq').where('read', '=', isRead);
+      return readPage(run, { cursor, limit: limit + 1 }, NEWEST_FIRST);
+    }),
+  );
+  const keys = runs.flatMap(({ items }) => items.map(({ seq }) => seq));
+  if (keys.length === 0) return { items: [], next: null };
+  const rows = db.selectFrom('notifications').selectAll().where('seq', 'in', keys);
+  const { items, next } = await readPage(rows, { limit }, NEWEST_FIRST);
+  return { items: items.map(describeItem), next };
+};
+
+/** Counting stops at 1,000, so that a neglected inbox costs no more than a tidy one. */
+export const countUnread = (db, userId) => {
+  const unread = inboxOf(db, userId).select('seq').where('read', '=', false).limit(MAX_COUNTED);
+  return db
+    .selectFrom(unread.as('unread'))
+    .select((eb) => eb.fn.countAll().as('count'))
+    .executeTakeFirst();
+};
+
+const findOwn = (db, userId, id) =>
+  db
+    .selectFrom('notifications')
+    .selectAll()
+    .where((eb) => eb.and({ id, userId }))
+    .executeTakeFirstOrThrow(() => notFound('notification'));
+
+export const markItem = async (trx, userId, id, read) => {
+  const row = await inboxOf(trx, userId)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('notification'));
+  await trx.updateTable('notifications').set({ read }).where('seq', '=', row.seq).execute();
+  return describeItem({ ...row, read });
+};
+
+/** Marks an item and all older ones as read. What came later, unseen, stays unread. */
+export const markReadUpTo = async (trx, userId, id) => {
+  const { seq } = await findOwn(trx, userId, id);
+  await trx
+    .updateTable('notifications')
+    .set({ read: true })
+    .where((eb) => eb.and({ userId, read: false }))
+    .where('seq', '<=', seq)
+    .execute();
+};
