@@ -3,7 +3,7 @@ export const MAX_KEY_LENGTH = 100;
 // Stata cuts variable names at 32 characters; this leaves room for a number at the end.
 const SUGGESTED_LENGTH = 28;
 
-const EXPORT_COLUMNS = [
+export const EXPORT_COLUMNS = [
   'id',
   'formVersion',
   'status',

@@ -2,39 +2,41 @@ import { can } from '../../domain/roles.js';
 import { readPage } from '../db/paging.js';
 import { forbidden } from '../errors.js';
 import { describeSubmission } from './describe.js';
-import { matchingSubmissions } from './filters.js';
+import { BY_CAPTURE, matchingSubmissions } from './filters.js';
 
 const PAGE_SIZE = 250;
-const NEWEST_FIRST = { by: { capturedMs: 'number', seq: 'number' }, direction: 'desc' };
+const NEWEST_FIRST = { by: BY_CAPTURE, direction: 'desc' };
 
 const nameOf = (eb, column) =>
   eb.selectFrom('users').select('name').whereRef('users.id', '=', column);
 
-const withNames = (db) =>
-  db
-    .selectFrom('submissions')
-    .selectAll('submissions')
-    .select((eb) => [
-      nameOf(eb, 'submittedBy').as('submittedByName'),
-      nameOf(eb, 'reviewedBy').as('reviewedByName'),
-      eb
-        .selectFrom('formVersions')
-        .select('name')
-        .whereRef('formVersions.formId', '=', 'submissions.formId')
-        .whereRef('version', '=', 'formVersion')
-        .as('formName'),
-    ]);
+/** Adds the names of the form and the people to a query on submissions. */
+export const withNames = (query) =>
+  query.select((eb) => [
+    nameOf(eb, 'submittedBy').as('submittedByName'),
+    nameOf(eb, 'reviewedBy').as('reviewedByName'),
+    eb
+      .selectFrom('formVersions')
+      .select('name')
+      .whereRef('formVersions.formId', '=', 'submissions.formId')
+      .whereRef('version', '=', 'formVersion')
+      .as('formName'),
+  ]);
 
 export const listSubmissions = async (db, userId, { cursor, limit = PAGE_SIZE, ...filters }) => {
-  const conditions = await matchingSubmissions(db, userId, filters);
-  const query = withNames(db).where((eb) => eb.or(conditions.map((condition) => condition(eb))));
+  const matches = await matchingSubmissions(db, userId, filters);
+  const query = withNames(db.selectFrom('submissions').selectAll()).where((eb) =>
+    eb.or(matches.map(({ condition }) => condition(eb))),
+  );
   const { items, next } = await readPage(query, { cursor, limit }, NEWEST_FIRST);
   return { items: items.map(describeSubmission), next };
 };
 
 /** One submission with its `history` of rejected answers, oldest first, if the caller may see it. */
 export const readSubmission = async (db, { userId, access }, id) => {
-  const row = await withNames(db).where('id', '=', id).executeTakeFirstOrThrow();
+  const row = await withNames(db.selectFrom('submissions').selectAll())
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   if (row.submittedBy !== userId && !can(access.role, 'viewAllSubmissions')) throw forbidden();
   const earlier = await db
     .selectFrom('earlierAnswers')

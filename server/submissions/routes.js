@@ -82,7 +82,7 @@ export default async (app) => {
     ),
     schema: {
       summary: 'List submissions, the latest captured first',
-      querystring: is.listQuery({ projectId: is.id, ...filters }),
+      querystring: is.listQuery({ projectId: is.id, onMap: is.flag, ...filters }),
       response: { 200: is.pageOf(submission) },
     },
     handler: ({ userId, query }) => listSubmissions(app.db, userId, query),

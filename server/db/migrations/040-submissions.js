@@ -39,14 +39,12 @@ export const up = async (db) => {
       'version',
     ])
     .execute();
-  for (const filter of [
-    ['projectId'],
-    ['projectId', 'status'],
-    ['formId'],
-    ['formId', 'status'],
-    ['submittedBy'],
-  ]) {
-    await addIndex(db, 'submissions', [...filter, 'capturedMs', 'seq']);
+  // Every filter has an index in list order, and the map reads nothing but an index.
+  const order = ['capturedMs', 'seq'];
+  await addIndex(db, 'submissions', ['submittedBy', ...order]);
+  for (const owner of ['projectId', 'formId']) {
+    await addIndex(db, 'submissions', [owner, ...order]);
+    await addIndex(db, 'submissions', [owner, 'status', ...order, 'lat', 'lng']);
   }
 
   await db.schema

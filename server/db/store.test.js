@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { administer, createStorage } from '../../tests/support/server.js';
+import { readSettings } from '../settings.js';
+import { announce } from './commits.js';
+import { isPostgres } from './dialect.js';
+import { asOutage } from './outages.js';
+import { insertRows, now } from './rows.js';
+import { openStore } from './store.js';
+
+const storeFor = async (t) => {
+  const storage = await createStorage();
+  const store = await openStore(readSettings(storage.env));
+  t.after(() => store.close().then(storage.remove));
+  return store;
+};
+
+const addUser = (trx, id, name = id) =>
+  insertRows(trx, 'users', [{ id, name, email: id, createdAt: now() }]);
+const usersIn = async ({ db }) =>
+  (await db.selectFrom('users').select('id').orderBy('id').execute()).map(({ id }) => id);
+
+test('writes share a commit, and one that fails undoes only itself', async (t) => {
+  const store = await storeFor(t);
+  const [heard, transactions] = [[], new Set()];
+  store.events.on('added', (id) => heard.push(id));
+  const add = (...ids) =>
+    store.write(async (trx) => {
+      transactions.add(trx);
+      for (const id of ids) {
+        announce(trx, 'added', id);
+        await addUser(trx, id);
+      }
+    });
+  const outcomes = await Promise.allSettled([add('a'), add('b', 'a'), add('c')]);
+  assert.deepEqual(outcomes.map(({ status }) => status), ['fulfilled', 'rejected', 'fulfilled']);
+  assert.deepEqual([await usersIn(store), heard, transactions.size], [['a', 'c'], ['a', 'c'], 1]);
+});
+
+test('readers and listeners see a write only once it is committed', async (t) => {
+  const store = await storeFor(t);
+  let isHeard = false;
+  store.events.on('added', () => {
+    isHeard = true;
+  });
+  await store.write(async (trx) => {
+    await addUser(trx, 'a');
+    announce(trx, 'added');
+    assert.deepEqual([await usersIn(store), isHeard], [[], false]);
+  });
+  assert.deepEqual([await usersIn(store), isHeard], [['a'], true]);
+});
+
+test('gathered items go in one call, and each gets its own result', async (t) => {
+  const store = await storeFor(t);
+  const calls = [];
+  const double = store.gather(async (trx, items) => {
+    calls.push(items);
+    return items.map((item) => item * 2);
+  });
+  assert.deepEqual([await Promise.all([1, 2, 3].map(double)), await double(4)], [[2, 4, 6], 8]);
+  assert.deepEqual(calls, [[1, 2, 3], [4]]);
+});
+
+/** Makes a write fail as an outage would: a lost connection, or a database that cannot grow. */
+const sufferOutage = async (trx) => {
+  if (isPostgres(trx)) {
+    const { rows } = await sql`select pg_backend_pid() as pid`.execute(trx);
+    await administer(`select pg_terminate_backend(${rows[0].pid}, 5000)`);
+  } else await sql`pragma max_page_count = 1`.execute(trx);
+  await addUser(trx, 'large', 'x'.repeat(1_000_000));
+};
+
+test('an outage is a 503 or 507, acknowledges only what is stored, and passes', async (t) => {
+  const store = await storeFor(t);
+  const [neighbour, struck] = await Promise.allSettled([
+    store.write((trx) => addUser(trx, 'neighbour')),
+    store.write(sufferOutage),
+  ]);
+  assert.equal(asOutage(struck.reason).status, isPostgres(store.db) ? 503 : 507);
+  assert.deepEqual(await usersIn(store), neighbour.status === 'fulfilled' ? ['neighbour'] : []);
+  await store.write((trx) => addUser(trx, 'after'));
+  assert.ok((await usersIn(store)).includes('after'));
+});

@@ -1,0 +1,25 @@
+import { needs } from '../access/permissions.js';
+import { ifGiven, inProject, inProjectOf } from '../access/scopes.js';
+import { sendCsv } from '../http/csv.js';
+import * as is from '../http/schemas.js';
+import { filters } from '../submissions/schemas.js';
+import { exportSubmissions } from './submissionsCsv.js';
+
+export default async (app) => {
+  app.get('/submissions.csv', {
+    config: needs(
+      'viewReports',
+      ifGiven(inProject('query.projectId')),
+      ifGiven(inProjectOf('forms', 'query.formId')),
+    ),
+    schema: {
+      summary: 'Export submissions, the earliest captured first',
+      querystring: is.object({}, { projectId: is.id, ...filters }),
+      response: { 200: is.fileOf('text/csv') },
+    },
+    handler: async ({ userId, query }, reply) => {
+      const { columns, chunks } = await exportSubmissions(app.db, userId, query);
+      return sendCsv(reply, 'submissions.csv', columns, chunks);
+    },
+  });
+};

@@ -1,0 +1,82 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
+import { readPage } from '../db/paging.js';
+import { contentOf } from '../forms/versions.js';
+import { csvLine } from '../http/csv.js';
+import { BY_CAPTURE, matchingSubmissions } from '../submissions/filters.js';
+import { columnsFor } from './columns.js';
+
+// Small enough that other requests wait only a few milliseconds between chunks.
+const CELLS_PER_CHUNK = 16_000;
+
+const OLDEST_FIRST = { by: BY_CAPTURE, direction: 'asc' };
+const ALSO_READ = ['seq', 'capturedMs', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
+
+const readVersions = async (db, projectIds, formId) => {
+  if (projectIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('formVersions')
+    .innerJoin('forms', 'forms.id', 'formVersions.formId')
+    .select(['formId', 'name', 'fields', 'sections'])
+    .where('projectId', 'in', projectIds)
+    .where('publishedAt', 'is not', null)
+    .where((eb) => eb.and({ formId }))
+    .orderBy('forms.createdAt')
+    .orderBy('version')
+    .execute();
+  return rows.map((row) => ({ ...row, ...contentOf(row) }));
+};
+
+const learnNames = async (db, names, rows) => {
+  const unknown = [...new Set(rows.map((row) => row.submittedBy))].filter((id) => !names.has(id));
+  if (unknown.length === 0) return;
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('id', 'in', unknown)
+    .execute();
+  for (const { id, name } of users) names.set(id, name);
+};
+
+/** The `columns` and the `chunks` of lines for the submissions that a user may export. */
+export const exportSubmissions = async (db, userId, filters) => {
+  const matches = await matchingSubmissions(db, userId, filters, 'viewReports');
+  // Later records stay out, since they may use a version whose columns the header lacks.
+  const { lastSeq } = await db
+    .selectFrom('submissions')
+    .select((eb) => eb.fn.max('seq').as('lastSeq'))
+    .executeTakeFirst();
+  const versions = await readVersions(
+    db,
+    matches.map(({ projectId }) => projectId),
+    filters.formId,
+  );
+  const { names, valuesOf } = columnsFor(versions);
+  const formNames = new Map(versions.map(({ formId, name }) => [formId, name]));
+  const userNames = new Map();
+  const limit = Math.ceil(CELLS_PER_CHUNK / names.length);
+
+  const lineOf = (row) => {
+    row.formName = formNames.get(row.formId);
+    row.submittedByName = userNames.get(row.submittedBy);
+    return row.seq <= lastSeq ? csvLine(valuesOf(row)) : '';
+  };
+
+  async function* chunks() {
+    for (const { condition } of matches) {
+      const query = db
+        .selectFrom('submissions')
+        .select([...EXPORT_COLUMNS, ...ALSO_READ, 'answers'])
+        .where(condition);
+      let cursor;
+      do {
+        const { items, next } = await readPage(query, { cursor, limit }, OLDEST_FIRST);
+        await learnNames(db, userNames, items);
+        yield items.map(lineOf).join('');
+        await nextTurn();
+        cursor = next;
+      } while (cursor);
+    }
+  }
+  return { columns: names, chunks: chunks() };
+};

@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { signUp } from '../../tests/support/serverSeed.js';
+import { refused, serverForFile } from '../../tests/support/serverTest.js';
+
+const server = await serverForFile();
+
+test('a bad body gets a clear refusal and stores nothing', async () => {
+  const person = await signUp(server);
+  const post = (text, headers) => person.send('POST', '/orgs', Buffer.from(text), headers);
+  for (const [text, message] of [
+    ['{"name": "Cut', /not valid JSON/],
+    ['{"name": "x", "__proto__": {"admin": true}}', /not valid JSON/],
+    ['', /name is required/],
+    ['null', /body must be object/],
+    ['["x"]', /body must be object/],
+    ['{"name": 12}', /name must be string/],
+    ['{"name": ["x"]}', /name must be string/],
+    ['{"name": "x", "id": "12"}', /id must be a valid uuid/],
+  ]) {
+    assert.match((await refused(post(text), 400, 'malformed')).message, message);
+  }
+  await refused(post('<name/>', { 'content-type': 'text/xml' }), 400, 'malformed');
+  await refused(post('not gzip', { 'content-encoding': 'gzip' }), 400, 'malformed');
+  await refused(post(JSON.stringify({ name: 'x'.repeat(201) })), 422, 'invalid');
+  const huge = JSON.stringify({ name: 'x'.repeat(1_100_000) });
+  assert.match((await refused(post(huge), 413, 'too_large')).message, /1048576 bytes/);
+  await refused(post(gzipSync(huge), { 'content-encoding': 'gzip' }), 413, 'too_large');
+  assert.deepEqual((await person.get('/orgs')).items, []);
+});
+
+test('a bad address gets the same shape of error', async () => {
+  const person = await signUp(server);
+  await refused(person.send('GET', '/nothing'), 404, 'not_found');
+  await refused(person.send('GET', '/projects/not-an-id'), 404, 'not_found');
+  for (const path of ['/projects/%E0%A4%A', '/projects/a%00', '/forms?projectId=a&projectId=b']) {
+    await refused(person.send('GET', path), 400, 'malformed');
+  }
+});
+
+test('text stays as typed, less what no database can store', async () => {
+  const person = await signUp(server);
+  const name = `'); drop table orgs; -- <b>"مياه" 💧 \\u0000`;
+  assert.equal((await person.post('/orgs', { name })).name, name);
+  assert.equal((await person.post('/orgs', { name: 'a\0b\ud83d' })).name, 'ab\ufffd');
+});
+
+test('replies carry security headers, which admit Google only with a maps key', async () => {
+  const person = await signUp(server);
+  const { headers } = await person.send('GET', '/health');
+  assert.equal(headers['x-content-type-options'], 'nosniff');
+  assert.match(headers['content-security-policy'], /script-src 'self';.*img-src 'self' blob:/);
+  assert.doesNotMatch(headers['content-security-policy'], /https:|upgrade/);
+  assert.equal((await person.send('GET', '/')).headers.location, '/app/');
+
+  await server.restart({ GOOGLE_MAPS_API_KEY: 'test-key' });
+  const config = await person.send('GET', '/config');
+  assert.equal(config.body.googleMapsApiKey, 'test-key');
+  assert.match(config.headers['content-security-policy'], /script-src [^;]*googleapis\.com/);
+});

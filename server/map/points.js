@@ -1,0 +1,104 @@
+import { sql } from 'kysely';
+import { malformed } from '../errors.js';
+import { matchingSubmissions } from '../submissions/filters.js';
+import { withNames } from '../submissions/reading.js';
+
+const MAX_FEATURES = 2000;
+// Cells to a side. It keeps a reply near 250 kB even when most cells hold a single point.
+const GRID = 30;
+
+const DETAILS = ['id', 'status', 'capturedAt', 'accuracyM'];
+
+const readBox = (text) => {
+  const edges = text.split(',').map((part) => (part.trim() === '' ? NaN : Number(part)));
+  const [west, south, east, north] = edges;
+  if (edges.length !== 4 || !edges.every((edge) => Math.abs(edge) <= 360) || south > north) {
+    throw malformed('bbox must be four numbers: west,south,east,north');
+  }
+  return { west, south, east, north };
+};
+
+/** Longitudes as they run across the box, which may cross the 180th meridian. */
+const eastwards = (box) =>
+  box && box.west > box.east
+    ? sql`(case when lng < ${box.west} then lng + 360 else lng end)`
+    : sql`lng`;
+
+const within = (box) => (eb) => {
+  if (!box) return eb.and([]);
+  const sides = [eb('lng', '>=', box.west), eb('lng', '<=', box.east)];
+  return eb.and([
+    eb.between('lat', box.south, box.north),
+    box.west > box.east ? eb.or(sides) : eb.and(sides),
+  ]);
+};
+
+const wrapped = (lng) => (lng > 180 ? lng - 360 : lng);
+const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
+
+const feature = (lng, lat, properties) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [lng, lat] },
+  properties,
+});
+
+const readSingles = async (query) => {
+  const rows = await withNames(query.select(['lat', 'lng', ...DETAILS]))
+    .orderBy('capturedMs', 'desc')
+    .limit(MAX_FEATURES)
+    .execute();
+  return rows.map(({ lat, lng, reviewedByName, ...details }) => feature(lng, lat, details));
+};
+
+const extentOf = (x) => [
+  sql`count(*)`.as('count'),
+  sql`min(${x})`.as('west'),
+  sql`min(lat)`.as('south'),
+  sql`max(${x})`.as('east'),
+  sql`max(lat)`.as('north'),
+];
+
+const readCells = (query, x, { west, south, east, north }) => {
+  const place = (value, low, high) =>
+    sql`floor((${value} - ${low}) * ${GRID / (high - low + 1e-7)})`;
+  return query
+    .select([
+      sql`${place(sql`lat`, south, north)} * ${GRID} + ${place(x, west, east)}`.as('cell'),
+      ...extentOf(x),
+      sql`avg(${x})`.as('x'),
+      sql`avg(lat)`.as('y'),
+      sql`max(seq)`.as('last'),
+    ])
+    .groupBy('cell')
+    .execute();
+};
+
+const clusterOf = ({ count, x, y, west, south, east, north }) => ({
+  ...feature(toMetre(wrapped(x)), toMetre(y), { count }),
+  bbox: [wrapped(west), south, wrapped(east), north].map(
+    // Rounded outwards, so that asking for this box finds every point of the cluster.
+    (edge, index) => (index < 2 ? Math.floor(edge * 1e5) : Math.ceil(edge * 1e5)) / 1e5,
+  ),
+});
+
+/** A project's points as GeoJSON. Past the limit, those that share a grid cell become a cluster. */
+export const readMap = async (db, userId, { bbox, ...filters }) => {
+  const box = bbox === undefined ? undefined : readBox(bbox);
+  const [match] = await matchingSubmissions(db, userId, { ...filters, onMap: true });
+  const collection = (features) => ({ type: 'FeatureCollection', features });
+  if (!match) return collection([]);
+
+  const points = db.selectFrom('submissions').where(match.condition).where(within(box));
+  const x = eastwards(box);
+  const extent = await points.select(extentOf(x)).executeTakeFirst();
+  if (extent.count <= MAX_FEATURES) return collection(await readSingles(points));
+
+  const cells = await readCells(points, x, extent);
+  const clusters = cells.filter(({ count }) => count > 1).sort((a, b) => b.count - a.count);
+  const alone = cells.filter(({ count }) => count === 1).map(({ last }) => last);
+  const singles =
+    alone.length > 0
+      ? await readSingles(db.selectFrom('submissions').where('seq', 'in', alone))
+      : [];
+  return collection([...clusters.map(clusterOf), ...singles]);
+};

@@ -1,0 +1,19 @@
+import { needs } from '../access/permissions.js';
+import { inProject } from '../access/scopes.js';
+import * as is from '../http/schemas.js';
+import { filters } from '../submissions/schemas.js';
+import { readMap } from './points.js';
+
+export default async (app) => {
+  app.get('/projects/:id/map', {
+    config: needs('viewProject', inProject()),
+    schema: {
+      summary: 'Submission points as GeoJSON, without the rejected unless `status` asks for them',
+      params: is.byId,
+      querystring: is.object({}, { bbox: is.text, ...filters }),
+      response: { 200: is.record({ type: is.text, features: is.listOf(is.anyObject) }) },
+    },
+    handler: ({ userId, params, query }) =>
+      readMap(app.db, userId, { ...query, projectId: params.id }),
+  });
+};
