@@ -34,7 +34,10 @@ test('writes share a commit, and one that fails undoes only itself', async (t) =
       }
     });
   const outcomes = await Promise.allSettled([add('a'), add('b', 'a'), add('c')]);
-  assert.deepEqual(outcomes.map(({ status }) => status), ['fulfilled', 'rejected', 'fulfilled']);
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
   assert.deepEqual([await usersIn(store), heard, transactions.size], [['a', 'c'], ['a', 'c'], 1]);
 });
 

@@ -7,7 +7,8 @@ const team = await seedTeam(await serverForFile());
 const { manager, field, project } = team;
 
 const question = (details) => ({ key: 'village', label: 'Village', type: 'text', ...details });
-const create = (fields) => manager.send('POST', '/forms', { projectId: project.id, name: 'x', fields });
+const create = (fields) =>
+  manager.send('POST', '/forms', { projectId: project.id, name: 'x', fields });
 const save = ({ id, name, revision }, fields) =>
   manager.send('PUT', `/forms/${id}/draft`, { name, revision, fields });
 const act = (form, action, body) => manager.send('POST', `/forms/${form.id}/${action}`, body);
@@ -51,7 +52,10 @@ test('of two saves from one revision, one wins and the other is told', async () 
 });
 
 test('an incomplete draft saves, and publishing names each field at fault', async () => {
-  const { body } = await create([question({ label: ' ' }), question({ key: 'n', type: 'number', min: 5, max: 1 })]);
+  const { body } = await create([
+    question({ label: ' ' }),
+    question({ key: 'n', type: 'number', min: 5, max: 1 }),
+  ]);
   const { fields } = await refused(act(body, 'publish'), 422, 'invalid_form');
   assert.deepEqual(Object.keys(fields).sort(), ['n', 'village']);
   await refused(act((await create([])).body, 'publish'), 422, 'invalid_form');
@@ -62,7 +66,10 @@ test('a key keeps its type, even after a version without it', async () => {
   await save(first, [question({ key: 'other' })]);
   await save((await act(first, 'publish')).body, [question({ type: 'number' })]);
   const { problems } = await refused(act(first, 'publish'), 422, 'invalid_form');
-  assert.deepEqual(problems.map(({ code }) => code), ['typeChanged']);
+  assert.deepEqual(
+    problems.map(({ code }) => code),
+    ['typeChanged'],
+  );
 });
 
 test('discarding goes back to the published version, or deletes a form that has none', async () => {
@@ -83,7 +90,8 @@ test('a retired form still accepts records, and can be reopened', async () => {
 });
 
 test('a form past a limit is refused with that limit, and one just under it is kept', async () => {
-  const many = (length, details) => Array.from({ length }, (_, n) => question({ key: `q${n}`, ...details }));
+  const many = (length, details) =>
+    Array.from({ length }, (_, n) => question({ key: `q${n}`, ...details }));
   assert.match((await refused(create(many(2001)), 422, 'invalid_form')).message, /2000/);
   const heavy = many(2000, { hint: 'x'.repeat(1000) });
   assert.match((await refused(create(heavy), 413, 'too_large')).message, /2 MB/);

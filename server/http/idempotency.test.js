@@ -16,7 +16,9 @@ test('copies that reach two processes at once do the work once, and all get its 
   const key = newKey();
   const body = { orgId: org.id, name: 'Once' };
   const replies = await Promise.all(
-    Array.from({ length: 10 }, (_, n) => [admin, twin][n % 2].send('POST', '/portfolios', body, key)),
+    Array.from({ length: 10 }, (_, n) =>
+      [admin, twin][n % 2].send('POST', '/portfolios', body, key),
+    ),
   );
   for (const reply of replies) {
     assert.deepEqual(

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { addPerson, publishForm, recordFor, seedProject, seedTeam, signUp, submit } from '../../tests/support/serverSeed.js';
+import {
+  addPerson,
+  publishForm,
+  recordFor,
+  seedProject,
+  seedTeam,
+  signUp,
+  submit,
+} from '../../tests/support/serverSeed.js';
 import { idsOf, refused, serverForFile } from '../../tests/support/serverTest.js';
 import { openStore } from '../db/store.js';
 import { readSettings } from '../settings.js';
@@ -56,7 +64,11 @@ test('a replaced, withdrawn or expired code is refused', async (t) => {
   const store = await openStore(readSettings(server.env));
   t.after(store.close);
   await store.write((trx) =>
-    trx.updateTable('memberships').set({ codeExpiresAt: '2020-01-01' }).where('id', '=', expired.id).execute(),
+    trx
+      .updateTable('memberships')
+      .set({ codeExpiresAt: '2020-01-01' })
+      .where('id', '=', expired.id)
+      .execute(),
   );
   for (const { code } of [replaced, withdrawn, expired]) {
     await refused(accept(person, code), 422, 'invalid_invitation');
@@ -68,7 +80,8 @@ test('a replaced, withdrawn or expired code is refused', async (t) => {
 test('only admins see the codes of pending invitations', async () => {
   const team = await seedTeam(server);
   const { code } = await invite(team, 'next@example.org', 'admin');
-  const listFor = async (person) => JSON.stringify(await person.get(`/orgs/${team.org.id}/members`));
+  const listFor = async (person) =>
+    JSON.stringify(await person.get(`/orgs/${team.org.id}/members`));
   assert.ok((await listFor(team.admin)).includes(code));
   assert.ok(!(await listFor(team.manager)).includes(code));
   assert.ok((await listFor(team.manager)).includes('next@example.org'));

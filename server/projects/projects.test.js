@@ -27,7 +27,10 @@ test('admins see every project, and others only their own', async () => {
   const team = await seedTeam(server);
   const second = await team.manager.post('/projects', projectIn(team));
   await seedProject(server);
-  assert.deepEqual(idsOf(await readAll(team.admin, '/projects?limit=1')), [team.project.id, second.id]);
+  assert.deepEqual(idsOf(await readAll(team.admin, '/projects?limit=1')), [
+    team.project.id,
+    second.id,
+  ]);
   assert.deepEqual(idsOf((await team.officer.get('/projects')).items), [team.project.id]);
   await refused(team.officer.send('GET', `/projects/${second.id}`), 403, 'forbidden');
 
@@ -46,7 +49,11 @@ test('a change that breaks a rule is refused by name, and changes nothing', asyn
     [{ portfolioId: others.portfolio.id }, 'other_organisation'],
     [{ memberIds: [others.admin.id] }, 'not_a_member'],
   ]) {
-    const error = await refused(team.admin.send('PATCH', path, { name: 'New', ...change }), 422, code);
+    const error = await refused(
+      team.admin.send('PATCH', path, { name: 'New', ...change }),
+      422,
+      code,
+    );
     assert.deepEqual(Object.keys(error.fields), Object.keys(change));
   }
   assert.deepEqual(await team.admin.get(path), team.project);

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { makeJpeg, publishForm, recordFor, seedProject, seedTeam, submit, uploadPhoto } from '../../tests/support/serverSeed.js';
+import {
+  makeJpeg,
+  publishForm,
+  recordFor,
+  seedProject,
+  seedTeam,
+  submit,
+  uploadPhoto,
+} from '../../tests/support/serverSeed.js';
 import { idsOf, readAll, refused, serverForFile } from '../../tests/support/serverTest.js';
 import { isWrongClock } from './clock.js';
 
@@ -34,7 +42,12 @@ test('answers are checked against their version, field by field', async () => {
   assert.deepEqual(Object.keys(fields).sort(), ['households', 'stray', 'village', 'working']);
   assert.match(fields.households, /between 0 and 100/);
   await refused(post(recordFor(form, undefined, { formId: randomUUID() })), 404, 'not_found');
-  for (const capturedAt of ['2026-03-01', '2026-03-01T10:00:00', '2026-02-30T10:00:00Z', '2016-12-31T23:59:60Z']) {
+  for (const capturedAt of [
+    '2026-03-01',
+    '2026-03-01T10:00:00',
+    '2026-02-30T10:00:00Z',
+    '2016-12-31T23:59:60Z',
+  ]) {
     await refused(post(recordFor(form, undefined, { capturedAt })), 400, 'malformed');
   }
   assert.deepEqual(await storedIds(form), []);
@@ -46,7 +59,10 @@ test('copies that arrive together make one row, and other content under its id i
   const copies = await Promise.all(Array.from({ length: 8 }, () => post(record)));
   assert.deepEqual(copies.map(({ status }) => status).sort(), [...Array(7).fill(200), 201]);
   for (const { body } of copies) assert.deepEqual(body, copies[0].body);
-  assert.equal((await post({ ...record, answers: { households: 3, village: 'Kibera' } })).status, 200);
+  assert.equal(
+    (await post({ ...record, answers: { households: 3, village: 'Kibera' } })).status,
+    200,
+  );
   await refused(post({ ...record, answers: { village: 'Elsewhere' } }), 409, 'id_taken');
   await refused(post(record, officer), 409, 'id_taken');
   assert.deepEqual(await storedIds(form), [record.id]);
@@ -57,10 +73,20 @@ test('a batch is stored in order, and each record is judged by itself', async ()
   const foreign = await publishForm(await seedProject(server));
   const capturedAt = new Date().toISOString();
   const [first, last] = [1, 2].map(() => recordFor(form, undefined, { capturedAt }));
-  const items = [first, recordFor(form, {}), { id: randomUUID() }, recordFor(foreign, {}), first, last];
+  const items = [
+    first,
+    recordFor(form, {}),
+    { id: randomUUID() },
+    recordFor(foreign, {}),
+    first,
+    last,
+  ];
   const reply = await field.post('/submissions/batch', { items });
   assert.deepEqual(idsOf(reply.items), idsOf(items));
-  assert.deepEqual(reply.items.map(({ status }) => status), [201, 422, 400, 403, 200, 201]);
+  assert.deepEqual(
+    reply.items.map(({ status }) => status),
+    [201, 422, 400, 403, 200, 201],
+  );
   assert.deepEqual(Object.keys(reply.items[1].error.fields), ['village']);
   assert.deepEqual(await storedIds(form), [last.id, first.id]);
   const tooMany = field.send('POST', '/submissions/batch', { items: Array(101).fill(first) });
@@ -69,20 +95,28 @@ test('a batch is stored in order, and each record is judged by itself', async ()
 
 test('many full batches at once are all stored', async () => {
   const form = await publishForm(team);
-  const batches = Array.from({ length: 25 }, () => Array.from({ length: 100 }, () => recordFor(form)));
+  const batches = Array.from({ length: 25 }, () =>
+    Array.from({ length: 100 }, () => recordFor(form)),
+  );
   await Promise.all(batches.map((items) => field.post('/submissions/batch', { items })));
   assert.deepEqual((await storedIds(form)).sort(), idsOf(batches.flat()).sort());
 });
 
 test('a wrong clock is accepted and flagged', async () => {
   const form = await publishForm(team);
-  const { clockFlagged } = await submit(field, form, undefined, { capturedAt: '1980-01-06T00:00:00Z' });
+  const { clockFlagged } = await submit(field, form, undefined, {
+    capturedAt: '1980-01-06T00:00:00Z',
+  });
   assert.equal(clockFlagged, true);
 
   const project = { startDate: '2026-03-15', timeZone: 'Africa/Nairobi' };
-  const isWrong = (time) => isWrongClock(Date.parse(time), Date.parse('2026-06-01T12:00:00Z'), project);
+  const isWrong = (time) =>
+    isWrongClock(Date.parse(time), Date.parse('2026-06-01T12:00:00Z'), project);
   assert.deepEqual(['2026-06-02T12:00:00Z', '2026-06-02T12:00:01Z'].map(isWrong), [false, true]);
-  assert.deepEqual(['2025-03-15T00:00:00+03:00', '2025-03-14T23:59:59+03:00'].map(isWrong), [false, true]);
+  assert.deepEqual(['2025-03-15T00:00:00+03:00', '2025-03-14T23:59:59+03:00'].map(isWrong), [
+    false,
+    true,
+  ]);
 });
 
 test('killing the server during ingest loses no acknowledged record or photo', async () => {
@@ -108,7 +142,10 @@ test('killing the server during ingest loses no acknowledged record or photo', a
   }
 
   const stored = new Set(await storedIds(form));
-  assert.deepEqual(records.filter(({ id }) => !stored.has(id)), []);
+  assert.deepEqual(
+    records.filter(({ id }) => !stored.has(id)),
+    [],
+  );
   for (const [url, bytes] of photos) assert.ok((await field.send('GET', url)).bytes.equals(bytes));
   for (const record of attempted) {
     assert.equal((await post(record)).status, stored.has(record.id) ? 200 : 201);

@@ -13,12 +13,22 @@ test('any filters, at any page size, give the visible records, latest first', as
   const { admin, officer, field } = near;
   const { portfolioId, startDate, endDate } = near.project;
   const details = { portfolioId, startDate, endDate, name: 'Far', timeZone: 'Pacific/Pago_Pago' };
-  const far = { admin, project: await admin.post('/projects', { ...details, memberIds: [field.id] }) };
+  const far = {
+    admin,
+    project: await admin.post('/projects', { ...details, memberIds: [field.id] }),
+  };
   const forms = [await publishForm(near), await publishForm(near), await publishForm(far)];
-  const zones = Object.fromEntries([near, far].map(({ project }) => [project.id, project.timeZone]));
+  const zones = Object.fromEntries(
+    [near, far].map(({ project }) => [project.id, project.timeZone]),
+  );
 
   const records = [];
-  const plan = fc.tuple(fc.constantFrom(...forms), fc.constantFrom(admin, field), fc.nat(72), fc.boolean());
+  const plan = fc.tuple(
+    fc.constantFrom(...forms),
+    fc.constantFrom(admin, field),
+    fc.nat(72),
+    fc.boolean(),
+  );
   for (const [form, author, hour, approved] of fc.sample(plan, { seed: 5, numRuns: 60 })) {
     const capturedAt = new Date(Date.UTC(2026, 2, 1, hour)).toISOString();
     const record = await submit(author, form, undefined, { capturedAt });
@@ -40,19 +50,23 @@ test('any filters, at any page size, give the visible records, latest first', as
     },
     { requiredKeys: ['limit'] },
   );
-  const property = fc.asyncProperty(fc.constantFrom(admin, officer, field), anyFilters, async (person, filters) => {
-    const { from = '0', to = '9', mine, limit, ...equal } = filters;
-    const expected = records
-      .filter((record) => Object.keys(equal).every((name) => record[name] === equal[name]))
-      .filter(({ submittedBy }) => !(mine || person === field) || submittedBy === person.id)
-      .filter(({ projectId }) => person !== officer || projectId === near.project.id)
-      .filter(({ projectId, capturedAt }) => {
-        const captured = dayIn(zones[projectId], capturedAt);
-        return captured >= from && captured <= to;
-      });
-    const listed = await readAll(person, `/submissions?${new URLSearchParams(filters)}`);
-    assert.deepEqual(idsOf(listed), idsOf(expected));
-  });
+  const property = fc.asyncProperty(
+    fc.constantFrom(admin, officer, field),
+    anyFilters,
+    async (person, filters) => {
+      const { from = '0', to = '9', mine, limit, ...equal } = filters;
+      const expected = records
+        .filter((record) => Object.keys(equal).every((name) => record[name] === equal[name]))
+        .filter(({ submittedBy }) => !(mine || person === field) || submittedBy === person.id)
+        .filter(({ projectId }) => person !== officer || projectId === near.project.id)
+        .filter(({ projectId, capturedAt }) => {
+          const captured = dayIn(zones[projectId], capturedAt);
+          return captured >= from && captured <= to;
+        });
+      const listed = await readAll(person, `/submissions?${new URLSearchParams(filters)}`);
+      assert.deepEqual(idsOf(listed), idsOf(expected));
+    },
+  );
   await fc.assert(property, { seed: 5, numRuns: 200 });
 });
 
@@ -65,7 +79,13 @@ test("a field user cannot open a colleague's record", async () => {
 test('a bad limit, cursor or date is refused', async () => {
   const { admin } = await seedTeam(server);
   const wrongCursor = Buffer.from('["a","b"]').toString('base64url');
-  for (const query of ['limit=1001', 'limit=0', 'cursor=x', `cursor=${wrongCursor}`, 'from=1/3/26']) {
+  for (const query of [
+    'limit=1001',
+    'limit=0',
+    'cursor=x',
+    `cursor=${wrongCursor}`,
+    'from=1/3/26',
+  ]) {
     await refused(admin.send('GET', `/submissions?${query}`), 400, 'malformed');
   }
 });

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { publishForm, recordFor, seedProject, seedTeam, submit, uploadPhoto } from '../../tests/support/serverSeed.js';
+import {
+  publishForm,
+  recordFor,
+  seedProject,
+  seedTeam,
+  submit,
+  uploadPhoto,
+} from '../../tests/support/serverSeed.js';
 import { idsOf, refused, serverForFile } from '../../tests/support/serverTest.js';
 
 const server = await serverForFile();
@@ -10,11 +17,13 @@ const form = await publishForm(team);
 
 const review = ({ id }, decision, reason, person = officer) =>
   person.send('POST', `/submissions/${id}/review`, { decision, reason });
-const correct = ({ id }, answers, person = field) => person.send('PUT', `/submissions/${id}`, { answers });
+const correct = ({ id }, answers, person = field) =>
+  person.send('PUT', `/submissions/${id}`, { answers });
 
 test('a review records who and when, needs a reason to reject, and can be reversed', async () => {
   const record = await submit(field, form);
-  for (const reason of [undefined, '  ']) await refused(review(record, 'reject', reason), 422, 'reason_needed');
+  for (const reason of [undefined, '  '])
+    await refused(review(record, 'reject', reason), 422, 'reason_needed');
   const { body: rejected } = await review(record, 'reject', 'Blurred');
   assert.deepEqual(
     [rejected.status, rejected.rejectReason, rejected.reviewedByName],
@@ -22,7 +31,10 @@ test('a review records who and when, needs a reason to reject, and can be revers
   );
   assert.ok(rejected.reviewedAt >= record.syncedAt);
   const { body: approved } = await review(record, 'approve', undefined, manager);
-  assert.deepEqual([approved.status, approved.rejectReason, approved.reviewedBy], ['approved', null, manager.id]);
+  assert.deepEqual(
+    [approved.status, approved.rejectReason, approved.reviewedBy],
+    ['approved', null, manager.id],
+  );
   assert.deepEqual((await review(record, 'approve')).body, approved);
 });
 
@@ -30,8 +42,10 @@ test('several are reviewed together, all or none', async () => {
   const ids = idsOf([await submit(field, form), await submit(officer, form)]);
   const others = await seedProject(server);
   const foreign = await submit(others.admin, await publishForm(others));
-  const approve = (chosen) => officer.send('POST', '/submissions/review', { ids: chosen, decision: 'approve' });
-  const statuses = () => Promise.all(ids.map(async (id) => (await officer.get(`/submissions/${id}`)).status));
+  const approve = (chosen) =>
+    officer.send('POST', '/submissions/review', { ids: chosen, decision: 'approve' });
+  const statuses = () =>
+    Promise.all(ids.map(async (id) => (await officer.get(`/submissions/${id}`)).status));
   await refused(approve([...ids, foreign.id]), 403, 'forbidden');
   assert.deepEqual(await statuses(), ['submitted', 'submitted']);
   await approve(ids);
@@ -49,7 +63,10 @@ test('a correction keeps the id, the capture time and the earlier answers', asyn
     [body.id, body.capturedAt, body.status, body.rejectReason, body.lat, body.mocked, body.answers],
     [original.id, original.capturedAt, 'submitted', null, 1, true, answers],
   );
-  assert.deepEqual(body.history.map((entry) => [entry.answers, entry.rejectReason]), [[original.answers, 'Spelling']]);
+  assert.deepEqual(
+    body.history.map((entry) => [entry.answers, entry.rejectReason]),
+    [[original.answers, 'Spelling']],
+  );
   for (const url of [...original.answers.photos, ...answers.photos]) await officer.get(url);
 
   assert.deepEqual((await correct(original, answers)).body, body);

@@ -4,7 +4,15 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { fileForm } from '../../tests/support/serverClient.js';
-import { addPerson, makeJpeg, publishForm, recordFor, seedTeam, submit, uploadPhoto } from '../../tests/support/serverSeed.js';
+import {
+  addPerson,
+  makeJpeg,
+  publishForm,
+  recordFor,
+  seedTeam,
+  submit,
+  uploadPhoto,
+} from '../../tests/support/serverSeed.js';
 import { refused, serverForFile } from '../../tests/support/serverTest.js';
 import { imageTypeOf } from './imageType.js';
 
@@ -38,7 +46,11 @@ test('what is not one whole image within the limit is refused, and leaves no fil
   ]) {
     await refused(field.sendFile('/uploads', bytes), 422, 'not_an_image');
   }
-  const { message } = await refused(field.sendFile('/uploads', makeJpeg(1_000_001)), 413, 'too_large');
+  const { message } = await refused(
+    field.sendFile('/uploads', makeJpeg(1_000_001)),
+    413,
+    'too_large',
+  );
   assert.match(message, /1,000,000/);
   await refused(field.send('POST', '/uploads', { file: 'a.jpg' }), 400, 'malformed');
   const { body, headers } = fileForm(jpeg);
@@ -51,7 +63,9 @@ test('judging an image never throws, wherever it is cut or damaged', () => {
   const place = fc.nat(jpeg.length - 1);
   const property = fc.property(place, place, fc.nat(255), (end, at, byte) => {
     assert.equal(imageTypeOf(jpeg.subarray(0, end)), undefined);
-    assert.ok([undefined, 'image/jpeg'].includes(imageTypeOf(Buffer.from(jpeg).fill(byte, at, at + 1))));
+    assert.ok(
+      [undefined, 'image/jpeg'].includes(imageTypeOf(Buffer.from(jpeg).fill(byte, at, at + 1))),
+    );
   });
   fc.assert(property, { seed: 3, numRuns: 2000 });
   assert.equal(imageTypeOf(Buffer.concat([jpeg, Buffer.from('camera trailer')])), 'image/jpeg');
@@ -63,7 +77,11 @@ test('a photo is seen by its author, and by reviewers once it is submitted', asy
   const author = await addPerson(team, 'field');
   const url = await uploadPhoto(author);
   const statuses = () =>
-    Promise.all([author, officer, colleague, elsewhere].map(async ({ send }) => (await send('GET', url)).status));
+    Promise.all(
+      [author, officer, colleague, elsewhere].map(
+        async ({ send }) => (await send('GET', url)).status,
+      ),
+    );
   assert.deepEqual(await statuses(), [200, 403, 403, 403]);
   await submit(author, form, { village: 'Kibera', photos: [url] });
   assert.deepEqual(await statuses(), [200, 200, 403, 403]);
