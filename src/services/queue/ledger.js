@@ -73,9 +73,13 @@ export const createLedger = ({ store, tabs }) => {
     tabs.lock('store', () => {
       let counter;
       const next = async () => {
-        counter ??= await store.read(COUNTER);
-        if (counter?.unreadable) await catchUp();
-        counter = Math.max(Number(counter) || 0, highest) + 1;
+        if (!counter) {
+          const stored = (await store.read(COUNTER)) ?? 0;
+          // Another tab has added items that we have not heard of yet, and they go first.
+          if (stored.unreadable || stored > highest) await catchUp();
+          counter = Math.max(Number(stored) || 0, highest);
+        }
+        counter += 1;
         return counter;
       };
       /** Stores and removes items, and any `other` records, all or nothing. */

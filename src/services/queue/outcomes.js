@@ -8,7 +8,8 @@ export const createOutcomes = ({ ledger, photoFiles, waiters }) => {
     );
 
   const followersOf = async (step, item) => {
-    if (!item.merges && !item.creates) return [];
+    if (item.batch || !(item.merges || item.creates)) return [];
+    await step.catchUp();
     const ids = ledger.unsent().flatMap(({ id, after }) => (after === item.id ? [id] : []));
     return ids.length > 0 ? step.reread(ids) : [];
   };
@@ -59,8 +60,8 @@ export const createOutcomes = ({ ledger, photoFiles, waiters }) => {
   };
 
   /** The server clears uploads that lie unclaimed for very long. We still have the files. */
-  const blamesAnUpload = ({ photos, uploadedAgain }, { status, fields }) =>
-    status === 422 && !uploadedAgain && photos.some(({ key }) => fields?.[key]);
+  const blamesAnUpload = ({ photos, uploadedAgain }, { code }) =>
+    code === 'unknown_upload' && photos.length > 0 && !uploadedAgain;
 
   const refuse = (id, error) =>
     ledger.edit(async (step) => {

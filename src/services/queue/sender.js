@@ -14,7 +14,7 @@ const OFFLINE_CHECK_MS = 60_000;
  */
 export const createSender = (parts) => {
   const { client, ledger, outcomes, tabs, clock, isOffline, onChange, onRest } = parts;
-  const uploadPhotos = createUploader(parts);
+  const uploader = createUploader(parts);
   const state = { isSending: false, sent: 0, pause: null, failures: new Map() };
   let cancelTimer = () => {};
   let longestRun = LONGEST_RUN;
@@ -23,10 +23,11 @@ export const createSender = (parts) => {
   let running = null;
 
   const isOutOfTries = ({ id }) => state.failures.get(id)?.count > RETRY_DELAYS_MS.length;
-  const nextItems = () => sendable(ledger.unsent(), isOutOfTries);
+  const nextItems = () => sendable(ledger.unsent(), isOutOfTries).map(uploader.complete);
 
-  const pause = (reason, ms) => {
-    state.pause = { reason, nextTryAt: ms && clock.now() + ms };
+  const pause = (reason, ms, itemId) => {
+    cancelTimer();
+    state.pause = { reason, itemId, nextTryAt: ms && clock.now() + ms };
     if (ms && !isStopped) cancelTimer = clock.after(ms, () => resume());
   };
 
@@ -34,12 +35,12 @@ export const createSender = (parts) => {
 
   const backOff = async (item, error) => {
     if (error.code === 'signInAgain') return pause('signIn');
-    if (error.status === 0 && isOffline()) return pause('offline', OFFLINE_CHECK_MS);
+    if (error.status === 0 && isOffline()) return pause('offline', OFFLINE_CHECK_MS, item.id);
     const count = (state.failures.get(item.id)?.count ?? 0) + 1;
     state.failures.set(item.id, { count, error: error.toJSON() });
     const reason = error.status === 0 && error.code !== 'storageFull' ? 'unreachable' : 'failing';
-    if (!isOutOfTries(item)) return pause(reason, RETRY_DELAYS_MS[count - 1]);
-    return (await serverAnswers()) || pause(reason);
+    if (!isOutOfTries(item)) return pause(reason, RETRY_DELAYS_MS[count - 1], item.id);
+    return (await serverAnswers()) || pause(reason, undefined, item.id);
   };
 
   /** Reads a run as it is stored now. A save is marked first, so that nothing merges into it. */
@@ -49,7 +50,8 @@ export const createSender = (parts) => {
       item.merges && !item.tried && !item.refusal ? { ...item, tried: true } : item,
     );
     const isReady = (item) => !item.refusal && photosLeft(item).length === 0;
-    return stored.length === run.length && stored.every(isReady) ? stored : null;
+    const items = stored.map(uploader.complete);
+    return items.length === run.length && items.every(isReady) ? items : null;
   };
 
   const post = async (run) => {
@@ -66,9 +68,19 @@ export const createSender = (parts) => {
     }
   };
 
+  const forget = (id) => {
+    state.failures.delete(id);
+    uploader.forget(id);
+  };
+
+  const refuse = (id, error) => {
+    forget(id);
+    return outcomes.refuse(id, error);
+  };
+
   const deliver = async (items) => {
     const [{ id }] = items;
-    await uploadPhotos(items);
+    await uploader.uploadFor(items);
     const ready = nextItems();
     if (ready[0]?.id !== id) return;
     // An item's last try is made alone, so that its badge is not another record's doing.
@@ -78,11 +90,11 @@ export const createSender = (parts) => {
     const results = await post(run);
     const confirmed = results.filter(({ error }) => !error);
     await outcomes.confirm(confirmed);
-    confirmed.forEach(({ item }) => state.failures.delete(item.id));
+    confirmed.forEach(({ item }) => forget(item.id));
     state.sent += confirmed.length;
     const failed = results.filter(({ error }) => error);
     for (const { item, error } of failed) {
-      if (isRefusal(error)) await outcomes.refuse(item.id, error);
+      if (isRefusal(error)) await refuse(item.id, error);
     }
     const held = failed.find(({ error }) => !isRefusal(error));
     if (held) await backOff(held.item, held.error);
@@ -99,9 +111,7 @@ export const createSender = (parts) => {
       state.isSending = true;
       onChange();
       await deliver(items)
-        .catch((error) =>
-          isRefusal(error) ? outcomes.refuse(first.id, error) : Promise.reject(error),
-        )
+        .catch((error) => (isRefusal(error) ? refuse(first.id, error) : Promise.reject(error)))
         .catch((error) => backOff(first, asApiError(error)));
     }
   };
@@ -129,6 +139,12 @@ export const createSender = (parts) => {
     state.pause = null;
     return wake();
   };
+
+  // The item that we were waiting to retry may be discarded, or sent by another tab.
+  ledger.subscribe(() => {
+    const isGone = (id) => !ledger.get(id) || ledger.get(id).sent;
+    if (state.pause?.itemId && isGone(state.pause.itemId)) resume();
+  });
 
   return {
     state,

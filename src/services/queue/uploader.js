@@ -5,9 +5,12 @@ import { photosLeft } from './items.js';
 const LANES = 2;
 const PHOTOS_AHEAD = 3;
 
+const adding = (item, addresses) => ({ ...item, uploaded: { ...item.uploaded, ...addresses } });
+
 /** Uploads the photos of queue items, and notes each address so that none is sent twice. */
 export const createUploader = ({ client, ledger, photoFiles }) => {
   const underWay = new Map();
+  const unstored = new Map();
   const waiting = [];
   let busyLanes = 0;
 
@@ -25,10 +28,11 @@ export const createUploader = ({ client, ledger, photoFiles }) => {
         throw Object.assign(error, { photo });
       });
     if (typeof reply.data.url !== 'string') throw new ApiError({ code: 'notOurServer' });
-    await ledger.update([itemId], (item) => ({
-      ...item,
-      uploaded: { ...item.uploaded, [photo.name]: reply.data.url },
-    }));
+    const address = { [photo.name]: reply.data.url };
+    await ledger
+      .update([itemId], (item) => adding(item, address))
+      // Sending its photos is how a full device gets room again.
+      .catch(() => unstored.set(itemId, { ...unstored.get(itemId), ...address }));
   };
 
   const startWaiting = () => {
@@ -61,15 +65,21 @@ export const createUploader = ({ client, ledger, photoFiles }) => {
     return underWay.get(photo.name);
   };
 
-  /** Resolves when the first item has all its addresses, having started on the next few photos. */
-  return ([first, ...later]) => {
-    const own = photosLeft(first).map((photo) => upload(first.id, photo));
-    later
-      .slice(0, PHOTOS_AHEAD)
-      .flatMap((item) => photosLeft(item).map((photo) => [item.id, photo]))
-      .slice(0, PHOTOS_AHEAD)
-      // A failure here is met again, and dealt with, when the item's turn comes.
-      .forEach(([itemId, photo]) => upload(itemId, photo).catch(() => {}));
-    return Promise.all(own);
+  return {
+    /** Resolves when the first item has all its addresses, having started on the next few photos. */
+    uploadFor: async ([first, ...later]) => {
+      const own = photosLeft(first).map((photo) => upload(first.id, photo));
+      later
+        .slice(0, PHOTOS_AHEAD)
+        .flatMap((item) => photosLeft(item).map((photo) => [item.id, photo]))
+        .slice(0, PHOTOS_AHEAD)
+        // A failure here is met again, and dealt with, when the item's turn comes.
+        .forEach(([itemId, photo]) => upload(itemId, photo).catch(() => {}));
+      const failure = (await Promise.allSettled(own)).find(({ reason }) => reason);
+      if (failure) throw failure.reason;
+    },
+    /** The item, with any addresses that there was no room to store. */
+    complete: (item) => (unstored.has(item.id) ? adding(item, unstored.get(item.id)) : item),
+    forget: (itemId) => unstored.delete(itemId),
   };
 };

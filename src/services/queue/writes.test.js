@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { faults } from '../../../tests/support/queue/faults.js';
+import { fieldTrips } from '../../../tests/support/queue/fieldTrip.js';
+import { renameDraft } from '../../../tests/support/queue/records.js';
+
+const startTrip = fieldTrips();
+
+const createForm = {
+  name: 'test.createForm',
+  request: (data) => ({ method: 'POST', url: '/forms', data: { ...data, fields: [] } }),
+  record: ({ id }) => `form:${id}`,
+  dependsOn: ({ projectId }) => [`project:${projectId}`],
+  refreshes: ['forms.list'],
+  title: () => ['form'],
+};
+
+const createProject = {
+  name: 'test.createProject',
+  request: (data) => ({ method: 'POST', url: '/projects', data }),
+  record: ({ id }) => `project:${id}`,
+  title: () => ['project'],
+};
+
+/** A manager with a form open, whose screen never learns of a newer revision. */
+const startEditing = async () => {
+  const trip = await startTrip('manager');
+  const draft = { projectId: trip.project.id, name: 'First', fields: [] };
+  const { id, revision } = await trip.admin.post('/forms', draft);
+  return Object.assign(trip, {
+    save: (name, app = trip.app) => app.queue.send(renameDraft, { id, revision, name }),
+    saveElsewhere: (name) => trip.admin.put(`/forms/${id}/draft`, { revision, name, fields: [] }),
+    nameOnServer: async () => (await trip.admin.get(`/forms/${id}`)).name,
+    firstItem: () => trip.app.queue.status().entries[0].item,
+  });
+};
+
+test('a write that the server takes resolves to its reply, and refreshes its reads', async () => {
+  const trip = await startTrip('manager');
+  await trip.app.start();
+  const form = { id: randomUUID(), projectId: trip.project.id, name: 'Survey' };
+  const { data } = await trip.app.queue.send(createForm, form);
+  await trip.rest();
+  assert.deepEqual([data.name, trip.app.refreshed], ['Survey', [['forms.list']]]);
+});
+
+test('a write that is refused while the user waits throws, and nothing is kept', async () => {
+  const trip = await startTrip('field');
+  const form = { id: randomUUID(), projectId: trip.project.id, name: 'Survey' };
+  await assert.rejects(trip.app.queue.send(createForm, form), { status: 403 });
+  assert.deepEqual(trip.states(), []);
+});
+
+test('the user is not kept waiting for a slow server', async () => {
+  const trip = await startEditing();
+  trip.onRequest(() => (call) => {
+    trip.device.clock.skip();
+    return faults.stalled(call);
+  });
+  assert.deepEqual(await trip.save('Second'), { queued: true });
+});
+
+test('a write waits for a refused one that it depends on, and others go on', async () => {
+  const trip = await startTrip('manager');
+  const dates = { startDate: '2030-01-01', endDate: '2020-01-01' };
+  const project = { id: randomUUID(), portfolioId: trip.portfolio.id, name: 'Backwards', ...dates };
+  trip.device.isOffline = true;
+  await trip.app.queue.send(createProject, project);
+  await trip.app.queue.send(createForm, { id: randomUUID(), projectId: project.id, name: 'F' });
+  await trip.submitOffline('A');
+  await trip.rest();
+  assert.deepEqual([trip.states(), await trip.villages()], [['refused', 'held'], ['A']]);
+  assert.equal(trip.requestsTo('/forms').length, 0);
+});
+
+test('unsent saves of one document merge, across a restart', async () => {
+  const trip = await startEditing();
+  trip.device.isOffline = true;
+  for (const name of ['Second', 'Third', 'Fourth'])
+    assert.deepEqual(await trip.save(name), { queued: true });
+  await trip.restart();
+  await trip.save('Fifth');
+  assert.deepEqual(trip.states(), ['waiting']);
+  assert.equal(trip.app.queue.ledger.unsent().length, 2, 'the save that was tried, and the newest');
+
+  trip.device.isOffline = false;
+  await trip.rest();
+  assert.deepEqual([await trip.nameOnServer(), trip.states()], ['Fifth', []]);
+});
+
+test('saves follow on from one whose reply was lost, and from ones already confirmed', async () => {
+  const trip = await startEditing();
+  trip.onRequest(() => faults.lostReply);
+  await trip.save('Second');
+  await trip.save('Third');
+  trip.onRequest(() => {});
+  await trip.wait();
+  assert.equal(await trip.nameOnServer(), 'Third');
+  await trip.save('Fourth');
+  assert.equal((await trip.save('Fifth')).data.name, 'Fifth');
+});
+
+test('a form that is created and edited offline arrives as last edited', async () => {
+  const trip = await startTrip('manager');
+  const id = randomUUID();
+  trip.device.isOffline = true;
+  await trip.app.queue.send(createForm, { id, projectId: trip.project.id, name: 'First' });
+  await trip.app.queue.send(renameDraft, { id, revision: 0, name: 'Second' });
+  trip.device.isOffline = false;
+  await trip.rest();
+  const { data } = await trip.app.queue.send(renameDraft, { id, revision: 0, name: 'Third' });
+  assert.deepEqual([data.name, trip.states()], ['Third', []]);
+});
+
+test('a stale save is kept until the user chooses their own version', async () => {
+  const trip = await startEditing();
+  await trip.saveElsewhere('Theirs');
+  assert.deepEqual(await trip.save('Mine'), { queued: true, conflict: true });
+  assert.deepEqual(await trip.save('Mine, edited'), { queued: true, conflict: true });
+  await trip.app.queue.retryAll();
+  assert.deepEqual([await trip.nameOnServer(), trip.states()], ['Theirs', ['refused']]);
+
+  await trip.app.queue.keepMine(trip.firstItem().id);
+  assert.equal(await trip.nameOnServer(), 'Mine, edited');
+  assert.equal((await trip.save('Mine, later')).data.name, 'Mine, later');
+});
+
+test('choosing the other version drops every unsent save', async () => {
+  const trip = await startEditing();
+  trip.device.isOffline = true;
+  await trip.save('Mine');
+  await trip.save('Mine, edited');
+  await trip.saveElsewhere('Theirs');
+  trip.device.isOffline = false;
+  await trip.rest();
+  assert.equal(trip.firstItem().arg.name, 'Mine, edited');
+
+  assert.equal((await trip.app.queue.takeTheirs(trip.firstItem().id)).name, 'Theirs');
+  await trip.rest();
+  assert.deepEqual([await trip.nameOnServer(), trip.states()], ['Theirs', []]);
+});
+
+test('a save in one tab does not silently replace the unsent save of another', async () => {
+  const trip = await startEditing();
+  const otherTab = trip.device.launch(trip.person);
+  await otherTab.queue.load();
+  trip.device.isOffline = true;
+  await trip.save('From the first tab');
+  await trip.save('From the second tab', otherTab);
+  trip.device.isOffline = false;
+  await trip.rest();
+  assert.deepEqual(
+    [await trip.nameOnServer(), trip.firstItem().refusal.status],
+    ['From the first tab', 409],
+  );
+});
