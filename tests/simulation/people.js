@@ -97,8 +97,10 @@ export const createPeople = ({ world, dice, form, users }) => {
         }
         for (const { id } of await app.drafts.list()) {
           const draft = await app.drafts.get(id);
-          const households = draft?.answers.households % 100;
-          if (draft) await submit(app, { ...draft, answers: { ...draft.answers, households } });
+          if (draft) {
+            const households = draft.answers.households % 100;
+            await submit(app, { ...draft, answers: { ...draft.answers, households } });
+          }
         }
       }),
 

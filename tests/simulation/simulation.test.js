@@ -86,11 +86,11 @@ const plant = async (t, { file, right, wrong }) => {
   return (await import(pathToFileURL(`${copy}/src/services/account.js`))).openAccount;
 };
 
-for (const planted of PLANTED_BUGS) {
+PLANTED_BUGS.forEach((planted) => {
   test(`the simulation catches a planted bug: ${planted.bug}`, async (t) => {
     const open = await plant(t, planted);
     const isEnough = ({ message }) => planted.symptom.test(message);
     const { failures } = await simulate(server, seedsFrom(1, 200), { open, isEnough });
     assert.ok(failures.some(isEnough), JSON.stringify(failures));
   });
-}
+});
