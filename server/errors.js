@@ -36,6 +36,14 @@ export const hasProblems = (code, messages, problems) => {
   return new ApiError(422, code, worded[0].join(': '), { fields, problems });
 };
 
+/** Refuses with the first of a rule's problems, if it found any. `subject` names their record. */
+export const refuseProblems = (code, messages, problems, subject) => {
+  const [first] = Object.values(problems);
+  if (!first) return;
+  const message = [subject, inEnglish(messages, first)].filter(Boolean).join(': ');
+  throw Object.assign(hasProblems(code, messages, problems), { message });
+};
+
 /** Refuses a whole-document save that did not start from the stored revision. */
 export const requireRevision = (given, current) => {
   if (given === current) return;

@@ -72,9 +72,9 @@ export const meanPercent = (progresses) =>
   progresses.reduce((sum, { percent }) => sum + Math.min(percent ?? 0, 100), 0) /
   Math.max(progresses.length, 1);
 
-/** The share, from 0 to 1, of indicators with a status that are on track; null when none has one. */
-export const shareOnTrack = (progresses) => {
+/** The percentage of indicators with a status that are on track; null when none has one. */
+export const percentOnTrack = (progresses) => {
   const rated = progresses.filter(({ status }) => status);
   const onTrack = rated.filter(({ status }) => status === 'on_track');
-  return rated.length ? onTrack.length / rated.length : null;
+  return rated.length ? (onTrack.length * 100) / rated.length : null;
 };

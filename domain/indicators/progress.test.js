@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { meanPercent, progressOf, scheduleOn, shareOnTrack, summarise } from './progress.js';
+import { meanPercent, progressOf, scheduleOn, percentOnTrack, summarise } from './progress.js';
 
 // 100 days, so that day N is N% of the project.
 const PROJECT = { startDate: '2025-01-01', endDate: '2025-04-10' };
@@ -92,8 +92,8 @@ test('a project averages its indicators, each held to 100, with no data as 0', (
 });
 
 test('the share on track leaves out indicators that have no status', () => {
-  const share = (...statuses) => shareOnTrack(statuses.map((status) => ({ status })));
-  assert.equal(share('on_track', 'at_risk', null), 0.5);
+  const share = (...statuses) => percentOnTrack(statuses.map((status) => ({ status })));
+  assert.equal(share('on_track', 'at_risk', null), 50);
   assert.equal(share('off_track'), 0);
   assert.equal(share(null), null);
 });

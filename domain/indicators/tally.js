@@ -1,4 +1,5 @@
 import BigNumber from 'bignumber.js';
+import { specialValueOf } from '../answers/values.js';
 
 /**
  * A tally is `{ total, submissions }` for one indicator and period. The total is a decimal string,
@@ -13,7 +14,7 @@ export const EMPTY_TALLY = { total: '0', submissions: 0 };
 export const amountOf = ({ aggregation, fieldKey }, answer, field) => {
   if (aggregation === 'count') return fieldKey === null || answer !== undefined ? 1 : undefined;
   if (typeof answer === 'boolean') return Number(answer) * (aggregation === 'average' ? 100 : 1);
-  const isSpecial = field?.specialValues?.some(({ value }) => value === answer);
+  const isSpecial = field && specialValueOf(field, answer);
   return typeof answer === 'number' && !isSpecial ? answer : undefined;
 };
 

@@ -20,6 +20,20 @@ export const insertRows = async (trx, table, rows) => {
   for (const chunk of inChunks(rows)) await trx.insertInto(table).values(chunk).execute();
 };
 
+/** Inserts rows, or updates those whose `key` columns are already stored, but never their id. */
+export const upsertRows = async (trx, table, key, rows) => {
+  for (const chunk of inChunks(rows)) {
+    const columns = Object.keys(chunk[0]).filter((name) => name !== 'id' && !key.includes(name));
+    const incoming = (eb) =>
+      Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
+    await trx
+      .insertInto(table)
+      .values(chunk)
+      .onConflict((clash) => clash.columns(key).doUpdateSet(incoming))
+      .execute();
+  }
+};
+
 /** Sets those of the changes that are not undefined. */
 export const updateRow = async (trx, table, id, changes) => {
   if (Object.values(changes).every((value) => value === undefined)) return;

@@ -1,7 +1,9 @@
+import { percentOnTrack } from '../../domain/indicators/progress.js';
 import { visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { insertOnce, now, updateRow } from '../db/rows.js';
 import { forbidden } from '../errors.js';
+import { readProgress } from '../indicators/reading.js';
 
 const portfoliosOf = (db, userId) =>
   db
@@ -20,9 +22,13 @@ const withFigures = async (db, userId, portfolios) => {
     .where('portfolioId', 'in', [...projectsOf.keys()])
     .execute();
   for (const project of projects) projectsOf.get(project.portfolioId).push(project);
+  const progress = await readProgress(db, projects);
   return portfolios.map((portfolio) => ({
     ...portfolio,
     projectCount: projectsOf.get(portfolio.id).length,
+    shareOnTrack: percentOnTrack(
+      projectsOf.get(portfolio.id).flatMap(({ id }) => progress.get(id)),
+    ),
   }));
 };
 

@@ -10,6 +10,7 @@ const portfolio = is.record({
   name: is.text,
   archived: is.flag,
   projectCount: is.count,
+  shareOnTrack: is.orNull(is.number),
   createdAt: is.timestamp,
 });
 

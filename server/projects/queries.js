@@ -1,10 +1,14 @@
 import { findProjectProblems } from '../../domain/projects/findProjectProblems.js';
 import messages from '../../domain/projects/messages.js';
+import { meanPercent } from '../../domain/indicators/progress.js';
 import { can } from '../../domain/roles.js';
 import { accessToOrg, visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { breaksRule, hasProblems } from '../errors.js';
+import { recountProject } from '../indicators/counting.js';
+import { readProgress } from '../indicators/reading.js';
+import { reflagClocks } from '../submissions/clock.js';
 import { changeProjectMembers, readProjectMembers } from './members.js';
 
 /** Turns rows, each with the caller's role, into replies. */
@@ -14,12 +18,13 @@ const describe = async (db, rows) => {
   for (const { projectId, ...member } of await readProjectMembers(db, [...teams.keys()])) {
     teams.get(projectId).push(member);
   }
+  const progress = await readProgress(db, rows);
   return rows.map((row) => ({
     ...row,
     sites: JSON.parse(row.sites),
     memberIds: teams.get(row.id).map(({ id }) => id),
     members: can(row.role, 'viewTeam') ? teams.get(row.id) : [],
-    progress: 0,
+    progress: meanPercent(progress.get(row.id)),
   }));
 };
 
@@ -61,6 +66,14 @@ const requireSameOrg = async (trx, { orgId }, portfolioId) => {
   throw breaksRule('other_organisation', message, 'portfolioId');
 };
 
+/** The time zone, and the clock flag that hangs on the start date, decide a submission's period. */
+const followCalendar = async (trx, before, after) => {
+  const isRezoned = after.timeZone !== before.timeZone;
+  if (!isRezoned && after.startDate === before.startDate) return;
+  const reflagged = await reflagClocks(trx, before, after);
+  if (isRezoned || reflagged > 0) await recountProject(trx, after);
+};
+
 export const changeProject = async (trx, userId, id, changes) => {
   const { memberIds, addMemberIds, removeMemberIds, sites, ...details } = changes;
   const before = await findRow(trx, 'projects', id);
@@ -68,6 +81,7 @@ export const changeProject = async (trx, userId, id, changes) => {
   if (details.portfolioId) await requireSameOrg(trx, before, details.portfolioId);
   const row = { ...details, name: details.name?.trim(), sites: JSON.stringify(sites) };
   await updateRow(trx, 'projects', id, row);
+  await followCalendar(trx, before, { ...before, ...details });
   if (memberIds || addMemberIds || removeMemberIds)
     await changeProjectMembers(trx, before, changes);
 };

@@ -1,3 +1,4 @@
+import { followReviews } from '../indicators/counting.js';
 import { tellOfSubmissions } from '../notifications/submissionEvents.js';
 
 // What follows from a change to submissions, inside that change's transaction. Each function gets
@@ -10,5 +11,6 @@ export const afterReceiving = async (trx, submissions) => {
 
 /** Records whose status a review changed. Each also has its `previousStatus`. */
 export const afterReviewing = async (trx, submissions) => {
+  await followReviews(trx, submissions);
   await tellOfSubmissions(trx, submissions);
 };

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { todayOf } from '../../domain/calendar.js';
+import { findValueProblems } from '../../domain/indicators/definition.js';
+import messages from '../../domain/indicators/messages.js';
+import { summarise } from '../../domain/indicators/progress.js';
+import { findRow, now, upsertRows } from '../db/rows.js';
+import { notFound, refuseProblems } from '../errors.js';
+
+const KEY = ['indicatorId', 'origin', 'periodStart'];
+
+/** Manual values are kept while an indicator reads a form, and count again if it is switched back. */
+const valuesInUse = (db) =>
+  db
+    .selectFrom('indicators')
+    .innerJoin('indicatorValues', (join) =>
+      join
+        .onRef('indicatorId', '=', 'indicators.id')
+        .on((eb) =>
+          eb('origin', '=', eb.case('source').when('form').then('computed').else('manual').end()),
+        ),
+    );
+
+/** A query on the values in use, as replies show them. */
+export const describedValues = (db) =>
+  valuesInUse(db)
+    .leftJoin('users', 'users.id', 'enteredBy')
+    .select(['indicatorValues.id', ...KEY, 'value', 'submissions', 'enteredBy', 'enteredAt'])
+    .select('users.name as enteredByName');
+
+/** Runs a query on values, and gives each indicator's, oldest first, by its id. */
+export const byIndicator = async (query, indicators) => {
+  const groups = new Map(indicators.map(({ id }) => [id, []]));
+  if (groups.size === 0) return groups;
+  const rows = await query
+    .where('indicators.id', 'in', [...groups.keys()])
+    .orderBy('periodStart')
+    .execute();
+  for (const row of rows) groups.get(row.indicatorId).push(row);
+  return groups;
+};
+
+export const storeValues = (trx, rows) =>
+  upsertRows(
+    trx,
+    'indicatorValues',
+    KEY,
+    rows.map((row) => ({ id: randomUUID(), ...row })),
+  );
+
+export const deleteValues = (trx, which) =>
+  trx
+    .deleteFrom('indicatorValues')
+    .where((eb) => eb.and(which))
+    .execute();
+
+/** Every write that changes which values an indicator has ends with this. */
+export const refreshSummaries = async (trx, indicators) => {
+  const query = valuesInUse(trx).select(['indicatorId', 'periodStart', 'value']);
+  const rows = [...(await byIndicator(query, indicators))].map(([indicatorId, values]) => ({
+    indicatorId,
+    summary: JSON.stringify(summarise(values)),
+  }));
+  await upsertRows(trx, 'indicatorSummaries', ['indicatorId'], rows);
+};
+
+const findManualValue = (db, indicatorId, periodStart) =>
+  describedValues(db)
+    .where((eb) => eb.and({ indicatorId, origin: 'manual', periodStart }))
+    .executeTakeFirst();
+
+const requireIndicator = async (db, id) => {
+  const indicator = await findRow(db, 'indicators', id);
+  if (!indicator) throw notFound('indicator');
+  return indicator;
+};
+
+/** Stores a period's manual value. Gives it as `entered`, and the one that it `replaced`, if any. */
+export const enterValue = async (trx, { userId, timeZone }, indicatorId, given) => {
+  const indicator = await requireIndicator(trx, indicatorId);
+  const problems = findValueProblems(indicator, given, todayOf({ timeZone }));
+  refuseProblems('invalid_value', messages, problems);
+  const replaced = await findManualValue(trx, indicatorId, given.periodStart);
+  const row = { ...given, indicatorId, origin: 'manual', enteredBy: userId, enteredAt: now() };
+  await storeValues(trx, [row]);
+  await refreshSummaries(trx, [indicator]);
+  return { entered: await findManualValue(trx, indicatorId, given.periodStart), replaced };
+};
+
+/** Takes back a manual value, and gives it as it was. */
+export const removeValue = async (trx, indicatorId, periodStart) => {
+  const removed = await findManualValue(trx, indicatorId, periodStart);
+  if (!removed) throw notFound('value');
+  await deleteValues(trx, { indicatorId, origin: 'manual', periodStart });
+  await refreshSummaries(trx, [{ id: indicatorId }]);
+  return removed;
+};
