@@ -4,7 +4,7 @@ import { dayInZone, periodStartOf } from '../../domain/calendar.js';
 import { addToTally, amountOf, EMPTY_TALLY, valueOfTally } from '../../domain/indicators/tally.js';
 import { contentOf, findVersion } from '../forms/versions.js';
 import { eachPage } from '../submissions/eachPage.js';
-import { deleteValues, refreshSummaries, storeValues } from './values.js';
+import { changeValues, deleteValues, refreshSummaries, storeValues } from './values.js';
 
 // A published version never changes, and only its fields with special values matter here.
 const specialFields = new LruMap(1000);
@@ -51,18 +51,21 @@ const countAmounts = async (trx, indicators, submissions, timeZone) => {
 
 const keyOf = ({ indicatorId, periodStart }) => `${indicatorId} ${periodStart}`;
 
-/** Adds counts to `tallies`, a Map of value rows by `keyOf`, and gives the rows that it touched. */
+/** Adds counts to `tallies`, a Map of value rows by `keyOf`, and gives the changes that it made. */
 const addCounts = (tallies, counts) =>
   [...counts].flatMap(([indicator, byPeriod]) =>
     [...byPeriod].map(([periodStart, amounts]) => {
-      const place = { indicatorId: indicator.id, origin: 'computed', periodStart };
+      const place = { indicatorId: indicator.id, periodStart };
+      const stored = tallies.get(keyOf(place));
       const tally = [...amounts].reduce(
         (sum, [amount, times]) => addToTally(sum, amount, times),
-        tallies.get(keyOf(place)) ?? EMPTY_TALLY,
+        stored ?? EMPTY_TALLY,
       );
-      const value = tally.submissions > 0 ? valueOfTally(indicator, tally) : null;
-      tallies.set(keyOf(place), { ...place, ...tally, value });
-      return tallies.get(keyOf(place));
+      // A period whose last approval was reversed has no data, which is not the same as 0.
+      const after = tally.submissions > 0 ? valueOfTally(indicator, tally) : null;
+      const columns = { origin: 'computed', ...tally };
+      tallies.set(keyOf(place), { ...place, ...columns, value: after });
+      return { indicator, periodStart, before: stored?.value ?? null, after, columns };
     }),
   );
 
@@ -72,7 +75,7 @@ const readTallies = async (trx, counts) => {
   if (periods.size === 0) return new Map();
   const rows = await trx
     .selectFrom('indicatorValues')
-    .select(['indicatorId', 'periodStart', 'total', 'submissions'])
+    .select(['indicatorId', 'periodStart', 'value', 'total', 'submissions'])
     .where('indicatorId', 'in', ids)
     .where('origin', '=', 'computed')
     .where('periodStart', 'in', [...periods])
@@ -90,18 +93,7 @@ const followFormReviews = async (trx, formId, submissions) => {
     .execute();
   if (indicators.length === 0) return;
   const counts = await countAmounts(trx, indicators, submissions, indicators[0].timeZone);
-  const changed = addCounts(await readTallies(trx, counts), counts);
-  // A period whose last approval was reversed has no data, which is not the same as 0.
-  for (const { indicatorId, origin, periodStart } of changed.filter(
-    ({ value }) => value === null,
-  )) {
-    await deleteValues(trx, { indicatorId, origin, periodStart });
-  }
-  await storeValues(
-    trx,
-    changed.filter(({ value }) => value !== null),
-  );
-  await refreshSummaries(trx, indicators);
+  await changeValues(trx, addCounts(await readTallies(trx, counts), counts));
 };
 
 /** Moves the computed values by what these reviews changed, without reading other submissions. */

@@ -63,6 +63,24 @@ export const refreshSummaries = async (trx, indicators) => {
   await upsertRows(trx, 'indicatorSummaries', ['indicatorId'], rows);
 };
 
+/**
+ * The one way in which an entry or a review moves values. A change is `{ indicator, periodStart,
+ * before, after, columns }`, where a null `before` or `after` means that the period has no data.
+ */
+export const changeValues = async (trx, changes) => {
+  const rows = [];
+  for (const { indicator, periodStart, before, after, columns } of changes) {
+    const place = { indicatorId: indicator.id, periodStart, origin: columns.origin };
+    if (after !== null) rows.push({ ...place, ...columns, value: after });
+    else if (before !== null) await deleteValues(trx, place);
+  }
+  await storeValues(trx, rows);
+  await refreshSummaries(
+    trx,
+    changes.map(({ indicator }) => indicator),
+  );
+};
+
 const findManualValue = (db, indicatorId, periodStart) =>
   describedValues(db)
     .where((eb) => eb.and({ indicatorId, origin: 'manual', periodStart }))
@@ -79,18 +97,21 @@ export const enterValue = async (trx, { userId, timeZone }, indicatorId, given) 
   const indicator = await requireIndicator(trx, indicatorId);
   const problems = findValueProblems(indicator, given, todayOf({ timeZone }));
   refuseProblems('invalid_value', messages, problems);
-  const replaced = await findManualValue(trx, indicatorId, given.periodStart);
-  const row = { ...given, indicatorId, origin: 'manual', enteredBy: userId, enteredAt: now() };
-  await storeValues(trx, [row]);
-  await refreshSummaries(trx, [indicator]);
-  return { entered: await findManualValue(trx, indicatorId, given.periodStart), replaced };
+  const { periodStart, value: after, ...ownId } = given;
+  const replaced = await findManualValue(trx, indicatorId, periodStart);
+  const before = replaced?.value ?? null;
+  const columns = { ...ownId, origin: 'manual', enteredBy: userId, enteredAt: now() };
+  await changeValues(trx, [{ indicator, periodStart, before, after, columns }]);
+  return { entered: await findManualValue(trx, indicatorId, periodStart), replaced };
 };
 
 /** Takes back a manual value, and gives it as it was. */
 export const removeValue = async (trx, indicatorId, periodStart) => {
   const removed = await findManualValue(trx, indicatorId, periodStart);
   if (!removed) throw notFound('value');
-  await deleteValues(trx, { indicatorId, origin: 'manual', periodStart });
-  await refreshSummaries(trx, [{ id: indicatorId }]);
+  const indicator = await requireIndicator(trx, indicatorId);
+  await changeValues(trx, [
+    { indicator, periodStart, before: removed.value, after: null, columns: { origin: 'manual' } },
+  ]);
   return removed;
 };
