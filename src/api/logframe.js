@@ -1,0 +1,37 @@
+import { eachChange } from './previews';
+
+const urlOf = ({ projectId }) => `/projects/${projectId}/logframe`;
+
+/** `{ revision, nodes }`. Under an unsent save, `onServer` keeps the nodes that it would replace. */
+export const projectLogframe = {
+  name: 'logframe.get',
+  request: (arg) => ({ url: urlOf(arg) }),
+  preview: eachChange({
+    'logframe.save': (data, { projectId, revision, nodes, unsent }, arg) =>
+      projectId === arg.projectId
+        ? { revision, nodes, unsent, onServer: data?.onServer ?? data?.nodes }
+        : data,
+  }),
+};
+
+export const saveLogframe = {
+  name: 'logframe.save',
+  request: ({ revision, nodes, ...arg }) => ({
+    method: 'PUT',
+    url: urlOf(arg),
+    data: { revision, nodes },
+  }),
+  record: ({ projectId }) => `logframe:${projectId}`,
+  dependsOn: ({ projectId }) => [`project:${projectId}`],
+  document: urlOf,
+  merge: true,
+  refreshes: [
+    'logframe.get',
+    'indicators.list',
+    'indicators.report',
+    'tasks.list',
+    'projects.list',
+    'portfolios.list',
+  ],
+  title: () => ['logframe.sync.tree'],
+};

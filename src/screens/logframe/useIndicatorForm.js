@@ -1,0 +1,45 @@
+import {
+  definitionOf,
+  findIndicatorProblems,
+  isUsuallyCumulative,
+} from '../../../domain/indicators/definition';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { problemTexts } from '../../i18n/problemTexts';
+import { newId } from '../../services/newId';
+import { numbersAsText, readNumbers } from '../reports/typedNumbers';
+
+const BLANK = {
+  name: '',
+  unit: '',
+  baseline: 0,
+  direction: 'increase',
+  frequency: 'monthly',
+  source: 'manual',
+  formId: null,
+  fieldKey: null,
+};
+const NUMBERS = ['baseline', 'target', 'threshold'];
+
+/** The indicator editor's inputs, and the attempt that checks them and hands them to `save`. */
+const useIndicatorForm = (indicator, save, onSaved) => {
+  const inputs = useInputs(() => {
+    const start = { id: newId(), ...BLANK, ...indicator };
+    return { ...start, ...numbersAsText(start, NUMBERS), aggregation: start.aggregation ?? 'sum' };
+  });
+  const { values } = inputs;
+
+  const attempt = useAttempt(async () => {
+    const { numbers, messages } = readNumbers(values, NUMBERS);
+    const edited = definitionOf({ ...values, ...numbers });
+    const problems = findIndicatorProblems(edited);
+    checkInputs({ ...problemTexts('logframe.indicator.problems', problems), ...messages });
+    await save(edited);
+    onSaved();
+  });
+
+  // Until the user chooses, the suggestion follows the source and direction.
+  return { ...inputs, attempt, cumulative: values.cumulative ?? isUsuallyCumulative(values) };
+};
+
+export default useIndicatorForm;

@@ -1,0 +1,89 @@
+import { useMemo } from 'react';
+import { definitionOf } from '../../../domain/indicators/definition';
+import { lossesFrom, withNode, withNodeAt, withoutNode } from '../../../domain/logframe/tree';
+import { projectIndicators, saveIndicators } from '../../api/indicators';
+import { projectLogframe, saveLogframe } from '../../api/logframe';
+import { withoutRow, withRow } from '../../api/previews';
+import { projectTasks } from '../../api/tasks';
+import { confirm } from '../../components/confirm';
+import { toastError } from '../../components/toast';
+import useProject from '../../hooks/useProject';
+import { t } from '../../i18n';
+import useRead from '../../redux/useRead';
+import useWrite from '../../redux/useWrite';
+
+const NONE = [];
+
+const describeLosses = (losses) =>
+  Object.entries(losses)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`logframe.losses.${kind}`, { count }));
+
+/** The project's log frame and indicators, and the changes that can be made to them. */
+const usePlan = () => {
+  const { projectId, allows } = useProject();
+  const logframeRead = useRead(projectLogframe, { projectId });
+  const indicatorsRead = useRead(projectIndicators, { projectId });
+  const { data: tasks } = useRead(projectTasks, { projectId }, { skip: !allows('editLogframe') });
+  const writeLogframe = useWrite(saveLogframe);
+  const writeIndicators = useWrite(saveIndicators);
+
+  const { data: logframe } = logframeRead;
+  const { data: indicatorList } = indicatorsRead;
+  const nodes = logframe?.nodes ?? NONE;
+  const indicators = indicatorList?.indicators ?? NONE;
+
+  const indicatorsByNode = useMemo(() => {
+    const groups = new Map(indicators.map(({ nodeId }) => [nodeId, []]));
+    indicators.forEach((indicator) => groups.get(indicator.nodeId).push(indicator));
+    return groups;
+  }, [indicators]);
+
+  const saveNodes = (changed) =>
+    writeLogframe({ projectId, revision: logframe.revision, nodes: changed });
+
+  const saveIndicatorList = (changed) =>
+    writeIndicators({
+      projectId,
+      revision: indicatorList.revision,
+      indicators: changed.map(definitionOf),
+      nodeIds: nodes.map(({ id }) => id),
+    });
+
+  const deleteNode = async (node) => {
+    const losses = describeLosses(lossesFrom(node.id, { nodes, indicators, tasks: tasks ?? NONE }));
+    if (!tasks) losses.push(t('logframe.losses.unknownTasks'));
+    const question = {
+      title: t(`logframe.confirmDelete.${node.level}`),
+      message: [node.narrative, losses.join('\n')].join('\n\n').trim(),
+      action: t('common.delete'),
+    };
+    if (await confirm(question)) await saveNodes(withoutNode(nodes, node.id)).catch(toastError);
+  };
+
+  const deleteIndicator = async ({ id, name }) => {
+    const question = {
+      title: t('logframe.indicator.confirmDelete'),
+      message: t('logframe.indicator.deleteTakesValues', { name }),
+      action: t('common.delete'),
+    };
+    if (await confirm(question))
+      await saveIndicatorList(withoutRow(indicators, id)).catch(toastError);
+  };
+
+  return {
+    // The tree waits for its indicators, so that a delete never undercounts what it takes.
+    read: logframe && !indicatorList ? indicatorsRead : logframeRead,
+    logframe,
+    indicatorList,
+    nodes,
+    indicatorsOf: ({ id }) => indicatorsByNode.get(id) ?? NONE,
+    saveNode: (node) => saveNodes(withNode(nodes, node)),
+    saveIndicator: (indicator) => saveIndicatorList(withRow(indicators, indicator)),
+    moveNode: ({ id }, position) => saveNodes(withNodeAt(nodes, id, position)).catch(toastError),
+    deleteNode,
+    deleteIndicator,
+  };
+};
+
+export default usePlan;

@@ -1,0 +1,27 @@
+import { LineChart } from 'react-native-chart-kit/v2';
+import { t } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
+import ChartFrame from './ChartFrame';
+import { periodLabel } from './periodLabel';
+
+/** Each period's value. A period without data breaks the line instead of pulling it to zero. */
+const TrendChart = ({ indicator: { name, frequency }, trend }) => (
+  <ChartFrame
+    Chart={LineChart}
+    height={150}
+    data={trend.map(({ periodStart, value }) => ({
+      period: periodLabel(periodStart, frequency),
+      value,
+    }))}
+    xKey='period'
+    yKey='value'
+    yDomain={{ includeZero: true, nice: true }}
+    formatYLabel={(value) => formatNumber(value)}
+    connectNulls={false}
+    showDots
+    showHorizontalGridLines
+    accessibilityLabel={t('reports.trendOf', { name })}
+  />
+);
+
+export default TrendChart;

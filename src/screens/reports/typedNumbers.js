@@ -1,0 +1,24 @@
+import BigNumber from 'bignumber.js';
+import { readNumber } from '../../../domain/typed/readNumber';
+import { answerProblemText } from '../../i18n/answerProblemText';
+
+/** The named numbers of a record as text to edit, never in exponent form. */
+export const numbersAsText = (record, keys) =>
+  Object.fromEntries(
+    keys.map((key) => [
+      key,
+      typeof record[key] === 'number' ? BigNumber(record[key]).toFixed() : '',
+    ]),
+  );
+
+/** Reads the named inputs as `numbers`, with `messages` for those that are not numbers. */
+export const readNumbers = (values, keys) => {
+  const numbers = {};
+  const messages = {};
+  for (const key of keys) {
+    const { value, problem } = readNumber(values[key]);
+    numbers[key] = value;
+    if (problem) messages[key] = answerProblemText(problem);
+  }
+  return { numbers, messages };
+};

@@ -1,0 +1,93 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { todayOf } from '../../../domain/calendar';
+import { outline } from '../../../domain/logframe/tree';
+import { isOverdue, TASK_STATUSES } from '../../../domain/tasks/status';
+import { projectLogframe } from '../../api/logframe';
+import { projectTasks } from '../../api/tasks';
+import Inline from '../../components/Inline';
+import Page from '../../components/Page';
+import RowList from '../../components/RowList';
+import SelectField from '../../components/SelectField';
+import useProject from '../../hooks/useProject';
+import { t } from '../../i18n';
+import useRead from '../../redux/useRead';
+import { space } from '../../themes';
+import TaskRow from './TaskRow';
+import TaskSheet from './TaskSheet';
+
+const byDueDate = (a, b) => (`${a.dueDate}${a.id}` < `${b.dueDate}${b.id}` ? -1 : 1);
+
+const assigneesOf = (tasks) =>
+  [...new Map(tasks.map((task) => [task.assigneeId, task.assigneeName]))]
+    .map(([value, label]) => ({ value, label }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+const ActivitiesTab = () => {
+  const { project, projectId, allows } = useProject();
+  const read = useRead(projectTasks, { projectId });
+  const { data: logframe } = useRead(projectLogframe, { projectId });
+  const [assigneeId, setAssigneeId] = useState(null);
+  const [status, setStatus] = useState(null);
+  const [edited, setEdited] = useState(null);
+
+  const today = todayOf(project);
+  const tasks = useMemo(() => [...(read.data ?? [])].sort(byDueDate), [read.data]);
+  const nodes = useMemo(
+    () => logframe && new Map(outline(logframe.nodes).map((node) => [node.id, node])),
+    [logframe],
+  );
+  const shown = tasks
+    .filter((task) => !assigneeId || task.assigneeId === assigneeId)
+    .filter((task) =>
+      status === 'overdue' ? isOverdue(task, today) : !status || task.status === status,
+    );
+
+  const all = { value: null, label: t('common.all') };
+  const statuses = [...TASK_STATUSES, 'overdue'].map((value) => ({
+    value,
+    label: t(`tasks.status.${value}`),
+  }));
+  const filters = tasks.length > 0 && (
+    <Inline gap='md' style={styles.filters}>
+      {allows('viewAllTasks') && (
+        <SelectField
+          label={t('tasks.filterAssignee')}
+          options={[all, ...assigneesOf(tasks)]}
+          value={assigneeId}
+          onChange={setAssigneeId}
+          style={styles.filter}
+        />
+      )}
+      <SelectField
+        label={t('tasks.filterStatus')}
+        options={[all, ...statuses]}
+        value={status}
+        onChange={setStatus}
+        style={styles.filter}
+      />
+    </Inline>
+  );
+
+  const noneYet = allows('editTasks') ? 'tasks.empty' : 'tasks.noneForYou';
+  const add = allows('editTasks') && { title: t('tasks.add'), onPress: () => setEdited({}) };
+  return (
+    <Page title={t('common.tabs.Activities')} scroll={false} add={add}>
+      <RowList
+        read={read}
+        items={shown}
+        header={filters}
+        renderRow={(task) => <TaskRow {...{ task, nodes, today }} onEdit={setEdited} />}
+        empty={{ icon: 'task-alt', text: t(tasks.length > 0 ? 'tasks.noMatches' : noneYet) }}
+      />
+      {edited && <TaskSheet task={edited} nodes={nodes} onClose={() => setEdited(null)} />}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: { padding: space.lg },
+  filter: { flex: 1, maxWidth: 280 },
+});
+
+export default ActivitiesTab;
