@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import {
@@ -10,12 +10,11 @@ import {
   seedLogframe,
   valuesOf,
 } from '../../tests/support/planSeed.js';
-import { startServer } from '../../tests/support/server.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import { publishForm, recordFor, seedProject, submit } from '../../tests/support/serverSeed.js';
+import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 
-const server = await startServer();
-after(server.stop);
+const server = await serverForFile();
 
 const LITRES = { key: 'litres', label: 'Litres', type: 'number', min: -50, max: 50 };
 const WORKING = { key: 'working', label: 'Working', type: 'yesno' };
@@ -166,8 +165,7 @@ test('after any approvals, rejections and corrections, the stored values equal a
 
 test('reviews racing through two processes, and a recount among them, leave exact values', async (t) => {
   const { team, admin, versions, on } = await setUp();
-  const second = await startServer(server.env);
-  t.after(second.stop);
+  const second = await serverForTest(t, server.env);
   const clients = [admin, clientFor(second, admin.token)];
   await saveIndicators(team, on('sum', 'litres'), on('count', null));
   const items = Array.from({ length: 20 }, (_, n) => recordFor(versions[1], { litres: n / 10 }));

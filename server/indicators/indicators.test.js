@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { addPeriods, periodStartOf, todayOf } from '../../domain/calendar.js';
 import {
   indicatorOn,
@@ -10,11 +10,10 @@ import {
   seedLogframe,
   valuesOf,
 } from '../../tests/support/planSeed.js';
-import { startServer } from '../../tests/support/server.js';
 import { publishForm, seedProject, seedTeam, submit } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 
-const server = await startServer();
-after(server.stop);
+const server = await serverForFile();
 
 const FINISHED = { startDate: '2025-01-01', endDate: '2025-12-31' };
 const MARCH = '2025-03-01';
@@ -148,4 +147,19 @@ test('a report says how many submissions gave a value, and how many await review
 
   const [forField] = (await field.get(url)).indicators;
   assert.deepEqual([forField.name, forField.progress], ['Households served', undefined]);
+});
+
+test('the CSV has a row for each value in the range, with text kept as text', async () => {
+  const { team, url, enter, output, officer } = await setUp();
+  const details = { name: '=Puits, "réparés"', frequency: 'quarterly' };
+  const [indicator] = await saveIndicators(team, indicatorOn(output, details), indicatorOn(output));
+  for (const month of ['01', '04', '07']) await enter(indicator, -1.5, `2025-${month}-01`);
+  const lines = async (query) => (await officer.get(`${url}.csv${query}`)).split('\r\n');
+
+  assert.equal((await lines('')).length, 5);
+  assert.deepEqual(await lines('?from=2025-05-01&to=2025-06-30'), [
+    '\uFEFFindicatorId,indicator,unit,periodStart,periodEnd,value,origin,submissions,enteredBy,baseline,target,cumulative,level,narrative',
+    `${indicator.id},"'=Puits, ""réparés""",,2025-04-01,2025-06-30,-1.5,manual,,Test officer,0,100,false,output,${output.narrative}`,
+    '',
+  ]);
 });

@@ -1,7 +1,9 @@
 import { needs } from '../access/permissions.js';
 import { inProject, inProjectOf } from '../access/scopes.js';
 import { readPage } from '../db/paging.js';
+import { sendCsv } from '../http/csv.js';
 import * as is from '../http/schemas.js';
+import { COLUMNS, valueLines } from './csv.js';
 import { readIndicators, readReport } from './reading.js';
 import { saveIndicators } from './saving.js';
 import * as shapes from './schemas.js';
@@ -43,6 +45,18 @@ export default async (app) => {
       response: { 200: shapes.report },
     },
     handler: ({ params }) => readReport(app.db, params.id),
+  });
+
+  app.get('/projects/:id/indicators.csv', {
+    config: needs('viewReports', inProject()),
+    schema: {
+      summary: 'Export indicator values, one row for each period',
+      params: is.byId,
+      querystring: is.object({}, { from: is.date, to: is.date }),
+      response: { 200: is.fileOf('text/csv') },
+    },
+    handler: ({ params, query }, reply) =>
+      sendCsv(reply, 'indicators.csv', COLUMNS, valueLines(app.db, params.id, query)),
   });
 
   app.get('/indicators/:id/values', {

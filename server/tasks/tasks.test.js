@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { addTask, seedLogframe } from '../../tests/support/planSeed.js';
-import { startServer } from '../../tests/support/server.js';
 import { addPerson, publishForm, seedProject, seedTeam } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 
-const server = await startServer();
-after(server.stop);
+const server = await serverForFile();
 
 const setUp = async () => {
   const team = await seedTeam(server);
