@@ -15,3 +15,11 @@ export const optionLabel = (field, option) => answerTo(field.optionLabels ?? {},
 /** The `{ value, label }` that a number stands for when it is a code, such as 99 for "Don't know". */
 export const specialValueOf = (field, value) =>
   field.specialValues?.find((special) => special.value === value);
+
+/** A multi-select's answer after a tap on `option`. An exclusive option and the others oust each other. */
+export const withOptionToggled = ({ options, exclusiveOptions }, chosen, option) => {
+  if (chosen.includes(option)) return chosen.filter((other) => other !== option);
+  if (exclusiveOptions?.includes(option)) return [option];
+  const wanted = new Set([...chosen.filter((other) => !exclusiveOptions?.includes(other)), option]);
+  return options.filter((other) => wanted.has(other));
+};

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { applyLanguage } from '../i18n';
 import usePreferences from '../redux/usePreferences';
+import ReturnFromCamera from '../screens/fill/ReturnFromCamera';
 import { linking } from './linking';
 import RootStack from './RootStack';
 
@@ -23,6 +24,7 @@ const AppNavigator = () => {
       onStateChange={(state) => Object.assign(place, { state })}
     >
       <RootStack />
+      <ReturnFromCamera />
     </NavigationContainer>
   );
 };

@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import useAccount from './useAccount';
 
-/** A project's drafts, or all, kept up to date. Unreadable ones show in every project. */
-const useDrafts = (projectId) => {
+/** A project's drafts, or all, kept up to date unless `paused`. Unreadable ones show in every project. */
+const useDrafts = (projectId, { paused } = {}) => {
   const store = useAccount()?.drafts;
   const [{ all, error }, setState] = useState({});
 
   useEffect(() => {
-    if (!store) return undefined;
+    if (!store || paused) return undefined;
     let state = 'idle';
     // A form saves on every pause in typing, so changes during a read share the next one.
     const load = async () => {
@@ -28,7 +28,7 @@ const useDrafts = (projectId) => {
     };
     load();
     return store.subscribe(load);
-  }, [store]);
+  }, [store, paused]);
 
   const drafts = useMemo(
     () =>

@@ -83,7 +83,7 @@ const nextField = (fields, dice) => {
   const index = fields.length;
   const type = dice.pick(index === 0 ? TYPES.slice(0, -1) : TYPES);
   const field = {
-    key: index === 2 ? 'constructor' : `q${index}`,
+    key: `q${index}`,
     label: dice.phrase(),
     type,
     ...dice.maybe('hint', dice.phrase),

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { errorText } from '../../i18n/errorText';
 import { formatDateTime, formatTime } from '../../i18n/format';
 import useAccount from '../../redux/useAccount';
 import { canReopen } from '../../services/drafts';
@@ -15,6 +14,7 @@ import Stack from '../Stack';
 import Text from '../Text';
 import { toastError } from '../toast';
 import ConflictChoice from './ConflictChoice';
+import { reasonText } from './reasonText';
 
 const BADGES = {
   sending: { tone: 'info', icon: 'cloud-upload' },
@@ -22,16 +22,6 @@ const BADGES = {
   held: { tone: 'warning', icon: 'pause' },
   failed: { tone: 'error' },
   refused: { tone: 'error' },
-};
-
-const reasonText = (item, reason) => {
-  if (isConflict(item)) return t('sync.conflict');
-  const photo = reason.photo && { number: reason.photo.index + 1, question: reason.photo.label };
-  if (reason.code === 'photoMissing') return t('sync.photoMissing', photo);
-  const details = [errorText(reason), ...Object.values(reason.fields ?? {})];
-  return [...new Set([photo && t('sync.photoRefused', photo), ...details])]
-    .filter(Boolean)
-    .join('\n');
 };
 
 /** One unsent item: its state, why, when it is next tried, and what the user can do about it. */
@@ -71,7 +61,9 @@ const SyncRow = ({ entry: { item, state, reason }, nextTryAt, onLeave }) => {
           </Text>
         )}
       </Inline>
-      {reason && <Text variant='small'>{reasonText(item, reason)}</Text>}
+      {reason && (
+        <Text variant='small'>{isConflict(item) ? t('sync.conflict') : reasonText(reason)}</Text>
+      )}
       {reason && !isStuck && nextTryAt ? (
         <Text variant='small' color='muted'>
           {t('sync.nextTry', { time: formatTime(nextTryAt) })}

@@ -1,3 +1,13 @@
-export const screens = [];
+import FillScreen from './FillScreen';
+import MySubmissionsScreen from './mine/MySubmissionsScreen';
 
-export const tabs = {};
+export const screens = [
+  {
+    name: 'Fill',
+    path: 'projects/:projectId/forms/:formId/fill',
+    component: FillScreen,
+    needs: 'submit',
+  },
+];
+
+export const tabs = { MySubmissions: MySubmissionsScreen };

@@ -1,0 +1,68 @@
+import { specialValueOf } from '../../../domain/answers/values';
+import { readNumber } from '../../../domain/typed/readNumber';
+import useTypedValue from '../../hooks/useTypedValue';
+import { t } from '../../i18n';
+import IconButton from '../IconButton';
+import Readings from '../Readings';
+import Stack from '../Stack';
+import TextField from '../TextField';
+import OptionButton from './OptionButton';
+
+const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
+  const { min, max, integer, specialValues } = field;
+  const show = (number) => (specialValueOf(field, number) ? '' : String(number));
+  const typing = useTypedValue({ value, onChange, read: readNumber, show, keepsTyping: true });
+  const choose = (number) => {
+    typing.replace(number);
+    onLeave();
+  };
+
+  // Many phones' number pads have no minus key.
+  const mayChangeSign =
+    Number.isFinite(value) && value !== 0 && (min ?? -1) < 0 && !specialValueOf(field, value);
+  const hasRange = Number.isFinite(min) && Number.isFinite(max);
+
+  return (
+    <Stack gap='sm'>
+      <TextField
+        label={name}
+        hideLabel
+        accessibilityHint={field.hint}
+        inputMode={integer ? 'numeric' : 'decimal'}
+        autoComplete='off'
+        enterKeyHint='done'
+        maxLength={40}
+        placeholder={hasRange ? t('fill.number.range', { min, max }) : undefined}
+        value={typing.text}
+        error={error}
+        onChangeText={typing.onChangeText}
+        onBlur={() => {
+          typing.settle();
+          onLeave();
+        }}
+        trailing={
+          mayChangeSign && (
+            <IconButton
+              icon='exposure'
+              label={t('fill.number.changeSign')}
+              onPress={() => choose(-value)}
+            />
+          )
+        }
+      />
+      {error && typing.problem?.code === 'ambiguousNumber' && (
+        <Readings values={Object.values(typing.problem.params)} show={String} onChoose={choose} />
+      )}
+      {specialValues?.map((special) => (
+        <OptionButton
+          key={special.value}
+          label={special.label}
+          checked={special.value === value}
+          onPress={() => choose(special.value)}
+        />
+      ))}
+    </Stack>
+  );
+};
+
+export default NumberAnswer;

@@ -1,0 +1,47 @@
+import { Keyboard, StyleSheet } from 'react-native';
+import { colors, sizes, space } from '../../themes';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+const ICONS = {
+  checkbox: ['check-box-outline-blank', 'check-box'],
+  radio: ['radio-button-unchecked', 'radio-button-checked'],
+};
+
+/** An option of a question. A chosen one turns dark, which shows in sunlight where a tick does not. */
+const OptionButton = ({ label, role = 'radio', checked, onPress, style }) => (
+  <Touchable
+    role={role}
+    label={label}
+    aria-checked={checked}
+    onPress={() => {
+      if (Keyboard.isVisible()) Keyboard.dismiss();
+      onPress();
+    }}
+    style={[styles.option, checked && styles.checked, style]}
+  >
+    <Icon name={ICONS[role][checked ? 1 : 0]} color={checked ? colors.page : colors.muted} />
+    <Text variant='strong' color={checked ? 'page' : 'ink'} style={styles.label}>
+      {label}
+    </Text>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    borderRadius: sizes.corner,
+  },
+  checked: { backgroundColor: colors.ink, borderColor: colors.ink },
+  label: { flex: 1 },
+});
+
+export default OptionButton;

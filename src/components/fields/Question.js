@@ -1,0 +1,127 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isBlank } from '../../../domain/answers/values';
+import { t } from '../../i18n';
+import { colors, sizes, space } from '../../themes';
+import Card from '../Card';
+import { confirm } from '../confirm';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import ChoiceAnswer from './ChoiceAnswer';
+import DateAnswer from './DateAnswer';
+import GpsAnswer, { clearPointQuestion } from './GpsAnswer';
+import NumberAnswer from './NumberAnswer';
+import PhotoAnswer, { removePhotosQuestion } from './PhotoAnswer';
+import TextAnswer from './TextAnswer';
+import YesNoAnswer from './YesNoAnswer';
+
+const INPUTS = {
+  text: TextAnswer,
+  number: NumberAnswer,
+  select: ChoiceAnswer,
+  multiselect: ChoiceAnswer,
+  date: DateAnswer,
+  yesno: YesNoAnswer,
+  gps: GpsAnswer,
+  photo: PhotoAnswer,
+};
+
+/** These answers cannot be given again from memory, so clearing them asks first. */
+const BEFORE_CLEARING = { gps: clearPointQuestion, photo: removePhotosQuestion };
+
+/**
+ * A field's label, input and problem. It draws again only when its own props change, so `actions`
+ * (`answer`, `leave`, `register`, `takePhoto`) must be the same object every time.
+ */
+const Question = ({ field, value, error, actions, ...extra }) => {
+  const { key, label, hint, type, required } = field;
+  const Input = INPUTS[type];
+  const name = required ? `${label} (${t('fill.required')})` : label;
+  const hintText = hint ? (
+    <Text variant='small' color='muted'>
+      {hint}
+    </Text>
+  ) : null;
+
+  const clear = async () => {
+    const question = BEFORE_CLEARING[type]?.(value);
+    if (!question || (await confirm(question))) actions.answer(key, null);
+  };
+
+  return (
+    <View
+      ref={(view) => actions.register(key, view)}
+      role='group'
+      aria-label={label}
+      tabIndex={-1}
+      style={[styles.question, error && styles.wrong]}
+    >
+      {Input ? (
+        <>
+          <View style={styles.top}>
+            <View style={styles.words}>
+              <Text variant='heading'>
+                {label}
+                {required && (
+                  <Text variant='heading' color='error'>
+                    {'\u00a0*'}
+                  </Text>
+                )}
+              </Text>
+              {hintText}
+            </View>
+            {/* Its place is kept, so that the label does not move under the user's thumb. */}
+            <View style={styles.clear}>
+              {!isBlank(value) && (
+                <Touchable
+                  label={t('fill.clearAnswer', { label })}
+                  onPress={clear}
+                  style={styles.clearButton}
+                >
+                  <Text variant='small' color='muted' numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                    {t('common.clear')}
+                  </Text>
+                </Touchable>
+              )}
+            </View>
+          </View>
+          <Input
+            {...{ field, name, value, error, ...extra }}
+            onChange={(next) => actions.answer(key, next)}
+            onLeave={() => actions.leave(key)}
+            takePhoto={(index) => actions.takePhoto(key, index)}
+          />
+        </>
+      ) : (
+        <Card>
+          <Text variant='strong'>{label}</Text>
+          {hintText}
+        </Card>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  question: {
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderLeftWidth: space.xs,
+    borderLeftColor: 'transparent',
+    // It takes focus only so that screen readers and the Tab key go on from here.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  wrong: { borderLeftColor: colors.error },
+  top: { flexDirection: 'row', alignItems: 'flex-end' },
+  words: { flex: 1, gap: 2, paddingBottom: space.sm },
+  clear: { width: 60, height: sizes.target },
+  clearButton: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: 10,
+  },
+});
+
+export default memo(Question);

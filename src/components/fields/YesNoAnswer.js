@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { space } from '../../themes';
+import Stack from '../Stack';
+import OptionButton from './OptionButton';
+import ProblemLine from './ProblemLine';
+
+const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => (
+  <Stack gap='xs'>
+    <View role='radiogroup' aria-label={name} style={styles.pair}>
+      {[true, false].map((answer) => (
+        <OptionButton
+          key={String(answer)}
+          label={t(answer ? 'common.yes' : 'common.no')}
+          checked={value === answer}
+          onPress={() => {
+            onChange(answer);
+            onLeave();
+          }}
+          style={styles.half}
+        />
+      ))}
+    </View>
+    <ProblemLine text={error} />
+  </Stack>
+);
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});
+
+export default YesNoAnswer;

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../components/Button';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Inline from '../../../components/Inline';
+import ProgressBar from '../../../components/ProgressBar';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { t } from '../../../i18n';
+import { colors, sizes, space, widths } from '../../../themes';
+
+/** The way on and back, always under the thumb. `main` holds the props of the crimson button. */
+const FillFooter = ({ progress, toFixCount, main, onPrevious, onJump, children }) => (
+  <View>
+    {toFixCount > 0 && (
+      <Touchable onPress={onJump} style={styles.toFix}>
+        <Inline style={[styles.column, styles.toFixLine]}>
+          <Icon name='error' size={20} color={colors.error} />
+          <Text variant='strong' color='error' aria-live='polite' style={styles.wide}>
+            {t('fill.toFix', { count: toFixCount })}
+          </Text>
+          <Icon name='expand-less' color={colors.error} />
+        </Inline>
+      </Touchable>
+    )}
+    <ProgressBar
+      label={t('fill.progress')}
+      percent={(100 * progress.answered) / Math.max(progress.total, 1)}
+      style={styles.progress}
+    />
+    <View style={[styles.column, styles.controls]}>
+      {children}
+      <Inline>
+        {onPrevious && (
+          <IconButton
+            icon='chevron-left'
+            label={t('fill.previous')}
+            onPress={onPrevious}
+            style={styles.square}
+          />
+        )}
+        {onJump && (
+          <IconButton
+            icon='format-list-numbered'
+            label={t('fill.pages')}
+            onPress={onJump}
+            style={styles.square}
+          />
+        )}
+        <Button {...main} style={styles.wide} />
+      </Inline>
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: widths.reading,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  toFix: { backgroundColor: colors.errorTint },
+  toFixLine: { minHeight: sizes.target },
+  progress: { height: 4, borderRadius: 0 },
+  controls: { gap: space.sm, paddingVertical: space.sm },
+  square: { width: sizes.control, height: sizes.control, backgroundColor: colors.card },
+  wide: { flex: 1 },
+});
+
+export default FillFooter;

@@ -1,0 +1,112 @@
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { deviceDate, deviceTimestamp } from '../../../../domain/answers/deviceTime';
+import { progressOf, tellingName } from '../../../../domain/answers/overview';
+import { validateAnswers } from '../../../../domain/answers/validateAnswers';
+import { answerTo } from '../../../../domain/answers/values';
+import ErrorNotice from '../../../components/ErrorNotice';
+import useAttempt from '../../../hooks/useAttempt';
+import { t } from '../../../i18n';
+import { answerProblemText } from '../../../i18n/answerProblemText';
+import FillFooter from './FillFooter';
+import { SUMMARY } from './fillState';
+import JumpSheet from './JumpSheet';
+import QuestionPage from './QuestionPage';
+import SummaryPage from './SummaryPage';
+import useFilling from './useFilling';
+import useQuestionActions from './useQuestionActions';
+
+const keysOf = (fields) => fields.map(({ key }) => key);
+
+/**
+ * Takes the user through a form's pages and its summary. It stores nothing: `onChange` gets all that
+ * a draft needs, and `onSubmit` gets answers that pass. `start` is the draft to go on from, and
+ * `follow` a question to keep in view, for a preview.
+ */
+const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }) => {
+  const today = start.capturedAt?.slice(0, 10) ?? deviceDate();
+  const filling = useFilling({ form, start, today });
+  const { answers, place, left, fields, values, problems, faulty, pages, page, dispatch } = filling;
+  const { actions, views } = useQuestionActions(dispatch, openCamera);
+  const [jumping, setJumping] = useState(false);
+  const [hasMoved, setHasMoved] = useState(false);
+  const progress = progressOf(fields, values);
+
+  const reported = useRef({ answers, place });
+  const report = useEffectEvent(() => {
+    if (answers === reported.current.answers && place === reported.current.place) return;
+    reported.current = { answers, place };
+    const name = tellingName(form, Object.fromEntries(values));
+    onChange?.({ answers, place, progress, name });
+  });
+  useEffect(() => report(), [answers, place]);
+
+  useEffect(() => {
+    if (!follow) return;
+    setHasMoved(false);
+    dispatch({ type: 'go', place: follow });
+  }, [follow, dispatch]);
+
+  const go = (to, passed = []) => {
+    Keyboard.dismiss();
+    setHasMoved(true);
+    dispatch({ type: 'go', place: to, passed: keysOf(to === SUMMARY ? fields : passed) });
+  };
+
+  const submit = useAttempt(async () => {
+    const capturedAt = start.capturedAt ?? deviceTimestamp();
+    const result = validateAnswers(form, answers, { capturedAt });
+    const first = fields.find(({ key }) => Object.hasOwn(result.problems, key));
+    if (first) go(first.key, fields);
+    else await onSubmit({ answers: result.answers, capturedAt });
+  });
+
+  /** What the server said about an answer stands until that answer is changed. */
+  const errorOf = (key) => {
+    if (problems.has(key) && (left.has(key) || !page)) return answerProblemText(problems.get(key));
+    const isUnchanged = answerTo(answers, key) === answerTo(start.answers, key);
+    return isUnchanged ? answerTo(start.refusal?.fields ?? {}, key) : undefined;
+  };
+
+  const at = page ? pages.indexOf(page) : pages.length;
+  const [previous, next] = [pages[at - 1], pages[at + 1]];
+  const toFix = faulty.filter(({ key }) => left.has(key));
+  // Problems on this page speak for themselves, until Submit has sent the user here.
+  const listsProblems =
+    page && (filling.hasSeenSummary || toFix.some((field) => !page.fields.includes(field)));
+
+  const main = page
+    ? {
+        title: t(next ? 'fill.next' : 'fill.review'),
+        onPress: () => go(next?.fields[0].key ?? SUMMARY, page.fields),
+      }
+    : { title: t('fill.submit'), icon: 'send', busy: submit.busy, onPress: submit.run };
+
+  return (
+    <View style={styles.filler}>
+      {page ? (
+        <QuestionPage
+          key={page.index}
+          {...{ filling, errorOf, today, actions, views }}
+          focuses={hasMoved}
+          notices={notices}
+        />
+      ) : (
+        <SummaryPage {...{ form, filling, errorOf, notices }} onGo={go} />
+      )}
+      <FillFooter
+        {...{ progress, main }}
+        toFixCount={listsProblems ? toFix.length : 0}
+        onPrevious={previous && (() => go(previous.fields[0].key))}
+        onJump={pages.length > 1 || listsProblems ? () => setJumping(true) : undefined}
+      >
+        {!page && <ErrorNotice error={submit.error} />}
+      </FillFooter>
+      {jumping && <JumpSheet {...{ filling, toFix }} onGo={go} onClose={() => setJumping(false)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ filler: { flex: 1 } });
+
+export default memo(Filler);

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { tellingName } from '../../../../domain/answers/overview';
+import { formVersion } from '../../../api/publishedForms';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import SubmissionBadge from '../../../components/SubmissionBadge';
+import { t } from '../../../i18n';
+import { formatDateTime, formatTime } from '../../../i18n/format';
+import useRead from '../../../redux/useRead';
+import { space } from '../../../themes';
+import CorrectButton from '../CorrectButton';
+
+/** One of the user's own submissions. A rejected one shows why, and the way to correct it. */
+const SubmissionRow = ({ submission }) => {
+  const navigation = useNavigation();
+  const { id, formId, formName, answers, status, capturedAt, rejectReason } = submission;
+  const { data: form } = useRead(formVersion, { formId, version: submission.formVersion });
+  const name = form && tellingName(form, answers);
+  const isRejected = status === 'rejected';
+  const time = (isRejected ? formatDateTime : formatTime)(capturedAt);
+
+  return (
+    <View>
+      <Row
+        title={name || formName}
+        subtitle={name ? `${formName} · ${time}` : time}
+        onPress={() => navigation.navigate('Submission', { submissionId: id })}
+      >
+        <SubmissionBadge status={status} />
+      </Row>
+      {isRejected && (
+        <Notice
+          tone='warning'
+          text={t('fill.rejectedBecause', { reason: rejectReason })}
+          style={styles.reason}
+        >
+          <CorrectButton submission={submission} kind='outlined' compact />
+        </Notice>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  reason: { marginHorizontal: space.lg, marginVertical: space.md },
+});
+
+export default SubmissionRow;

@@ -1,0 +1,28 @@
+import { isCalendarDate } from '../../../domain/typed/isCalendarDate';
+
+const usableBound = ({ type }, bound) => {
+  const fits =
+    type === 'date' ? bound === 'today' || isCalendarDate(bound) : Number.isFinite(bound);
+  return fits ? bound : undefined;
+};
+
+/** A half-built form, less whatever in it cannot be filled yet. */
+export const previewable = ({ fields, sections }) => {
+  const taken = new Set();
+  const usable = fields.map((field, index) => {
+    const key = field.key && !taken.has(field.key) ? field.key : `#${index}`;
+    taken.add(key);
+    const specials = (field.specialValues ?? []).filter(({ value }) => Number.isFinite(value));
+    return {
+      ...field,
+      key,
+      label: field.label || '…',
+      min: usableBound(field, field.min),
+      max: usableBound(field, field.max),
+      options: [...new Set(field.options)].filter(Boolean),
+      specialValues: [...new Map(specials.map((special) => [special.value, special])).values()],
+      checks: field.checks?.filter(({ rule, message }) => rule && message),
+    };
+  });
+  return { fields: usable, sections };
+};
