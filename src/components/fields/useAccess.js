@@ -8,11 +8,11 @@ import { AppState } from 'react-native';
 const useAccess = (accessTo, { askAtOnce } = {}) => {
   const [access, setAccess] = useState();
   const check = useCallback(
-    async (options) => {
-      const found = await accessTo(options);
-      setAccess(found);
-      return found;
-    },
+    (options) =>
+      accessTo(options).then((found) => {
+        setAccess(found);
+        return found;
+      }),
     [accessTo],
   );
 

@@ -29,7 +29,6 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   const { answers, place, left, fields, values, problems, faulty, pages, page, dispatch } = filling;
   const { actions, views } = useQuestionActions(dispatch, openCamera);
   const [jumping, setJumping] = useState(false);
-  const [hasMoved, setHasMoved] = useState(false);
   const progress = progressOf(fields, values);
 
   const reported = useRef({ answers, place });
@@ -42,15 +41,17 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   useEffect(() => report(), [answers, place]);
 
   useEffect(() => {
-    if (!follow) return;
-    setHasMoved(false);
-    dispatch({ type: 'go', place: follow });
+    if (follow) dispatch({ type: 'go', place: follow });
   }, [follow, dispatch]);
 
   const go = (to, passed = []) => {
     Keyboard.dismiss();
-    setHasMoved(true);
-    dispatch({ type: 'go', place: to, passed: keysOf(to === SUMMARY ? fields : passed) });
+    dispatch({
+      type: 'go',
+      place: to,
+      focuses: true,
+      passed: keysOf(to === SUMMARY ? fields : passed),
+    });
   };
 
   const submit = useAttempt(async () => {
@@ -88,7 +89,6 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
         <QuestionPage
           key={page.index}
           {...{ filling, errorOf, today, actions, views }}
-          focuses={hasMoved}
           notices={notices}
         />
       ) : (

@@ -9,8 +9,8 @@ import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';
 import { pageTitle } from './pageTitle';
 
-/** One page of questions. It scrolls to the question of each new visit and, if `focuses`, focuses it. */
-const QuestionPage = ({ filling, errorOf, today, actions, views, focuses, notices }) => {
+/** One page of questions. It scrolls to the question of each new visit. */
+const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
   const { page, pages, fields, answers, visit } = filling;
   const scroller = useRef();
   const column = useRef();
@@ -19,7 +19,7 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, focuses, notice
   const arrive = useEffectEvent(() => {
     const question = views.get(visit.place);
     const isFirst = !question || visit.place === page.fields[0].key;
-    if (focuses) (isFirst ? heading.current : question).focus({ preventScroll: true });
+    if (visit.focuses) (isFirst ? heading.current : question).focus({ preventScroll: true });
     const scrollTo = (y) => scroller.current?.scrollTo({ y: y - space.lg, animated: false });
     if (isFirst) scrollTo(space.lg);
     else question.measureLayout(column.current, (_, y) => scrollTo(y));

@@ -38,10 +38,10 @@ const STEPS = {
     state.left.has(key) ? state : { ...state, left: withKeys(state.left, [key]) },
 
   /** `passed` holds the keys of the questions that the user has gone past. */
-  go: (state, { place, passed = [] }) => ({
+  go: (state, { place, focuses, passed = [] }) => ({
     ...state,
     place,
-    visit: { place },
+    visit: { place, focuses },
     left: withKeys(state.left, state.editing ? [...passed, state.editing] : passed),
     editing: undefined,
     hasSeenSummary: state.hasSeenSummary || place === SUMMARY,

@@ -1,3 +1,4 @@
+import { eventually } from '../../journey/eventually';
 import { phone } from '../phone';
 
 export default ({ app, running }) => ({
@@ -9,17 +10,15 @@ export default ({ app, running }) => ({
   },
   setLocation: async (position) => {
     phone.position = position;
+    phone.receiver?.(position);
   },
   supplyPhotos: async (...files) => {
     phone.photos.push(...files);
   },
   /** Opens the system's date dialog and confirms local noon of that day. */
   pickDate: async (label, date, where) => {
-    await app.press(label, where);
-    const [dialog] = running()
-      .root()
-      .findAll(({ props }) => props.open && props.onConfirm);
-    await running().fire(dialog, 'confirm', new Date(`${date}T12:00`));
+    await app.press(new RegExp(`^(Calendar|Calendrier) ?: ${label.replace(/\W/g, '\\$&')}`), where);
+    (await eventually(async () => phone.dateDialog.confirm))(new Date(`${date}T12:00`));
   },
   /** Sends the app to the 'background', or makes it 'active' again. */
   setAppState: async (state) => running().emit('appStateDidChange', { app_state: state }),

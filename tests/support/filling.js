@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { eventually } from './journey/eventually.js';
+import { addPerson, makeJpeg, publishForm, seedProject } from './serverSeed.js';
+
+/** Publishes a form, signs a field user in and opens it for filling. */
+export const openForm = async ({ app, server }, details) => {
+  const team = await seedProject(server);
+  const field = await addPerson(team, 'field');
+  const form = await publishForm(team, details);
+  const projectPath = `projects/${team.project.id}`;
+  const fillPath = `${projectPath}/forms/${form.id}/fill`;
+  await app.signIn(field);
+  await app.open(fillPath);
+  await app.see(form.name);
+
+  const stored = async () => (await field.get(`/submissions?formId=${form.id}`)).items;
+  return {
+    ...team,
+    ...{ field, form, fillPath, stored, minePath: `${projectPath}/mine` },
+    /** Waits until the server holds so many submissions, and gives the newest. */
+    received: (count = 1) =>
+      eventually(async () => {
+        const items = await stored();
+        assert.equal(items.length, count);
+        return items[0];
+      }),
+  };
+};
+
+/** From a form's last page, through the summary, to a tap on Submit. */
+export const reviewAndSubmit = async (app) => {
+  await app.press('Review answers');
+  await app.press('Submit');
+};
+
+/** Writes a file for the camera to take, which lasts as long as the server's folder. */
+export const photoFile = (server, bytes = makeJpeg()) => {
+  const file = path.join(server.dataDir, `${randomUUID()}.jpg`);
+  writeFileSync(file, bytes);
+  return file;
+};
