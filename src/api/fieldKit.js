@@ -1,7 +1,10 @@
+import { projectIndicators } from './indicators';
+import { projectLogframe } from './logframe';
 import { myOrgs } from './orgs';
 import { myPortfolios } from './portfolios';
 import { myProjects } from './projects';
 import { mySubmissions } from './submissions';
+import { projectTasks } from './tasks';
 
 /**
  * The reads that are downloaded at sign-in, so that they open offline unvisited. `perProject` ones
@@ -10,5 +13,5 @@ import { mySubmissions } from './submissions';
 export const fieldKit = {
   lists: [myOrgs, myPortfolios],
   projects: myProjects,
-  perProject: [mySubmissions],
+  perProject: [projectTasks, mySubmissions, projectLogframe, projectIndicators],
 };

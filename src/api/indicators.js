@@ -58,6 +58,7 @@ export const projectReport = {
   preview: eachChange({
     'logframe.save': onRemainingNodes,
     'indicators.save': inProject((data, { indicators }) => {
+      if (!data) return data;
       const known = byId(data);
       return {
         indicators: indicators.map((indicator) => {

@@ -29,7 +29,7 @@ const LogframeTab = () => {
     node: (node) => setSheet({ node, save: plan.saveNode }),
     childOf: (parent) => open.node({ parentId: parent?.id ?? null, level: levelUnder(parent) }),
     indicator: (indicator) => setSheet({ indicator, save: plan.saveIndicator }),
-    value: ({ id }) => setSheet({ valueFor: id }),
+    value: (indicator) => setSheet({ valueFor: indicator }),
   };
 
   const editable = allows('editLogframe') && plan.read.data !== undefined;
@@ -60,7 +60,7 @@ const LogframeTab = () => {
       )}
       {sheet?.node && <NodeSheet {...sheet} onClose={close} />}
       {sheet?.indicator && <IndicatorSheet {...sheet} onClose={close} />}
-      {sheet?.valueFor && <ValueSheet indicatorId={sheet.valueFor} onClose={close} />}
+      {sheet?.valueFor && <ValueSheet indicator={sheet.valueFor} onClose={close} />}
     </Page>
   );
 };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   definitionOf,
   findIndicatorProblems,
@@ -23,10 +24,9 @@ const NUMBERS = ['baseline', 'target', 'threshold'];
 
 /** The indicator editor's inputs, and the attempt that checks them and hands them to `save`. */
 const useIndicatorForm = (indicator, save, onSaved) => {
-  const inputs = useInputs(() => {
-    const start = { id: newId(), ...BLANK, ...indicator };
-    return { ...start, ...numbersAsText(start, NUMBERS), aggregation: start.aggregation ?? 'sum' };
-  });
+  const [id] = useState(newId);
+  const start = { id, ...BLANK, ...indicator, aggregation: indicator.aggregation ?? 'sum' };
+  const inputs = useInputs({ ...start, ...numbersAsText(start, NUMBERS) });
   const { values } = inputs;
 
   const attempt = useAttempt(async () => {

@@ -45,7 +45,7 @@ const explain = (indicator, report, today) => {
 const IndicatorCard = ({ indicator, today, range, onEnterValue }) => {
   const { project } = useProject();
   const [listed, setListed] = useState(false);
-  const { id, name, unit, baseline, target, frequency, source } = indicator;
+  const { name, unit, baseline, target, frequency, source } = indicator;
   const report = reportOn(indicator, { project, today, range });
   const provenance = provenanceOf(indicator, report);
   const entries = report.trend.filter(({ value }) => value !== null);
@@ -100,7 +100,10 @@ const IndicatorCard = ({ indicator, today, range, onEnterValue }) => {
         ))}
       <Inline wrap>
         {source === 'manual' &&
-          button(t('reports.enterValue'), { kind: 'outlined', onPress: () => onEnterValue(id) })}
+          button(t('reports.enterValue'), {
+            kind: 'outlined',
+            onPress: () => onEnterValue(indicator),
+          })}
         {entries.length > 0 &&
           button(t(listed ? 'reports.hideValues' : 'reports.showValues'), {
             kind: 'plain',

@@ -89,7 +89,7 @@ const ReportsTab = () => {
           </View>
         }
       />
-      {valueFor && <ValueSheet indicatorId={valueFor} onClose={() => setValueFor(null)} />}
+      {valueFor && <ValueSheet indicator={valueFor} onClose={() => setValueFor(null)} />}
       {exporting && <ExportSheet period={period} onClose={() => setExporting(false)} />}
     </Page>
   );

@@ -6,9 +6,7 @@ import Button from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
-import ReadState from '../../components/ReadState';
 import SelectField from '../../components/SelectField';
-import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { toastError } from '../../components/toast';
@@ -24,7 +22,7 @@ import { periodLabel } from './periodLabel';
 import { readNumbers } from './typedNumbers';
 
 /** Every period that has begun, newest first, back to the one before the project's first. */
-const periodOptions = ({ frequency, values }, project, today) => {
+const periodOptions = (frequency, values, project, today) => {
   const known = values.map(({ periodStart }) => periodStart);
   const first = periodStartOf(reportingSpan(project, today, known).from, frequency);
   return periodsBetween(addPeriods(first, frequency, -1), today, frequency)
@@ -32,16 +30,19 @@ const periodOptions = ({ frequency, values }, project, today) => {
     .map((value) => ({ value, label: periodLabel(value, frequency) }));
 };
 
-const ValueForm = ({ indicator, onClose }) => {
+/** Enters, replaces or removes one period's value of a manual indicator. */
+const ValueSheet = ({ indicator, onClose }) => {
   const { project, projectId } = useProject();
   const { id: indicatorId, name, unit, frequency, cumulative } = indicator;
   const today = todayOf(project);
+  const { data: report } = useRead(projectReport, { projectId });
+  const values = report?.indicators.find(({ id }) => id === indicatorId)?.values ?? [];
   const enter = useWrite(enterValue);
   const erase = useWrite(removeValue);
   const inputs = useInputs({ periodStart: periodStartOf(today, frequency), value: '' });
   const { periodStart } = inputs.values;
   const period = periodLabel(periodStart, frequency);
-  const existing = indicator.values.find((entry) => entry.periodStart === periodStart);
+  const existing = values.find((entry) => entry.periodStart === periodStart);
   const which = { projectId, indicatorId, name, periodStart };
 
   const attempt = useAttempt(async () => {
@@ -62,7 +63,7 @@ const ValueForm = ({ indicator, onClose }) => {
       <Text variant='strong'>{name}</Text>
       <SelectField
         label={t('reports.valuePeriod')}
-        options={periodOptions(indicator, project, today)}
+        options={periodOptions(frequency, values, project, today)}
         error={attempt.fields.periodStart}
         {...inputs.picked('periodStart')}
       />
@@ -83,19 +84,6 @@ const ValueForm = ({ indicator, onClose }) => {
         </Notice>
       )}
     </FormSheet>
-  );
-};
-
-/** Enters, replaces or removes one period's value of a manual indicator. */
-const ValueSheet = ({ indicatorId, onClose }) => {
-  const { projectId } = useProject();
-  const read = useRead(projectReport, { projectId });
-  const indicator = read.data?.indicators.find(({ id }) => id === indicatorId);
-  if (indicator) return <ValueForm indicator={indicator} onClose={onClose} />;
-  return (
-    <Sheet title={t('reports.enterValue')} onClose={onClose}>
-      <ReadState read={{ ...read, data: undefined }} />
-    </Sheet>
   );
 };
 

@@ -32,17 +32,20 @@ const TaskSheet = ({ task, nodes = new Map(), onClose }) => {
   const change = useWrite(changeTask);
   const [id] = useState(() => task.id ?? newId());
   const { title = '', dueDate, assigneeId, nodeId = null, formId = null, status = 'todo' } = task;
-  const start = { title, dueDate, assigneeId, nodeId, formId, status };
-  const { values, changed, typed, picked } = useInputs(start);
+  const { values, changes, changed, typed, picked } = useInputs({
+    title,
+    dueDate,
+    assigneeId,
+    nodeId,
+    formId,
+    status,
+  });
 
   const attempt = useAttempt(async () => {
     checkInputs(problemTexts('tasks.problems', findTaskProblems(values)));
     const common = { projectId, assigneeName: people.get(values.assigneeId) };
     if (!task.id) await create({ ...common, task: { id, ...values } });
-    else if (changed) {
-      const changes = Object.entries(values).filter(([key, value]) => value !== start[key]);
-      await change({ ...common, id, title: values.title, changes: Object.fromEntries(changes) });
-    }
+    else if (changed) await change({ ...common, id, title: values.title, changes });
     onClose();
   });
 
