@@ -1,0 +1,298 @@
+/* eslint-disable no-template-curly-in-string -- XLSForm writes references as ${name} */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { findFormProblems } from '../../../domain/forms/findFormProblems.js';
+import { choicesOf, workbookOf } from '../../../tests/support/workbooks.js';
+import { importWorkbook } from './importWorkbook.js';
+
+const CHOICES = choicesOf({ yn: ['yes', 'no'], crops: ['maize', 'rice', 'none'] });
+const row = (type, name, more) => ({ type, name, label: name, ...more });
+const imported = (survey, sheets, options) => {
+  const { form, report } = importWorkbook(
+    workbookOf({ survey, choices: CHOICES, ...sheets }),
+    options,
+  );
+  const lines = report.map((entry) => `${entry.row} ${entry.name} ${entry.code}`);
+  return {
+    ...form,
+    report,
+    lines,
+    byKey: Object.fromEntries(form.fields.map((one) => [one.key, one])),
+  };
+};
+const is = (field, value) => ({ field, op: 'eq', value });
+
+test('types and their aliases become fields', () => {
+  const types = {
+    string: 'text',
+    Integer: 'number',
+    decimal: 'number',
+    'add date prompt': 'date',
+    gps: 'gps',
+    photo: 'photo',
+    note: 'note',
+    'select one yn': 'select',
+    'select1  yn': 'select',
+    'select all that apply from crops': 'multiselect',
+    acknowledge: 'select',
+    range: 'number',
+  };
+  const { fields, lines } = imported(Object.keys(types).map((type, at) => row(type, `q${at}`)));
+  assert.deepEqual(
+    fields.map(({ type }) => type),
+    Object.values(types),
+  );
+  assert.deepEqual(lines, []);
+  assert.equal(fields[5].max, 1);
+  assert.deepEqual([fields[11].min, fields[11].max, fields[11].integer], [1, 10, true]);
+});
+
+test('or_other adds a choice and a question, to that question alone', () => {
+  const { byKey } = imported([
+    row('select_multiple crops or_other', 'grown'),
+    row('select_one crops', 'main'),
+  ]);
+  assert.deepEqual(byKey.grown.options, ['maize', 'rice', 'none', 'other']);
+  assert.deepEqual(byKey.grown_other.showIf, { field: 'grown', op: 'has', value: 'other' });
+  assert.deepEqual(byKey.main.options, ['maize', 'rice', 'none']);
+});
+
+test('nested groups become sections with their conditions combined', () => {
+  const { fields, sections } = imported([
+    row('select_one yn', 'consent'),
+    row('begin group', 'Home', { relevant: "${consent} = 'yes'" }),
+    row('select_one yn', 'farms'),
+    row('begin_group', 'Farm', { relevant: "${farms} = 'yes'" }),
+    row('decimal', 'hectares'),
+    { type: 'end group' },
+    row('text', 'remarks'),
+    { type: 'end_group' },
+    row('text', 'last'),
+  ]);
+  assert.deepEqual(sections, [
+    { key: 'Home', title: 'Home', showIf: is('consent', 'yes') },
+    {
+      key: 'Farm',
+      title: 'Home › Farm',
+      showIf: { all: [is('consent', 'yes'), is('farms', 'yes')] },
+    },
+    { key: 'Home_2', title: 'Home', showIf: is('consent', 'yes') },
+  ]);
+  assert.deepEqual(
+    fields.map(({ section }) => section),
+    [undefined, 'Home', 'Farm', 'Home_2', undefined],
+  );
+});
+
+const codes = (...values) => values.map((value) => ({ value, label: String(value) }));
+const NONE = { exclusiveOptions: ['none'] };
+const CONSTRAINTS = [
+  ['integer', '. > 0 and ${q} < 120', { min: 1, max: 119 }],
+  [
+    'integer',
+    '(. >= 0 and . <= 30) or . = 99 or . = -1',
+    { min: 0, max: 30, specialValues: codes(99, -1) },
+  ],
+  [
+    'integer',
+    '(. > -1 and . < 9) or (. > 96 and . < 100)',
+    { min: 0, max: 8, specialValues: codes(97, 98, 99) },
+  ],
+  ['integer', '. >= 0 and (. <= 5 or . = 88)', { min: 0, max: 5, specialValues: codes(88) }],
+  [
+    'decimal',
+    '. > 0',
+    { min: 0, checks: [{ rule: { field: 'q', op: 'gt', value: 0 }, message: 'No' }] },
+  ],
+  ['date', ". > date('2019-12-31') and . <= today()", { min: '2020-01-01', max: 'today' }],
+  ['text', 'string-length(.) = 10', { min: 10, max: 10 }],
+  ['select_multiple crops', 'count-selected(.) < 3', { max: 2 }],
+  ['select_multiple crops', "not(selected(., 'none') and count-selected(.) > 1)", NONE],
+  ['select_multiple crops', "count-selected(.) = 1 or not(selected(., 'none'))", NONE],
+  ['select_multiple crops', ". = 'none' or not(selected(., 'none'))", NONE],
+  [
+    'select_multiple crops',
+    "if(selected(., 'none'), count-selected(.) < 2, count-selected(.) <= 2)",
+    { ...NONE, max: 2 },
+  ],
+];
+for (const [type, constraint, settings] of CONSTRAINTS) {
+  test(`recognises the constraint ${constraint}`, () => {
+    const { fields, lines } = imported([row(type, 'q', { constraint, constraint_message: 'No' })]);
+    assert.deepEqual(fields, [{ ...imported([row(type, 'q')]).fields[0], ...settings }]);
+    assert.deepEqual(lines, []);
+  });
+}
+
+test('a constraint that now lets more through, or sets aside a real amount, is reported', () => {
+  const { byKey, lines } = imported([
+    row('integer', 'members', { required: 'yes' }),
+    row('integer', 'rooms'),
+    row('integer', 'children', { constraint: '. <= ${members}' }),
+    row('integer', 'bedrooms', { constraint: '. <= ${rooms}' }),
+    row('integer', 'cows', { constraint: '. = 0 or . >= 5' }),
+    row('integer', 'even', { constraint: '. >= 2 and . mod 2 = 0' }),
+    row('text', 'phone', { constraint: "regex(., '[0-9]{9}')" }),
+    row('date', 'born', { constraint: '. < today()' }),
+  ]);
+  assert.deepEqual(byKey.children.checks[0].rule, {
+    field: 'children',
+    op: 'lte',
+    otherField: 'members',
+  });
+  assert.deepEqual([byKey.even.min, byKey.born.max], [2, 'today']);
+  assert.deepEqual(lines, [
+    '5 bedrooms checkSkipped',
+    '6 cows unusualCodes',
+    '7 even constraintWeakened',
+    '8 phone constraintDropped',
+    '9 born constraintWeakened',
+  ]);
+});
+
+test('a question whose condition cannot be carried is optional, marked and reported', () => {
+  const required = 'yes';
+  const { byKey, lines, report } = imported([
+    row('select_one yn', 'consent'),
+    row('calculate', 'age', { calculation: '1 + 1' }),
+    row('text', 'job', { required, relevant: '${age} > 14' }),
+    row('text', 'school', { required, relevant: "${consent} = 'yes' and ${later} = 1" }),
+    row('begin_group', 'adults', { relevant: '${age} > 17' }),
+    row('text', 'vote', { required }),
+    { type: 'end_group' },
+    row('integer', 'later', { required }),
+  ]);
+  assert.deepEqual(byKey.job, {
+    key: 'job',
+    label: 'job',
+    type: 'text',
+    required: false,
+    lostCondition: '${age} > 14',
+  });
+  assert.deepEqual([byKey.school.required, byKey.school.showIf], [false, is('consent', 'yes')]);
+  assert.deepEqual([byKey.vote.required, byKey.vote.lostCondition], [false, '${age} > 17']);
+  assert.equal(byKey.later.required, true);
+  assert.deepEqual(lines, [
+    '3 age calculation',
+    '4 job conditionDropped',
+    '5 school conditionWeakened',
+    '6 adults groupCondition',
+    '7 vote inWeakenedGroup',
+  ]);
+  assert.deepEqual(
+    report.map(({ key }) => key),
+    [undefined, 'job', 'school', 'vote', 'vote'],
+  );
+  assert.match(report[1].reason, /optional and always shown: \$\{age\} > 14\nIt uses “age”/);
+});
+
+test('every row that is left out or changed is in the report, and the rest can be published', () => {
+  const EXPECTED = [
+    [{ type: 'start', name: 'start' }, 'metadata'],
+    [row('audio', 'song'), 'unsupportedType'],
+    [row('txet', 'typo'), 'unknownType'],
+    [row(undefined, 'bare'), 'noType'],
+    [row('select_one lost', 'place'), 'missingList'],
+    [row('text', 'old', { relevant: 'false()' }), 'neverShown'],
+    [row('text', 'off', { disabled: 'yes' }), 'disabled'],
+    [row('integer', 'sum', { calculation: '1' }), 'calculation'],
+    [row('begin_repeat', 'people'), 'repeat'],
+    [row('text', 'person'), 'inRepeat'],
+    [{ type: 'end_repeat' }],
+    [{ type: 'end_group', name: 'extra' }, 'strayEnd'],
+    [row('barcode', 'card'), 'changedToText'],
+    [row('dateTime', 'when'), 'changedToDate'],
+    [row('select_one_from_file towns.csv', 'town'), 'externalChoices'],
+    [row('select_one crops', 'crop', { choice_filter: 'a = 1' }), 'choiceFilter'],
+    [row('text', 'fixed', { read_only: 'yes' }), 'changedToNote'],
+    [row('note', 'stop', { required: 'yes' }), 'requiredNote'],
+    [row('text', 'maybe', { required: "${crop} = 'rice'" }), 'requiredDropped'],
+    [row('integer', 'zero', { default: 0 }), 'defaultDropped'],
+    [row('text', 'seen', { 'media::image': 'a.png' }), 'mediaDropped'],
+    [row('image', 'sign', { appearance: 'signature' }), 'settingDropped'],
+    [row('text', 'why', { label: 'Why ${crop}?' }), 'referenceInText'],
+    [row('text', 'status'), 'renamed'],
+    [row('text', 'WHY'), 'renamed'],
+    [row('text', 'two words'), 'renamed'],
+    [row('begin_group', 'open'), 'unclosedGroup'],
+    [row('text', 'quiet', { label: undefined }), 'noLabel'],
+  ];
+  const form = imported(EXPECTED.map(([cells]) => cells));
+  const lines = EXPECTED.flatMap(([{ name }, code], at) =>
+    code ? `${at + 2} ${name} ${code}` : [],
+  );
+  assert.deepEqual(form.lines, lines);
+  assert.ok(
+    form.report.every(({ sheet, reason }) => sheet === 'survey' && !reason.includes('undefined')),
+  );
+  assert.deepEqual(findFormProblems(form), []);
+});
+
+test('conditions follow a question that had to be renamed', () => {
+  const { fields } = imported([
+    row('integer', 'id'),
+    row('text', 'id_2', { relevant: '${id} = 1' }),
+  ]);
+  assert.deepEqual(
+    fields.map(({ key }) => key),
+    ['id_3', 'id_2'],
+  );
+  assert.deepEqual(fields[1].showIf, is('id_3', 1));
+});
+
+test('the report names what must be fixed before publishing', () => {
+  const { report } = imported([row('integer', 'q', { constraint: '. > 9 and . < 3' })]);
+  assert.deepEqual(
+    report.map(({ effect, key, code }) => [effect, key, code]),
+    [['mustFix', 'q', 'minAboveMax']],
+  );
+});
+
+test('choices that share a name become one option with both labels', () => {
+  const choices = [
+    ['list_name', 'name', 'label'],
+    ['towns', 1, 'Gao'],
+    ['towns', 1, 'Kati'],
+    ['towns', '', 'San'],
+  ];
+  const { fields, report } = imported([row('select_one towns', 'town')], { choices });
+  assert.deepEqual([fields[0].options, fields[0].optionLabels], [['1'], { 1: 'Gao / Kati' }]);
+  assert.deepEqual(
+    report.map(({ sheet, code }) => `${sheet} ${code}`),
+    ['choices repeatedChoice', 'choices choiceWithoutName'],
+  );
+});
+
+test('the default language is imported unless another is chosen', () => {
+  const survey = [
+    {
+      type: 'select_one yn',
+      name: 'a',
+      'label::English (en)': 'Water?',
+      'label::Français (fr)': '**Eau** ?',
+    },
+    { type: 'text', name: 'b', 'label::English (en)': 'Why?' },
+  ];
+  const sheets = {
+    choices: [{ list_name: 'yn', name: 'yes', 'label::english': 'Yes', 'label::Français': 'Oui' }],
+    settings: [{ form_title: 'Water', default_language: 'Français' }],
+  };
+  const french = imported(survey, sheets);
+  assert.deepEqual(
+    [french.name, french.byKey.a.label, french.byKey.a.optionLabels.yes],
+    ['Water', 'Eau ?', 'Oui'],
+  );
+  assert.deepEqual(french.lines, ['1 label otherLanguages', '3 b untranslated']);
+  const english = imported(survey, sheets, { language: 'en' });
+  assert.deepEqual([english.byKey.a.label, english.byKey.a.optionLabels.yes], ['Water?', 'Yes']);
+  assert.throws(() => imported(survey, sheets, { language: 'Hausa' }), { code: 'unknownLanguage' });
+});
+
+test('a workbook past a limit of forms is refused', () => {
+  const many = (count, type) => Array.from({ length: count }, (_, at) => row(type, `q${at}`));
+  assert.throws(() => imported(many(2001, 'text')), { code: 'tooManyFields' });
+  const choices = choicesOf({ towns: Array.from({ length: 2000 }, (_, at) => `town${at}`) });
+  assert.throws(() => imported(many(500, 'select_one towns'), { choices }), {
+    code: 'formTooLarge',
+  });
+});
