@@ -1,0 +1,114 @@
+import { MAX_IMPORT_BYTES } from '../../domain/limits.js';
+import { exportFileName, XLSX_TYPE } from '../../domain/xlsform/files.js';
+import { needs } from '../access/permissions.js';
+import { inProject, inProjectOf } from '../access/scopes.js';
+import { ApiError } from '../errors.js';
+import { createForm } from '../forms/editing.js';
+import { readForm } from '../forms/reading.js';
+import { form, versionParams } from '../forms/schemas.js';
+import { readUploadedFile, takesFile } from '../http/files.js';
+import * as is from '../http/schemas.js';
+import { convert } from './convert.js';
+import Refusal from './Refusal.js';
+import { acknowledgeReport, keepReport, readReport } from './reports.js';
+
+const STATUSES = { workbookTooLarge: 413, formTooLarge: 413, converterBusy: 429 };
+
+const report = is.listOf(
+  is.record({
+    sheet: is.text,
+    row: is.count,
+    name: is.text,
+    reason: is.text,
+    effect: is.oneOf(['leftOut', 'changed', 'mustFix']),
+    key: is.text,
+  }),
+);
+const keptReport = { 200: is.record({ report, acknowledged: is.flag }) };
+
+const importer = needs('editForms', inProject('query.projectId'));
+const editor = needs('editForms', inProjectOf('forms'));
+
+const run = (job, input) =>
+  convert(job, input).catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+    const { code, params, message } = error;
+    throw new ApiError(STATUSES[code] ?? 422, 'not_converted', message, {
+      problems: [{ code, params }],
+    });
+  });
+
+export default async (app) => {
+  app.post('/forms/import/languages', {
+    config: importer,
+    schema: {
+      ...takesFile,
+      summary: 'List the languages of an XLSForm workbook, creating nothing',
+      querystring: is.object({ projectId: is.id }),
+      response: { 200: is.record({ languages: is.listOf(is.text), defaultLanguage: is.text }) },
+    },
+    handler: async (request) => run('languages', await readUploadedFile(request, MAX_IMPORT_BYTES)),
+  });
+
+  app.post('/forms/import', {
+    config: importer,
+    schema: {
+      ...takesFile,
+      summary: 'Make a draft from an XLSForm workbook, and report what did not carry over',
+      querystring: is.object({ projectId: is.id }, { language: is.text }),
+      response: { 201: is.record({ form, report, language: is.text }) },
+    },
+    handler: async (request, reply) => {
+      const { userId, query } = request;
+      const { bytes, filename } = await readUploadedFile(request, MAX_IMPORT_BYTES);
+      const imported = await run('import', { bytes, fileName: filename, language: query.language });
+      return request.write(async (trx) => {
+        const { id } = await createForm(trx, userId, {
+          ...imported.form,
+          projectId: query.projectId,
+        });
+        await keepReport(trx, id, imported.report);
+        reply.code(201);
+        return { ...imported, form: await readForm(trx, userId, id) };
+      });
+    },
+  });
+
+  app.get('/forms/:id/import-report', {
+    config: editor,
+    schema: {
+      summary: 'Read the report of an imported form, until it is first published',
+      params: is.byId,
+      response: keptReport,
+    },
+    handler: ({ params }) => readReport(app.db, params.id),
+  });
+
+  app.post('/forms/:id/import-report/acknowledge', {
+    config: editor,
+    schema: { summary: 'Acknowledge an import report', params: is.byId, response: keptReport },
+    handler: (request) =>
+      request.write(async (trx) => {
+        await acknowledgeReport(trx, request.params.id);
+        return readReport(trx, request.params.id);
+      }),
+  });
+
+  app.get('/forms/:id/versions/:n/xlsform', {
+    config: needs('viewProject', inProjectOf('forms')),
+    schema: {
+      summary: 'Export one version as an XLSForm workbook',
+      params: versionParams,
+      response: { 200: is.fileOf(XLSX_TYPE) },
+    },
+    handler: async ({ userId, params }, reply) => {
+      const version = await readForm(app.db, userId, params.id, params.n);
+      const bytes = await run('export', version);
+      const fileName = encodeURIComponent(exportFileName(version));
+      reply
+        .type(XLSX_TYPE)
+        .header('content-disposition', `attachment; filename*=UTF-8''${fileName}`);
+      return Buffer.from(bytes);
+    },
+  });
+};

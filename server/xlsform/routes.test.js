@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { startServer } from '../../tests/support/server.js';
+import { publishForm, seedTeam, submit } from '../../tests/support/serverSeed.js';
+import { longQuestionnaire, sheetsOf, workbookOf } from '../../tests/support/workbooks.js';
+
+let server;
+let team;
+before(async () => {
+  server = await startServer();
+  team = await seedTeam(server);
+});
+after(() => server.stop());
+
+const WORKBOOK = workbookOf(longQuestionnaire(10));
+const send = (bytes, { as = team.manager, path = '/forms/import', query = '' } = {}) =>
+  as.sendFile(`${path}?projectId=${team.project.id}${query}`, bytes, 'Homes.xlsx');
+const countForms = async () =>
+  (await team.manager.get(`/forms?projectId=${team.project.id}`)).items.length;
+
+test('an import makes a draft whose report is kept until it is published', async () => {
+  const { manager } = team;
+  const { status, body } = await send(WORKBOOK, { query: '&language=fr' });
+  const { form, report } = body;
+  assert.deepEqual([status, form.name, form.status, form.version], [201, 'Homes', 'draft', 1]);
+  assert.match(form.fields[0].label, /^Quel est/);
+  const { sheet, row, name, reason } = report.at(-1);
+  assert.deepEqual(
+    [sheet, row, name, reason],
+    ['survey', 10, 'total0', 'Calculations are not supported.'],
+  );
+
+  const path = `/forms/${form.id}/import-report`;
+  assert.deepEqual(await manager.get(path), { report, acknowledged: false });
+  await manager.post(`${path}/acknowledge`);
+  assert.deepEqual(await manager.get(path), { report, acknowledged: true });
+
+  const published = await manager.post(`/forms/${form.id}/publish`);
+  assert.deepEqual((await manager.get(path)).report, []);
+  assert.equal((await submit(team.field, published, { asked0: 'no' })).status, 'submitted');
+});
+
+test('listing languages, and refusing a file, create nothing', async () => {
+  const count = await countForms();
+  const { body } = await send(WORKBOOK, { path: '/forms/import/languages' });
+  assert.deepEqual(body, {
+    languages: ['English (en)', 'Français (fr)'],
+    defaultLanguage: 'English (en)',
+  });
+  const refused = await send(workbookOf({ Budget: [['item', 'cost']] }));
+  assert.equal(refused.status, 422);
+  assert.match(refused.body.error.message, /sheet named “survey”/);
+  assert.equal((await send(Buffer.alloc(10_000_001))).status, 413);
+  assert.equal(await countForms(), count);
+});
+
+test('only managers import, read a report or export a draft', async () => {
+  const { form } = (await send(WORKBOOK)).body;
+  const { officer } = team;
+  const statuses = [
+    await send(WORKBOOK, { as: officer }),
+    await send(WORKBOOK, { as: officer, path: '/forms/import/languages' }),
+    await officer.send('GET', `/forms/${form.id}/import-report`),
+    await officer.send('POST', `/forms/${form.id}/import-report/acknowledge`),
+    await officer.send('GET', `/forms/${form.id}/versions/1/xlsform`),
+  ].map(({ status }) => status);
+  assert.deepEqual(statuses, [403, 403, 403, 403, 404]);
+  assert.equal((await team.manager.delete(`/forms/${form.id}/draft`)).deleted, true);
+});
+
+test('each version exports as it stands', async () => {
+  const { manager } = team;
+  const fields = [{ key: 'wells', label: 'Wells', type: 'number' }];
+  const { id, revision } = await publishForm(team, { name: 'آبار', fields });
+  await manager.put(`/forms/${id}/draft`, {
+    revision,
+    name: 'Pumps',
+    fields: [{ ...fields[0], label: 'Pumps' }],
+  });
+  const [first, second] = await Promise.all(
+    [1, 2].map((n) => manager.send('GET', `/forms/${id}/versions/${n}/xlsform`)),
+  );
+  assert.match(first.headers['content-type'], /spreadsheetml/);
+  assert.match(decodeURIComponent(first.headers['content-disposition']), /آبار_v1\.xlsx$/);
+  assert.deepEqual(
+    [first, second].map(({ bytes }) => sheetsOf(bytes).survey[0].label),
+    ['Wells', 'Pumps'],
+  );
+});

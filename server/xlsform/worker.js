@@ -1,0 +1,20 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import { exportWorkbook } from './export/exportWorkbook.js';
+import { importWorkbook } from './import/importWorkbook.js';
+import { languagesOf } from './import/languages.js';
+import Refusal from './Refusal.js';
+import { readWorkbook } from './workbook/readWorkbook.js';
+
+// A Buffer arrives in a thread as a plain byte array.
+const JOBS = {
+  languages: ({ bytes }) => languagesOf(readWorkbook(Buffer.from(bytes))),
+  import: ({ bytes, ...options }) => importWorkbook(Buffer.from(bytes), options),
+  export: exportWorkbook,
+};
+
+try {
+  parentPort.postMessage({ result: JOBS[workerData.job](workerData.input) });
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  parentPort.postMessage({ refusal: { ...error, message: error.message } });
+}
