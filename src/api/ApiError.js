@@ -2,9 +2,9 @@ const REFUSALS = [400, 403, 404, 409, 410, 413, 415, 422];
 
 /** Why a read or write failed. `status` is 0 when the server gave no answer. */
 export default class ApiError extends Error {
-  constructor({ status = 0, code, message = code, fields, cause }) {
+  constructor({ status = 0, code, message = code, fields, problems, cause }) {
     super(message, { cause });
-    Object.assign(this, { name: 'ApiError', status, code, fields });
+    Object.assign(this, { name: 'ApiError', status, code, fields, problems });
   }
 
   /** The part that can be stored. */
