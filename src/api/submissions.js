@@ -1,4 +1,5 @@
 import { eachChange } from './previews.js';
+import { formVersion as publishedVersion } from './publishedForms.js';
 
 const shared = {
   record: ({ id }) => `submission:${id}`,
@@ -43,6 +44,8 @@ export const mySubmissions = {
   name: 'submissions.mine',
   kind: 'list',
   request: ({ projectId }) => ({ url: '/submissions', params: { projectId, mine: true } }),
+  brings: (rows) =>
+    rows.map(({ formId, formVersion }) => [publishedVersion, { formId, version: formVersion }]),
   // One pass for all changes, since thousands may be waiting.
   preview: (stored, changes, { projectId }) => {
     const rows = new Map([...stored].reverse().map((row) => [row.id, row]));

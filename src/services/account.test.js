@@ -9,12 +9,9 @@ import { mySubmissions, submission } from '../api/submissions.js';
 import { changeOf } from './queue/items.js';
 
 const startTrip = fieldTrips();
-const projects = { name: 'projects.list', kind: 'list', request: () => ({ url: '/projects' }) };
-const fieldKit = { lists: [], projects, perProject: [mySubmissions] };
 
 const signInOn = async (trip) => {
-  trip.app.kill();
-  trip.app = trip.device.launch(trip.person, fieldKit);
+  await trip.restart();
   await trip.app.start();
   return trip.app.reader;
 };
@@ -154,7 +151,7 @@ test('a whole list follows every page, and a paged one loads on request', async 
 test('losing access removes the stored copy', async () => {
   const trip = await startTrip();
   const arg = { projectId: trip.project.id };
-  await trip.app.reader.fetch(projectForms, arg);
+  await trip.app.reader.fetchAndKeep(projectForms, arg);
   await trip.admin.patch(`/projects/${trip.project.id}`, { removeMemberIds: [trip.person.id] });
   await assert.rejects(trip.app.reader.fetch(projectForms, arg), { status: 403 });
   assert.equal(await trip.app.reader.stored(projectForms, arg), undefined);
@@ -181,4 +178,29 @@ test('a sent record shows over an older list after a restart, until lists catch 
     [...trip.device.disk.keys()].filter((key) => key.includes('/queue/')),
     [],
   );
+});
+
+test('a link that drops between the list and a new version leaves the old one fillable', async () => {
+  const trip = await startTrip();
+  const { admin, form } = trip;
+  const arg = { projectId: trip.project.id };
+  const reader = await signInOn(trip);
+  await admin.put(`/forms/${form.id}/draft`, {
+    revision: form.revision,
+    name: 'Second',
+    fields: form.fields,
+  });
+  await admin.post(`/forms/${form.id}/publish`);
+  const versionListed = async () =>
+    (await reader.stored(projectForms, arg)).data[0].publishedVersion;
+
+  trip.onRequest(({ url }) => url.includes('/versions/') && faults.dropped);
+  await trip.app.download.run();
+  assert.deepEqual(
+    [await versionListed(), trip.app.download.status().error.code],
+    [1, 'unreachable'],
+  );
+  trip.onRequest(() => {});
+  await trip.app.download.runIfDue();
+  assert.equal(await versionListed(), 2);
 });

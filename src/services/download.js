@@ -1,7 +1,6 @@
 import { isRefusal } from '../api/ApiError.js';
-import { formVersion, projectForms } from '../api/publishedForms.js';
+import { projectForms } from '../api/publishedForms.js';
 import { readCounter } from './queue/ledger.js';
-import { keyOf } from './reader.js';
 import { createSignal } from './signal.js';
 
 const LAST_SYNC = 'lastSync';
@@ -10,17 +9,7 @@ const FRESH_FOR_MS = 15 * 60_000;
 export const isInKit =
   ({ lists, projects, perProject }) =>
   (read) =>
-    [...lists, projects, projectForms, ...perProject].includes(read);
-
-/** The versions that can be filled, and those that the user's own records need to be shown. */
-const versionsNeeded = (forms, rows) => [
-  ...forms
-    .filter(({ publishedVersion }) => publishedVersion)
-    .map(({ id, publishedVersion }) => ({ formId: id, version: publishedVersion })),
-  ...rows
-    .filter((row) => row?.formVersion)
-    .map((row) => ({ formId: row.formId, version: row.formVersion })),
-];
+    [...lists, projects, projectForms, ...perProject].some(({ name }) => name === read.name);
 
 /** Puts on the device all that the user needs in the field: the reads that `fieldKit` lists. */
 export const createDownload = ({ reader, store, queue, clock, fieldKit }) => {
@@ -43,32 +32,19 @@ export const createDownload = ({ reader, store, queue, clock, fieldKit }) => {
 
   /** Losing access to one project must not stop the download of the others. */
   const get = (read, arg = {}) =>
-    reader.fetch(read, arg, { mustKeep: true }).then(
-      ({ data }) => data,
-      (error) => (isRefusal(error) ? [] : Promise.reject(error)),
-    );
-
-  const getVersions = async (versions, kept) => {
-    for (const version of versions) {
-      const key = keyOf(formVersion, version);
-      if (!kept.has(key)) await get(formVersion, version);
-      kept.add(key);
-    }
-  };
+    reader
+      .fetchAndKeep(read, arg)
+      .catch((error) => (isRefusal(error) ? [] : Promise.reject(error)));
 
   const getAll = async () => {
     const asOf = await readCounter(store);
-    const kept = await reader.keptKeys();
     const [projects] = await Promise.all(
       [fieldKit.projects, ...fieldKit.lists].map((read) => get(read)),
     );
     // Every form comes before anything else, in case the link does not last.
-    for (const { id: projectId } of projects) {
-      await getVersions(versionsNeeded(await get(projectForms, { projectId }), []), kept);
-    }
-    for (const { id: projectId } of projects) {
-      const lists = await Promise.all(fieldKit.perProject.map((read) => get(read, { projectId })));
-      await getVersions(versionsNeeded([], lists.flat()), kept);
+    for (const { id } of projects) await get(projectForms, { projectId: id });
+    for (const { id } of projects) {
+      await Promise.all(fieldKit.perProject.map((read) => get(read, { projectId: id })));
     }
     // The last download's mark, not this one's: screens may still show lists read in between.
     await queue.forgetSent(last.asOf ?? 0);

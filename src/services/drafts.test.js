@@ -136,8 +136,8 @@ test('when storage is full, Submit drops cached lists, but no form and no unsent
     request: (params) => ({ url: '/forms', params }),
   };
   const lists = [{ limit: 10 }, { limit: 20 }, { limit: 30 }];
-  for (const arg of lists) await trip.app.reader.fetch(list, arg);
-  await trip.app.reader.fetch(formVersion, version);
+  for (const arg of lists) await trip.app.reader.fetchAndKeep(list, arg);
+  await trip.app.reader.fetchAndKeep(formVersion, version);
   const [kept, draft] = [await savedDraft(trip), await savedDraft(trip)];
   await trip.submitOffline('A');
   trip.device.isOffline = true;

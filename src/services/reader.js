@@ -1,5 +1,6 @@
 import { MAX_PAGE_SIZE } from '../../domain/limits.js';
 import ApiError from '../api/ApiError.js';
+import { createLocks } from './mutex.js';
 import { readCounter } from './queue/ledger.js';
 import { SPARE_FOLDERS } from './recordStore.js';
 
@@ -18,6 +19,7 @@ export const keyOf = (read, arg) => {
  * `{ data, savedAt, asOf }`, where `asOf` tells which of our own writes it already holds.
  */
 export const createReader = ({ client, store, clock, isForField }) => {
+  const lock = createLocks();
   const folderOf = (read) => {
     if (read.permanent) return PERMANENT_FOLDER;
     return isForField(read) ? SPARE_FOLDERS.field : SPARE_FOLDERS.seen;
@@ -66,32 +68,60 @@ export const createReader = ({ client, store, clock, isForField }) => {
     return listed && !(own?.savedAt >= listed.savedAt) ? listed : own;
   };
 
-  /** Reads from the server. With `mustKeep`, failing to store the copy is an error too. */
-  const fetch = async (read, arg, { cursor, mustKeep } = {}) => {
-    const kept = read.permanent && (await stored(read, arg));
-    if (kept) return kept;
-    const name = nameOf(read, arg);
+  const save = (read, arg, copy) =>
+    store.commit({ put: { [nameOf(read, arg)]: copy }, mayDrop: [SPARE_FOLDERS.seen] });
+
+  const download = async (read, arg, cursor) => {
     const asOf = await readCounter(store);
     const reply = await get(read, arg, cursor).catch(async (error) => {
       // What the user may no longer see must not live on in a copy.
-      if ([403, 404].includes(error.status)) await store.commit({ remove: [name] }).catch(() => {});
+      const isGone = [403, 404].includes(error.status) && !read.permanent;
+      if (isGone) await store.commit({ remove: [nameOf(read, arg)] }).catch(() => {});
       throw error;
     });
-    const copy = { ...reply, asOf, savedAt: clock.now() };
-    if (read.cache !== false && !cursor) {
-      const saving = store.commit({ put: { [name]: copy }, mayDrop: [SPARE_FOLDERS.seen] });
-      await (mustKeep ? saving : saving.catch(() => {}));
+    return { ...reply, asOf, savedAt: clock.now() };
+  };
+
+  /** Downloads those of the permanent reads that are not on the device yet. */
+  const bring = (wanted) =>
+    lock('bring', async () => {
+      const kept = new Set(await store.namesIn(PERMANENT_FOLDER));
+      for (const [read, arg] of wanted) {
+        if (!kept.has(nameOf(read, arg))) await save(read, arg, await download(read, arg));
+        kept.add(nameOf(read, arg));
+      }
+    });
+
+  /**
+   * A list that names a form version which is not here would stop that form from opening offline.
+   * So an older copy is replaced only once all that the new one `brings` has arrived.
+   */
+  const keep = async (read, arg, copy) => {
+    const wanted = read.brings?.(copy.data) ?? [];
+    try {
+      if (wanted.length > 0) await bring(wanted);
+    } catch (error) {
+      if (!(await stored(read, arg))) await save(read, arg, copy);
+      throw error;
     }
-    return copy;
+    await save(read, arg, copy);
   };
 
   return {
     stored,
-    fetch,
-    /** Whether a permanent read is on the device, without loading it. */
-    keptKeys: async () =>
-      new Set(
-        (await store.namesIn(PERMANENT_FOLDER)).map((name) => name.slice(PERMANENT_FOLDER.length)),
-      ),
+    /** Reads for a screen, which need not wait while the copy is stored, nor hear if that fails. */
+    fetch: async (read, arg, { cursor } = {}) => {
+      const kept = read.permanent && (await stored(read, arg));
+      if (kept) return kept;
+      const copy = await download(read, arg, cursor);
+      if (read.cache !== false && !cursor) keep(read, arg, copy).catch(() => {});
+      return copy;
+    },
+    /** Resolves to a read's data once it is safe on the device. */
+    fetchAndKeep: async (read, arg) => {
+      const copy = await download(read, arg);
+      await keep(read, arg, copy);
+      return copy.data;
+    },
   };
 };

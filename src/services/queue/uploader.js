@@ -1,8 +1,8 @@
 import ApiError from '../../api/ApiError.js';
 import { photosLeft } from './items.js';
 
-// Two at a time keep the link busy between replies. More would only starve each other.
-const LANES = 2;
+// A few at a time keep the link busy between replies.
+const LANES = 3;
 const PHOTOS_AHEAD = 3;
 
 const adding = (item, addresses) => ({ ...item, uploaded: { ...item.uploaded, ...addresses } });
@@ -12,6 +12,7 @@ export const createUploader = ({ client, ledger, photoFiles }) => {
   const underWay = new Map();
   const unstored = new Map();
   const waiting = [];
+  let lanes = LANES;
   let busyLanes = 0;
 
   const send = async (itemId, photo) => {
@@ -36,12 +37,14 @@ export const createUploader = ({ client, ledger, photoFiles }) => {
   };
 
   const startWaiting = () => {
-    if (busyLanes === LANES || waiting.length === 0) return;
+    if (busyLanes >= lanes || waiting.length === 0) return;
     const { itemId, photo, resolve, reject } = waiting.shift();
     busyLanes += 1;
     send(itemId, photo)
       .then(resolve, (error) => {
         reject(error);
+        // On a very slow link they starve each other.
+        if (error.code === 'timedOut') lanes = 1;
         // With no answer to this one, the others would fare no better.
         if (error.status === 0) waiting.splice(0).forEach((other) => other.reject(error));
       })

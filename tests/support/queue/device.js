@@ -1,9 +1,16 @@
 import axios from 'axios';
+import { mySubmissions } from '../../../src/api/submissions.js';
 import { openAccount } from '../../../src/services/account.js';
 import { createLocks } from '../../../src/services/mutex.js';
 import { createFakeClock } from './fakeClock.js';
 
 const ANDROID_ROW_BYTES = 2_000_000;
+const FIELD_KIT = {
+  lists: [],
+  projects: { name: 'projects.list', kind: 'list', request: () => ({ url: '/projects' }) },
+  perProject: [mySubmissions],
+};
+
 const forever = () => new Promise(() => {});
 
 /** AsyncStorage over a Map. As on Android, it stores UTF-8, and a 2 MB row cannot be read back. */
@@ -51,7 +58,7 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
       ? Promise.reject(new Error('No network'))
       : axios({ ...request, proxy: false });
 
-  device.launch = (person, fieldKit = { lists: [], perProject: [] }) => {
+  device.launch = (person) => {
     const app = { isAlive: true, refreshed: [] };
     app.tokens = { token: person.token, refreshToken: person.refreshToken };
     const death = new Promise((resolve) => {
@@ -103,7 +110,7 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
     const account = open({
       serverUrl: server.url,
       userId: person.id,
-      fieldKit,
+      fieldKit: FIELD_KIT,
       refreshReads: (names) => app.refreshed.push(names),
       credentials: {
         get: () => app.tokens,
