@@ -68,7 +68,7 @@ const sectionProblems = ({ fields, sections }, conditionProblems) => {
   return sections.flatMap(({ key, title, showIf }) =>
     placed(
       {
-        title: when(isBlank(title), 'blankSectionTitle'),
+        label: when(isBlank(title), 'blankSectionTitle'),
         key: keyProblems(key),
         showIf: conditionProblems(showIf, startOf.get(key) ?? fields.length),
       },

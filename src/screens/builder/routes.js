@@ -1,3 +1,22 @@
-export const screens = [];
+import { lazy } from 'react';
+import { toTab } from '../../navigation/places';
+import FormsTab from './list/FormsTab';
 
-export const tabs = {};
+const forManagers = { needs: 'editForms', parent: ({ projectId }) => toTab(projectId, 'Forms') };
+
+export const screens = [
+  {
+    name: 'Builder',
+    path: 'projects/:projectId/forms/:formId/edit',
+    component: lazy(() => import('./BuilderScreen')),
+    ...forManagers,
+  },
+  {
+    name: 'FormHistory',
+    path: 'projects/:projectId/forms/:formId/history',
+    component: lazy(() => import('./versions/HistoryScreen')),
+    ...forManagers,
+  },
+];
+
+export const tabs = { Forms: FormsTab };

@@ -1,0 +1,104 @@
+import { eachChange, withChange, withoutRow, withRow } from './previews';
+import { projectForms } from './publishedForms';
+
+const urlOf = ({ id }) => `/forms/${id}`;
+
+const NEW_FORM = {
+  version: 1,
+  status: 'draft',
+  revision: 1,
+  publishedVersion: null,
+  publishedTypes: {},
+  versions: [],
+  retired: false,
+};
+
+const asDraft = (form, change) => ({
+  ...form,
+  ...change,
+  status: 'draft',
+  version: (form.publishedVersion ?? 0) + 1,
+});
+
+const ifSame =
+  (preview) =>
+  (form, change, { id }) =>
+    change.id === id ? preview(form, change) : form;
+
+/** A form's newest version, whole: for a manager, the draft if there is one. */
+export const wholeForm = {
+  name: 'forms.one',
+  request: (arg) => ({ url: urlOf(arg) }),
+  preview: eachChange({
+    'forms.create': ifSame((form, change) => form ?? { ...NEW_FORM, ...change }),
+    'forms.saveDraft': ifSame((form, change) => form && asDraft(form, change)),
+  }),
+};
+
+/** A project's forms, with the manager's unsent changes over them. */
+export const listedForms = {
+  ...projectForms,
+  preview: eachChange({
+    'forms.create': (forms, { id, projectId, name, unsent }, arg) =>
+      projectId === arg.projectId && !forms.some((form) => form.id === id)
+        ? withRow(forms, { ...NEW_FORM, id, projectId, name, unsent })
+        : forms,
+    'forms.saveDraft': (forms, { id, name, unsent }) =>
+      forms.map((form) => (form.id === id ? asDraft(form, { name, unsent }) : form)),
+    'forms.discardDraft': (forms, { id, publishedVersion, unsent }) =>
+      publishedVersion
+        ? withChange(forms, { id, status: 'published', version: publishedVersion, unsent })
+        : withoutRow(forms, id),
+    'forms.setRetired': (forms, { id, retired, unsent }) =>
+      withChange(forms, { id, retired, unsent }),
+  }),
+};
+
+const refreshes = [wholeForm.name, listedForms.name];
+
+const formWrite = (action) => ({
+  name: `forms.${action}`,
+  record: ({ id }) => `form:${id}`,
+  refreshes,
+  title: ({ name }) => [`builder.sync.${action}`, { name }],
+});
+
+export const createForm = {
+  ...formWrite('create'),
+  request: (data) => ({ method: 'POST', url: '/forms', data }),
+  dependsOn: ({ projectId }) => [`project:${projectId}`],
+};
+
+export const saveDraft = {
+  ...formWrite('saveDraft'),
+  request: ({ id, ...data }) => ({ method: 'PUT', url: `/forms/${id}/draft`, data }),
+  document: urlOf,
+  merge: true,
+};
+
+/** Discarding the draft of a form that was never published deletes the form. */
+export const discardDraft = {
+  ...formWrite('discardDraft'),
+  request: ({ id }) => ({ method: 'DELETE', url: `/forms/${id}/draft` }),
+};
+
+export const setRetired = {
+  ...formWrite('setRetired'),
+  request: ({ id, retired }) => ({
+    method: 'POST',
+    url: `/forms/${id}/${retired ? 'retire' : 'reopen'}`,
+  }),
+  title: ({ name, retired }) => [`builder.sync.${retired ? 'retire' : 'reopen'}`, { name }],
+};
+
+/** The revision makes sure that what is published is what its author has seen. */
+export const publishForm = {
+  name: 'forms.publish',
+  request: ({ id, revision }) => ({
+    method: 'POST',
+    url: `/forms/${id}/publish`,
+    data: { revision },
+  }),
+  refreshes,
+  needsConnection: true,
+};

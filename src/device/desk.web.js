@@ -1,0 +1,43 @@
+// Inputs stop their events from bubbling, so these listen on the way down.
+const listen = (type, listener) => {
+  window.addEventListener(type, listener, true);
+  return () => window.removeEventListener(type, listener, true);
+};
+
+/** Digits go by their place on the keyboard, since Shift and layouts change what they type. */
+const nameOf = ({ ctrlKey, metaKey, altKey, shiftKey, code = '', key = '' }) =>
+  [
+    (ctrlKey || metaKey) && 'Ctrl',
+    altKey && 'Alt',
+    shiftKey && 'Shift',
+    /^Digit(\d)$/.exec(code)?.[1] ?? (key.length === 1 ? key.toUpperCase() : key),
+  ]
+    .filter(Boolean)
+    .join('+');
+
+export const hasShortcuts = true;
+
+/** Runs `actions['Ctrl+Shift+Z']` and the like, outside dialogs. Returns a function that stops. */
+export const onShortcut = (actions) =>
+  listen('keydown', (event) => {
+    const name = nameOf(event);
+    if (!Object.hasOwn(actions, name) || event.target.closest('[aria-modal]')) return;
+    event.preventDefault();
+    event.stopPropagation();
+    actions[name]();
+  });
+
+/** Hands over pasted lines or columns, which a one-line input would run together. */
+export const onPasteOfLines = (take) =>
+  listen('paste', (event) => {
+    const text = event.clipboardData.getData('text/plain');
+    if (!/[\t\r\n]/.test(text.trim())) return;
+    event.preventDefault();
+    take(text);
+  });
+
+/** Has the browser ask before it closes or reloads the page, when `shouldAsk()` is true. */
+export const onWindowClose = (shouldAsk) =>
+  listen('beforeunload', (event) => {
+    if (shouldAsk()) event.preventDefault();
+  });

@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Page from '../../components/Page';
+import ConflictNotice from '../../components/sync/ConflictNotice';
+import useIsWide from '../../hooks/useIsWide';
+import { t } from '../../i18n';
+import { colors } from '../../themes';
+import ItemPane from './editor/ItemPane';
+import ItemSheet from './editor/ItemSheet';
+import Outline from './outline/Outline';
+import PhoneFooter from './PhoneFooter';
+import PreviewPane from './PreviewPane';
+import { EditorContext } from './state/editorHooks';
+import useEditingSession from './state/useEditingSession';
+import useShortcuts from './state/useShortcuts';
+import Toolbar from './Toolbar';
+import PublishSheet from './versions/PublishSheet';
+
+const THREE_PANES_FROM = 1200;
+
+/**
+ * Edits the form as it was `opened`; `form` is its latest known state. A desk shows the outline,
+ * the selected item and the preview side by side, and a phone opens the last two over the first.
+ */
+const Builder = ({ opened, form, onReplace }) => {
+  const { editor, autosave } = useEditingSession(opened);
+  const wide = useIsWide();
+  const fitsThree = useWindowDimensions().width >= THREE_PANES_FROM;
+  const [previewing, setPreviewing] = useState(fitsThree);
+  const [publishing, setPublishing] = useState(false);
+  useShortcuts(editor);
+
+  // A copy from the device may be out of date. Until the first edit, a newer one can replace it.
+  useEffect(() => {
+    const { canUndo, canRedo } = editor.getState();
+    if (form.revision > opened.revision && !canUndo && !canRedo && !publishing) onReplace(form);
+  }, [editor, form, opened, publishing, onReplace]);
+
+  const takeTheirs = (theirs) => {
+    autosave.cancel();
+    onReplace(theirs);
+  };
+  const publish = () => {
+    editor.reviewNow();
+    setPublishing(true);
+  };
+  const stage = form.version === form.publishedVersion ? 'published' : 'draft';
+
+  return (
+    <EditorContext value={editor}>
+      <Page
+        title={form.name}
+        subtitle={t(`builder.version.${stage}`, { version: form.version })}
+        scroll={false}
+        footer={!wide && <PhoneFooter onPublish={publish} />}
+      >
+        <Toolbar
+          {...{ form, autosave, previewing }}
+          onTogglePreview={() => setPreviewing(!previewing)}
+          onPublish={publish}
+        />
+        <ConflictNotice record={`form:${form.id}`} onTakeTheirs={takeTheirs} />
+        <View style={styles.panes}>
+          {(!wide || fitsThree || !previewing) && (
+            <View style={wide ? styles.outline : styles.fill}>
+              <Outline />
+            </View>
+          )}
+          {wide ? <ItemPane /> : <ItemSheet />}
+          {previewing && <PreviewPane onClose={() => setPreviewing(false)} />}
+        </View>
+        {publishing && (
+          <PublishSheet {...{ form, autosave }} onClose={() => setPublishing(false)} />
+        )}
+      </Page>
+    </EditorContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  outline: { width: '28%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.divider },
+});
+
+export default Builder;

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import MenuButton from '../../components/MenuButton';
+import { hasShortcuts } from '../../device/desk';
+import useIsWide from '../../hooks/useIsWide';
+import { t } from '../../i18n';
+import { toTab } from '../../navigation/places';
+import NameSheet from './list/NameSheet';
+import useFormActions from './list/useFormActions';
+import PasteQuestionsSheet from './outline/PasteQuestionsSheet';
+import ShortcutsSheet from './ShortcutsSheet';
+import { add } from './state/commands';
+import { useEditor } from './state/editorHooks';
+
+/** The builder's actions on the form as a whole. */
+const FormMenu = ({ form, autosave }) => {
+  const navigation = useNavigation();
+  const editor = useEditor();
+  const wide = useIsWide();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const actions = useFormActions(form, () => {
+    autosave.cancel();
+    navigation.popTo(...toTab(form.projectId, 'Forms'));
+  });
+
+  const items = [
+    !wide && {
+      icon: 'playlist-add',
+      label: t('builder.addSection'),
+      onPress: () => add(editor, undefined, 'section'),
+    },
+    {
+      icon: 'content-paste',
+      label: t('builder.pasteQuestions.title'),
+      onPress: () => setSheet('paste'),
+    },
+    { icon: 'edit', label: t('common.rename'), onPress: () => setSheet('rename') },
+    actions.history,
+    hasShortcuts &&
+      wide && {
+        icon: 'keyboard',
+        label: t('builder.shortcuts.title'),
+        onPress: () => setSheet('shortcuts'),
+      },
+    actions.discard,
+  ];
+
+  return (
+    <>
+      <MenuButton name={t('builder.thisForm')} items={items} />
+      {sheet === 'paste' && <PasteQuestionsSheet onClose={close} />}
+      {sheet === 'shortcuts' && <ShortcutsSheet onClose={close} />}
+      {sheet === 'rename' && (
+        <NameSheet
+          title={t('common.rename')}
+          initial={editor.getState().draft.name}
+          onSubmit={(name) => editor.edit((draft) => ({ ...draft, name }))}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
+
+export default FormMenu;

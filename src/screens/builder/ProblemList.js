@@ -1,0 +1,34 @@
+import Row from '../../components/Row';
+import RowList from '../../components/RowList';
+import { t } from '../../i18n';
+import { useEditor, useEditorState } from './state/editorHooks';
+import { numberedName, problemText } from './wording';
+
+/** The form's problems. Each leads to the setting at fault, after `onLeave` has closed the list. */
+const ProblemList = ({ header, onLeave }) => {
+  const editor = useEditor();
+  const problems = useEditorState(({ review }) => review.problems);
+  const goTo = ({ item, part }) => {
+    onLeave();
+    if (item) editor.select(item.id, { part: part ?? 'label' });
+  };
+  return (
+    <RowList
+      items={problems}
+      keyOf={(_, index) => String(index)}
+      header={header}
+      renderRow={(problem) => (
+        <Row
+          icon='error-outline'
+          title={
+            problem.item ? numberedName(problem.item, problem.index + 1) : t('builder.wholeForm')
+          }
+          subtitle={problemText(problem)}
+          onPress={() => goTo(problem)}
+        />
+      )}
+    />
+  );
+};
+
+export default ProblemList;

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { FIELD_TYPES } from '../../../domain/forms/fieldTypes';
+import Inline from '../../components/Inline';
+import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
+import { t } from '../../i18n';
+import { typeName } from './wording';
+
+const KEYS = {
+  next: 'Enter',
+  add: 'Ctrl + Enter',
+  type: 'Ctrl + Shift + 1…9',
+  required: 'Ctrl + B',
+  duplicate: 'Ctrl + D',
+  select: 'Alt + ↑ ↓',
+  move: 'Alt + Shift + ↑ ↓',
+  undo: 'Ctrl + Z, Ctrl + Y',
+};
+
+const ShortcutsSheet = ({ onClose }) => {
+  const types = FIELD_TYPES.map((type, index) => `${index + 1}\u00a0${typeName(type)}`).join(', ');
+  return (
+    <Sheet title={t('builder.shortcuts.title')} onClose={onClose}>
+      {Object.entries(KEYS).map(([action, keys]) => (
+        <Inline key={action} style={styles.line}>
+          <Text variant='strong' style={styles.keys}>
+            {keys}
+          </Text>
+          <Text style={styles.meaning}>{t(`builder.shortcuts.${action}`, { types })}</Text>
+        </Inline>
+      ))}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  keys: { width: 170 },
+  meaning: { flex: 1 },
+});
+
+export default ShortcutsSheet;

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { readNumber } from '../../../../domain/typed/readNumber';
+import TextField from '../../../components/TextField';
+import useTypedValue from '../../../hooks/useTypedValue';
+import { answerProblemText } from '../../../i18n/answerProblemText';
+
+/**
+ * A number as people type it. Text that is not one reaches `onChange` as it stands, so that it
+ * stops the form from being published and is never taken for "no setting".
+ */
+const NumberInput = ({ value, onChange, ...field }) => {
+  const [focused, setFocused] = useState(false);
+  const typing = useTypedValue({
+    value,
+    onChange: (next) => onChange(next ?? undefined),
+    read: readNumber,
+    show: String,
+    keepsTyping: true,
+  });
+  return (
+    <TextField
+      {...field}
+      // Number pads have no minus key on many phones, and codes such as -99 are common.
+      keyboardType='numbers-and-punctuation'
+      autoCorrect={false}
+      maxLength={40}
+      value={typing.text}
+      error={typing.problem && !focused ? answerProblemText(typing.problem) : ''}
+      onChangeText={typing.onChangeText}
+      onFocus={() => setFocused(true)}
+      onBlur={() => {
+        setFocused(false);
+        typing.settle();
+      }}
+    />
+  );
+};
+
+export default NumberInput;

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { MAX_NAME_LENGTH } from '../../../../domain/limits';
+import FormSheet from '../../../components/FormSheet';
+import TextField from '../../../components/TextField';
+import useAttempt, { checkInputs } from '../../../hooks/useAttempt';
+import { t } from '../../../i18n';
+
+/** Asks for a form's name, and closes once `onSubmit(name)` has worked. */
+const NameSheet = ({ initial = '', onSubmit, onClose, children, ...sheet }) => {
+  const [name, setName] = useState(initial);
+  const attempt = useAttempt(async () => {
+    checkInputs({ name: !name.trim() && t('common.nameNeeded') });
+    await onSubmit(name.trim());
+    onClose();
+  });
+  return (
+    <FormSheet {...sheet} attempt={attempt} changed={name !== initial} onClose={onClose}>
+      <TextField
+        label={t('builder.formName')}
+        value={name}
+        error={attempt.fields.name}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+        onChangeText={setName}
+        onSubmitEditing={attempt.run}
+      />
+      {children}
+    </FormSheet>
+  );
+};
+
+export default NameSheet;

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { createForm, wholeForm } from '../../../api/forms';
+import ReadState from '../../../components/ReadState';
+import Sheet from '../../../components/Sheet';
+import useProject from '../../../hooks/useProject';
+import { t } from '../../../i18n';
+import useRead from '../../../redux/useRead';
+import useWrite from '../../../redux/useWrite';
+import { newId } from '../../../services/newId';
+import NameSheet from './NameSheet';
+
+/** Creates a form, empty or as a copy of `original`, and opens it in the builder. */
+const NewFormSheet = ({ original, onClose }) => {
+  const navigation = useNavigation();
+  const { projectId } = useProject();
+  const source = useRead(wholeForm, { id: original?.id }, { skip: !original });
+  const create = useWrite(createForm);
+  const title = t(original ? 'builder.list.duplicateTitle' : 'builder.list.new');
+
+  const submit = async (name) => {
+    const id = newId();
+    const { fields = [], sections = [] } = source.data ?? {};
+    await create({ id, projectId, name, fields, sections });
+    navigation.navigate('Builder', { projectId, formId: id });
+  };
+
+  if (original && !source.data) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ReadState read={source} />
+      </Sheet>
+    );
+  }
+  return (
+    <NameSheet
+      title={title}
+      action={t('common.create')}
+      initial={original && t('builder.list.copyName', { name: original.name })}
+      onSubmit={submit}
+      onClose={onClose}
+    />
+  );
+};
+
+export default NewFormSheet;

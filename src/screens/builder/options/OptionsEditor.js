@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { removeRepeatedOptions } from '../../../../domain/forms/editing/options';
+import { repeatsIn } from '../../../../domain/forms/values';
+import Button from '../../../components/Button';
+import { t } from '../../../i18n';
+import Part from '../editor/Part';
+import { useEditor, useSetting } from '../state/editorHooks';
+import OptionActions from './OptionActions';
+import OptionPager from './OptionPager';
+import OptionRow from './OptionRow';
+import useOptionPage, { PAGE_SIZE } from './useOptionPage';
+
+const NO_OPTIONS = [];
+
+const OptionsEditor = ({ id }) => {
+  const editor = useEditor();
+  const options = useSetting(id, 'options') ?? NO_OPTIONS;
+  const mayExclude = useSetting(id, 'type') === 'multiselect';
+  const page = useOptionPage(options);
+  const repeats = useMemo(
+    () => new Set(repeatsIn(options.map(({ value }) => value.trim()).filter(Boolean))),
+    [options],
+  );
+
+  return (
+    <Part id={id} part='options' title={t('builder.options.title')}>
+      {(options.length > PAGE_SIZE || page.start > 0 || page.query !== '') && (
+        <OptionPager page={page} />
+      )}
+      {page.shown.map(({ row, number }) => (
+        <OptionRow
+          key={row.id}
+          {...{ id, row, number, mayExclude }}
+          isRepeat={repeats.has(row.value.trim())}
+        />
+      ))}
+      <OptionActions id={id} />
+      {repeats.size > 0 && (
+        <Button
+          kind='outlined'
+          compact
+          title={t('builder.options.removeRepeats')}
+          onPress={() => editor.edit((draft) => removeRepeatedOptions(draft, id))}
+        />
+      )}
+    </Part>
+  );
+};
+
+export default OptionsEditor;

@@ -1,0 +1,62 @@
+import { newIdIn } from '../../../../domain/forms/editing/items';
+import {
+  addBlankOption,
+  addOptions,
+  addOtherSpecify,
+  removeOption,
+} from '../../../../domain/forms/editing/options';
+import { isBlank } from '../../../../domain/forms/values';
+import { MAX_OPTIONS } from '../../../../domain/limits';
+import { t } from '../../../i18n';
+import { addQuestion } from '../state/commands';
+
+const atOption = (option) => ({ part: 'options', option });
+const isEmpty = ({ label, value }) => isBlank(label) && isBlank(value);
+
+const rowsAround = (editor, id, optionId) => {
+  const { options } = editor.item(id);
+  const index = options.findIndex((row) => row.id === optionId);
+  return { previous: options[index - 1], row: options[index], next: options[index + 1] };
+};
+
+/** Puts the cursor in an empty row after the given option, or at the end. */
+export const addOption = (editor, id, afterOptionId) => {
+  const { options } = editor.item(id);
+  const spare = afterOptionId ? rowsAround(editor, id, afterOptionId).next : options.at(-1);
+  if (spare && isEmpty(spare)) {
+    editor.requestFocus(atOption(spare.id));
+  } else {
+    const focus = atOption(newIdIn(editor.getState().draft));
+    editor.edit((draft) => addBlankOption(draft, id, afterOptionId), { focus });
+  }
+};
+
+/** Enter adds the next option. In an empty row it ends the list, and starts the next question. */
+export const submitOption = (editor, id, optionId) => {
+  const { previous, row } = rowsAround(editor, id, optionId);
+  if (!isEmpty(row)) {
+    addOption(editor, id, optionId);
+  } else if (previous) {
+    editor.edit((draft) => removeOption(draft, id, optionId));
+    addQuestion(editor, id);
+  }
+};
+
+/** Removes an empty row and returns the cursor to the one before. It tells whether it did. */
+export const backOutOfOption = (editor, id, optionId) => {
+  const { previous, row } = rowsAround(editor, id, optionId);
+  if (!previous || !isEmpty(row)) return false;
+  editor.edit((draft) => removeOption(draft, id, optionId), { focus: atOption(previous.id) });
+  return true;
+};
+
+/** Adds many options, or returns the limit that they would pass. */
+export const pasteOptions = (editor, id, entries, afterOptionId) =>
+  entries.length > MAX_OPTIONS
+    ? { code: 'tooManyOptions', params: { limit: MAX_OPTIONS } }
+    : editor.tryEdit((draft) => addOptions(draft, id, entries, afterOptionId));
+
+export const addOther = (editor, id) => {
+  const wording = { option: t('builder.options.other'), question: t('builder.options.specify') };
+  editor.edit((draft) => addOtherSpecify(draft, id, wording, editor.publishedKeys));
+};

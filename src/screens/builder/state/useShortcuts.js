@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { isQuestion } from '../../../../domain/forms/editing/items';
+import { FIELD_TYPES } from '../../../../domain/forms/fieldTypes';
+import { onShortcut } from '../../../device/desk';
+import { addQuestion, change, changeType, duplicate, selectNeighbour, step } from './commands';
+
+const actionsFor = (editor) => {
+  const selected = () => editor.item(editor.getState().selectedId);
+  const onItem = (act) => () => selected() && act(selected());
+  const onQuestion = (act) => onItem((item) => isQuestion(item) && act(item));
+  return {
+    'Ctrl+Enter': () => addQuestion(editor, selected()?.id),
+    'Ctrl+Z': editor.undo,
+    'Ctrl+Shift+Z': editor.redo,
+    'Ctrl+Y': editor.redo,
+    'Ctrl+D': onItem(({ id }) => duplicate(editor, id)),
+    'Ctrl+B': onQuestion(({ id, required }) => change(editor, id, { required: !required })),
+    'Alt+ArrowUp': onItem(({ id }) => selectNeighbour(editor, id, -1)),
+    'Alt+ArrowDown': onItem(({ id }) => selectNeighbour(editor, id, 1)),
+    'Alt+Shift+ArrowUp': onItem(({ id }) => step(editor, id, -1)),
+    'Alt+Shift+ArrowDown': onItem(({ id }) => step(editor, id, 1)),
+    ...Object.fromEntries(
+      FIELD_TYPES.map((type, index) => [
+        `Ctrl+Shift+${index + 1}`,
+        onQuestion(({ id }) => changeType(editor, id, type, { moveCursor: true })),
+      ]),
+    ),
+  };
+};
+
+/** Listens for the builder's keys while its screen is in front. */
+const useShortcuts = (editor) =>
+  useFocusEffect(useCallback(() => onShortcut(actionsFor(editor)), [editor]));
+
+export default useShortcuts;

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { journey } from '#journey';
+import { closeSettings, openBuilder, publish, textField } from '../support/building.js';
+
+const DESK = { width: 'desktop' };
+const numbered = (count, name) =>
+  Array.from({ length: count }, (_, index) => `${name} ${index + 1}`);
+
+const paste = async ({ page }, text) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+  await page.keyboard.press('Control+v');
+};
+
+journey(
+  'a question dragged by mouse in a scrolled list lands where it is dropped',
+  async ({ app, server }) => {
+    const fields = numbered(60, 'Q').map((label) => textField(label));
+    const { saved } = await openBuilder({ app, server }, { fields });
+    const { mouse } = app.page;
+    const rowOf = (number) =>
+      app.page.getByRole('button', { name: new RegExp(`^\\d+\\. Q ${number},`) });
+    const drag = async (number, rows) => {
+      const { x, y, height } = await rowOf(number).boundingBox();
+      await mouse.move(x - 24, y + height / 2);
+      await mouse.down();
+      await mouse.move(x - 24, y + height / 2 + rows * (height + 1), { steps: 20 });
+      await app.screenshot('builder-dragging');
+      await mouse.up();
+    };
+    const order = (form) => form.fields.slice(31, 38).map(({ label }) => Number(label.slice(2)));
+
+    await rowOf(2).hover();
+    await mouse.wheel(0, 56 * 30);
+    await rowOf(37).hover();
+    await drag(33, 3);
+    await saved(order, [32, 34, 35, 36, 33, 37, 38]);
+    await drag(37, -4);
+    await saved(order, [32, 37, 34, 35, 36, 33, 38]);
+  },
+  DESK,
+);
+
+journey(
+  '8,000 pasted villages report their repeats, and can be searched when filling offline',
+  async ({ app, server }) => {
+    const fields = [textField('Village', { type: 'select', options: [''] })];
+    const { stored } = await openBuilder({ app, server }, { fields });
+    await app.page.getByLabel('Option 1', { exact: true }).focus();
+
+    await paste(app, numbered(10_001, 'Village').join('\n'));
+    await app.see('A question can have at most 10000 options.');
+    await paste(app, [...numbered(7998, 'Village'), 'São Tomé', 'Village 7'].join('\r\n'));
+    await app.see('1–12 of 8,000');
+    await app.see('Repeated options (1): village_7');
+    await app.type('Search options', 'sao');
+    assert.equal(await app.valueOf('Value 7999'), 'sao_tome');
+    await app.screenshot('builder-many-options');
+    await app.press('Remove repeats');
+    await closeSettings(app);
+    await publish(app, 1);
+    assert.equal((await stored()).fields[0].options.length, 7999);
+
+    await app.press('Fill Well visit');
+    await app.see('Review answers');
+    await app.goOffline();
+    await app.press('Village');
+    await app.type('Search', 'sao');
+    await app.see('São Tomé');
+  },
+  DESK,
+);
+
+journey(
+  'a form of 2,000 questions can be searched and edited, and refuses one more',
+  async ({ app, server }) => {
+    const fields = numbered(2000, 'Q').map((label) => textField(label));
+    const { saved } = await openBuilder({ app, server }, { fields });
+    await app.type('Search questions', 'q 1987');
+    await app.press('1987. Q 1987');
+    await app.press('Clear search');
+    await app.see('1986. Q 1986', { within: 'Questions' });
+    await app.type('Label', 'Nearly last');
+    await app.press('Add question');
+    await app.see('A form can have at most 2000 questions.');
+    await saved((form) => [form.fields.length, form.fields[1986].label], [2000, 'Nearly last']);
+  },
+  DESK,
+);
