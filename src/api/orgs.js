@@ -39,10 +39,10 @@ export const changeMembership = {
 export const invitePeople = {
   name: 'orgs.invite',
   needsConnection: true,
-  request: ({ orgId, invites }) => ({
+  request: ({ orgId, invites, language }) => ({
     method: 'POST',
     url: `/orgs/${orgId}/invites`,
-    data: { invites },
+    data: { invites, language },
   }),
   refreshes: ['orgs.members'],
 };

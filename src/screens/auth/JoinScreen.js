@@ -1,29 +1,28 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import Button from '../../components/Button';
 import { t } from '../../i18n';
 import useSession from '../../redux/useSession';
 import AcceptInvitation from './AcceptInvitation';
 import RegisterForm from './RegisterForm';
 import SignInForm from './SignInForm';
+import useGoHome from './useGoHome';
 import WelcomePage from './WelcomePage';
 
 /** Where an invitation link leads, whether or not its holder has an account. */
-const JoinScreen = ({ route, navigation }) => {
+const JoinScreen = ({ route }) => {
   const { user } = useSession();
   const [hasAccount, setHasAccount] = useState(false);
   const code = route.params?.code;
-  const [joined, setJoined] = useState(false);
-  const onJoined = () => setJoined(true);
-
-  // The home screen exists only once the navigator has seen the user, so leave after that render.
-  useEffect(() => {
-    if (joined && user) navigation.reset({ routes: [{ name: 'Portfolios' }] });
-  }, [joined, user, navigation]);
+  const onJoined = useGoHome();
 
   if (user) return <AcceptInvitation code={code} onJoined={onJoined} />;
   return (
     <WelcomePage title={t('auth.invited')}>
-      {hasAccount ? <SignInForm /> : <RegisterForm code={code} onRegistered={onJoined} />}
+      {hasAccount ? (
+        <SignInForm code={code} />
+      ) : (
+        <RegisterForm code={code} onRegistered={onJoined} />
+      )}
       <Button
         kind='outlined'
         title={t(hasAccount ? 'auth.createAnAccount' : 'auth.haveAccount')}

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../../domain/limits';
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import Button from '../../components/Button';
 import EmailField from '../../components/EmailField';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -7,6 +7,8 @@ import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
 import useSession from '../../redux/useSession';
+import SingleSignOnButton from '../account/SingleSignOnButton';
+import NewPasswordField, { problemWithPassword } from './NewPasswordField';
 import ServerField from './ServerField';
 
 /** Makes an account. An invitation link supplies the `code`; otherwise one may be typed. */
@@ -19,15 +21,15 @@ const RegisterForm = ({ code, onRegistered }) => {
     password: '',
     inviteCode: code ?? '',
   });
-  const passwordRule = t('auth.passwordRule', { min: MIN_PASSWORD_LENGTH });
+  const inviteCode = values.inviteCode.trim() || undefined;
   const attempt = useAttempt(async () => {
     checkInputs({
       serverUrl: !values.serverUrl?.trim() && t('auth.serverNeeded'),
       name: !values.name.trim() && t('common.nameNeeded'),
       email: !values.email.trim() && t('common.emailNeeded'),
-      password: values.password.length < MIN_PASSWORD_LENGTH && passwordRule,
+      password: problemWithPassword(values.password),
     });
-    await register({ ...values, inviteCode: values.inviteCode.trim() || undefined });
+    await register({ ...values, inviteCode });
     onRegistered?.();
   });
   const input = (key) => ({
@@ -46,13 +48,7 @@ const RegisterForm = ({ code, onRegistered }) => {
         {...input('name')}
       />
       <EmailField {...input('email')} />
-      <TextField
-        label={t('auth.password')}
-        hint={passwordRule}
-        secret
-        autoComplete='new-password'
-        {...input('password')}
-      />
+      <NewPasswordField label={t('auth.password')} {...input('password')} />
       {!code && (
         <TextField
           label={t('auth.inviteCode')}
@@ -64,6 +60,7 @@ const RegisterForm = ({ code, onRegistered }) => {
       )}
       <ErrorNotice error={attempt.error} />
       <Button title={t('auth.createAccount')} busy={attempt.busy} onPress={attempt.run} />
+      <SingleSignOnButton serverUrl={values.serverUrl} inviteCode={inviteCode} />
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import Button from '../../components/Button';
 import EmailField from '../../components/EmailField';
@@ -7,9 +8,12 @@ import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
 import useSession from '../../redux/useSession';
+import SingleSignOnButton from '../account/SingleSignOnButton';
 import ServerField from './ServerField';
 
-const SignInForm = () => {
+/** An invitation's `code` goes along with single sign-on, which leaves this screen. */
+const SignInForm = ({ code }) => {
+  const navigation = useNavigation();
   const { signIn, serverUrl, lastEmail } = useSession();
   const { values, typed } = useInputs({ serverUrl, email: lastEmail ?? '', password: '' });
   const password = useRef();
@@ -46,6 +50,12 @@ const SignInForm = () => {
         title={t(failed ? 'common.retry' : 'auth.signIn')}
         busy={attempt.busy}
         onPress={attempt.run}
+      />
+      <SingleSignOnButton serverUrl={values.serverUrl} inviteCode={code} />
+      <Button
+        kind='plain'
+        title={t('account.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword')}
       />
     </>
   );

@@ -17,9 +17,11 @@ const InvitationsSheet = ({ invitations, onClose }) => {
       footer={<Button title={t('common.done')} onPress={onClose} />}
     >
       <Text>{t('team.passOnLinks')}</Text>
-      {invitations.map(({ id, email, role, code, link }) => (
+      {invitations.map(({ id, email, role, code, link, emailed }) => (
         <Card key={id}>
           <Text variant='strong'>{`${email} · ${t(`common.roles.${role}`)}`}</Text>
+          {emailed && <Text color='good'>{t('account.emailed')}</Text>}
+          {emailed === false && <Text color='warning'>{t('account.notEmailed')}</Text>}
           <Text variant='small' selectable>
             {link}
           </Text>

@@ -4,7 +4,7 @@ import { confirm } from '../../components/confirm';
 import MenuButton from '../../components/MenuButton';
 import Row from '../../components/Row';
 import { toastError } from '../../components/toast';
-import { t } from '../../i18n';
+import { currentLanguage, t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
 import { roleOptions } from './roleOptions';
 
@@ -18,7 +18,7 @@ const MemberRow = ({ member, onInvited }) => {
   const change = (what) => save({ id, email, ...what }).catch(toastError);
 
   const renew = () =>
-    invite({ orgId, invites: [{ email, role }] }).then(
+    invite({ orgId, invites: [{ email, role }], language: currentLanguage() }).then(
       ({ data }) => onInvited(data.items),
       toastError,
     );

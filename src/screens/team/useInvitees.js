@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { isEmail, splitEmails } from '../../../domain/emails';
 import { invitePeople } from '../../api/orgs';
-import { t } from '../../i18n';
+import { currentLanguage, t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
 
 const problemWith = (emails) => {
@@ -25,7 +25,8 @@ const useInvitees = () => {
     addRow: () => setRows([...rows, { key: rows.length, emails: '', role: 'field' }]),
     changeRow: (key, change) =>
       setRows((now) => now.map((row) => (row.key === key ? { ...row, ...change } : row))),
-    send: async (orgId) => setSent((await invite({ orgId, invites })).data.items),
+    send: async (orgId) =>
+      setSent((await invite({ orgId, invites, language: currentLanguage() })).data.items),
   };
 };
 

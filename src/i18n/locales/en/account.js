@@ -1,1 +1,24 @@
-export default {};
+export default {
+  server: 'Server: %{serverUrl}',
+  signOut: 'Sign out',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  wrongPassword: 'This is not your current password',
+  otherDevices: 'Your other devices will ask you to sign in again. They keep their unsent work.',
+  passwordChanged: 'Your password is changed',
+  noPassword: 'You use single sign-on, so your password is not kept here.',
+  forgotPassword: 'Forgot your password?',
+  resetTitle: 'Reset your password',
+  resetHelp: 'We will email you a link for choosing a new one.',
+  sendLink: 'Send the link',
+  linkSent:
+    'If %{email} has an account with a password, a link is on its way. It works for one hour.',
+  choosePassword: 'Choose a new password',
+  savePassword: 'Save and sign in',
+  backToSignIn: 'Back to sign-in',
+  singleSignOn: 'Single sign-on',
+  continueWith: 'Continue with %{name}',
+  emailed: 'Sent by email',
+  notEmailed: 'The email did not go out. Pass on this link yourself.',
+};

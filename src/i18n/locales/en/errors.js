@@ -13,4 +13,10 @@ export default {
     'Not saved: this device’s storage is full or failing. Free some space and try again.',
   draftGone: 'This draft was submitted or discarded in another tab.',
   unreadable: 'This cannot be read. It is kept, and goes into the file of unsent work.',
+  invitation_needed: 'You need an invitation to join this server',
+  invalid_reset: 'This link is used or expired. Ask for a new one.',
+  no_mail: 'This server sends no email. Ask the person who runs it for a password-reset link.',
+  sso_refused: 'Single sign-on was cancelled or could not be verified. Start again.',
+  sso_unavailable: 'The sign-in provider is not answering. Try again in a moment.',
+  sso_no_email: 'The sign-in provider did not give your email address. Tell your admin.',
 };

@@ -14,4 +14,12 @@ export default {
   draftGone: 'Ce brouillon a été envoyé ou abandonné dans un autre onglet.',
   unreadable:
     'Cet élément est illisible. Il est conservé et figure dans le fichier du travail non envoyé.',
+  invitation_needed: 'Il faut une invitation pour rejoindre ce serveur',
+  invalid_reset: 'Ce lien a déjà servi ou a expiré. Demandez-en un nouveau.',
+  no_mail:
+    'Ce serveur n’envoie pas d’e-mail. Demandez un lien de réinitialisation à la personne qui le gère.',
+  sso_refused: 'L’authentification unique a été annulée ou n’a pas pu être vérifiée. Recommencez.',
+  sso_unavailable: 'Le fournisseur d’identité ne répond pas. Réessayez dans un instant.',
+  sso_no_email:
+    'Le fournisseur d’identité n’a pas transmis votre adresse e-mail. Prévenez votre administrateur.',
 };

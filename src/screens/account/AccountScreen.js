@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Chips from '../../components/Chips';
+import Page from '../../components/Page';
+import Stack from '../../components/Stack';
+import useSignOut from '../../components/sync/useSignOut';
+import Text from '../../components/Text';
+import { currentLanguage, LANGUAGES, t } from '../../i18n';
+import usePreferences from '../../redux/usePreferences';
+import useSession from '../../redux/useSession';
+import ChangePasswordSheet from './ChangePasswordSheet';
+
+const AccountScreen = () => {
+  const { user, serverUrl } = useSession();
+  const { setLanguage } = usePreferences();
+  const signOut = useSignOut();
+  const [changing, setChanging] = useState(false);
+  return (
+    <Page title={t('common.account')} width='narrow'>
+      <Card>
+        <Text variant='title'>{user.name}</Text>
+        <Text>{user.email}</Text>
+        <Text variant='small'>{t('account.server', { serverUrl })}</Text>
+      </Card>
+      <Stack gap='sm'>
+        <Text variant='strong'>{t('auth.language')}</Text>
+        <Chips
+          label={t('auth.language')}
+          options={LANGUAGES}
+          value={currentLanguage()}
+          onChange={setLanguage}
+        />
+      </Stack>
+      {user.hasPassword ? (
+        <Button
+          kind='outlined'
+          icon='lock'
+          title={t('account.changePassword')}
+          onPress={() => setChanging(true)}
+        />
+      ) : (
+        <Text color='muted'>{t('account.noPassword')}</Text>
+      )}
+      <Button icon='logout' title={t('account.signOut')} onPress={signOut} />
+      {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}
+    </Page>
+  );
+};
+
+export default AccountScreen;

@@ -1,0 +1,51 @@
+import { changePassword } from '../../api/account';
+import FormSheet from '../../components/FormSheet';
+import Text from '../../components/Text';
+import TextField from '../../components/TextField';
+import { toast } from '../../components/toast';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { t } from '../../i18n';
+import useWrite from '../../redux/useWrite';
+import NewPasswordField, { problemWithPassword } from '../auth/NewPasswordField';
+
+const ChangePasswordSheet = ({ onClose }) => {
+  const change = useWrite(changePassword);
+  const { values, typed, changed } = useInputs({ currentPassword: '', password: '' });
+  const attempt = useAttempt(async () => {
+    checkInputs({
+      currentPassword: !values.currentPassword && t('auth.passwordNeeded'),
+      password: problemWithPassword(values.password),
+    });
+    await change(values).catch((error) => {
+      checkInputs({
+        currentPassword: error.code === 'wrong_password' && t('account.wrongPassword'),
+      });
+      throw error;
+    });
+    toast(t('account.passwordChanged'));
+    onClose();
+  });
+  const input = (key) => ({
+    ...typed(key),
+    error: attempt.fields[key],
+    onSubmitEditing: () => attempt.run(),
+  });
+
+  return (
+    <FormSheet title={t('account.changePassword')} {...{ attempt, changed, onClose }}>
+      <TextField
+        label={t('account.currentPassword')}
+        secret
+        autoComplete='current-password'
+        {...input('currentPassword')}
+      />
+      <NewPasswordField {...input('password')} />
+      <Text variant='small' color='muted'>
+        {t('account.otherDevices')}
+      </Text>
+    </FormSheet>
+  );
+};
+
+export default ChangePasswordSheet;

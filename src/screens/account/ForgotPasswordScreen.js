@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { isEmail, normalEmail } from '../../../domain/emails';
+import { askForResetLink } from '../../api/account';
+import { readServerUrl } from '../../api/auth';
+import Button from '../../components/Button';
+import EmailField from '../../components/EmailField';
+import ErrorNotice from '../../components/ErrorNotice';
+import Notice from '../../components/Notice';
+import Text from '../../components/Text';
+import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useInputs from '../../hooks/useInputs';
+import { currentLanguage, t } from '../../i18n';
+import useSession from '../../redux/useSession';
+import ServerField from '../auth/ServerField';
+import WelcomePage from '../auth/WelcomePage';
+
+const ForgotPasswordScreen = ({ navigation }) => {
+  const { serverUrl, lastEmail } = useSession();
+  const { values, typed } = useInputs({ serverUrl, email: lastEmail });
+  const [sentTo, setSentTo] = useState();
+  const attempt = useAttempt(async () => {
+    const email = normalEmail(values.email);
+    checkInputs({
+      serverUrl: !values.serverUrl.trim() && t('auth.serverNeeded'),
+      email: !isEmail(email) && t('common.emailNeeded'),
+    });
+    await askForResetLink(readServerUrl(values.serverUrl), { email, language: currentLanguage() });
+    setSentTo(email);
+  });
+
+  return (
+    <WelcomePage title={t('account.resetTitle')}>
+      {sentTo ? (
+        <Notice tone='good' text={t('account.linkSent', { email: sentTo })} />
+      ) : (
+        <>
+          <Text>{t('account.resetHelp')}</Text>
+          <ServerField {...typed('serverUrl')} error={attempt.fields.serverUrl} />
+          <EmailField
+            {...typed('email')}
+            error={attempt.fields.email}
+            onSubmitEditing={() => attempt.run()}
+          />
+          <ErrorNotice error={attempt.error} />
+          <Button title={t('account.sendLink')} busy={attempt.busy} onPress={attempt.run} />
+        </>
+      )}
+      <Button
+        kind='outlined'
+        title={t('account.backToSignIn')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </WelcomePage>
+  );
+};
+
+export default ForgotPasswordScreen;
