@@ -40,17 +40,18 @@ journey('a user changes their password and language, and signs out', async ({ ap
   await app.press('English');
   await app.press('Sign out');
   await app.signIn({ ...admin, password: NEW_PASSWORD });
-  await app.see(/Water|Change password/);
+  await app.see('Test organisation');
 });
 
 journey('signing out warns of unsent work, and keeps it', async ({ app, server }) => {
   const { admin, org } = await seedProject(server);
   await app.signIn(admin);
+  await app.press('Test organisation');
   await app.see('Water');
   await app.goOffline();
   await app.press('Add portfolio');
   await app.type('Portfolio name', 'Schools');
-  await app.press('Save');
+  await app.press('Create');
   await app.see('1 item queued');
   await app.press('Menu');
   await app.press('Account');
@@ -85,7 +86,7 @@ journey(
     await app.type('New password', NEW_PASSWORD);
     await app.screenshot('reset-password');
     await app.press('Save and sign in');
-    await app.see('Water');
+    await app.see('Test organisation');
     await clientFor(server).post('/auth/login', { email: admin.email, password: NEW_PASSWORD });
 
     await app.open(pathOf(link));

@@ -53,7 +53,7 @@ journey(
 
     await app.open(`join/${items[0].code}`);
     await visitProvider(given, 'two', app.close);
-    await app.see('Water');
+    await app.see('Test organisation');
   },
   WITH_PROVIDER,
 );
@@ -73,7 +73,7 @@ journey(
     await app.screenshot('sso-needs-invitation');
     await app.type('Invitation code', items[0].code);
     await app.press('Join');
-    await app.see('Water');
+    await app.see('Test organisation');
   },
   WITH_PROVIDER,
 );

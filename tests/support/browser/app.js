@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { signIn } from '../journey/signIn.js';
 import { userActions } from '../journey/userActions.js';
-import { readPage, scrollPage } from './readPage.js';
+import { finishStoring, readPage, scrollPage } from './readPage.js';
 
 // Short, because the action is tried again on a fresh reading of the page.
 const ONE_TRY = { timeout: 5000 };
@@ -24,13 +24,17 @@ const screenOf = (page) => {
 
 /** The journey's `app` on a Playwright page. `url` is the server's address. */
 export const driveApp = async (page, url) => {
+  const leave = async (go) => {
+    if (page.url().startsWith(`${url}/app/`)) await page.evaluate(finishStoring);
+    return go();
+  };
   const app = {
     ...userActions(screenOf(page)),
     platform: 'browser',
     page,
     isOpen: () => page.url() !== 'about:blank',
-    open: (path = '') => page.goto(new URL(path, `${url}/app/`).href),
-    restart: () => page.reload(),
+    open: (path = '') => leave(() => page.goto(new URL(path, `${url}/app/`).href)),
+    restart: () => leave(() => page.reload()),
     back: () => page.goBack(),
     signIn: (person) => signIn(app, person),
   };

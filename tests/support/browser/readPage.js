@@ -58,3 +58,23 @@ export const scrollPage = () =>
       const atEnd = node.scrollTop + node.clientHeight >= node.scrollHeight - 1;
       node.scrollTop = atEnd ? 0 : node.scrollTop + node.clientHeight * 0.8;
     });
+
+/** Waits for the writes that the app has begun. A test can reload sooner than any person could. */
+export const finishStoring = async () => {
+  const outcome = (request, event) =>
+    new Promise((resolve) => {
+      request.addEventListener(event, () => resolve(request.result));
+    });
+  // redux-persist takes one timer tick for each slice before it writes.
+  for (let tick = 0; tick < 5; tick += 1) {
+    await new Promise((resolve) => {
+      setTimeout(resolve, 4);
+    });
+  }
+  for (const { name } of await indexedDB.databases()) {
+    const database = await outcome(indexedDB.open(name), 'success');
+    // A transaction starts only after the earlier ones on its stores have ended.
+    await outcome(database.transaction(database.objectStoreNames, 'readwrite'), 'complete');
+    database.close();
+  }
+};

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { setTimeout as nextTick } from 'node:timers/promises';
 import { signIn } from '../journey/signIn';
 import { userActions } from '../journey/userActions';
 import { startApp } from './appProcess';
@@ -81,7 +82,11 @@ export const driveApp = () => {
       const url = path ? `fieldframe://app/${path}` : null;
       await (current && url ? current.emit('url', { url }) : start(url));
     },
-    restart: () => start(null),
+    /** Unlike `close`, this lets redux-persist, which takes a timer tick per slice, finish first. */
+    restart: async () => {
+      for (let tick = 0; tick < 5; tick += 1) await nextTick(1);
+      await start(null);
+    },
     back: async () => {
       const [top] = readTree(current.root());
       if (top.node.type === 'Modal') await current.fire(top.node, 'requestClose');
