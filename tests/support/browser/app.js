@@ -25,7 +25,7 @@ const screenOf = (page) => {
 /** The journey's `app` on a Playwright page. `url` is the server's address. */
 export const driveApp = async (page, url) => {
   const leave = async (go) => {
-    if (page.url().startsWith(`${url}/app/`)) await page.evaluate(finishStoring);
+    if (page.url().startsWith(`${url}/app`)) await page.evaluate(finishStoring);
     return go();
   };
   const app = {
