@@ -5,6 +5,7 @@ import messages from '../../domain/indicators/messages.js';
 import { summarise } from '../../domain/indicators/progress.js';
 import { findRow, now, upsertRows } from '../db/rows.js';
 import { notFound, refuseProblems } from '../errors.js';
+import { tellOfChangedValues } from '../notifications/lowIndicators.js';
 
 const KEY = ['indicatorId', 'origin', 'periodStart'];
 
@@ -79,6 +80,7 @@ export const changeValues = async (trx, changes) => {
     trx,
     changes.map(({ indicator }) => indicator),
   );
+  await tellOfChangedValues(trx, changes);
 };
 
 const findManualValue = (db, indicatorId, periodStart) =>

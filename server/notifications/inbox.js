@@ -29,13 +29,18 @@ export const listItems = async (db, userId, { read, cursor, limit = PAGE_SIZE })
   return { items: items.map(describeItem), next };
 };
 
-/** Counting stops at 1,000, so that a neglected inbox costs no more than a tidy one. */
-export const countUnread = (db, userId) => {
-  const unread = inboxOf(db, userId).select('seq').where('read', '=', false).limit(MAX_COUNTED);
-  return db
-    .selectFrom(unread.as('unread'))
-    .select((eb) => eb.fn.countAll().as('count'))
-    .executeTakeFirst();
+/**
+ * Counting stops at 1,000, so that a neglected inbox costs no more than a tidy one. `newestIds`
+ * lets the app keep the count right while it marks items offline.
+ */
+export const countUnread = async (db, userId) => {
+  const rows = await inboxOf(db, userId)
+    .select('id')
+    .where('read', '=', false)
+    .orderBy('seq', 'desc')
+    .limit(MAX_COUNTED)
+    .execute();
+  return { count: rows.length, newestIds: rows.slice(0, PAGE_SIZE).map(({ id }) => id) };
 };
 
 const findOwn = (db, userId, id) =>

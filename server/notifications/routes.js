@@ -5,6 +5,7 @@ import * as is from '../http/schemas.js';
 import { registerDevice } from './devices.js';
 import { countUnread, listItems, markItem, markReadUpTo } from './inbox.js';
 import { readRules, saveRules } from './rules.js';
+import { sweepProject, sweepRegularly } from './sweep.js';
 
 const MAX_PUSH_TOKEN_LENGTH = 600;
 
@@ -23,7 +24,7 @@ const notification = is.record({
   read: is.flag,
   createdAt: is.timestamp,
 });
-const unread = is.record({ count: is.count });
+const unread = is.record({ count: is.count, newestIds: is.listOf(is.id) });
 
 const rule = is.object(
   { trigger: is.text },
@@ -45,6 +46,8 @@ const aboutRules = {
 const device = { pushToken: { ...is.name, maxLength: MAX_PUSH_TOKEN_LENGTH }, platform: is.name };
 
 export default async (app) => {
+  sweepRegularly(app);
+
   app.get('/notifications', {
     config: signedIn,
     schema: {
@@ -104,6 +107,7 @@ export default async (app) => {
       request.write(async (trx) => {
         const { projectId } = request.query;
         await saveRules(trx, projectId, request.body);
+        await sweepProject(trx, projectId);
         return readRules(trx, projectId);
       }),
   });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import messages from '../../domain/notifications/messages.js';
 import { findRuleListProblems, ruleOf } from '../../domain/notifications/rules.js';
-import { hasProblems, requireRevision } from '../errors.js';
+import { upsertRows } from '../db/rows.js';
+import { refuseProblems, requireRevision } from '../errors.js';
 
 /** A project's `{ revision, rules }`. */
 export const readRules = async (db, projectId) => {
@@ -18,12 +19,7 @@ export const readRules = async (db, projectId) => {
 export const saveRules = async (trx, projectId, given) => {
   requireRevision(given.revision, (await readRules(trx, projectId)).revision);
   const rules = given.rules.map((rule) => ruleOf({ id: randomUUID(), ...rule }));
-  const problems = findRuleListProblems(rules);
-  if (Object.keys(problems).length > 0) throw hasProblems('invalid_rules', messages, problems);
-  const list = { revision: given.revision + 1, rules: JSON.stringify(rules) };
-  await trx
-    .insertInto('ruleLists')
-    .values({ projectId, ...list })
-    .onConflict((clash) => clash.column('projectId').doUpdateSet(list))
-    .execute();
+  refuseProblems('invalid_rules', messages, findRuleListProblems(rules));
+  const list = { projectId, revision: given.revision + 1, rules: JSON.stringify(rules) };
+  await upsertRows(trx, 'ruleLists', ['projectId'], [list]);
 };

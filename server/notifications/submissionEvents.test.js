@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { bodiesOf, inboxOf, setRules } from '../../tests/support/notifications.js';
+import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
 import { startServer } from '../../tests/support/server.js';
 import {
   addPerson,
@@ -18,7 +18,7 @@ before(async () => {
 after(() => server.stop());
 
 const seed = async () => {
-  const team = await seedTeam(server);
+  const team = await seedTeam(server, { timeZone: zoneAtMidday() });
   return { ...team, form: await publishForm(team) };
 };
 const reject = (reviewer, { id }, reason = 'Blurred photo') =>

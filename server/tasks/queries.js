@@ -6,6 +6,7 @@ import { accessToProject } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { forbidden, notFound, refuseProblems } from '../errors.js';
+import { tellIfDue } from '../notifications/dueTasks.js';
 
 const namedTasks = (db) =>
   db
@@ -48,6 +49,7 @@ export const createTask = async (trx, projectId, { status = 'todo', ...given }) 
   });
   const row = { ...task, createdAt: now(), updatedAt: now() };
   const { id, created } = await insertOnce(trx, 'tasks', row, ['projectId']);
+  await tellIfDue(trx, { id, projectId });
   return { task: await readTask(trx, id), created };
 };
 
@@ -66,6 +68,7 @@ export const changeTask = async (trx, { userId, role }, id, given) => {
     ...findTaskProblems(after),
   });
   await updateRow(trx, 'tasks', id, { ...changes, updatedAt: now() });
+  await tellIfDue(trx, after);
   return readTask(trx, id);
 };
 

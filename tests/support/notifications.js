@@ -40,3 +40,9 @@ export const listenAs = async (context, server, { token }) => {
     });
   return { heard, hears, closed };
 };
+
+/** A time zone where midnight is far off, so that no test sees the day change. */
+export const zoneAtMidday = () => {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+};

@@ -32,6 +32,8 @@ export const up = async (db) => {
     .addPrimaryKeyConstraint('spentOccasions_key', ['entityId', 'occasion'])
     .execute();
 
+  await addIndex(db, 'tasks', ['projectId', 'dueDate']);
+
   await db.schema
     .createTable('devices')
     .addColumn('pushToken', 'text', primary)
