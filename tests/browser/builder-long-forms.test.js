@@ -64,7 +64,7 @@ journey(
     await app.press('Fill Well visit');
     await app.see('Review answers');
     await app.goOffline();
-    await app.press('Village');
+    await app.press('Search 7,999 options');
     await app.type('Search', 'sao');
     await app.see('São Tomé');
   },
