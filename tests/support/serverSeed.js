@@ -88,22 +88,30 @@ const segment = (marker, content) => {
 };
 
 const ONE_CODE = [1, ...Array(15).fill(0), 0];
-const GREY_SQUARE = Buffer.concat([
-  segment(0xdb, [0, ...Array(64).fill(1)]),
-  segment(0xc0, [8, 0, 8, 0, 8, 1, 1, 0x11, 0]),
-  segment(0xc4, [0x00, ...ONE_CODE, 0x10, ...ONE_CODE]),
-  segment(0xda, [1, 1, 0, 0, 63, 0]),
-  Buffer.from([0x3f, 0xff, 0xd9]),
-]);
+const twoBytes = (number) => [Math.floor(number / 256), number % 256];
 
-/** A valid JPEG of a grey square, padded with random comments to exactly `size` bytes. */
-export const makeJpeg = (size = 500) => {
-  const padding = size - GREY_SQUARE.length - 2;
+/** Each block of 8 by 8 pixels takes two zero bits, and the last byte is filled up with ones. */
+const greyPicture = (width, height) => {
+  const bits = 2 * Math.ceil(width / 8) * Math.ceil(height / 8);
+  return Buffer.concat([
+    segment(0xdb, [0, ...Array(64).fill(1)]),
+    segment(0xc0, [8, ...twoBytes(height), ...twoBytes(width), 1, 1, 0x11, 0]),
+    segment(0xc4, [0x00, ...ONE_CODE, 0x10, ...ONE_CODE]),
+    segment(0xda, [1, 1, 0, 0, 63, 0]),
+    Buffer.alloc(Math.floor(bits / 8)),
+    Buffer.from([...(bits % 8 ? [2 ** (8 - (bits % 8)) - 1] : []), 0xff, 0xd9]),
+  ]);
+};
+
+/** A valid JPEG of a grey picture, padded with random comments to exactly `size` bytes. */
+export const makeJpeg = (size = 500, { width = 8, height = 8 } = {}) => {
+  const picture = greyPicture(width, height);
+  const padding = size - picture.length - 2;
   const parts = Math.ceil(padding / 60_000);
   const comments = Array.from({ length: parts }, (_, index) =>
     segment(0xfe, randomBytes(Math.floor((padding + index) / parts) - 4)),
   );
-  return Buffer.concat([Buffer.from([0xff, 0xd8]), ...comments, GREY_SQUARE]);
+  return Buffer.concat([Buffer.from([0xff, 0xd8]), ...comments, picture]);
 };
 
 /** Uploads a photo, and gives its url. */
