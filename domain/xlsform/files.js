@@ -1,7 +1,6 @@
 import { slugOf } from '../forms/keys.js';
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-export const XLS_TYPE = 'application/vnd.ms-excel';
 
 /** The name of the workbook that a form version is exported to. */
 export const exportFileName = ({ name, version }) =>

@@ -16,7 +16,7 @@ export default {
     'This workbook took more than the %{limit} seconds allowed. Delete unused sheets, rows and columns.',
   reportTooLong: 'More than %{limit} rows of this workbook cannot be carried as they are.',
   converterBusy: 'Many workbooks are being converted. Try again in a minute.',
-  unfinishedDraft: 'This draft cannot be exported yet. %{problem}',
+  unfinishedDraft: 'Fix this draft’s problems before exporting it, starting with “%{name}”.',
   cellTooLong:
     'The %{column} of “%{name}” is longer than the %{limit} characters that a cell holds.',
 
@@ -24,7 +24,7 @@ export default {
   calculation: 'Calculations are not supported.',
   metadata: '“%{type}” is not recorded. Each submission has its own time and author.',
   unsupportedType: 'Questions of type “%{type}” are not supported.',
-  unknownType: '“%{type}” is not an XLSForm type.',
+  notAType: '“%{type}” is not an XLSForm type.',
   noType: 'The row has no type.',
   repeat: 'Repeats are not supported.',
   inRepeat: 'It is inside the repeat “%{name}”, and repeats are not supported.',

@@ -7,8 +7,9 @@ import { contentOf, findVersion } from './versions.js';
 const formsOf = (db, userId) =>
   visibleProjects(db, userId)
     .innerJoin('forms', 'forms.projectId', 'projects.id')
+    .leftJoin('importReports', 'importReports.formId', 'forms.id')
     .selectAll('forms')
-    .select('memberships.role');
+    .select(['memberships.role', 'importReports.formId as reportId']);
 
 const readHistories = async (db, forms) => {
   const histories = new Map(forms.map(({ id }) => [id, []]));
@@ -30,12 +31,13 @@ const statusOf = (form, { publishedAt }) => {
 };
 
 /** A form as one of its versions: the one asked for, or else the newest that the role may see. */
-const summarise = ({ role, newestVersion, ...form }, history, number) => {
+const summarise = ({ role, newestVersion, reportId, ...form }, history, number) => {
   const versions = history.filter(({ publishedAt }) => publishedAt || can(role, 'editForms'));
   const shown = number ? versions.find(({ version }) => version === number) : versions.at(-1);
   if (!shown) throw notFound('version');
   const publishedTypes = JSON.parse(form.publishedTypes);
-  return { ...form, ...shown, status: statusOf(form, shown), publishedTypes, versions };
+  const imported = reportId !== null;
+  return { ...form, ...shown, status: statusOf(form, shown), publishedTypes, imported, versions };
 };
 
 const withContent = async (db, form) => {

@@ -16,6 +16,7 @@ export const form = is.record({
   publishedVersion: is.orNull(versionNumber),
   publishedTypes: is.anyObject,
   retired: is.flag,
+  imported: is.flag,
   versions: is.listOf(
     is.record({
       version: versionNumber,

@@ -55,13 +55,14 @@ export default async (app) => {
     schema: {
       ...takesFile,
       summary: 'Make a draft from an XLSForm workbook, and report what did not carry over',
-      querystring: is.object({ projectId: is.id }, { language: is.text }),
+      querystring: is.object({ projectId: is.id }, { language: is.text, fileName: is.text }),
       response: { 201: is.record({ form, report, language: is.text }) },
     },
     handler: async (request, reply) => {
       const { userId, query } = request;
       const { bytes, filename } = await readUploadedFile(request, MAX_IMPORT_BYTES);
-      const imported = await run('import', { bytes, fileName: filename, language: query.language });
+      const { language, fileName = filename } = query;
+      const imported = await run('import', { bytes, fileName, language });
       return request.write(async (trx) => {
         const { id } = await createForm(trx, userId, {
           ...imported.form,

@@ -1,22 +1,9 @@
+import { chooseFile } from './chooseFile.web';
 import { cameraAccess } from './permissions';
 import { storePhoto } from './storePhoto';
 
 /** Phones open their camera for this input, and computers their file dialog. */
-const chooseImage = () =>
-  new Promise((resolve) => {
-    const input = document.createElement('input');
-    const finish = () => {
-      resolve(input.files[0]);
-      input.remove();
-    };
-    Object.assign(input, { type: 'file', accept: 'image/*', hidden: true });
-    input.setAttribute('capture', 'environment');
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
-    // Safari drops the events of an input that is not in the page.
-    document.body.append(input);
-    input.click();
-  });
+const chooseImage = () => chooseFile({ accept: 'image/*', capture: 'environment' });
 
 /** Decoding turns the picture upright, and a canvas holds none of its metadata. */
 const encode = async (picture, { side, quality }) => {

@@ -1,9 +1,7 @@
 import { optionLabel } from '../../../domain/answers/values.js';
 import { hasOptions } from '../../../domain/forms/fieldTypes.js';
 import { findFormProblems } from '../../../domain/forms/findFormProblems.js';
-import formMessages from '../../../domain/forms/messages.js';
 import { MAX_PHOTOS } from '../../../domain/limits.js';
-import { inEnglish } from '../../../domain/problems.js';
 import { toXPath } from '../expression/toXPath.js';
 import { EXTRA, toJsonCell } from '../extraColumns.js';
 import { defuse, escapeMarkup } from '../markup.js';
@@ -102,9 +100,7 @@ const surveyRows = ({ fields, sections }, scope, listFor) => {
 export const exportWorkbook = (form) => {
   const [problem] = findFormProblems(form);
   if (problem) {
-    const place = problem.key ?? problem.section;
-    const text = inEnglish(formMessages, problem);
-    throw new Refusal('unfinishedDraft', { problem: place ? `${place}: ${text}` : text });
+    throw new Refusal('unfinishedDraft', { name: problem.key || problem.section || form.name });
   }
   const fieldsByKey = new Map(form.fields.map((field) => [field.key, field]));
   const scope = { fieldOf: (key) => fieldsByKey.get(key), choiceName: choiceNamerFor(form.fields) };

@@ -189,6 +189,6 @@ test('a constraint that was edited after export wins over the extra columns', ()
 test('an unfinished draft is refused with its first problem', () => {
   assert.throws(() => exported({ fields: [field('source', 'select')] }), {
     code: 'unfinishedDraft',
-    message: /source: Add at least one option/,
+    message: /starting with “source”/,
   });
 });

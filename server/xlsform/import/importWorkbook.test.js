@@ -190,7 +190,7 @@ test('every row that is left out or changed is in the report, and the rest can b
   const EXPECTED = [
     [{ type: 'start', name: 'start' }, 'metadata'],
     [row('audio', 'song'), 'unsupportedType'],
-    [row('txet', 'typo'), 'unknownType'],
+    [row('txet', 'typo'), 'notAType'],
     [row(undefined, 'bare'), 'noType'],
     [row('select_one lost', 'place'), 'missingList'],
     [row('text', 'old', { relevant: 'false()' }), 'neverShown'],

@@ -62,7 +62,7 @@ export const readType = (cell = '') => {
   if (/^(rank|osm)\b/i.test(text)) return { leftOut: 'unsupportedType' };
 
   const name = text.toLowerCase().replace(/^(q |get |uri:)|^add (.+) prompt$/, '$2');
-  return TYPES.get(name) ?? { leftOut: text ? 'unknownType' : 'noType' };
+  return TYPES.get(name) ?? { leftOut: text ? 'notAType' : 'noType' };
 };
 
 /** A yes-or-no cell as true or false, or undefined when it holds something else. */

@@ -15,6 +15,9 @@ import useEditingSession from './state/useEditingSession';
 import useShortcuts from './state/useShortcuts';
 import Toolbar from './Toolbar';
 import PublishSheet from './versions/PublishSheet';
+import ReportBar from './xlsform/ReportBar';
+import ReportPane from './xlsform/ReportPane';
+import { ImportReportContext, useImportReport } from './xlsform/useImportReport';
 
 const THREE_PANES_FROM = 1200;
 
@@ -28,6 +31,7 @@ const Builder = ({ opened, form, onReplace }) => {
   const fitsThree = useWindowDimensions().width >= THREE_PANES_FROM;
   const [previewing, setPreviewing] = useState(fitsThree);
   const [publishing, setPublishing] = useState(false);
+  const report = useImportReport(form);
   useShortcuts(editor);
 
   // A copy from the device may be out of date. Until the first edit, a newer one can replace it.
@@ -44,35 +48,46 @@ const Builder = ({ opened, form, onReplace }) => {
     editor.reviewNow();
     setPublishing(true);
   };
+  // The import report and the preview share one place.
+  const showsPreview = previewing && !report.isOpen;
+  const togglePreview = () => {
+    report.setOpen(false);
+    setPreviewing(!showsPreview);
+  };
   const stage = form.version === form.publishedVersion ? 'published' : 'draft';
 
   return (
     <EditorContext value={editor}>
-      <Page
-        title={form.name}
-        subtitle={t(`builder.version.${stage}`, { version: form.version })}
-        scroll={false}
-        footer={!wide && <PhoneFooter onPublish={publish} />}
-      >
-        <Toolbar
-          {...{ form, autosave, previewing }}
-          onTogglePreview={() => setPreviewing(!previewing)}
-          onPublish={publish}
-        />
-        <ConflictNotice record={`form:${form.id}`} onTakeTheirs={takeTheirs} />
-        <View style={styles.panes}>
-          {(!wide || fitsThree || !previewing) && (
-            <View style={wide ? styles.outline : styles.fill}>
-              <Outline />
-            </View>
+      <ImportReportContext value={report}>
+        <Page
+          title={form.name}
+          subtitle={t(`builder.version.${stage}`, { version: form.version })}
+          scroll={false}
+          footer={!wide && <PhoneFooter onPublish={publish} />}
+        >
+          <Toolbar
+            {...{ form, autosave }}
+            previewing={showsPreview}
+            onTogglePreview={togglePreview}
+            onPublish={publish}
+          />
+          <ConflictNotice record={`form:${form.id}`} onTakeTheirs={takeTheirs} />
+          <ReportBar />
+          <View style={styles.panes}>
+            {(!wide || fitsThree || !(previewing || report.isOpen)) && (
+              <View style={wide ? styles.outline : styles.fill}>
+                <Outline />
+              </View>
+            )}
+            {wide ? <ItemPane /> : <ItemSheet />}
+            {report.isOpen && <ReportPane />}
+            {showsPreview && <PreviewPane onClose={() => setPreviewing(false)} />}
+          </View>
+          {publishing && (
+            <PublishSheet {...{ form, autosave }} onClose={() => setPublishing(false)} />
           )}
-          {wide ? <ItemPane /> : <ItemSheet />}
-          {previewing && <PreviewPane onClose={() => setPreviewing(false)} />}
-        </View>
-        {publishing && (
-          <PublishSheet {...{ form, autosave }} onClose={() => setPublishing(false)} />
-        )}
-      </Page>
+        </Page>
+      </ImportReportContext>
     </EditorContext>
   );
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import MenuButton from '../../components/MenuButton';
 import { hasShortcuts } from '../../device/desk';
 import useIsWide from '../../hooks/useIsWide';
@@ -18,6 +18,7 @@ const FormMenu = ({ form, autosave }) => {
   const editor = useEditor();
   const wide = useIsWide();
   const [sheet, setSheet] = useState(null);
+  const isSaved = useSyncExternalStore(autosave.subscribe, autosave.getStatus).stage === 'saved';
   const close = () => setSheet(null);
   const actions = useFormActions(form, () => {
     autosave.cancel();
@@ -37,6 +38,8 @@ const FormMenu = ({ form, autosave }) => {
     },
     { icon: 'edit', label: t('common.rename'), onPress: () => setSheet('rename') },
     actions.history,
+    // The export is made from the server's copy.
+    isSaved && actions.export,
     hasShortcuts &&
       wide && {
         icon: 'keyboard',

@@ -1,1 +1,50 @@
-export default {};
+import problems from '../../../../domain/xlsform/messages';
+
+export default {
+  problems,
+  export: 'Export as XLSForm',
+  exportUnsent:
+    'This draft has changes that are not on the server yet. Export it once they are sent.',
+  import: {
+    title: 'Import an XLSForm',
+    explanation:
+      'Choose a questionnaire made for ODK or KoboToolbox. You get a draft, with a report of everything that was left out or changed.',
+    limits:
+      'An .xlsx or .xls file of up to 10 MB. Calculations, repeats and choice filters are not carried over.',
+    choose: 'Choose a workbook',
+    chooseAnother: 'Choose another workbook',
+    severalLanguages:
+      'A form has one language, and “%{name}” has several. Choose the one to import.',
+    language: 'Language',
+    unnamedLanguage: 'Main language',
+    action: 'Import',
+    complete: 'Imported. Nothing was left out or changed.',
+  },
+  effects: { all: 'All', mustFix: 'To fix', changed: 'Changed', leftOut: 'Left out' },
+  counts: {
+    mustFix: { one: '1 row to fix', other: '%{count} rows to fix' },
+    changed: { one: '1 row changed', other: '%{count} rows changed' },
+    leftOut: { one: '1 row left out', other: '%{count} rows left out' },
+  },
+  report: {
+    title: 'Import report',
+    bar: 'Import report: %{summary}',
+    close: 'Close the import report',
+    show: 'Rows to show',
+    place: '%{sheet}, row %{row}',
+    aboutQuestion: 'Changed on import:\n%{reasons}',
+  },
+  mark: {
+    short: 'Condition lost',
+    explanation:
+      'This question was imported as optional, because this condition could not be carried in full:\n%{source}',
+    remove: 'Mark as checked',
+  },
+  acknowledge: {
+    differs: 'This form differs from its workbook: %{summary}.',
+    read: 'Read the report',
+    tick: 'I have read the import report and accept the differences',
+    needed: 'Accept the import report first.',
+    notLoaded: 'The import report has not loaded yet. Check your connection and try again.',
+  },
+};

@@ -6,6 +6,7 @@ import { useSetting } from '../state/editorHooks';
 import LabelInput from './LabelInput';
 import { RevealContext } from './Part';
 import QuestionSettings from './QuestionSettings';
+import ImportNotes from '../xlsform/ImportNotes';
 
 /** Every setting of one question or section, in a column that scrolls. */
 const ItemEditor = ({ id }) => {
@@ -24,6 +25,7 @@ const ItemEditor = ({ id }) => {
     <ScrollView ref={scroller} keyboardShouldPersistTaps='handled'>
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealContext value={reveal}>
+          {kind === 'question' && <ImportNotes id={id} />}
           {kind && <LabelInput id={id} />}
           {kind === 'question' && <QuestionSettings id={id} />}
           {kind === 'section' && <ShowIfEditor id={id} />}

@@ -47,6 +47,7 @@ const FormRow = ({ form, onDuplicate }) => {
     { icon: 'edit', label: t('common.edit'), onPress: open('Builder') },
     { icon: 'content-copy', label: t('builder.duplicate'), onPress: onDuplicate },
     actions.history,
+    actions.export,
     actions.retireOrReopen,
     actions.discard,
   ];

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { lazy, Suspense, useState } from 'react';
 import { createForm, wholeForm } from '../../../api/forms';
+import Button from '../../../components/Button';
 import ReadState from '../../../components/ReadState';
 import Sheet from '../../../components/Sheet';
 import useProject from '../../../hooks/useProject';
@@ -9,12 +11,15 @@ import useWrite from '../../../redux/useWrite';
 import { newId } from '../../../services/newId';
 import NameSheet from './NameSheet';
 
-/** Creates a form, empty or as a copy of `original`, and opens it in the builder. */
+const ImportSheet = lazy(() => import('../xlsform/ImportSheet'));
+
+/** Creates a form, empty, imported or as a copy of `original`, and opens it in the builder. */
 const NewFormSheet = ({ original, onClose }) => {
   const navigation = useNavigation();
   const { projectId } = useProject();
   const source = useRead(wholeForm, { id: original?.id }, { skip: !original });
   const create = useWrite(createForm);
+  const [importing, setImporting] = useState(false);
   const title = t(original ? 'builder.list.duplicateTitle' : 'builder.list.new');
 
   const submit = async (name) => {
@@ -24,6 +29,18 @@ const NewFormSheet = ({ original, onClose }) => {
     navigation.navigate('Builder', { projectId, formId: id });
   };
 
+  const openImported = ({ id }) => {
+    onClose();
+    navigation.navigate('Builder', { projectId, formId: id });
+  };
+
+  if (importing) {
+    return (
+      <Suspense>
+        <ImportSheet projectId={projectId} onImported={openImported} onClose={onClose} />
+      </Suspense>
+    );
+  }
   if (original && !source.data) {
     return (
       <Sheet title={title} onClose={onClose}>
@@ -38,7 +55,16 @@ const NewFormSheet = ({ original, onClose }) => {
       initial={original && t('builder.list.copyName', { name: original.name })}
       onSubmit={submit}
       onClose={onClose}
-    />
+    >
+      {!original && (
+        <Button
+          kind='outlined'
+          icon='upload-file'
+          title={t('xlsform.import.title')}
+          onPress={() => setImporting(true)}
+        />
+      )}
+    </NameSheet>
   );
 };
 

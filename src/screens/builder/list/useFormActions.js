@@ -4,12 +4,14 @@ import { confirm } from '../../../components/confirm';
 import { toastError } from '../../../components/toast';
 import { t } from '../../../i18n';
 import useWrite from '../../../redux/useWrite';
+import useExport from '../xlsform/useExport';
 
 /** Menu items for a whole form, each false where it does not apply. `onDiscard` runs just before. */
 const useFormActions = (form, onDiscard) => {
   const navigation = useNavigation();
   const writeRetired = useWrite(setRetired);
   const writeDiscard = useWrite(discardDraft);
+  const exportForm = useExport();
   const { id, projectId, name, version, publishedVersion, retired } = form;
   const isPublished = Boolean(publishedVersion);
 
@@ -27,6 +29,7 @@ const useFormActions = (form, onDiscard) => {
       label: t('builder.history.title'),
       onPress: () => navigation.navigate('FormHistory', { projectId, formId: id }),
     },
+    export: { icon: 'file-download', label: t('xlsform.export'), onPress: () => exportForm(form) },
     retireOrReopen: isPublished && {
       icon: retired ? 'restore' : 'block',
       label: t(retired ? 'builder.list.reopen' : 'builder.retire.action'),

@@ -14,6 +14,7 @@ import ItemMenu from './ItemMenu';
 const factsOf = (item, size) =>
   [
     isQuestion(item) ? typeName(item.type) : t('builder.questionCount', { count: size }),
+    item.extra.lostCondition && t('xlsform.mark.short'),
     item.required && item.type !== 'note' && t('builder.outline.required'),
     item.showIf && t('builder.outline.conditional'),
   ]

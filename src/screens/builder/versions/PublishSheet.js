@@ -16,16 +16,20 @@ import ProblemList from '../ProblemList';
 import { useEditorState } from '../state/editorHooks';
 import ChangesSince from './ChangesSince';
 import IndicatorWarnings from './IndicatorWarnings';
+import Acknowledgement from '../xlsform/Acknowledgement';
+import useAcknowledgement from '../xlsform/useAcknowledgement';
 
 /** Shows what stops publishing or else what it would change, and publishes. */
 const PublishSheet = ({ form, autosave, onClose }) => {
   const navigation = useNavigation();
   const publish = useWrite(publishForm);
   const { form: content, problems } = useEditorState(({ review }) => review);
+  const acknowledgement = useAcknowledgement();
   const { id, projectId, publishedVersion } = form;
   const version = (publishedVersion ?? 0) + 1;
 
   const attempt = useAttempt(async () => {
+    await acknowledgement.record();
     // Saving again proves that the server holds exactly this draft, and names its revision.
     const saved = await autosave.saveNow();
     if (saved.conflict) return onClose();
@@ -63,6 +67,7 @@ const PublishSheet = ({ form, autosave, onClose }) => {
       }
     >
       <Text>{t('builder.publish.explanation', { count: content.fields.length })}</Text>
+      <Acknowledgement acknowledgement={acknowledgement} onLeave={onClose} />
       {form.retired && <Notice tone='warning' text={t('builder.publish.retired')} />}
       <IndicatorWarnings form={form} fields={content.fields} />
       {publishedVersion && <ChangesSince formId={id} version={publishedVersion} form={content} />}

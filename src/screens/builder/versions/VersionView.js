@@ -10,11 +10,14 @@ import { space, widths } from '../../../themes';
 import FormPreview from '../../fill/FormPreview';
 import ChangesSince from './ChangesSince';
 import QuestionSummaries from './QuestionSummaries';
+import useExport from '../xlsform/useExport';
+import Button from '../../../components/Button';
 
 /** One published version: its questions, what it changed, or how it looks when filled. */
 const VersionView = ({ formId, version }) => {
   const read = useRead(formVersion, { formId, version });
   const [view, setView] = useState('questions');
+  const exportForm = useExport();
   const views = ['questions', ...(version > 1 ? ['changes'] : []), 'preview'];
   return (
     <ReadState read={read}>
@@ -30,6 +33,13 @@ const VersionView = ({ formId, version }) => {
               value={view}
               onChange={setView}
               style={styles.chips}
+            />
+            <Button
+              kind='plain'
+              compact
+              icon='file-download'
+              title={t('xlsform.export')}
+              onPress={() => exportForm({ ...form, id: formId, version })}
             />
           </Inline>
           {view === 'questions' && <QuestionSummaries form={form} />}

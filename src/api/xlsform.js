@@ -1,0 +1,46 @@
+import { exportFileName, XLSX_TYPE } from '../../domain/xlsform/files.js';
+import { projectForms } from './publishedForms.js';
+
+const upload = (url, file, params) => {
+  const data = new FormData();
+  data.append('file', file);
+  return { method: 'POST', url, params, data, headers: { 'Content-Type': 'multipart/form-data' } };
+};
+
+export const workbookLanguages = {
+  name: 'xlsform.languages',
+  request: ({ projectId, file }) => upload('/forms/import/languages', file, { projectId }),
+  needsConnection: true,
+};
+
+/** The file's name goes in the query too, because phones percent-encode the one in the body. */
+export const importWorkbook = {
+  name: 'xlsform.import',
+  request: ({ projectId, file, language }) =>
+    upload('/forms/import', file, { projectId, language, fileName: file.name }),
+  refreshes: [projectForms.name],
+  needsConnection: true,
+};
+
+export const importReport = {
+  name: 'xlsform.report',
+  request: ({ id }) => ({ url: `/forms/${id}/import-report` }),
+};
+
+export const acknowledgeReport = {
+  name: 'xlsform.acknowledge',
+  request: ({ id }) => ({
+    method: 'POST',
+    url: `/forms/${id}/import-report/acknowledge`,
+    data: {},
+  }),
+  refreshes: [importReport.name],
+  needsConnection: true,
+};
+
+/** The download of a form version as an XLSForm. */
+export const exportedWorkbook = ({ id, name, version }) => ({
+  url: `/forms/${id}/versions/${version}/xlsform`,
+  fileName: exportFileName({ name, version }),
+  type: XLSX_TYPE,
+});

@@ -1,0 +1,42 @@
+import { useContext } from 'react';
+import { updateItem } from '../../../../domain/forms/editing/items';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import { t } from '../../../i18n';
+import { useEditor, useSetting } from '../state/editorHooks';
+import { ImportReportContext } from './useImportReport';
+import { reasonOf } from './wording';
+
+// The mark already says what these do, and the builder shows what must be fixed.
+const MARKED = ['conditionDropped', 'conditionWeakened', 'inWeakenedGroup', 'groupCondition'];
+const isWorthRepeating = ({ code, effect }) => effect === 'changed' && !MARKED.includes(code);
+
+/** What the import changed in one question. Its mark stays until someone removes it. */
+const ImportNotes = ({ id }) => {
+  const editor = useEditor();
+  const { rows } = useContext(ImportReportContext);
+  const key = useSetting(id, 'key');
+  const { lostCondition: source, ...extra } = useSetting(id, 'extra') ?? {};
+  const entries = rows.filter((row) => row.key === key).flatMap((row) => row.entries);
+  const reasons = entries.filter(isWorthRepeating).map(reasonOf).join('\n');
+  const removeMark = () => editor.edit((draft) => updateItem(draft, id, { extra }));
+
+  return (
+    <>
+      {source && (
+        <Notice tone='warning' text={t('xlsform.mark.explanation', { source })}>
+          <Button
+            kind='plain'
+            compact
+            icon='check'
+            title={t('xlsform.mark.remove')}
+            onPress={removeMark}
+          />
+        </Notice>
+      )}
+      {reasons ? <Notice text={t('xlsform.report.aboutQuestion', { reasons })} /> : null}
+    </>
+  );
+};
+
+export default ImportNotes;
