@@ -30,6 +30,6 @@ export const changeProject = {
   name: 'projects.change',
   request: ({ id, change }) => ({ method: 'PATCH', url: `/projects/${id}`, data: change }),
   record: ({ id }) => `project:${id}`,
-  refreshes: ['projects.list', 'portfolios.list', 'indicators.list'],
+  refreshes: ['projects.list', 'portfolios.list', 'indicators.list', 'indicators.report'],
   title: ({ name }) => ['projects.sync', { name }],
 };

@@ -1,5 +1,6 @@
 import { eachChange } from './previews.js';
 import { formVersion as publishedVersion } from './publishedForms.js';
+import { afterReview, reviewSubmissions, submissionPages } from './review.js';
 
 const shared = {
   record: ({ id }) => `submission:${id}`,
@@ -64,6 +65,10 @@ const ifSame = (stored, change, { id }) => (change.id === id ? asRow(stored, cha
 export const submission = {
   name: 'submissions.one',
   request: ({ id }) => ({ url: `/submissions/${id}` }),
-  foundIn: mySubmissions,
-  preview: eachChange({ [createSubmission.name]: ifSame, [correctSubmission.name]: ifSame }),
+  foundIn: [mySubmissions, submissionPages],
+  preview: eachChange({
+    [createSubmission.name]: ifSame,
+    [correctSubmission.name]: ifSame,
+    [reviewSubmissions.name]: afterReview,
+  }),
 };

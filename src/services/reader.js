@@ -63,9 +63,11 @@ export const createReader = ({ client, store, clock, isForField }) => {
 
   const stored = async (read, arg) => {
     if (read.cache === false) return undefined;
-    const own = await readCopy(nameOf(read, arg));
-    const listed = read.foundIn && (await findInLists(read.foundIn, arg.id));
-    return listed && !(own?.savedAt >= listed.savedAt) ? listed : own;
+    const copies = await Promise.all([
+      readCopy(nameOf(read, arg)),
+      ...(read.foundIn ?? []).map((list) => findInLists(list, arg.id)),
+    ]);
+    return copies.filter(Boolean).sort((one, other) => other.savedAt - one.savedAt)[0];
   };
 
   const save = (read, arg, copy) =>

@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+
 export const screens = [];
 
-export const tabs = {};
+export const tabs = { Map: lazy(() => import('./MapTab')) };

@@ -5,9 +5,9 @@ import SelectField from '../../components/SelectField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
+import { problemTexts } from '../../i18n/problemTexts';
 import useWrite from '../../redux/useWrite';
 import { newId } from '../../services/newId';
-import { problemTexts } from './problemTexts';
 import ProjectInputs from './ProjectInputs';
 
 const NewProjectSheet = ({ org, portfolioId, portfolios, onClose }) => {
@@ -16,7 +16,7 @@ const NewProjectSheet = ({ org, portfolioId, portfolios, onClose }) => {
   const attempt = useAttempt(async () => {
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     const project = { ...inputs.values, id: newId(), name: inputs.values.name.trim(), timeZone };
-    checkInputs(problemTexts(findProjectProblems(project)));
+    checkInputs(problemTexts('projects.problems', findProjectProblems(project)));
     await create({ project, derived: { orgId: org.id, role: org.role } });
     onClose();
   });

@@ -14,8 +14,8 @@ import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
+import { problemTexts } from '../../i18n/problemTexts';
 import useWrite from '../../redux/useWrite';
-import { problemTexts } from './problemTexts';
 import ProjectInputs from './ProjectInputs';
 import SiteList from './SiteList';
 
@@ -24,7 +24,7 @@ const SettingsTab = () => {
   const save = useWrite(changeProject);
   const inputs = useInputs(project);
   const attempt = useAttempt(async () => {
-    checkInputs(problemTexts(findProjectProblems(inputs.values)));
+    checkInputs(problemTexts('projects.problems', findProjectProblems(inputs.values)));
     if (inputs.changed) await save({ id: project.id, name: project.name, change: inputs.changes });
     inputs.reset();
     toast(t('common.saved'));

@@ -6,7 +6,7 @@ import TextField from '../../components/TextField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
-import { problemTexts } from './problemTexts';
+import { problemTexts } from '../../i18n/problemTexts';
 
 const SiteSheet = ({ site: { name = '', lat = '', lng = '' } = {}, onSave, onClose }) => {
   const { values, changed, typed } = useInputs({ name, lat: String(lat), lng: String(lng) });
@@ -16,7 +16,7 @@ const SiteSheet = ({ site: { name = '', lat = '', lng = '' } = {}, onSave, onClo
       lat: readDegrees(values.lat),
       lng: readDegrees(values.lng),
     };
-    checkInputs(problemTexts(findSiteProblems(site)));
+    checkInputs(problemTexts('projects.problems', findSiteProblems(site)));
     await onSave(site);
     onClose();
   });

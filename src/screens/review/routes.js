@@ -1,3 +1,11 @@
-export const screens = [];
+import { lazy } from 'react';
 
-export const tabs = {};
+export const screens = [
+  {
+    name: 'Submission',
+    path: 'submissions/:submissionId',
+    component: lazy(() => import('./SubmissionScreen')),
+  },
+];
+
+export const tabs = { Review: lazy(() => import('./ReviewTab')) };

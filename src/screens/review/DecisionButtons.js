@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { reviewSubmissions } from '../../api/review';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Inline from '../../components/Inline';
+import { toast } from '../../components/toast';
+import useAttempt from '../../hooks/useAttempt';
+import { t } from '../../i18n';
+import useWrite from '../../redux/useWrite';
+import RejectSheet from './RejectSheet';
+
+/** Approve and Reject. After a decision, the other one stays on offer to reverse it. */
+const DecisionButtons = ({ record: { id, projectId, status }, onDecided }) => {
+  const review = useWrite(reviewSubmissions);
+  const [rejecting, setRejecting] = useState(false);
+  const decide = async (decision, reason) => {
+    await review({ projectId, ids: [id], decision, reason });
+    toast(t(`review.decided.${decision}`));
+    onDecided();
+  };
+  const approval = useAttempt(() => decide('approve'));
+
+  return (
+    <>
+      <ErrorNotice error={approval.error} />
+      <Inline>
+        {status !== 'rejected' && (
+          <Button
+            kind='outlined'
+            title={t('review.reject')}
+            onPress={() => setRejecting(true)}
+            style={styles.half}
+          />
+        )}
+        {status !== 'approved' && (
+          <Button
+            kind={status === 'rejected' ? 'outlined' : 'main'}
+            title={t('review.approve')}
+            busy={approval.busy}
+            onPress={approval.run}
+            style={styles.half}
+          />
+        )}
+      </Inline>
+      {rejecting && (
+        <RejectSheet
+          onReject={(reason) => decide('reject', reason)}
+          onClose={() => setRejecting(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ half: { flex: 1 } });
+
+export default DecisionButtons;

@@ -1,0 +1,24 @@
+import { tellingName } from '../../../domain/answers/overview';
+import { formVersion } from '../../api/publishedForms';
+import Row from '../../components/Row';
+import SubmissionBadge from '../../components/SubmissionBadge';
+import useRead from '../../redux/useRead';
+import FlagBadges from './FlagBadges';
+
+const SubmissionRow = ({ record, ...row }) => {
+  const form = useRead(formVersion, { formId: record.formId, version: record.formVersion }).data;
+  const name = form && tellingName(form, record.answers);
+  return (
+    <Row
+      title={name || record.formName}
+      avatar={record.submittedByName}
+      unsent={record.unsent}
+      {...row}
+    >
+      <SubmissionBadge status={record.status} />
+      <FlagBadges record={record} />
+    </Row>
+  );
+};
+
+export default SubmissionRow;

@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { eventually, journey } from '#journey';
+import { addPerson, PASSWORD, seedProject, seedTeam, signUp } from '../support/serverSeed.js';
+
+journey('a new account creates an organisation and invites people', async ({ app, server }) => {
+  await app.open();
+  await app.see('Welcome');
+  await app.screenshot('sign-in');
+  await app.press('Create an account');
+  await app.type('Your name', 'Test admin');
+  await app.type('Email', ' Admin@Example.org ');
+  await app.type('Password', 'short');
+  await app.press('Create account');
+  await app.see('Use at least 8 characters');
+  await app.screenshot('register');
+  await app.type('Password', PASSWORD);
+  await app.press('Create account');
+
+  await app.type('Organisation name', 'Wells for All');
+  await app.type('Email addresses', 'one@example.org; two');
+  await app.press('Create organisation');
+  await app.see('“two” is not an email address');
+  await app.type('Email addresses', 'one@example.org; two@example.org');
+  await app.choose('Role', 'M&E officer');
+  await app.press('Create organisation');
+  await app.see('two@example.org · M&E officer');
+  await app.screenshot('invitations');
+  const [, inviteCode] = (await app.texts()).join('\n').match(/Code: (\S+)/);
+  await app.press('Done');
+  await app.see('No portfolios yet – create one');
+
+  const invited = await signUp(server, { inviteCode });
+  assert.equal((await invited.get('/orgs')).items[0].role, 'officer');
+});
+
+journey(
+  'a wrong password offers a retry, and a link waits for sign-in',
+  async ({ app, server }) => {
+    const { admin, project } = await seedProject(server);
+    await app.open(`projects/${project.id}/team`);
+    await app.type('Email', admin.email);
+    await app.type('Password', 'not the password');
+    await app.press('Sign in');
+    await app.type('Password', admin.password);
+    await app.press('Retry');
+    await app.see('Add members');
+  },
+);
+
+journey('an invitation link makes an account that is a member', async ({ app, server }) => {
+  const { admin, org } = await seedProject(server);
+  const invites = [{ email: 'new@example.org', role: 'field' }];
+  const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
+  await app.open(`join/${items[0].code}`);
+  await app.type('Your name', 'Test newcomer');
+  await app.type('Email', 'new@example.org');
+  await app.type('Password', PASSWORD);
+  await app.press('Create account');
+  await app.see(org.name);
+  await app.see('Field staff');
+});
+
+journey('somebody with an account joins by typing a code', async ({ app, server }) => {
+  const { admin, org } = await seedProject(server);
+  const person = await signUp(server);
+  const invites = [{ email: person.email, role: 'manager' }];
+  const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
+  await app.signIn(person);
+  await app.press('I have an invitation code');
+  await app.type('Invitation code', ` ${items[0].code} `);
+  await app.press('Join');
+  await app.see('Portfolios');
+  await app.see(org.name);
+});
+
+journey('a manager adds and removes project members', async ({ app, server }) => {
+  const team = await seedTeam(server);
+  const outsider = await addPerson({ ...team, project: null }, 'field', 'Test monitor');
+  const memberIds = async () => (await team.admin.get(`/projects/${team.project.id}`)).memberIds;
+  await app.signIn(team.manager);
+  await app.open(`projects/${team.project.id}/team`);
+  await app.press('Add members');
+  await app.press('Test monitor');
+  await app.screenshot('add-members');
+  await app.press('Add');
+  await app.see(outsider.email);
+  await app.screenshot('team');
+
+  await app.press('Remove Test officer from this project');
+  await app.press('Remove');
+  await app.notSee('Test officer');
+  await eventually(async () => {
+    const expected = [team.admin, team.manager, team.field, outsider].map(({ id }) => id);
+    assert.deepEqual((await memberIds()).sort(), expected.sort());
+  });
+});
+
+journey('an admin changes a role and removes a member', async ({ app, server }) => {
+  const { admin, org, field, officer, project } = await seedTeam(server);
+  await app.signIn(admin);
+  await app.open(`organisations/${org.id}/members`);
+  await app.press('Actions for Test field');
+  await app.screenshot('member-menu');
+  await app.press('Change role to Manager');
+  await eventually(async () => assert.equal((await field.get('/orgs')).items[0].role, 'manager'));
+
+  await app.press('Actions for Test officer');
+  await app.press('Remove');
+  await app.see('Remove Test officer?');
+  await app.press('Remove');
+  await app.see('Test manager');
+  await app.notSee('Test officer');
+  await app.screenshot('members');
+  await eventually(() => assert.rejects(officer.get(`/projects/${project.id}`)));
+});
