@@ -1,4 +1,4 @@
-import { getPathFromState } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { SCREENS, TABS } from './areas';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -14,5 +14,9 @@ export const linking = {
     },
   },
   // The service worker's scope is /app/, so the home page must keep its slash.
+  getStateFromPath: (path, config) =>
+    /^\/?app\/?$/.test(path)
+      ? { routes: [{ name: 'Portfolios' }] }
+      : getStateFromPath(path, config),
   getPathFromState: (state, config) => getPathFromState(state, config).replace(/^\/app$/, '/app/'),
 };

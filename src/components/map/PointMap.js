@@ -31,15 +31,15 @@ const countMarker = ({ key, coordinate, count, ...marker }) => (
  * or the `count` of those that it stands for. Mounting one without a key crashes the app.
  */
 const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
-  const map = useRef();
+  const [map, setMap] = useState();
   const index = useRef();
   const [initialRegion] = useState(() => regionOfBounds(boundsAround([...points, ...sites])));
 
   // The library rebuilds its index whenever its children are new.
   const markers = useMemo(() => {
     const zoomInOn = async (center) => {
-      const { zoom } = await map.current.getCamera();
-      map.current.animateCamera({ center, zoom: zoom + ZOOM_STEP });
+      const { zoom } = await map.getCamera();
+      map.animateCamera({ center, zoom: zoom + ZOOM_STEP });
     };
     const pointMarker = ({ id, count, ...place }) => {
       const coordinate = coordinateOf(place);
@@ -66,7 +66,7 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
       />
     );
     return [...points.map(pointMarker), ...sites.map(siteMarker)];
-  }, [points, sites, onOpen]);
+  }, [map, points, sites, onOpen]);
 
   // The library counts markers, but one marker may stand for many submissions.
   const drawCluster = ({ id, geometry, onPress }) => {
@@ -83,7 +83,7 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
 
   return (
     <ClusteredMap
-      ref={map}
+      mapRef={(view) => view && setMap(view)}
       superClusterRef={index}
       provider={PROVIDER_GOOGLE}
       style={styles.map}

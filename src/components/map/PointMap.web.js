@@ -1,7 +1,7 @@
 import { APIProvider, Map as GoogleMap, Marker, useMap } from '@vis.gl/react-google-maps';
 import { useEffect, useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
-import { currentLanguage, t } from '../../i18n';
+import { t } from '../../i18n';
 import { colors } from '../../themes';
 import { bboxOf, boundsAround } from './bounds';
 
@@ -72,12 +72,7 @@ const PointMap = ({ apiKey, points, sites, onOpen, onMove, onLoaded, onFailed })
   };
 
   return (
-    <APIProvider
-      apiKey={apiKey}
-      language={currentLanguage()}
-      onError={onFailed}
-      disableUsageAttribution
-    >
+    <APIProvider apiKey={apiKey} onError={onFailed} disableUsageAttribution>
       <GoogleMap
         defaultBounds={boundsAround([...points, ...sites])}
         streetViewControl={false}
