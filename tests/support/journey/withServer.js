@@ -9,7 +9,7 @@ export const withServer = async (load, { env, start }, steps) => {
     stop,
     origins = [],
     ...given
-  } = start ? await start({ load, startServer }) : { server: await startServer({ env }) };
+  } = start ? await start({ load, startServer }) : { server: await startServer(env) };
   try {
     await steps({ ...given, load, origins: [given.server.url, ...origins] });
   } finally {
