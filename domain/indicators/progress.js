@@ -8,6 +8,9 @@ const RECENT_PERIODS = 3;
 
 const clamp = (number, min, max) => Math.min(Math.max(number, min), max);
 
+/** Sorts period values, oldest first. */
+export const byPeriod = (a, b) => (a.periodStart < b.periodStart ? -1 : 1);
+
 /** Whether period values build up as submissions come in, and so are low until the period ends. */
 export const buildsUp = ({ source, aggregation }) => source === 'form' && aggregation !== 'average';
 
@@ -15,6 +18,20 @@ export const buildsUp = ({ source, aggregation }) => source === 'form' && aggreg
 export const summarise = (values) => ({
   total: values.reduce((sum, { value }) => sum.plus(value), BigNumber(0)).toFixed(),
   recent: values.slice(-RECENT_PERIODS).map(({ periodStart, value }) => ({ periodStart, value })),
+});
+
+/** The summary once a period's value has gone from `before`, which is null for none, to `after`. */
+export const summaryAfter = ({ total, recent }, { periodStart, before, after }) => ({
+  total: BigNumber(total)
+    .minus(before ?? 0)
+    .plus(after)
+    .toFixed(),
+  recent: [
+    ...recent.filter((entry) => entry.periodStart !== periodStart),
+    { periodStart, value: after },
+  ]
+    .sort(byPeriod)
+    .slice(-RECENT_PERIODS),
 });
 
 /** Where a project stands on a day. Both of its end dates count, and so does the day itself. */
@@ -36,35 +53,41 @@ const actualOf = (indicator, { total, recent }, today) => {
   };
 };
 
-// Multiplied out in decimals, because dividing would put an exact 90% a hair to either side.
-const statusOf = (gained, span, { days, daysElapsed }) => {
-  const pace = gained.times(days * 100);
-  const reaches = (status) => pace.gte(span.times(daysElapsed * LOWEST_PACE_FOR[status]));
-  return Object.keys(LOWEST_PACE_FOR).find(reaches) ?? 'off_track';
-};
+// Subtracting in binary can spoil many digits, so fractions are subtracted as decimals.
+const minus = (a, b) =>
+  Number.isInteger(a) && Number.isInteger(b) ? a - b : BigNumber(a).minus(b).toNumber();
+
+// Dividing spoils only the last digits, but that would put an exact 90% a hair to either side.
+const percentOf = (share) => Number((share * 100).toPrecision(14));
+
+const statusOf = (pace) =>
+  Object.keys(LOWEST_PACE_FOR).find((status) => pace >= LOWEST_PACE_FOR[status]) ?? 'off_track';
 
 /**
  * How an indicator is doing. `percent` is held to 0-150 and `expected` is a share from 0 to 1.
  * When `status` is null, `reason` says why.
  */
 export const progressOf = (indicator, summary, schedule) => {
-  const { baseline, target, direction } = indicator;
-  const progress = {
-    ...actualOf(indicator, summary, schedule.today),
-    percent: null,
-    expected: schedule.daysElapsed / schedule.days,
-    status: null,
-  };
-  if (target === baseline) return { ...progress, reason: 'target_undefined' };
-  if (progress.actual === null) return { ...progress, reason: 'no_data' };
+  const { baseline, target } = indicator;
+  const { actual, actualPeriod, soFar } = actualOf(indicator, summary, schedule.today);
+  const expected = schedule.daysElapsed / schedule.days;
+  const outcome = (percent, status, reason) => ({
+    actual,
+    percent,
+    expected,
+    status,
+    reason,
+    actualPeriod,
+    soFar,
+  });
+  if (target === baseline) return outcome(null, null, 'target_undefined');
+  if (actual === null) return outcome(null, null, 'no_data');
 
-  const movedTo = (value) =>
-    direction === 'increase' ? BigNumber(value).minus(baseline) : BigNumber(baseline).minus(value);
-  const [gained, span] = [movedTo(progress.actual), movedTo(target)];
-  const percent = clamp(gained.times(100).div(span).toNumber(), 0, MAX_PERCENT_SHOWN);
-  return schedule.daysElapsed === 0
-    ? { ...progress, percent, reason: 'not_started' }
-    : { ...progress, percent, status: statusOf(gained, span, schedule) };
+  // For a decrease both differences change sign, which leaves their ratio as it is.
+  const share = minus(actual, baseline) / minus(target, baseline);
+  const percent = clamp(percentOf(share), 0, MAX_PERCENT_SHOWN);
+  if (expected === 0) return outcome(percent, null, 'not_started');
+  return outcome(percent, statusOf(percentOf(share / expected)));
 };
 
 /** A project's progress bar. Overshooting one target does not make up for missing another. */

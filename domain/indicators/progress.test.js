@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { meanPercent, progressOf, scheduleOn, percentOnTrack, summarise } from './progress.js';
+import fc from 'fast-check';
+import { addDays } from '../calendar.js';
+import {
+  byPeriod,
+  summaryAfter,
+  meanPercent,
+  progressOf,
+  scheduleOn,
+  percentOnTrack,
+  summarise,
+} from './progress.js';
 
 // 100 days, so that day N is N% of the project.
 const PROJECT = { startDate: '2025-01-01', endDate: '2025-04-10' };
@@ -49,11 +59,49 @@ for (const [baseline, target, actual, today, percent, status] of [
   [40, 10, -20, AFTER, 150, 'on_track'],
 ]) {
   test(`${baseline} to ${target}, at ${actual} on ${today}, is ${percent}% and ${status}`, () => {
-    const direction = target > baseline ? 'increase' : 'decrease';
-    const result = progress({ baseline, target, direction }, { 1: actual }, today);
+    const result = progress({ baseline, target }, { 1: actual }, today);
     assert.deepEqual([result.actual, result.percent, result.status], [actual, percent, status]);
   });
 }
+
+test('an actual exactly on a line has the better status, and one just short the worse', () => {
+  const lines = fc.constantFrom([90, 'on_track', 'at_risk'], [60, 'at_risk', 'off_track']);
+  const spans = fc.integer({ min: -1e5, max: 1e5 }).filter(Boolean);
+  const starts = fc.integer({ min: -1e9, max: 1e9 });
+  fc.assert(
+    fc.property(lines, starts, spans, fc.nat(99), ([line, on, short], start, span, day) => {
+      const goal = { baseline: start / 100, target: (start + span) / 100 };
+      const millionths = start * 1e4 + span * line * (day + 1);
+      const statusAt = (amount) =>
+        progress(goal, { 1: amount / 1e6 }, addDays(PROJECT.startDate, day)).status;
+      assert.deepEqual([statusAt(millionths), statusAt(millionths - Math.sign(span))], [on, short]);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('a summary that follows each change equals one made from all the values', () => {
+  const changes = fc.array(
+    fc.tuple(fc.integer({ min: 1, max: 9 }), fc.double({ noNaN: true, min: -1e9, max: 1e9 })),
+  );
+  fc.assert(
+    fc.property(changes, (list) => {
+      const values = new Map();
+      let summary = summarise([]);
+      for (const [month, after] of list) {
+        const periodStart = `2025-0${month}-01`;
+        summary = summaryAfter(summary, {
+          periodStart,
+          before: values.get(month)?.value ?? null,
+          after,
+        });
+        values.set(month, { periodStart, value: after });
+      }
+      assert.deepEqual(summary, summarise([...values.values()].sort(byPeriod)));
+    }),
+    { seed: 1 },
+  );
+});
 
 test('expected progress counts today, from 0 before the start to 1 at the end', () => {
   const days = ['2024-12-31', '2025-01-01', DAY_30, '2025-04-10', AFTER];

@@ -18,11 +18,16 @@ export const amountOf = ({ aggregation, fieldKey }, answer, field) => {
   return typeof answer === 'number' && !isSpecial ? answer : undefined;
 };
 
-/** Counts an amount so many times; -1 takes it out again. */
-export const addToTally = ({ total, submissions }, amount, times) => ({
-  total: BigNumber(amount).times(times).plus(total).toFixed(),
-  submissions: submissions + times,
-});
+/** Adds `[amount, times]` pairs to a tally. -1 times takes an amount out again. */
+export const addToTally = (tally, counts) => {
+  let total = BigNumber(tally.total);
+  let { submissions } = tally;
+  for (const [amount, times] of counts) {
+    total = total.plus(times === 1 ? amount : BigNumber(amount).times(times));
+    submissions += times;
+  }
+  return { total: total.toFixed(), submissions };
+};
 
 /** The period's value, for a tally that holds at least one submission. */
 export const valueOfTally = ({ aggregation }, { total, submissions }) =>

@@ -19,14 +19,18 @@ for (const [aggregation, fieldKey, answers, value] of [
     const tally = answers
       .map((answer) => amountOf({ aggregation, fieldKey }, answer, FIELD))
       .filter((amount) => amount !== undefined)
-      .reduce((sum, amount) => addToTally(sum, amount, 1), EMPTY_TALLY);
+      .reduce((sum, amount) => addToTally(sum, [[amount, 1]]), EMPTY_TALLY);
     assert.equal(valueOfTally({ aggregation }, tally), value);
   });
 }
 
 test('taking amounts out again leaves no trace, whatever their size', () => {
   const amounts = fc.array(fc.double({ noNaN: true, noDefaultInfinity: true }));
-  const add = (tally, list, times) => list.reduce((sum, n) => addToTally(sum, n, times), tally);
+  const add = (tally, list, times) =>
+    addToTally(
+      tally,
+      list.map((amount) => [amount, times]),
+    );
   fc.assert(
     fc.property(amounts, amounts, (kept, reversed) => {
       const all = add(EMPTY_TALLY, [...reversed, ...kept], 1);

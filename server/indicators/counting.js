@@ -57,10 +57,7 @@ const addCounts = (tallies, counts) =>
     [...byPeriod].map(([periodStart, amounts]) => {
       const place = { indicatorId: indicator.id, periodStart };
       const stored = tallies.get(keyOf(place));
-      const tally = [...amounts].reduce(
-        (sum, [amount, times]) => addToTally(sum, amount, times),
-        stored ?? EMPTY_TALLY,
-      );
+      const tally = addToTally(stored ?? EMPTY_TALLY, amounts);
       // A period whose last approval was reversed has no data, which is not the same as 0.
       const after = tally.submissions > 0 ? valueOfTally(indicator, tally) : null;
       const columns = { origin: 'computed', ...tally };

@@ -76,7 +76,11 @@ const assertRecounted = async ({ admin, project }) => {
     if (indicator.cumulative) {
       const sum = Object.values(expected).reduce((all, value) => all + Math.round(value * 100), 0);
       assert.equal(indicator.progress.actual, Object.keys(expected).length ? sum / 100 : null);
-    }
+    } else
+      assert.equal(
+        indicator.progress.actual,
+        expected[Object.keys(expected).sort().at(-1)] ?? null,
+      );
   }
 };
 

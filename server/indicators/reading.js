@@ -20,7 +20,7 @@ export const readProgress = async (db, projects) => {
   if (lists.size === 0) return lists;
   const schedules = new Map(projects.map((project) => [project.id, scheduleOf(project)]));
   const rows = await summarised(db)
-    .select(['projectId', 'baseline', 'target', 'direction', 'cumulative'])
+    .select(['projectId', 'baseline', 'target', 'cumulative'])
     .select(['frequency', 'source', 'aggregation'])
     .where('projectId', 'in', [...lists.keys()])
     .execute();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { todayOf } from '../../domain/calendar.js';
 import { findValueProblems } from '../../domain/indicators/definition.js';
 import messages from '../../domain/indicators/messages.js';
-import { summarise } from '../../domain/indicators/progress.js';
+import { summarise, summaryAfter } from '../../domain/indicators/progress.js';
 import { findRow, now, upsertRows } from '../db/rows.js';
 import { notFound, refuseProblems } from '../errors.js';
 import { tellOfChangedValues } from '../notifications/lowIndicators.js';
@@ -54,14 +54,36 @@ export const deleteValues = (trx, which) =>
     .where((eb) => eb.and(which))
     .execute();
 
-/** Every write that changes which values an indicator has ends with this. */
+const storeSummaries = (trx, summaries) =>
+  upsertRows(
+    trx,
+    'indicatorSummaries',
+    ['indicatorId'],
+    summaries.map(([indicatorId, summary]) => ({ indicatorId, summary: JSON.stringify(summary) })),
+  );
+
+/** Makes these indicators' summaries afresh, from all their values. */
 export const refreshSummaries = async (trx, indicators) => {
   const query = valuesInUse(trx).select(['indicatorId', 'periodStart', 'value']);
-  const rows = [...(await byIndicator(query, indicators))].map(([indicatorId, values]) => ({
-    indicatorId,
-    summary: JSON.stringify(summarise(values)),
-  }));
-  await upsertRows(trx, 'indicatorSummaries', ['indicatorId'], rows);
+  const groups = [...(await byIndicator(query, indicators))];
+  await storeSummaries(
+    trx,
+    groups.map(([id, values]) => [id, summarise(values)]),
+  );
+};
+
+const adjustSummaries = async (trx, changes) => {
+  const rows = await trx
+    .selectFrom('indicatorSummaries')
+    .selectAll()
+    .where('indicatorId', 'in', [...new Set(changes.map(({ indicator }) => indicator.id))])
+    .execute();
+  const summaries = new Map(rows.map((row) => [row.indicatorId, JSON.parse(row.summary)]));
+  for (const change of changes) {
+    const { id } = change.indicator;
+    summaries.set(id, summaryAfter(summaries.get(id), change));
+  }
+  await storeSummaries(trx, [...summaries]);
 };
 
 /**
@@ -76,10 +98,13 @@ export const changeValues = async (trx, changes) => {
     else if (before !== null) await deleteValues(trx, place);
   }
   await storeValues(trx, rows);
-  await refreshSummaries(
-    trx,
-    changes.map(({ indicator }) => indicator),
-  );
+  // When a period loses its value, an older one that the summary does not hold may become recent.
+  if (rows.length < changes.length)
+    await refreshSummaries(
+      trx,
+      changes.map(({ indicator }) => indicator),
+    );
+  else if (rows.length > 0) await adjustSummaries(trx, changes);
   await tellOfChangedValues(trx, changes);
 };
 

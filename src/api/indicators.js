@@ -1,4 +1,5 @@
 import { countsTheSame } from '../../domain/indicators/definition';
+import { byPeriod } from '../../domain/indicators/progress';
 import { eachChange } from './previews';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/indicators`;
@@ -70,9 +71,7 @@ export const projectReport = {
     }),
     'indicators.enterValue': (data, { indicatorId, periodStart, value, unsent }) =>
       withValues(indicatorId, (values) =>
-        [...otherThan(periodStart)(values), { periodStart, value, unsent }].sort((a, b) =>
-          a.periodStart < b.periodStart ? -1 : 1,
-        ),
+        [...otherThan(periodStart)(values), { periodStart, value, unsent }].sort(byPeriod),
       )(data),
     'indicators.removeValue': (data, { indicatorId, periodStart }) =>
       withValues(indicatorId, otherThan(periodStart))(data),
