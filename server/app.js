@@ -55,7 +55,7 @@ export const buildServer = async (settings) => {
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('route'), request, reply));
   logRequests(app);
   checkInput(app);
-  await setSecurityHeaders(app);
+  setSecurityHeaders(app);
   guardRoutes(app);
   rememberWrites(app);
   await app.register(compress, { encodings: ['br', 'gzip'], zlibOptions: { level: 4 } });

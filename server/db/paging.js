@@ -38,3 +38,34 @@ export const readPage = async (query, { cursor, limit = MAX_PAGE_SIZE }, { by, d
   const values = columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
   return { items, next: Buffer.from(JSON.stringify(values)).toString('base64url') };
 };
+
+/**
+ * One page of `rows`, drawn from several `runs`: queries on the same table that can each follow an
+ * index, where their union could not. The order's last column must be unique by itself.
+ */
+export const readMergedPage = async (runs, rows, { cursor, limit }, order) => {
+  const columns = Object.keys(order.by);
+  const key = columns.at(-1);
+  const tops = await Promise.all(
+    runs.map((run) => readPage(run.select(columns), { cursor, limit: limit + 1 }, order)),
+  );
+  const sign = order.direction === 'asc' ? 1 : -1;
+  const inOrder = (a, b) => {
+    const column = columns.find((name) => a[name] !== b[name]);
+    return a[column] < b[column] ? -sign : sign;
+  };
+  const first = tops
+    .flatMap(({ items }) => items)
+    .sort(inOrder)
+    .slice(0, limit + 1);
+  if (first.length === 0) return { items: [], next: null };
+  return readPage(
+    rows.where(
+      key,
+      'in',
+      first.map((row) => row[key]),
+    ),
+    { limit },
+    order,
+  );
+};

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
+import { isPostgres } from './dialect.js';
 
 // Both databases limit a statement's parameters: SQLite to 32,766 and PostgreSQL to 65,535.
 const ROWS_PER_STATEMENT = 1000;
@@ -12,8 +13,15 @@ export const inChunks = (rows, size = ROWS_PER_STATEMENT) =>
     rows.slice(index * size, (index + 1) * size),
   );
 
-export const findRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+const lookups = new Map();
+
+/** Every request does this, so its SQL is written once for each table and dialect. */
+export const findRow = async (db, table, id) => {
+  const key = `${table} ${isPostgres(db)}`;
+  if (!lookups.has(key))
+    lookups.set(key, db.selectFrom(table).selectAll().where('id', '=', '').compile());
+  return (await db.executeQuery({ ...lookups.get(key), parameters: [id] })).rows[0];
+};
 
 /** Inserts any number of rows, none included. */
 export const insertRows = async (trx, table, rows) => {

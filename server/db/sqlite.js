@@ -6,21 +6,24 @@ const KEPT_STATEMENTS = 500;
 
 const bindable = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
 
-/** SQLite stores booleans as 0 and 1. This makes `boolean` columns behave as PostgreSQL's do. */
-const withBooleans = (statement) => {
-  const columns = statement.reader ? statement.columns() : [];
-  const flags = columns.filter(({ type }) => type === 'boolean').map(({ name }) => name);
-  return {
-    reader: statement.reader,
-    run: (values) => statement.run(bindable(values)),
-    all: (values) => {
-      const rows = statement.all(bindable(values));
-      for (const name of flags) {
-        for (const row of rows) if (row[name] !== null) row[name] = row[name] === 1;
-      }
-      return rows;
-    },
+/**
+ * A statement whose `boolean` columns behave as PostgreSQL's do, where SQLite has only 0 and 1.
+ * Rows are fetched as arrays, because the driver takes twice as long to make objects as we do.
+ */
+const adapt = (statement) => {
+  if (!statement.reader) return { run: (values) => statement.run(bindable(values)) };
+  const columns = statement.raw().columns();
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  const toRow = (cells) => {
+    const row = { ...blank };
+    for (let index = 0; index < cells.length; index += 1) {
+      const { name, type } = columns[index];
+      const cell = cells[index];
+      row[name] = cell !== null && type === 'boolean' ? cell === 1 : cell;
+    }
+    return row;
   };
+  return { reader: true, all: (values) => statement.all(bindable(values)).map(toRow) };
 };
 
 /** The connection as Kysely uses it, with each statement compiled once. */
@@ -35,7 +38,7 @@ const forKysely = (connection) => {
       let statement = statements.get(sql);
       if (!statement) {
         // A plain "begin" fails, without waiting, if another process writes before it does.
-        statement = withBooleans(connection.prepare(sql === 'begin' ? 'begin immediate' : sql));
+        statement = adapt(connection.prepare(sql === 'begin' ? 'begin immediate' : sql));
         statements.set(sql, statement);
       }
       return statement;
@@ -58,6 +61,10 @@ export const openSqlite = (file) => {
   writing.pragma('synchronous = FULL');
   writing.pragma('fullfsync = ON');
   writing.pragma('foreign_keys = ON');
+  // Each statement keeps the pages that it changes in case it fails, and need not put them on disk.
+  writing.pragma('temp_store = MEMORY');
+  // Most commits rewrite the same few pages, so a longer log has fewer to copy back per commit.
+  writing.pragma('wal_autocheckpoint = 4000');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
   return {
     reader: kyselyOn(reading),

@@ -1,16 +1,15 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
-import { readPage } from '../db/paging.js';
+import { can } from '../../domain/roles.js';
 import { contentOf } from '../forms/versions.js';
 import { csvLine } from '../http/csv.js';
-import { BY_CAPTURE, matchingSubmissions } from '../submissions/filters.js';
+import { matchingIn, projectsToSearch } from '../submissions/filters.js';
+import { pagesOf } from '../submissions/pagesOf.js';
 import { columnsFor } from './columns.js';
 
 // Small enough that other requests wait only a few milliseconds between chunks.
 const CELLS_PER_CHUNK = 16_000;
 
-const OLDEST_FIRST = { by: BY_CAPTURE, direction: 'asc' };
-const ALSO_READ = ['seq', 'capturedMs', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
+const ALSO_READ = ['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
 
 const readVersions = async (db, projectIds, formId) => {
   if (projectIds.length === 0) return [];
@@ -40,7 +39,8 @@ const learnNames = async (db, names, rows) => {
 
 /** The `columns` and the `chunks` of lines for the submissions that a user may export. */
 export const exportSubmissions = async (db, userId, filters) => {
-  const matches = await matchingSubmissions(db, userId, filters, 'viewReports');
+  const visible = await projectsToSearch(db, userId, filters);
+  const projects = visible.filter(({ role }) => can(role, 'viewReports'));
   // Later records stay out, since they may use a version whose columns the header lacks.
   const { lastSeq } = await db
     .selectFrom('submissions')
@@ -48,7 +48,7 @@ export const exportSubmissions = async (db, userId, filters) => {
     .executeTakeFirst();
   const versions = await readVersions(
     db,
-    matches.map(({ projectId }) => projectId),
+    projects.map(({ id }) => id),
     filters.formId,
   );
   const { names, valuesOf } = columnsFor(versions);
@@ -63,19 +63,15 @@ export const exportSubmissions = async (db, userId, filters) => {
   };
 
   async function* chunks() {
-    for (const { condition } of matches) {
-      const query = db
-        .selectFrom('submissions')
-        .select([...EXPORT_COLUMNS, ...ALSO_READ, 'answers'])
-        .where(condition);
-      let cursor;
-      do {
-        const { items, next } = await readPage(query, { cursor, limit }, OLDEST_FIRST);
-        await learnNames(db, userNames, items);
-        yield items.map(lineOf).join('');
-        await nextTurn();
-        cursor = next;
-      } while (cursor);
+    for (const project of projects) {
+      const query = matchingIn(db, userId, [project], filters).select([
+        ...EXPORT_COLUMNS,
+        ...ALSO_READ,
+      ]);
+      for await (const rows of pagesOf(query, limit)) {
+        await learnNames(db, userNames, rows);
+        yield rows.map(lineOf).join('');
+      }
     }
   }
   return { columns: names, chunks: chunks() };

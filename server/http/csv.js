@@ -6,10 +6,12 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 // Spreadsheets in many countries also split on semicolons.
 const NEEDS_QUOTES = /[",;\t\r\n]/;
+const PLAIN = /^\w[^",;\t\r\n]*$/;
 
 /** One CSV cell. Nothing is blank, a number stays a number, and text can never run as a formula. */
-export const csvCell = (value) => {
+const csvCell = (value) => {
   if (typeof value !== 'string') return value ?? '';
+  if (PLAIN.test(value)) return value;
   const text = FORMULA.test(value) ? `'${value}` : value;
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 };

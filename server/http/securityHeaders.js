@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
@@ -38,10 +38,11 @@ export const setSecurityHeaders = (app) => {
   const directives = Object.fromEntries(
     Object.entries(OWN_SOURCES).map(([name, own]) => [name, [...own, ...(extra[name] ?? [])]]),
   );
-  return app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: { includeSubDomains: false },
     // Google checks a restricted key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 };

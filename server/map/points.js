@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { malformed } from '../errors.js';
-import { matchingSubmissions } from '../submissions/filters.js';
+import { matchingIn, projectsToSearch } from '../submissions/filters.js';
 import { withNames } from '../submissions/reading.js';
 
 const MAX_FEATURES = 2000;
@@ -84,11 +84,11 @@ const clusterOf = ({ count, x, y, west, south, east, north }) => ({
 /** A project's points as GeoJSON. Past the limit, those that share a grid cell become a cluster. */
 export const readMap = async (db, userId, { bbox, ...filters }) => {
   const box = bbox === undefined ? undefined : readBox(bbox);
-  const [match] = await matchingSubmissions(db, userId, { ...filters, onMap: true });
+  const projects = await projectsToSearch(db, userId, filters);
   const collection = (features) => ({ type: 'FeatureCollection', features });
-  if (!match) return collection([]);
+  if (projects.length === 0) return collection([]);
 
-  const points = db.selectFrom('submissions').where(match.condition).where(within(box));
+  const points = matchingIn(db, userId, projects, { ...filters, onMap: true }).where(within(box));
   const x = eastwards(box);
   const extent = await points.select(extentOf(x)).executeTakeFirst();
   if (extent.count <= MAX_FEATURES) return collection(await readSingles(points));

@@ -1,5 +1,5 @@
 import { visibleProjects } from '../access/roles.js';
-import { readPage } from '../db/paging.js';
+import { readMergedPage } from '../db/paging.js';
 import { notFound } from '../errors.js';
 import { describeItem } from './items.js';
 
@@ -16,16 +16,10 @@ const inboxOf = (db, userId) =>
 
 /** Read and unread items are two runs of one index, so a page is merged from the top of each. */
 export const listItems = async (db, userId, { read, cursor, limit = PAGE_SIZE }) => {
-  const runs = await Promise.all(
-    (read === undefined ? [false, true] : [read]).map((isRead) => {
-      const run = inboxOf(db, userId).select('seq').where('read', '=', isRead);
-      return readPage(run, { cursor, limit: limit + 1 }, NEWEST_FIRST);
-    }),
-  );
-  const keys = runs.flatMap(({ items }) => items.map(({ seq }) => seq));
-  if (keys.length === 0) return { items: [], next: null };
-  const rows = db.selectFrom('notifications').selectAll().where('seq', 'in', keys);
-  const { items, next } = await readPage(rows, { limit }, NEWEST_FIRST);
+  const states = read === undefined ? [false, true] : [read];
+  const runs = states.map((isRead) => inboxOf(db, userId).where('read', '=', isRead));
+  const rows = db.selectFrom('notifications').selectAll();
+  const { items, next } = await readMergedPage(runs, rows, { cursor, limit }, NEWEST_FIRST);
   return { items: items.map(describeItem), next };
 };
 

@@ -12,9 +12,16 @@ const LINKS = {
   submission_rejected: ({ entityId }) => `/app/submissions/${entityId}`,
 };
 
-/** A version 8 UUID that is the same for the same parts. */
-const idFrom = (...parts) =>
-  hash('sha256', parts.join(' ')).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+/**
+ * A version 8 UUID that is the same for the same parts. It starts with the date and the entity, so
+ * that rows stored together lie together in the index, and a commit writes fewer pages.
+ */
+const idFrom = (userId, series, entityId, today) => {
+  const entity = hash('sha256', entityId);
+  const whole = hash('sha256', `${userId} ${series} ${entityId}`);
+  const rest = `8${whole.slice(0, 3)}-8${whole.slice(3, 6)}-${whole.slice(6, 18)}`;
+  return `${today.replaceAll('-', '')}-${entity.slice(0, 4)}-${rest}`;
+};
 
 /**
  * Makes the rows that tell `recipients` of an event in a project. `details` fill the placeholders.

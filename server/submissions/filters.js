@@ -11,43 +11,50 @@ const SHOWN_ON_MAP = ['submitted', 'approved'];
 /** Stops the database from choosing an index on this column, where a better one exists. */
 const unindexed = (column) => sql`${sql.ref(`submissions.${column}`)} || ''`;
 
-const conditionFor =
-  (project, userId, { formId, onMap, status = onMap && SHOWN_ON_MAP, from, to, mine }) =>
-  (eb) => {
-    const isOwnOnly = mine || !can(project.role, 'viewAllSubmissions');
-    const column = (name) => (isOwnOnly ? unindexed(name) : `submissions.${name}`);
-    return eb.and(
-      [
-        isOwnOnly && eb('submittedBy', '=', userId),
-        formId ? eb(column('formId'), '=', formId) : eb(column('projectId'), '=', project.id),
-        status && eb(column('status'), 'in', [status].flat()),
-        onMap && eb('lat', 'is not', null),
-        from && eb('capturedMs', '>=', dayBounds(from, project.timeZone).start),
-        to && eb('capturedMs', '<', dayBounds(to, project.timeZone).end),
-      ].filter(Boolean),
-    );
-  };
+const isOwnOnly = ({ role }, { mine }) => mine || !can(role, 'viewAllSubmissions');
 
-/**
- * The submissions that a user may see and the filters keep, as a `{ projectId, condition }` for
- * each project that allows the action. Field users see only their own. Dates are the project's,
- * and include both ends.
- */
-export const matchingSubmissions = async (db, userId, filters, action = 'viewProject') => {
-  const { projectId, formId } = filters;
-  const formsProject = db
-    .selectFrom('forms')
-    .select('projectId')
-    .where('id', '=', formId ?? '');
-  const projects = await visibleProjects(db, userId)
+/** The projects that a user may see and the filters allow: `{ id, timeZone, role }`. */
+export const projectsToSearch = (db, userId, { projectId, formId }) =>
+  visibleProjects(db, userId)
     .select(['projects.id', 'timeZone', 'role'])
     .$if(Boolean(projectId), (query) => query.where('projects.id', '=', projectId))
-    .$if(Boolean(formId), (query) => query.where('projects.id', '=', formsProject))
+    .$if(Boolean(formId), (query) =>
+      query.where(
+        'projects.id',
+        '=',
+        db.selectFrom('forms').select('projectId').where('id', '=', formId),
+      ),
+    )
     .execute();
-  return projects
-    .filter(({ role }) => can(role, action))
-    .map((project) => ({
-      projectId: project.id,
-      condition: conditionFor(project, userId, filters),
-    }));
+
+/** Sorts projects into groups within which the filters mean the same. */
+export const groupAlike = (projects, filters) => {
+  const groups = new Map();
+  for (const project of projects) {
+    const key = `${isOwnOnly(project, filters)} ${(filters.from ?? filters.to) && project.timeZone}`;
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(project);
+  }
+  return [...groups.values()];
+};
+
+/**
+ * A query on the submissions that the filters keep in one group of projects. Field users see only
+ * their own. Dates are the project's, and include both ends.
+ */
+export const matchingIn = (db, userId, projects, filters) => {
+  const { formId, onMap, status = onMap && SHOWN_ON_MAP, from, to } = filters;
+  const [{ timeZone }] = projects;
+  const ownOnly = isOwnOnly(projects[0], filters);
+  const column = (name) => (ownOnly ? unindexed(name) : `submissions.${name}`);
+  const [owner, ids] = formId ? ['formId', [formId]] : ['projectId', projects.map(({ id }) => id)];
+  const conditions = (eb) => [
+    ownOnly && eb('submittedBy', '=', userId),
+    eb(column(owner), 'in', ids),
+    status && eb(column('status'), 'in', [status].flat()),
+    onMap && eb('lat', 'is not', null),
+    from && eb('capturedMs', '>=', dayBounds(from, timeZone).start),
+    to && eb('capturedMs', '<', dayBounds(to, timeZone).end),
+  ];
+  return db.selectFrom('submissions').where((eb) => eb.and(conditions(eb).filter(Boolean)));
 };

@@ -1,8 +1,8 @@
 import { can } from '../../domain/roles.js';
-import { readPage } from '../db/paging.js';
+import { readMergedPage } from '../db/paging.js';
 import { forbidden } from '../errors.js';
 import { describeSubmission } from './describe.js';
-import { BY_CAPTURE, matchingSubmissions } from './filters.js';
+import { BY_CAPTURE, groupAlike, matchingIn, projectsToSearch } from './filters.js';
 
 const PAGE_SIZE = 250;
 const NEWEST_FIRST = { by: BY_CAPTURE, direction: 'desc' };
@@ -24,11 +24,10 @@ export const withNames = (query) =>
   ]);
 
 export const listSubmissions = async (db, userId, { cursor, limit = PAGE_SIZE, ...filters }) => {
-  const matches = await matchingSubmissions(db, userId, filters);
-  const query = withNames(db.selectFrom('submissions').selectAll()).where((eb) =>
-    eb.or(matches.map(({ condition }) => condition(eb))),
-  );
-  const { items, next } = await readPage(query, { cursor, limit }, NEWEST_FIRST);
+  const groups = groupAlike(await projectsToSearch(db, userId, filters), filters);
+  const runs = groups.map((projects) => matchingIn(db, userId, projects, filters));
+  const rows = withNames(db.selectFrom('submissions').selectAll());
+  const { items, next } = await readMergedPage(runs, rows, { cursor, limit }, NEWEST_FIRST);
   return { items: items.map(describeSubmission), next };
 };
 

@@ -1,6 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { constants, mkdir, open, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+
+// eslint-disable-next-line no-bitwise -- open(2) takes its flags as bits
+const WITHOUT_TRUNCATING = constants.O_WRONLY | constants.O_CREAT;
 
 /** Photos are spread over 256 folders, which keeps each quick to list and to back up. */
 export const photoPath = (photosDir, id) => join(photosDir, id.slice(0, 2), id);
@@ -12,17 +14,18 @@ const syncFolder = async (path) => {
   await folder.sync().finally(() => folder.close());
 };
 
-/** Resolves once the photo is on disk. It appears under its name whole, or not at all. */
+/**
+ * Resolves once the photo is on disk. A file's name fixes its bytes, so writing over it in place
+ * harms no earlier copy and completes a broken one. Only a file with a row in `uploads` is whole.
+ */
 export const savePhoto = async (photosDir, id, bytes) => {
   const path = photoPath(photosDir, id);
-  const partial = `${path}.${randomUUID()}.part`;
-  if (await mkdir(dirname(path), { recursive: true })) await syncFolder(photosDir);
-  try {
-    await writeFile(partial, bytes, { flush: true });
-    await rename(partial, path);
-  } catch (error) {
-    await rm(partial, { force: true });
-    throw error;
-  }
+  const write = () => writeFile(path, bytes, { flag: WITHOUT_TRUNCATING, flush: true });
+  await write().catch(async (error) => {
+    if (error.code !== 'ENOENT') throw error;
+    await mkdir(dirname(path), { recursive: true });
+    await syncFolder(photosDir);
+    await write();
+  });
   await syncFolder(dirname(path));
 };

@@ -1,5 +1,5 @@
 import { addIndex, belongsTo, primary, refersTo, required } from '../columns.js';
-import { counterType } from '../dialect.js';
+import { counterType, isPostgres } from '../dialect.js';
 
 export const up = async (db) => {
   await db.schema
@@ -42,6 +42,8 @@ export const up = async (db) => {
   // Every filter has an index in list order, and the map reads nothing but an index.
   const order = ['capturedMs', 'seq'];
   await addIndex(db, 'submissions', ['submittedBy', ...order]);
+  // SQLite merges several projects' indexes to list them together, and PostgreSQL cannot.
+  if (isPostgres(db)) await addIndex(db, 'submissions', order);
   for (const owner of ['projectId', 'formId']) {
     await addIndex(db, 'submissions', [owner, ...order]);
     await addIndex(db, 'submissions', [owner, 'status', ...order, 'lat', 'lng']);
