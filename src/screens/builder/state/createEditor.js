@@ -6,12 +6,12 @@ import { findDraftProblem } from '../../../../domain/forms/findDraftProblem';
 import { createSignal } from '../../../services/signal';
 import { reviewDraft } from './reviewDraft';
 
-const REVIEW_DELAY_MS = 250;
+const REVIEW_DELAY_MS = 300;
 
 /**
  * The state of one editing session, kept outside React so that a keystroke redraws only the inputs
  * and the row that show it. Two slower copies of the draft serve everything else: `layout`, its
- * items as of the last edit that was not typing, and `review`, redone when edits pause.
+ * items as of the last edit that was not typing, and `review`, redone a few times a second.
  */
 export const createEditor = (form, { onRefusal }) => {
   const publishedTypes = form.publishedTypes ?? {};
@@ -36,6 +36,7 @@ export const createEditor = (form, { onRefusal }) => {
 
   const reviewNow = () => {
     clearTimeout(reviewTimer);
+    reviewTimer = undefined;
     if (state.review.draft !== state.draft)
       set({ review: reviewDraft(state.draft, publishedTypes) });
     return state.review;
@@ -43,8 +44,7 @@ export const createEditor = (form, { onRefusal }) => {
 
   const show = (next, changes) => {
     history = next;
-    clearTimeout(reviewTimer);
-    reviewTimer = setTimeout(reviewNow, REVIEW_DELAY_MS);
+    reviewTimer ??= setTimeout(reviewNow, REVIEW_DELAY_MS);
     const { past, present, future } = history;
     const layout = present.draft.items;
     set({ ...present, canUndo: past.length > 0, canRedo: future.length > 0, layout, ...changes });
