@@ -49,7 +49,7 @@ journey(
     await app.page.getByLabel('Option 1', { exact: true }).focus();
 
     await paste(app, numbered(10_001, 'Village').join('\n'));
-    await app.see('A question can have at most 10000 options.');
+    await app.see('A question can have at most 10,000 options.');
     await paste(app, [...numbered(7998, 'Village'), 'São Tomé', 'Village 7'].join('\r\n'));
     await app.see('1–12 of 8,000');
     await app.see('Repeated options (1): village_7');
@@ -82,7 +82,7 @@ journey(
     await app.see('1986. Q 1986', { within: 'Questions' });
     await app.type('Label', 'Nearly last');
     await app.press('Add question');
-    await app.see('A form can have at most 2000 questions.');
+    await app.see('A form can have at most 2,000 questions.');
     await saved((form) => [form.fields.length, form.fields[1986].label], [2000, 'Nearly last']);
   },
   DESK,

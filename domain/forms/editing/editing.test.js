@@ -4,6 +4,7 @@ import { findFormProblems } from '../findFormProblems.js';
 import { itemOf, newIdIn, setKey, setLabel, settleItem, setType } from './items.js';
 import { openDraft } from './openDraft.js';
 import {
+  addBlankOption,
   addOptions,
   addOtherSpecify,
   removeOption,
@@ -115,6 +116,11 @@ test('"Other, specify" adds the option and a question that it reveals', () => {
     required: true,
     showIf: { field: 'source', op: 'eq', value: 'other' },
   });
+  assert.equal(addOtherSpecify(draft, SOURCE, { option: 'Other', question: 'Which?' }, []), draft);
+});
+
+test('an empty option row goes once its question is left', () => {
+  assert.deepEqual(settleItem(addBlankOption(WATER, SOURCE), SOURCE).items, WATER.items);
 });
 
 test('a moved question joins the section that it lands in', () => {

@@ -80,12 +80,21 @@ export const setType = (draft, id, type) => {
 const isSettling = ({ suggested, label }) => suggested && !isBlank(label);
 const settled = (entry) => (isSettling(entry) ? { ...entry, suggested: false } : entry);
 
-/** Fixes an item's suggested key and option values, once its author has moved on. */
+/** Whether an option's row has nothing typed in it. */
+export const isEmptyOption = ({ value, label }) => isBlank(value) && isBlank(label);
+
+/**
+ * Tidies an item once its author has moved on: the suggested key and option values are fixed, and
+ * empty rows left among the options go.
+ */
 export const settleItem = (draft, id) => {
   const item = itemOf(draft, id);
-  if (!item || !(isSettling(item) || item.options?.some(isSettling))) return draft;
-  return updateItem(draft, id, {
-    ...settled(item),
-    ...(item.options && { options: item.options.map(settled) }),
-  });
+  if (!item) return draft;
+  const { options = [] } = item;
+  const written = options.filter((row) => !isEmptyOption(row));
+  const isTidy = written.length === options.length && !written.some(isSettling);
+  if (isTidy || written.length === 0) {
+    return isSettling(item) ? updateItem(draft, id, settled(item)) : draft;
+  }
+  return updateItem(draft, id, { ...settled(item), options: written.map(settled) });
 };

@@ -1,12 +1,11 @@
 import { slugOf } from '../keys.js';
 import { isBlank } from '../values.js';
-import { BLANK_OPTION, itemOf, newIdIn, updateItem } from './items.js';
+import { BLANK_OPTION, isEmptyOption, itemOf, newIdIn, updateItem } from './items.js';
 import { addItems } from './structure.js';
 
 const VALUE_LENGTH = 48;
 
 const sameWording = (label) => label.trim().toLowerCase();
-const isEmpty = ({ value, label }) => isBlank(value) && isBlank(label);
 
 /**
  * Returns `(label) => value`. Labels that differ, such as "<5" and ">5", get values that differ.
@@ -64,7 +63,7 @@ export const addOptions = (draft, id, entries, afterOptionId) =>
   withOptions({ ...draft, nextId: draft.nextId + entries.length }, id, (rows) => {
     const at = afterOptionId ? positionOf(rows, afterOptionId) + 1 : rows.length;
     const added = optionRowsFor(entries, (offset) => newIdIn(draft, offset), rows);
-    return [...rows.slice(0, at), ...added, ...rows.slice(at)].filter((row) => !isEmpty(row));
+    return [...rows.slice(0, at), ...added, ...rows.slice(at)].filter((row) => !isEmptyOption(row));
   });
 
 /** Changes an option. Its value follows its label only while the value is still a suggestion. */
@@ -98,8 +97,8 @@ export const removeRepeatedOptions = (draft, id) =>
   });
 
 /**
- * Adds an "Other" option, unless there is one, and a required text question that appears when it
- * is chosen. `wording` is `{ option, question }`, in the author's language.
+ * Adds an "Other" option and a required text question that appears when it is chosen, each unless
+ * it is there. `wording` is `{ option, question }`, in the author's language.
  */
 export const addOtherSpecify = (draft, id, wording, publishedKeys) => {
   const otherIn = (current) =>
@@ -111,6 +110,11 @@ export const addOtherSpecify = (draft, id, wording, publishedKeys) => {
     : addOptions(draft, id, [{ value: 'other', label: wording.option }]);
   const { key, type } = itemOf(draft, id);
   const showIf = { field: id, op: type === 'select' ? 'eq' : 'has', option: otherIn(offered).id };
+  const asksAlready = offered.items.some(
+    (item) =>
+      item.type === 'text' && item.showIf?.field === id && item.showIf.option === showIf.option,
+  );
+  if (asksAlready) return offered;
   // The key comes from the first label, so that it names the question it belongs to.
   const question = { label: `${key.slice(0, 22)} other`, required: true, suggested: false, showIf };
   const added = addItems(offered, id, [question], publishedKeys);

@@ -45,6 +45,7 @@ const Builder = ({ opened, form, onReplace }) => {
     onReplace(theirs);
   };
   const publish = () => {
+    editor.closeItem();
     editor.reviewNow();
     setPublishing(true);
   };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
 import MenuButton from '../../components/MenuButton';
+import Sheet from '../../components/Sheet';
 import { hasShortcuts } from '../../device/desk';
 import useIsWide from '../../hooks/useIsWide';
 import { t } from '../../i18n';
@@ -8,7 +9,7 @@ import { toTab } from '../../navigation/places';
 import NameSheet from './list/NameSheet';
 import useFormActions from './list/useFormActions';
 import PasteQuestionsSheet from './outline/PasteQuestionsSheet';
-import ShortcutsSheet from './ShortcutsSheet';
+import ShortcutList from './ShortcutList';
 import { add } from './state/commands';
 import { useEditor } from './state/editorHooks';
 
@@ -53,7 +54,11 @@ const FormMenu = ({ form, autosave }) => {
     <>
       <MenuButton name={t('builder.thisForm')} items={items} />
       {sheet === 'paste' && <PasteQuestionsSheet onClose={close} />}
-      {sheet === 'shortcuts' && <ShortcutsSheet onClose={close} />}
+      {sheet === 'shortcuts' && (
+        <Sheet title={t('builder.shortcuts.title')} onClose={close}>
+          <ShortcutList />
+        </Sheet>
+      )}
       {sheet === 'rename' && (
         <NameSheet
           title={t('common.rename')}

@@ -1,5 +1,6 @@
 import { isQuestion } from '../../../domain/forms/editing/items';
 import { t } from '../../i18n';
+import { formatNumber } from '../../i18n/format';
 
 export const TYPE_ICONS = {
   text: 'short-text',
@@ -29,4 +30,8 @@ export const numberedName = (item, number) =>
   number ? `${number}. ${nameOf(item)}` : nameOf(item);
 
 export const problemText = ({ code, params }) =>
-  t(`builder.problems.${code}`, { ...params, type: params?.type && typeName(params.type) });
+  t(`builder.problems.${code}`, {
+    ...params,
+    type: params?.type && typeName(params.type),
+    limit: params?.limit && formatNumber(params.limit),
+  });

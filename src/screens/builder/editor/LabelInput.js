@@ -50,6 +50,7 @@ const LabelInput = ({ id }) => {
       label={t(asks ? 'builder.label' : 'builder.sectionTitle')}
       value={label}
       error={isBlank(label) && !isNew ? problem : ''}
+      placeholder={t('builder.enterHint')}
       multiline
       enterKeyHint='next'
       submitBehavior='submit'

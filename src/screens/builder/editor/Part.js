@@ -11,11 +11,11 @@ export const RevealContext = createContext(null);
  * A group of an item's settings. The problems of its `part` lead to it. They stand last, so that
  * the control in use does not move when one appears.
  */
-const Part = ({ id, part, title, children }) => {
+const Part = ({ id, part, title, ignoredCode, children }) => {
   const editor = useEditor();
   const reveal = useContext(RevealContext);
   const view = useRef(null);
-  const problems = useProblemText(id, part);
+  const problems = useProblemText(id, part, ignoredCode);
   const isWanted = useEditorState(({ focus }) => focus?.part === part && !focus.option);
   useEffect(() => {
     if (!isWanted) return;

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { updateOption } from '../../../../domain/forms/editing/options';
 import { readPastedOptions } from '../../../../domain/forms/editing/pastedText';
@@ -11,10 +11,9 @@ import { backOutOfOption, pasteOptions, submitOption } from './optionCommands';
 import OptionMenu from './OptionMenu';
 
 /** One option: what people read, and what is stored. Lines pasted into it become options. */
-const OptionRow = ({ id, row, number, isRepeat, mayExclude }) => {
+const OptionRow = ({ id, row, number, isRepeat, mayExclude, focused, onFocusChange }) => {
   const editor = useEditor();
   const labelInput = useFocusTarget('options', row.id);
-  const [focused, setFocused] = useState(false);
 
   useEffect(() => {
     if (!focused) return undefined;
@@ -34,8 +33,8 @@ const OptionRow = ({ id, row, number, isRepeat, mayExclude }) => {
         updateOption(draft, id, row.id, { [name]: text }),
       ),
     onSubmitEditing: () => submitOption(editor, id, row.id),
-    onFocus: () => setFocused(true),
-    onBlur: () => setFocused(false),
+    onFocus: () => onFocusChange(row.id),
+    onBlur: () => onFocusChange(null),
   });
 
   const onKeyPress = (event) => {

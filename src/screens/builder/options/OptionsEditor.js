@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { removeRepeatedOptions } from '../../../../domain/forms/editing/options';
 import { repeatsIn } from '../../../../domain/forms/values';
 import Button from '../../../components/Button';
@@ -17,19 +17,24 @@ const OptionsEditor = ({ id }) => {
   const options = useSetting(id, 'options') ?? NO_OPTIONS;
   const mayExclude = useSetting(id, 'type') === 'multiselect';
   const page = useOptionPage(options);
+  const [focusedId, setFocusedId] = useState(null);
+  // The row that Enter has just added is no mistake yet.
+  const ignoredCode = options.some((row) => row.id === focusedId) && 'blankOption';
   const repeats = useMemo(
     () => new Set(repeatsIn(options.map(({ value }) => value.trim()).filter(Boolean))),
     [options],
   );
 
   return (
-    <Part id={id} part='options' title={t('builder.options.title')}>
+    <Part id={id} part='options' title={t('builder.options.title')} ignoredCode={ignoredCode}>
       {(options.length > PAGE_SIZE || page.start > 0 || page.query !== '') && (
         <OptionPager page={page} />
       )}
       {page.shown.map(({ row, number }) => (
         <OptionRow
           key={row.id}
+          focused={row.id === focusedId}
+          onFocusChange={setFocusedId}
           {...{ id, row, number, mayExclude }}
           isRepeat={repeats.has(row.value.trim())}
         />

@@ -1,17 +1,16 @@
-import { newIdIn } from '../../../../domain/forms/editing/items';
+import { isEmptyOption, newIdIn } from '../../../../domain/forms/editing/items';
 import {
   addBlankOption,
   addOptions,
   addOtherSpecify,
   removeOption,
 } from '../../../../domain/forms/editing/options';
-import { isBlank } from '../../../../domain/forms/values';
 import { MAX_OPTIONS } from '../../../../domain/limits';
+import { toast } from '../../../components/toast';
 import { t } from '../../../i18n';
 import { addQuestion } from '../state/commands';
 
 const atOption = (option) => ({ part: 'options', option });
-const isEmpty = ({ label, value }) => isBlank(label) && isBlank(value);
 
 const rowsAround = (editor, id, optionId) => {
   const { options } = editor.item(id);
@@ -23,7 +22,7 @@ const rowsAround = (editor, id, optionId) => {
 export const addOption = (editor, id, afterOptionId) => {
   const { options } = editor.item(id);
   const spare = afterOptionId ? rowsAround(editor, id, afterOptionId).next : options.at(-1);
-  if (spare && isEmpty(spare)) {
+  if (spare && isEmptyOption(spare)) {
     editor.requestFocus(atOption(spare.id));
   } else {
     const focus = atOption(newIdIn(editor.getState().draft));
@@ -34,7 +33,7 @@ export const addOption = (editor, id, afterOptionId) => {
 /** Enter adds the next option. In an empty row it ends the list, and starts the next question. */
 export const submitOption = (editor, id, optionId) => {
   const { previous, row } = rowsAround(editor, id, optionId);
-  if (!isEmpty(row)) {
+  if (!isEmptyOption(row)) {
     addOption(editor, id, optionId);
   } else if (previous) {
     editor.edit((draft) => removeOption(draft, id, optionId));
@@ -45,7 +44,7 @@ export const submitOption = (editor, id, optionId) => {
 /** Removes an empty row and returns the cursor to the one before. It tells whether it did. */
 export const backOutOfOption = (editor, id, optionId) => {
   const { previous, row } = rowsAround(editor, id, optionId);
-  if (!previous || !isEmpty(row)) return false;
+  if (!previous || !isEmptyOption(row)) return false;
   editor.edit((draft) => removeOption(draft, id, optionId), { focus: atOption(previous.id) });
   return true;
 };
@@ -58,5 +57,9 @@ export const pasteOptions = (editor, id, entries, afterOptionId) =>
 
 export const addOther = (editor, id) => {
   const wording = { option: t('builder.options.other'), question: t('builder.options.specify') };
-  editor.edit((draft) => addOtherSpecify(draft, id, wording, editor.publishedKeys));
+  const problem = editor.tryEdit((draft) =>
+    addOtherSpecify(draft, id, wording, editor.publishedKeys),
+  );
+  if (problem) editor.refuse(problem);
+  else toast(t('builder.options.otherAdded'));
 };

@@ -16,9 +16,11 @@ export const useEditorState = (select) => {
 export const useSetting = (id, name) => useEditorState(({ draft }) => itemOf(draft, id)?.[name]);
 
 /** What is wrong with one part of an item, in words; '' when nothing is. */
-export const useProblemText = (id, part) =>
+export const useProblemText = (id, part, ignoredCode) =>
   useEditorState(({ review }) => {
-    const problems = review.problemsById.get(id)?.filter((problem) => problem.part === part);
+    const problems = review.problemsById
+      .get(id)
+      ?.filter((problem) => problem.part === part && problem.code !== ignoredCode);
     return [...new Set(problems?.map(problemText))].join('\n');
   });
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { FIELD_TYPES } from '../../../domain/forms/fieldTypes';
 import Inline from '../../components/Inline';
-import Sheet from '../../components/Sheet';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { t } from '../../i18n';
 import { typeName } from './wording';
@@ -17,10 +17,10 @@ const KEYS = {
   undo: 'Ctrl + Z, Ctrl + Y',
 };
 
-const ShortcutsSheet = ({ onClose }) => {
+const ShortcutList = () => {
   const types = FIELD_TYPES.map((type, index) => `${index + 1}\u00a0${typeName(type)}`).join(', ');
   return (
-    <Sheet title={t('builder.shortcuts.title')} onClose={onClose}>
+    <Stack>
       {Object.entries(KEYS).map(([action, keys]) => (
         <Inline key={action} style={styles.line}>
           <Text variant='strong' style={styles.keys}>
@@ -29,7 +29,7 @@ const ShortcutsSheet = ({ onClose }) => {
           <Text style={styles.meaning}>{t(`builder.shortcuts.${action}`, { types })}</Text>
         </Inline>
       ))}
-    </Sheet>
+    </Stack>
   );
 };
 
@@ -39,4 +39,4 @@ const styles = StyleSheet.create({
   meaning: { flex: 1 },
 });
 
-export default ShortcutsSheet;
+export default ShortcutList;
