@@ -1,5 +1,5 @@
-import uuid from 'react-native-uuid';
 import { MAX_PHOTO_BYTES } from '../../domain/limits';
+import { newId } from '../services/newId';
 import { keep } from './photoFiles';
 
 /**
@@ -30,7 +30,7 @@ export const storePhoto = async (encode) => {
   const file = await smallEnough(encode).catch(() => null);
   if (!file) return { failure: 'unreadable' };
 
-  const name = `${uuid.v4()}.jpg`;
+  const name = `${newId()}.jpg`;
   return keep(name, file).then(
     () => ({ name }),
     () => ({ failure: 'notSaved' }),

@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { deviceDate, deviceTimestamp } from '../../../../domain/answers/deviceTime';
 import { progressOf, tellingName } from '../../../../domain/answers/overview';
@@ -32,13 +32,12 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   const progress = progressOf(fields, values);
 
   const reported = useRef({ answers, place });
-  const report = useEffectEvent(() => {
+  useEffect(() => {
     if (answers === reported.current.answers && place === reported.current.place) return;
     reported.current = { answers, place };
     const name = tellingName(form, Object.fromEntries(values));
     onChange?.({ answers, place, progress, name });
   });
-  useEffect(() => report(), [answers, place]);
 
   useEffect(() => {
     if (follow) dispatch({ type: 'go', place: follow });
