@@ -62,6 +62,7 @@ export const installGoogleMapsStandIn = () => {
     return marker;
   }
 
-  const maps = { event, Map: GoogleMap, Marker, importLibrary: async () => maps };
+  const Settings = { getInstance: () => ({}) };
+  const maps = { event, Settings, Map: GoogleMap, Marker, importLibrary: async () => maps };
   window.google = { maps };
 };
