@@ -7,7 +7,7 @@ const Readings = ({ values, show, onChoose }) => (
     {values.map((value) => (
       <Button
         key={value}
-        kind='outlined'
+        kind='tinted'
         compact
         title={show(value)}
         onPress={() => onChoose(value)}

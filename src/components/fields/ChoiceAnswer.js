@@ -62,7 +62,7 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
       )}
       {isLong && (
         <Button
-          kind='outlined'
+          kind='tinted'
           icon='search'
           title={t('fill.choice.searchAmong', { total: formatNumber(options.length) })}
           onPress={() => setSearching(true)}

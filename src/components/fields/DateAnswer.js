@@ -20,7 +20,7 @@ const DateAnswer = ({ field, name, value, error, today, onChange, onLeave }) => 
       />
       {offersToday && (
         <Button
-          kind='outlined'
+          kind='tinted'
           title={t('fill.date.today')}
           onPress={() => {
             onChange(today);

@@ -45,7 +45,7 @@ const GpsAnswer = ({ field, value, error, onChange, onLeave }) => {
         <Notice tone='error' icon='location-off' text={t('fill.gps.insecure')} />
       )}
       <Button
-        kind='outlined'
+        kind='tinted'
         icon='my-location'
         title={t(value ? 'fill.gps.again' : 'fill.gps.get')}
         onPress={start}

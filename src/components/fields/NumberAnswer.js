@@ -2,7 +2,7 @@ import { specialValueOf } from '../../../domain/answers/values';
 import { readNumber } from '../../../domain/typed/readNumber';
 import useTypedValue from '../../hooks/useTypedValue';
 import { t } from '../../i18n';
-import IconButton from '../IconButton';
+import Button from '../Button';
 import Readings from '../Readings';
 import Stack from '../Stack';
 import TextField from '../TextField';
@@ -42,8 +42,9 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
         }}
         trailing={
           mayChangeSign && (
-            <IconButton
-              icon='exposure'
+            <Button
+              kind='plain'
+              title='+ / −'
               label={t('fill.number.changeSign')}
               onPress={() => choose(-value)}
             />

@@ -52,7 +52,7 @@ const PhotoAnswer = ({ field, value, error, isSubmissionFull, takePhoto, onChang
       <ErrorNotice error={take.error} />
       {!isFieldFull && !isSubmissionFull && (
         <Button
-          kind='outlined'
+          kind='tinted'
           icon='photo-camera'
           title={t(photos.length > 0 ? 'fill.photo.takeAnother' : 'fill.photo.take')}
           busy={take.busy}

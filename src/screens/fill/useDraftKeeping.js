@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isBlank } from '../../../domain/answers/values';
-import { toast } from '../../components/toast';
 import { takePhoto } from '../../device/camera';
 import { remove } from '../../device/photoFiles';
-import { t } from '../../i18n';
 import useDraftStore from '../../redux/useDraftStore';
 import { photoNamesIn } from '../../services/drafts';
 import { createAutosave } from './createAutosave';
@@ -13,7 +11,7 @@ const isEmpty = ({ answers }) => Object.values(answers).every(isBlank);
 const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
   let isStored = Boolean(draft.updatedAt);
   let isSubmitted = false;
-  let isCurrent = true;
+  let hasAnswers = !isEmpty(draft);
   let storedPhotos = photoNamesIn(draft.answers);
 
   /** A photo's file goes only once no stored draft names it. */
@@ -28,7 +26,7 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
     draft,
     save,
     onStatus: (status) => {
-      isCurrent = status.state === 'saved';
+      const isCurrent = status.state === 'saved';
       if (!isStored) (isCurrent ? onStored : onTouched)();
       isStored ||= isCurrent;
       // A failure stays in view until a write works.
@@ -36,7 +34,6 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
     },
   });
 
-  let hasAnswers = !isEmpty(draft);
   return {
     /** Turning the pages of an untouched form leaves no draft behind. */
     save: (change) => {
@@ -61,11 +58,10 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
       return id;
     },
 
+    /** A draft whose answers were all cleared is not worth a row, nor a message if it stays. */
     close: async () => {
       await autosave.settled();
-      if (isSubmitted || !isStored || !isCurrent) return;
-      if (isEmpty(autosave.current())) await store.discard(draft.id);
-      else toast(t('fill.keptAsDraft'));
+      if (isStored && !isSubmitted && isEmpty(autosave.current())) await store.discard(draft.id);
     },
   };
 };
@@ -77,7 +73,7 @@ const useDraftKeeping = ({ draft, form, onTouched, onStored }) => {
   const [keeper] = useState(() => keepDraft({ store, draft, form, onTouched, onStored, onStatus }));
   useEffect(
     () => () => {
-      keeper.close();
+      keeper.close().catch(() => {});
     },
     [keeper],
   );

@@ -11,7 +11,6 @@ export default {
   previous: 'Previous',
   review: 'Review answers',
   submit: 'Submit',
-  resend: 'Resend',
   pageOf: 'Page %{number} of %{total}',
   page: 'Page %{number}',
   partOf: '%{title} (%{part}/%{parts})',
@@ -19,7 +18,7 @@ export default {
   progress: 'Questions answered',
   answeredOf: '%{answered} of %{total} answered',
   toFix: { one: '1 answer to fix', other: '%{count} answers to fix' },
-  summary: 'Summary',
+  backToSummary: 'Back to the summary',
   checkAnswers: 'Check your answers',
   tapToChange: 'Tap an answer to change it.',
   noQuestions: 'This form has no questions to show.',
@@ -28,7 +27,6 @@ export default {
   draftSaved: 'Draft saved',
   notSaved: 'Not saved',
   saveFailed: 'Your latest answers are not saved. Keep this form open.',
-  keptAsDraft: 'Draft kept in My submissions',
   leaveUnsaved: 'Leave without saving?',
   leaveUnsavedMessage: 'Your latest answers could not be saved, and will be lost.',
   leave: 'Leave',
@@ -45,7 +43,6 @@ export default {
   savedRefused: 'It is safe on this device, but the server did not accept it.',
   fillAnother: 'Fill another',
 
-  preview: 'Preview: nothing is saved',
   previewPassed: 'These answers would be accepted. Nothing was saved.',
   startAgain: 'Start again',
 
@@ -54,7 +51,6 @@ export default {
   choice: {
     allThatApply: 'Choose all that apply.',
     searchAmong: 'Search %{total} options',
-    chosen: '%{total} chosen',
   },
 
   date: { placeholder: 'Day, month, year', calendarFor: 'Calendar: %{label}', today: 'Today' },

@@ -51,7 +51,6 @@ export default {
   previous: 'Précédent',
   review: 'Vérifier',
   submit: 'Envoyer',
-  resend: 'Renvoyer',
   pageOf: 'Page %{number} sur %{total}',
   page: 'Page %{number}',
   partOf: '%{title} (%{part}/%{parts})',
@@ -59,7 +58,7 @@ export default {
   progress: 'Questions renseignées',
   answeredOf: 'Réponses : %{answered} sur %{total}',
   toFix: { one: '%{count} réponse à corriger', other: '%{count} réponses à corriger' },
-  summary: 'Résumé',
+  backToSummary: 'Revenir au résumé',
   checkAnswers: 'Vérifiez vos réponses',
   tapToChange: 'Touchez une réponse pour la modifier.',
   noQuestions: 'Ce formulaire n’a aucune question à afficher.',
@@ -68,7 +67,6 @@ export default {
   draftSaved: 'Brouillon enregistré',
   notSaved: 'Non enregistré',
   saveFailed: 'Vos dernières réponses ne sont pas enregistrées. Gardez ce formulaire ouvert.',
-  keptAsDraft: 'Brouillon gardé dans Mes soumissions',
   leaveUnsaved: 'Quitter sans enregistrer ?',
   leaveUnsavedMessage: 'Vos dernières réponses n’ont pas pu être enregistrées et seront perdues.',
   leave: 'Quitter',
@@ -85,7 +83,6 @@ export default {
   savedRefused: 'La fiche est en sécurité sur cet appareil, mais le serveur ne l’a pas acceptée.',
   fillAnother: 'En remplir un autre',
 
-  preview: 'Aperçu : rien n’est enregistré',
   previewPassed: 'Ces réponses seraient acceptées. Rien n’a été enregistré.',
   startAgain: 'Recommencer',
 
@@ -94,7 +91,6 @@ export default {
   choice: {
     allThatApply: 'Plusieurs réponses possibles.',
     searchAmong: 'Chercher parmi %{total} options',
-    chosen: 'Choix : %{total}',
   },
 
   date: {

@@ -7,22 +7,30 @@ import ProgressBar from '../../../components/ProgressBar';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { t } from '../../../i18n';
-import { colors, sizes, space, widths } from '../../../themes';
+import { colors, sizes, space, tones, widths } from '../../../themes';
 
-/** The way on and back, always under the thumb. `main` holds the props of the crimson button. */
-const FillFooter = ({ progress, toFixCount, main, onPrevious, onJump, children }) => (
+const Shortcut = ({ tone, icon, text, onPress }) => {
+  const { color, tint } = tones[tone];
+  return (
+    <Touchable onPress={onPress} style={{ backgroundColor: tint }}>
+      <Inline style={[styles.column, styles.shortcut]}>
+        <Icon name={icon} size={20} color={color} />
+        <Text variant='strong' aria-live='polite' style={[styles.wide, { color }]}>
+          {text}
+        </Text>
+        <Icon name='chevron-right' color={color} />
+      </Inline>
+    </Touchable>
+  );
+};
+
+/**
+ * The way on and back, always under the thumb. `main` holds the props of the crimson button, and
+ * `shortcut` those of a strip above it.
+ */
+const FillFooter = ({ progress, shortcut, main, onPrevious, onJump, children }) => (
   <View>
-    {toFixCount > 0 && (
-      <Touchable onPress={onJump} style={styles.toFix}>
-        <Inline style={[styles.column, styles.toFixLine]}>
-          <Icon name='error' size={20} color={colors.error} />
-          <Text variant='strong' color='error' aria-live='polite' style={styles.wide}>
-            {t('fill.toFix', { count: toFixCount })}
-          </Text>
-          <Icon name='expand-less' color={colors.error} />
-        </Inline>
-      </Touchable>
-    )}
+    {shortcut && <Shortcut {...shortcut} />}
     <ProgressBar
       label={t('fill.progress')}
       percent={(100 * progress.answered) / Math.max(progress.total, 1)}
@@ -60,8 +68,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.lg,
   },
-  toFix: { backgroundColor: colors.errorTint },
-  toFixLine: { minHeight: sizes.target },
+  shortcut: { minHeight: sizes.target },
   progress: { height: 4, borderRadius: 0 },
   controls: { gap: space.sm, paddingVertical: space.sm },
   square: { width: sizes.control, height: sizes.control, backgroundColor: colors.card },

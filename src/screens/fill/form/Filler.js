@@ -71,9 +71,18 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   const at = page ? pages.indexOf(page) : pages.length;
   const [previous, next] = [pages[at - 1], pages[at + 1]];
   const toFix = faulty.filter(({ key }) => left.has(key));
-  // Problems on this page speak for themselves, until Submit has sent the user here.
-  const listsProblems =
-    page && (filling.hasSeenSummary || toFix.some((field) => !page.fields.includes(field)));
+  const openJump = () => setJumping(true);
+
+  const shortcutOf = () => {
+    // Problems on this page speak for themselves, until the user has been to the summary.
+    if (toFix.some((field) => filling.hasSeenSummary || !page.fields.includes(field))) {
+      const text = t('fill.toFix', { count: toFix.length });
+      return { tone: 'error', icon: 'error', text, onPress: openJump };
+    }
+    if (!filling.hasSeenSummary || !next) return undefined;
+    const text = t('fill.backToSummary');
+    return { tone: 'info', icon: 'fact-check', text, onPress: () => go(SUMMARY) };
+  };
 
   const main = page
     ? {
@@ -95,9 +104,9 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
       )}
       <FillFooter
         {...{ progress, main }}
-        toFixCount={listsProblems ? toFix.length : 0}
+        shortcut={page && shortcutOf()}
         onPrevious={previous && (() => go(previous.fields[0].key))}
-        onJump={pages.length > 1 || listsProblems ? () => setJumping(true) : undefined}
+        onJump={pages.length > 1 && openJump}
       >
         {!page && <ErrorNotice error={submit.error} />}
       </FillFooter>

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  questions: { gap: space.lg, paddingBottom: space.xxl },
+  questions: { gap: space.md, paddingBottom: space.xxl },
 });
 
 export default QuestionPage;
