@@ -29,5 +29,7 @@ module.exports = {
   setupFilesAfterEnv: [`${SUPPORT}/resetBetweenTests.js`],
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   testTimeout: 180_000,
+  // A journey that times out never stops its server, which would keep Jest waiting for ever.
+  forceExit: true,
   watchman: false,
 };

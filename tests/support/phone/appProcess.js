@@ -30,15 +30,24 @@ export const startApp = async () => {
   // The app updates when the network answers, not only inside a test's steps.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-  const { renderAsync, fireEventAsync } = require('@testing-library/react-native/pure');
+  const { act, fireEvent, renderAsync } = require('@testing-library/react-native/pure');
   const { createElement } = require('react');
   const { emit } = require('./nativeEvents');
   const view = await renderAsync(createElement(jest.requireActual('../../../App').default));
 
   return {
     root: () => view.UNSAFE_root,
-    // A handler or a render that throws has crashed the app. The step must not be tried again.
-    fire: (...event) => fireEventAsync(...event).catch((error) => phone.problems.push(error.stack)),
+    fire: async (...event) => {
+      try {
+        // The handler's own promise is not awaited: it may be waiting for the next press.
+        await act(async () => {
+          fireEvent(...event);
+        });
+      } catch (error) {
+        // The app has crashed, so the step must not be tried again.
+        phone.problems.push(error.stack);
+      }
+    },
     emit,
     /** As the system does it: with no chance to save anything. */
     kill: async () => {
