@@ -1,0 +1,10 @@
+import { phone } from '../phone';
+
+/** `phone.shared` lists what the app has offered through the share sheet. */
+export default {
+  getConstants: () => ({}),
+  open: async (options) => {
+    phone.shared = [...(phone.shared ?? []), options];
+    return { success: true, message: 'OK' };
+  },
+};
