@@ -64,6 +64,7 @@ const offline = () =>
     workbox: {
       globPatterns: ['**/*.{js,css,html,svg,ttf,woff2}'],
       clientsClaim: true,
+      importScripts: ['notification-click.js'],
       inlineWorkboxRuntime: true,
     },
   });

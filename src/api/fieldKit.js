@@ -1,5 +1,6 @@
 import { projectIndicators } from './indicators';
 import { projectLogframe } from './logframe';
+import { inbox } from './notifications';
 import { myOrgs } from './orgs';
 import { myPortfolios } from './portfolios';
 import { myProjects } from './projects';
@@ -11,7 +12,7 @@ import { projectTasks } from './tasks';
  * take `{ projectId }`. Each project's forms and their published versions always come too.
  */
 export const fieldKit = {
-  lists: [myOrgs, myPortfolios],
+  lists: [myOrgs, myPortfolios, inbox],
   projects: myProjects,
   perProject: [projectTasks, mySubmissions, projectLogframe, projectIndicators],
 };

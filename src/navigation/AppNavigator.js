@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { applyLanguage } from '../i18n';
 import usePreferences from '../redux/usePreferences';
 import ReturnFromCamera from '../screens/fill/ReturnFromCamera';
+import LiveUpdates from '../screens/notifications/LiveUpdates';
 import { linking } from './linking';
 import RootStack from './RootStack';
 
@@ -25,6 +26,7 @@ const AppNavigator = () => {
     >
       <RootStack />
       <ReturnFromCamera />
+      <LiveUpdates />
     </NavigationContainer>
   );
 };

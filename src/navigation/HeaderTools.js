@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import MenuButton from '../components/MenuButton';
 import { t } from '../i18n';
+import InboxBell from '../screens/notifications/InboxBell';
 
-/** The end of a main page's header: a menu of its `extra` places, then those that every page has. */
+/** The end of a main page's header: the bell, and a menu of its `extra` places and the usual ones. */
 const HeaderTools = ({ extra = [] }) => {
   const navigation = useNavigation();
   const to = (name) => () => navigation.navigate(name);
   return (
-    <MenuButton
-      icon='menu'
-      items={[
-        ...extra,
-        { icon: 'domain', label: t('portfolios.organisations'), onPress: to('Organisations') },
-        { icon: 'account-circle', label: t('common.account'), onPress: to('Account') },
-      ]}
-    />
+    <>
+      <InboxBell />
+      <MenuButton
+        icon='menu'
+        items={[
+          ...extra,
+          { icon: 'domain', label: t('portfolios.organisations'), onPress: to('Organisations') },
+          { icon: 'account-circle', label: t('common.account'), onPress: to('Account') },
+        ]}
+      />
+    </>
   );
 };
 

@@ -1,3 +1,7 @@
-export const screens = [];
+import { lazy } from 'react';
 
-export const tabs = {};
+export const screens = [
+  { name: 'Inbox', path: 'inbox', component: lazy(() => import('./InboxScreen')) },
+];
+
+export const tabs = { Rules: lazy(() => import('./RulesTab')) };

@@ -1,0 +1,37 @@
+import { fillTemplate } from '../../../domain/notifications/templates';
+import { t } from '../../i18n';
+import { formatDate, formatNumber } from '../../i18n/format';
+import { periodLabel } from '../reports/periodLabel';
+
+const MAX_COUNT_SHOWN = 99;
+// Enough that a value just under its threshold does not round up to it.
+const DECIMALS = 4;
+
+export const ICONS = {
+  task_due: 'event',
+  indicator_below: 'trending-down',
+  submission_received: 'move-to-inbox',
+  submission_rejected: 'assignment-return',
+};
+
+const FORMATS = {
+  dueDate: ({ dueDate }) => formatDate(dueDate),
+  value: ({ value }) => formatNumber(value, DECIMALS),
+  threshold: ({ threshold }) => formatNumber(threshold, DECIMALS),
+  period: ({ periodStart, frequency }) => periodLabel(periodStart, frequency),
+};
+
+export const defaultTemplate = (trigger) => t(`notifications.wording.${trigger}.body`);
+
+/** A notification in the reader's language. A rule's own message stays as it was written. */
+export const wordItem = ({ trigger, template, details }) => {
+  const values = Object.fromEntries(
+    Object.entries(details).map(([name, value]) => [name, FORMATS[name]?.(details) ?? value]),
+  );
+  return {
+    title: t(`notifications.wording.${trigger}.title`),
+    body: fillTemplate(template ?? defaultTemplate(trigger), values),
+  };
+};
+
+export const countLabel = (count) => (count > MAX_COUNT_SHOWN ? `${MAX_COUNT_SHOWN}+` : `${count}`);
