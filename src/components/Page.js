@@ -5,6 +5,7 @@ import { colors, space, widths } from '../themes';
 import Button from './Button';
 import PageContext from './PageContext';
 import PageHeader from './PageHeader';
+import StandInNotice from './StandInNotice';
 import SyncBanner from './sync/SyncBanner';
 
 /**
@@ -28,6 +29,7 @@ const Page = ({
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.page}>
       <PageHeader {...header} />
+      <StandInNotice />
       <SyncBanner />
       <View style={[styles.page, clear]}>
         <View style={styles.page}>
