@@ -29,7 +29,7 @@ export default {
   repeat: 'Repeats are not supported.',
   inRepeat: 'It is inside the repeat “%{name}”, and repeats are not supported.',
   disabled: 'The row is marked as disabled.',
-  neverShown: 'Its condition can never be true, so it was never asked: %{source}',
+  neverShown: 'Its condition is always false, so it was never asked: %{source}',
   missingList: 'The choices sheet has no list “%{list}”.',
   emptyNote: 'The note has no text.',
   choiceWithoutName: 'The choice has no name.',
@@ -54,8 +54,6 @@ export default {
     'Part of its constraint could not be carried, so it accepts more answers: %{source}',
   checkSkipped:
     'The comparison with “%{name}” is skipped when that is blank, hidden or a special value.',
-  unusualCodes:
-    'Check that %{codes} is a code, not an amount: it is now a special value, left out of sums and averages.',
   requiredDropped: 'It is optional. It was required only when: %{source}',
   requiredNote: 'A note cannot be required, so it no longer stops the form from being sent.',
   tooManyPhotos:
@@ -82,6 +80,7 @@ export default {
 
   // Why part of an expression could not be carried.
   syntax: 'It is not a well-formed expression.',
+  neverTrue: 'No answer can make it true. It may name a choice that the list does not have.',
   tooComplex: 'It is too long or nests too deeply.',
   unknownName: 'The form has no question “%{name}”.',
   laterQuestion: 'It uses “%{name}”, which has not been asked by then.',

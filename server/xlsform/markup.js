@@ -4,6 +4,7 @@
 const WORD_JOINER = '\u2060';
 
 const REFERENCE = /\$\{([^{}]*)\}/g;
+const ENTITIES = { nbsp: ' ', amp: '&', lt: '<', gt: '>', quot: '"' };
 const LINE_BREAK = /<br\s*\/?>|<\/(?:p|div|li|h[1-6])>/gi;
 const TAG =
   /<\/?(?:span|font|b|i|u|em|strong|p|div|h[1-6]|ul|ol|li|sup|sub|small|big|center)(?:\s[^<>]*)?>/gi;
@@ -25,6 +26,7 @@ export const withoutMarkup = (text) =>
       .replace(REFERENCE, '[$1]')
       .replace(LINE_BREAK, '\n')
       .replace(TAG, '')
+      .replace(/&(nbsp|amp|lt|gt|quot);/g, (_, name) => ENTITIES[name])
       .replace(HEADING, '')
       .replace(STARS, '$2')
       .replace(UNDERSCORES, '$2')
@@ -33,7 +35,7 @@ export const withoutMarkup = (text) =>
 
 /** Text in which no converter finds a reference, a tag or a lookup. */
 export const defuse = (text) =>
-  text.replace(/\$(?=\{)|<(?=[a-z/])|instance(?=\()/gi, `$&${WORD_JOINER}`);
+  text.replace(/\$(?=\{)|<(?=[a-z/])|&(?=\w+;)|instance(?=\()/gi, `$&${WORD_JOINER}`);
 
 /** Plain text, written so that no tool takes any of it for formatting or for a reference. */
 export const escapeMarkup = (text) => {

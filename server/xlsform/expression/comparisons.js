@@ -5,11 +5,12 @@ import { allOf, answered, anyOf, codesOf, gap, not, TESTS } from './logic.js';
 import { straightenQuotes } from './parseExpression.js';
 
 /*
- * XPath's comparisons as conditions. An operand is `{ value }`, `{ question }`, `{ sizeOf }` or
- * `{ today }`. A question is `{ name, field, choices }`, where `choices` maps a choice's name to its
+ * XPath's comparisons as conditions. An operand is `{ value }`, `{ question }`, `{ today }` or
+ * `{ sizeOf, measure }`. A question is `{ name, field, choices }`, where `choices` maps a choice's name to its
  * stored value. In XPath a blank answer is the text '' and the number NaN.
  */
 
+const BOUNDED_MEASURES = { multiselect: 'count-selected', text: 'string-length' };
 const MIRRORED = { eq: 'eq', lt: 'gt', lte: 'gte', gt: 'lt', gte: 'lte' };
 
 /** XPath's reading of a value as a number. */
@@ -39,10 +40,11 @@ export const isChosen = (question, name) => {
 };
 
 /** A size is no condition. It stays on its gap, for a constraint to turn into a bound. */
-const compareSize = ({ name, field }, op, value) => {
+const compareSize = ({ sizeOf: { name, field }, measure }, op, value) => {
   const test = (size) => TESTS[op](size, value);
   if (value >= 1 && !(value === 1 && (op === 'lt' || op === 'gte'))) {
-    return { ...gap('size', { name }), size: { field: field.key, op, value } };
+    const isBound = BOUNDED_MEASURES[field.type] === measure;
+    return { ...gap('size', { name }), ...(isBound && { size: { field: field.key, op, value } }) };
   }
   if (test(0) === test(1)) return test(0);
   return test(1) ? answered(field.key) : not(answered(field.key));
@@ -60,7 +62,7 @@ const compareNumber = (field, op, value) => {
 
 const isOnlyChoice = (question, name) => {
   const others = question.isSelf
-    ? compareSize(question, 'gt', 1)
+    ? compareSize({ sizeOf: question, measure: 'count-selected' }, 'gt', 1)
     : anyChoice(question, (other) => other !== name);
   return allOf([isChosen(question, name), not(others)]);
 };
@@ -115,7 +117,7 @@ export const compare = (left, op, right) => {
   if ('value' in left || (left.today && right.question)) return compare(right, MIRRORED[op], left);
   if (left.question && right.question) return compareQuestions(left.question, op, right.question);
   if (left.question && 'value' in right) return compareWithValue(left.question, op, right.value);
-  if (left.sizeOf && 'value' in right) return compareSize(left.sizeOf, op, toNumber(right.value));
+  if (left.sizeOf && 'value' in right) return compareSize(left, op, toNumber(right.value));
   if (left.question?.field.type === 'date' && right.today) {
     return { ...gap('today'), today: { field: left.question.field.key, op } };
   }

@@ -23,10 +23,7 @@ const ARITHMETIC = new Map([
   ['mod', (left, right) => left % right],
 ]);
 
-const SIZED_TYPES = new Map([
-  ['count-selected', 'multiselect'],
-  ['string-length', 'text'],
-]);
+const SIZE_FUNCTIONS = ['count-selected', 'string-length'];
 const TRUTH_FUNCTIONS = ['true', 'false', 'not', 'boolean', 'selected', 'contains'];
 
 class TooComplex extends Error {}
@@ -47,8 +44,10 @@ const valueOfCall = (node, args) => {
   if (args.length !== 1) return unsupported(node);
   const [only] = args;
   const type = only.question?.field.type;
-  if (SIZED_TYPES.has(name) && only.gap) return only;
-  if (type && SIZED_TYPES.get(name) === type) return { sizeOf: only.question };
+  if (SIZE_FUNCTIONS.includes(name)) {
+    if (type) return { sizeOf: only.question, measure: name };
+    if (only.gap) return only;
+  }
   if (name === 'date' && (type === 'date' || only.today || typeof only.value === 'string')) {
     return only;
   }

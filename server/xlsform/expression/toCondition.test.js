@@ -29,6 +29,7 @@ const TRANSLATIONS = [
   ["${q} != 'x'", { not: is('q', 'eq', 'x') }],
   ["${q} != '' and ${q} != 'x'", is('q', 'ne', 'x')],
   ['${q} = ""', { not: is('q', 'answered') }],
+  ['string-length(${q}) = 0', { not: is('q', 'answered') }],
   ['${q}=1', is('q', 'eq', '1')],
   ['${q} >= 1', { any: [is('q', 'eq', '1'), is('q', 'eq', '2')] }],
   ['${q} = ‘x’', is('q', 'eq', 'x')],

@@ -2,14 +2,9 @@ import { codesOf, isOrdering, TESTS } from './logic.js';
 
 const OPERATORS = { eq: '=', ne: '!=', lt: '<', lte: '<=', gt: '>', gte: '>=' };
 
-// XPath has no exponents.
-const PLAIN_DIGITS = new Intl.NumberFormat('en', {
-  useGrouping: false,
-  maximumSignificantDigits: 17,
-});
-
-/** A number as an XPath literal. */
-export const numberLiteral = (number) => PLAIN_DIGITS.format(number);
+/** A number as an XPath literal, which has no exponent. */
+export const numberLiteral = (number) =>
+  number.toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 17 });
 
 /**
  * XPath has no escapes, so text is cut wherever it holds both kinds of quote, a `${` that would

@@ -1,7 +1,6 @@
 import { EXTRA, fromJsonCell } from '../extraColumns.js';
 import { readConstraint } from './readConstraint.js';
 import { readParameters } from './rowTypes.js';
-import { looksLikeCode } from './specialValues.js';
 
 const DEFAULT_MESSAGE = 'This answer is not allowed.';
 
@@ -29,12 +28,13 @@ export const constraintSettings = ({ row, kind, message }, scope, report) => {
     cells[EXTRA.checks],
     (one) => isText(one.constraint) && isText(one.message),
   );
+  const labelled = listIn(cells[EXTRA.specialValues], ({ label }) => isText(label));
+  const listedCodes = labelled.map(({ value }) => value);
   const { bounds, codes, exclusive, checks, cause, skipped } = readConstraint(
-    { source, message: message || DEFAULT_MESSAGE, listedChecks },
+    { source, message: message || DEFAULT_MESSAGE, listedChecks, listedCodes },
     scope,
   );
 
-  const labelled = listIn(cells[EXTRA.specialValues], ({ label }) => isText(label));
   const labelOf = (code) => labelled.find(({ value }) => value === code)?.label;
   const specialValues = codes.map((value) => ({ value, label: labelOf(value) ?? String(value) }));
   const lists = Object.entries({ specialValues, exclusiveOptions: exclusive, checks });
@@ -48,7 +48,5 @@ export const constraintSettings = ({ row, kind, message }, scope, report) => {
     report.changed(row, isPartial ? 'constraintWeakened' : 'constraintDropped', { source }, cause);
   }
   skipped.forEach((name) => report.changed(row, 'checkSkipped', { name }));
-  const unusual = codes.filter((code) => !labelOf(code) && !looksLikeCode(code));
-  if (unusual.length > 0) report.changed(row, 'unusualCodes', { codes: unusual.join(', ') });
   return settings;
 };

@@ -14,7 +14,7 @@ import { toCondition, toRawCondition } from '../expression/toCondition.js';
 import { takeBounds } from './bounds.js';
 import { splitExclusive } from './exclusiveOptions.js';
 import { hasOtherField, skippedFor, withoutSkipGuards } from './otherFields.js';
-import { splitCodes } from './specialValues.js';
+import { boundsAround, splitCodes } from './specialValues.js';
 
 /** A constraint runs only once its question is answered. */
 const onceAnswered = (condition, scope) =>
@@ -47,16 +47,18 @@ const takeSettings = (constraint, listed, field) => {
   return { checks, exclusive, ...takeBounds(requirementsOf(ordinary), field) };
 };
 
-const takeSettingsAndCodes = (constraint, listed, field) => {
+const takeSettingsAndCodes = (constraint, { listed, listedCodes }, field) => {
   const { codes, ordinary, passesAnyway, excludeCodes } =
-    field.type === 'number' ? splitCodes(constraint, field) : { codes: [] };
+    field.type === 'number' ? splitCodes(constraint, field, listedCodes) : { codes: [] };
   if (codes.length > 0) {
     const ordinaryListed = listed.map((check) => ({ ...check, raw: excludeCodes(check.raw) }));
     const settings = takeSettings(ordinary, ordinaryListed, field);
-    const { min = -Infinity, max = Infinity } = settings.bounds;
+    const around = settings.rest.map((requirement) => boundsAround(requirement, field));
+    const bounds = Object.assign({}, ...around, settings.bounds);
+    const { min = -Infinity, max = Infinity } = bounds;
     const isOutside = (code) => code < min || code > max;
     if (codes.every((code) => isOutside(code) || passesAnyway(code))) {
-      return { ...settings, codes: codes.filter(isOutside) };
+      return { ...settings, bounds, codes: codes.filter(isOutside) };
     }
   }
   return { ...takeSettings(constraint, listed, field), codes: [] };
@@ -66,7 +68,7 @@ const takeSettingsAndCodes = (constraint, listed, field) => {
  * Turns a constraint into a field's `bounds`, special `codes`, `exclusive` options and `checks`.
  * `cause` says why some of it was lost, and `skipped` names the fields whose blanks now pass.
  */
-export const readConstraint = ({ source, message, listedChecks }, scope) => {
+export const readConstraint = ({ source, message, listedChecks, listedCodes }, scope) => {
   const { field } = scope.self;
   const translate = (text) => onceAnswered(toRawCondition(text, scope), scope);
   const listed = listedChecks.map((check) => ({
@@ -74,7 +76,11 @@ export const readConstraint = ({ source, message, listedChecks }, scope) => {
     rule: onceAnswered(toCondition(check.constraint, scope), scope),
     message: check.message,
   }));
-  const { checks, rest, ...settings } = takeSettingsAndCodes(translate(source), listed, field);
+  const { checks, rest, ...settings } = takeSettingsAndCodes(
+    translate(source),
+    { listed, listedCodes },
+    field,
+  );
 
   const left = requirementsOf(tidy(allOf(rest), scope.fieldOf));
   // Each comparison of two fields is a check of its own, since a check is skipped as a whole.

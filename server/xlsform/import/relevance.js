@@ -11,8 +11,12 @@ import { readFlag } from './rowTypes.js';
 export const readRelevance = ({ cells: { relevant } }, scope, within = true) => {
   if (!relevant) return { condition: within };
   const own = closeGaps(readFlag(relevant) ?? toCondition(relevant, scope));
+  if (own.condition === false) {
+    // `false()` puts a question away on purpose. A test that no answer passes is a slip.
+    const isSlip = relevant.includes('${');
+    return isSlip ? { condition: within, cause: gap('neverTrue').gap } : { condition: false };
+  }
   const condition = allOf([within, own.condition]);
-  if (condition === false) return { condition };
   if (depthOf(condition) > MAX_CONDITION_DEPTH) {
     return { condition: within, cause: gap('tooComplex').gap };
   }

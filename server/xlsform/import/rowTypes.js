@@ -32,7 +32,7 @@ const TYPES = table([
   ],
   [
     'audio, video, file, geotrace, geoshape, hidden, xml-external, csv-external, ' +
-      'start-geopoint, background-geopoint, background-audio',
+      'start-geopoint, background-geopoint, background-audio, form_title, form_id',
     { leftOut: 'unsupportedType' },
   ],
 ]);

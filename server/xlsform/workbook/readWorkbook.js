@@ -1,12 +1,13 @@
+import { createRequire } from 'node:module';
 import * as SheetJS from '@e965/xlsx';
-import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { MAX_MEMORY_MB, MAX_UNPACKED_BYTES } from '../limits.js';
 import Refusal from '../Refusal.js';
 import { readHeader } from './headers.js';
 import { unpacksBeyond } from './unpackedSize.js';
 
-// Older .xls files keep their text in a Windows code page.
-SheetJS.set_cptable(codePages);
+// Older .xls files keep text in Windows code pages, whose tables load slower than most imports run.
+const loadCodePages = () =>
+  SheetJS.set_cptable(createRequire(import.meta.url)('@e965/xlsx/dist/cpexcel'));
 
 const ZIP_SIGNATURE = '504b0304';
 const XLS_SIGNATURE = 'd0cf11e0';
@@ -39,6 +40,7 @@ const open = (bytes) => {
     const isXForm = /<(\?xml|h:html)[^]*xforms/.test(bytes.toString('latin1', 0, 1000));
     throw new Refusal(isXForm ? 'isAnXForm' : 'notAWorkbook');
   }
+  if (signature === XLS_SIGNATURE) loadCodePages();
   try {
     if (signature === ZIP_SIGNATURE && unpacksBeyond(bytes, MAX_UNPACKED_BYTES)) {
       throw new Refusal('workbookTooLarge', { limit: MAX_MEMORY_MB });

@@ -32,8 +32,7 @@ export default {
     inRepeat:
       'Elle est dans la répétition « %{name} », et les répétitions ne sont pas prises en charge.',
     disabled: 'La ligne est marquée comme désactivée.',
-    neverShown:
-      'Sa condition ne peut jamais être vraie, elle n’était donc jamais posée : %{source}',
+    neverShown: 'Sa condition est toujours fausse, elle n’était donc jamais posée : %{source}',
     missingList: 'La feuille choices n’a pas de liste « %{list} ».',
     emptyNote: 'La note n’a pas de texte.',
     choiceWithoutName: 'Le choix n’a pas de nom.',
@@ -61,8 +60,6 @@ export default {
       'Une partie de sa contrainte n’a pas pu être reprise, elle accepte donc plus de réponses : %{source}',
     checkSkipped:
       'La comparaison avec « %{name} » est ignorée quand cette réponse est vide, masquée ou une valeur spéciale.',
-    unusualCodes:
-      'Vérifiez que %{codes} est un code et non une quantité : c’est désormais une valeur spéciale, exclue des sommes et des moyennes.',
     requiredDropped: 'Elle est facultative. Elle n’était obligatoire que si : %{source}',
     requiredNote:
       'Une note ne peut pas être obligatoire : elle ne bloque plus l’envoi du formulaire.',
@@ -96,6 +93,8 @@ export default {
     strayEnd: 'Cette ligne de fin ne ferme aucun groupe ni aucune répétition et a été ignorée.',
 
     syntax: 'L’expression est mal formée.',
+    neverTrue:
+      'Aucune réponse ne peut la rendre vraie. Elle cite peut-être un choix absent de la liste.',
     tooComplex: 'Elle est trop longue ou trop imbriquée.',
     unknownName: 'Le formulaire n’a pas de question « %{name} ».',
     laterQuestion: 'Elle utilise « %{name} », qui n’a pas encore été posée à ce stade.',
