@@ -21,16 +21,7 @@ const SavedPage = ({ submissionId, onFillAnother }) => {
   const { onBack } = useContext(PageContext);
   const fate = fateOf(useUnsent(`submission:${submissionId}`));
   return (
-    <Page
-      title={project.name}
-      width='narrow'
-      footer={
-        <>
-          <Button icon='add' title={t('fill.fillAnother')} onPress={onFillAnother} />
-          <Button kind='outlined' title={t('common.done')} onPress={onBack} />
-        </>
-      }
-    >
+    <Page title={project.name} width='narrow'>
       <View role='status' style={styles.centre}>
         <View style={styles.circle}>
           <Icon name='check' size={56} color={colors.good} />
@@ -40,12 +31,14 @@ const SavedPage = ({ submissionId, onFillAnother }) => {
         </Text>
         <Text style={styles.fate}>{t(fate)}</Text>
       </View>
+      <Button icon='add' title={t('fill.fillAnother')} onPress={onFillAnother} />
+      <Button kind='outlined' title={t('common.done')} onPress={onBack} />
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', gap: space.lg, paddingTop: 64 },
+  centre: { alignItems: 'center', gap: space.lg, paddingVertical: space.xl },
   circle: { padding: space.xl, borderRadius: 52, backgroundColor: colors.goodTint },
   fate: { textAlign: 'center' },
 });

@@ -61,7 +61,8 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
     /** A draft whose answers were all cleared is not worth a row, nor a message if it stays. */
     close: async () => {
       await autosave.settled();
-      if (isStored && !isSubmitted && isEmpty(autosave.current())) await store.discard(draft.id);
+      if (!isStored || isSubmitted || draft.refusal) return;
+      if (isEmpty(autosave.current())) await store.discard(draft.id);
     },
   };
 };

@@ -25,8 +25,8 @@ const Shortcut = ({ tone, icon, text, onPress }) => {
 };
 
 /**
- * The way on and back, always under the thumb. `main` holds the props of the crimson button, and
- * `shortcut` those of a strip above it.
+ * The way on and back, always under the thumb. `main` holds the props of the widest button, and
+ * `shortcut` those of a strip above it. Children go above the buttons.
  */
 const FillFooter = ({ progress, shortcut, main, onPrevious, onJump, children }) => (
   <View>

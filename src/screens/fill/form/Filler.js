@@ -4,6 +4,7 @@ import { deviceDate, deviceTimestamp } from '../../../../domain/answers/deviceTi
 import { progressOf, tellingName } from '../../../../domain/answers/overview';
 import { validateAnswers } from '../../../../domain/answers/validateAnswers';
 import { answerTo } from '../../../../domain/answers/values';
+import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import useAttempt from '../../../hooks/useAttempt';
 import { t } from '../../../i18n';
@@ -71,6 +72,7 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   const at = page ? pages.indexOf(page) : pages.length;
   const [previous, next] = [pages[at - 1], pages[at + 1]];
   const toFix = faulty.filter(({ key }) => left.has(key));
+  const goBack = () => go(previous.fields[0].key);
   const openJump = () => setJumping(true);
 
   const shortcutOf = () => {
@@ -89,7 +91,13 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
         title: t(next ? 'fill.next' : 'fill.review'),
         onPress: () => go(next?.fields[0].key ?? SUMMARY, page.fields),
       }
-    : { title: t('fill.submit'), icon: 'send', busy: submit.busy, onPress: submit.run };
+    : {
+        title: t('fill.previous'),
+        kind: 'tinted',
+        icon: 'chevron-left',
+        disabled: !previous,
+        onPress: goBack,
+      };
 
   return (
     <View style={styles.filler}>
@@ -105,10 +113,16 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
       <FillFooter
         {...{ progress, main }}
         shortcut={page && shortcutOf()}
-        onPrevious={previous && (() => go(previous.fields[0].key))}
+        onPrevious={page && previous && goBack}
         onJump={pages.length > 1 && openJump}
       >
-        {!page && <ErrorNotice error={submit.error} />}
+        {/* Submit stands above where Next was, so that a double tap cannot skip the summary. */}
+        {!page && (
+          <>
+            <ErrorNotice error={submit.error} />
+            <Button title={t('fill.submit')} icon='send' busy={submit.busy} onPress={submit.run} />
+          </>
+        )}
       </FillFooter>
       {jumping && <JumpSheet {...{ filling, toFix }} onGo={go} onClose={() => setJumping(false)} />}
     </View>

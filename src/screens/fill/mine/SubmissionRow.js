@@ -10,6 +10,7 @@ import { formatDateTime, formatTime } from '../../../i18n/format';
 import useRead from '../../../redux/useRead';
 import { space } from '../../../themes';
 import CorrectButton from '../CorrectButton';
+import RefusalNotice from './RefusalNotice';
 
 /** One of the user's own submissions. A rejected one shows why, and the way to correct it. */
 const SubmissionRow = ({ submission }) => {
@@ -29,6 +30,7 @@ const SubmissionRow = ({ submission }) => {
       >
         <SubmissionBadge status={status} />
       </Row>
+      {status === 'queued' && <RefusalNotice submissionId={id} style={styles.reason} />}
       {isRejected && (
         <Notice
           tone='warning'
