@@ -13,7 +13,7 @@ const ROOT_FILES = [
 /** Builds the web app into dist/, unless dist/ already matches the sources. */
 export const buildWeb = () =>
   remakeWhenChanged({
-    inputs: [...ROOT_FILES, ...filesUnder('src', 'domain', 'public', 'patches')].filter(
+    inputs: [...ROOT_FILES, ...filesUnder('src', 'domain', 'public')].filter(
       (file) => !file.endsWith('.test.js'),
     ),
     stamp: 'dist/.sources',
