@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import Choice from '../../components/Choice';
 import FormSheet from '../../components/FormSheet';
 import ReadState from '../../components/ReadState';
 import SearchBox from '../../components/SearchBox';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useAttempt from '../../hooks/useAttempt';
 import useSearch from '../../hooks/useSearch';
@@ -14,12 +14,15 @@ const wordsOf = ({ name, email }) => `${name} ${email}`;
 /** Picks, from the read of `everybody` in the organisation, people to join a project's `members`. */
 const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
   const [chosen, setChosen] = useState({});
-  const others = useMemo(() => {
-    const inside = new Set(members.map(({ id }) => id));
-    return (everybody.data ?? [])
-      .filter(({ status, userId }) => status === 'active' && !inside.has(userId))
-      .map(({ userId, name, email, role }) => ({ id: userId, name, email, role }));
-  }, [everybody.data, members]);
+  // As it was on opening, so that the list does not empty while it is being saved.
+  const [inside] = useState(() => new Set(members.map(({ id }) => id)));
+  const others = useMemo(
+    () =>
+      (everybody.data ?? [])
+        .filter(({ status, userId }) => status === 'active' && !inside.has(userId))
+        .map(({ userId, name, email, role }) => ({ id: userId, name, email, role })),
+    [everybody.data, inside],
+  );
   const { query, setQuery, found } = useSearch(others, wordsOf);
 
   const attempt = useAttempt(async () => {
@@ -36,7 +39,7 @@ const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
           others.length === 0 ? (
             <Text color='muted'>{t('team.allAdded')}</Text>
           ) : (
-            <View>
+            <Stack gap='sm'>
               <SearchBox label={t('team.search')} value={query} onChangeText={setQuery} />
               {found.map(({ id, name, email, role }) => (
                 <Choice
@@ -47,7 +50,7 @@ const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
                   onChange={(checked) => setChosen({ ...chosen, [id]: checked })}
                 />
               ))}
-            </View>
+            </Stack>
           )
         }
       </ReadState>
