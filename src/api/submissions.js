@@ -18,18 +18,24 @@ export const createSubmission = {
   }),
   batch: '/submissions/batch',
   dependsOn: ({ taskId }) => (taskId ? [`task:${taskId}`] : []),
-  title: ({ formName }) => ['sync.submission', { formName }],
+  title: ({ formName, about }) => [
+    about ? 'sync.submissionAbout' : 'sync.submission',
+    { formName, about },
+  ],
 };
 
 export const correctSubmission = {
   ...shared,
   name: 'submissions.correct',
   request: ({ id, answers }) => ({ method: 'put', url: `/submissions/${id}`, data: { answers } }),
-  title: ({ formName }) => ['sync.correction', { formName }],
+  title: ({ formName, about }) => [
+    about ? 'sync.correctionAbout' : 'sync.correction',
+    { formName, about },
+  ],
 };
 
 /** A record made or corrected on this device, shown before the server's copy is read. */
-const asRow = (stored, { localPhotos, capturedAt, ...change }) => ({
+const asRow = (stored, { localPhotos, about, capturedAt, ...change }) => ({
   capturedAt,
   lat: null,
   lng: null,

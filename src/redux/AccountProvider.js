@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { fieldKit } from '../api/fieldKit';
@@ -36,6 +36,8 @@ const AccountProvider = ({ children }) => {
   const serverUrl = useSelector(({ session }) => session.serverUrl);
   const userId = useSelector(({ session }) => session.user?.id);
 
+  const isStartUp = useRef(true);
+
   const account = useMemo(() => {
     if (!userId) return null;
     return openAccount({
@@ -49,12 +51,14 @@ const AccountProvider = ({ children }) => {
   }, [store, serverUrl, userId]);
 
   useEffect(() => {
+    const isSignIn = !isStartUp.current;
+    isStartUp.current = false;
     if (!account) return undefined;
     const stopWatching = watchNetwork(account.resume);
     const returning = AppState.addEventListener('change', (state) => {
       if (state === 'active') account.resume();
     });
-    account.start();
+    account.start({ isSignIn });
     return () => {
       stopWatching();
       returning.remove();

@@ -12,7 +12,8 @@ const stateOf = ({ entries, pause, progress, needAttention }, download, expired)
   if (needAttention > 0) return 'attention';
   if (entries.length > 0) return 'waiting';
   if (download.isRunning) return 'downloading';
-  return download.error ? 'outdated' : 'synced';
+  if (!download.error) return 'synced';
+  return download.error.code === 'unreachable' ? 'offline' : 'outdated';
 };
 
 /** The queue's status, the download's, and the `state` that sums them up. Needs a signed-in user. */

@@ -1,5 +1,5 @@
 import { createClient } from '../api/client.js';
-import { createDownload, isInKit } from './download.js';
+import { createDownload } from './download.js';
 import { createDrafts } from './drafts.js';
 import { createQueue } from './queue/queue.js';
 import { createReader } from './reader.js';
@@ -38,7 +38,7 @@ export const openAccount = ({ serverUrl, userId, credentials, device, fieldKit, 
   });
   const queue = createQueue({ client, store, tabs, photoFiles, clock, isOffline });
   const drafts = createDrafts({ store, queue, tabs, photoFiles, clock });
-  const reader = createReader({ client, store, clock, isForField: isInKit(fieldKit) });
+  const reader = createReader({ client, store, clock, fieldKit });
   const download = createDownload({ reader, store, queue, clock, fieldKit });
 
   tabs.listen((news) => {
@@ -49,11 +49,11 @@ export const openAccount = ({ serverUrl, userId, credentials, device, fieldKit, 
   return {
     ...{ owner, serverUrl, client, store, queue, drafts, reader, download, refreshReads },
     // Sending comes first: on a bad link, unsent records matter more than fresh lists.
-    start: async () => {
+    start: async ({ isSignIn }) => {
       await Promise.all([queue.load(), download.load()]);
       refreshAfterSending(queue, refreshReads);
       await queue.wake();
-      await download.run();
+      await (isSignIn ? download.run() : download.runIfDue());
     },
     /** For when the network or the user is back. */
     resume: async () => {

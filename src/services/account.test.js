@@ -12,7 +12,7 @@ const startTrip = fieldTrips();
 
 const signInOn = async (trip) => {
   await trip.restart();
-  await trip.app.start();
+  await trip.app.start({ isSignIn: true });
   return trip.app.reader;
 };
 
@@ -203,4 +203,17 @@ test('a link that drops between the list and a new version leaves the old one fi
   trip.onRequest(() => {});
   await trip.app.download.runIfDue();
   assert.equal(await versionListed(), 2);
+});
+
+test('a restart soon after a download does not download again', async () => {
+  const trip = await startTrip();
+  await signInOn(trip);
+  await trip.restart();
+  trip.device.requests = [];
+  await trip.app.start({ isSignIn: false });
+  assert.deepEqual([trip.device.requests, trip.app.download.status().isRunning], [[], false]);
+
+  trip.device.clock.setDate('1980-01-06');
+  await trip.app.resume();
+  assert.equal(trip.requestsTo('/projects').length, 1, 'a clock set back must not put it off');
 });

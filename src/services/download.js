@@ -6,15 +6,11 @@ import { createSignal } from './signal.js';
 const LAST_SYNC = 'lastSync';
 const FRESH_FOR_MS = 15 * 60_000;
 
-export const isInKit =
-  ({ lists, projects, perProject }) =>
-  (read) =>
-    [...lists, projects, projectForms, ...perProject].some(({ name }) => name === read.name);
-
 /** Puts on the device all that the user needs in the field: the reads that `fieldKit` lists. */
 export const createDownload = ({ reader, store, queue, clock, fieldKit }) => {
   const changed = createSignal();
-  let status = { isRunning: false, syncedAt: null, error: null };
+  // The device is not called ready before the first download has ended, or proved needless.
+  let status = { isRunning: true, syncedAt: null, error: null };
   let last = {};
   let running = null;
 
@@ -80,7 +76,7 @@ export const createDownload = ({ reader, store, queue, clock, fieldKit }) => {
     },
     runIfDue: () => {
       const isFresh = !status.error && Math.abs(clock.now() - last.downloadedAt) < FRESH_FOR_MS;
-      return isFresh ? undefined : run();
+      return isFresh && !running ? report({ isRunning: false }) : run();
     },
   };
 };

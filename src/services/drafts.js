@@ -1,3 +1,4 @@
+import { tellingName } from '../../domain/answers/overview.js';
 import ApiError from '../api/ApiError.js';
 import { localPhotoName, photosToUpload } from '../api/localPhotos.js';
 import { correctSubmission, createSubmission } from '../api/submissions.js';
@@ -14,14 +15,14 @@ export const canReopen = ({ write, refusal }) =>
   Boolean(refusal) && [createSubmission.name, correctSubmission.name].includes(write);
 
 const toDraft = ({ write, arg, refusal }) => {
-  const { id, localPhotos, answers, ...about } = arg;
+  const { id, localPhotos, about, answers, ...details } = arg;
   const { photo } = refusal;
   const isCorrection = write === correctSubmission.name;
   // After a 409 the server holds another record under this id.
   const keepsId = !isCorrection && refusal.status !== 409;
   const others = photo && answers[photo.key].filter((_, index) => index !== photo.index);
   return {
-    ...about,
+    ...details,
     id: keepsId ? id : newId(),
     ...(isCorrection && { corrects: id }),
     answers: photo ? { ...answers, [photo.key]: others } : answers,
@@ -54,6 +55,7 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
     const localPhotos = photosToUpload(form, answers);
     const arg = {
       ...{ id: corrects ?? id, projectId, formId, formVersion, formName, taskId },
+      about: tellingName(form, answers),
       ...{ answers, localPhotos, capturedAt: draft.capturedAt ?? capturedAt },
     };
     await queue.ledger.edit(async (step) => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { fieldTrips } from '../../tests/support/queue/fieldTrip.js';
 import { draftOn, submitDraft } from '../../tests/support/queue/records.js';
-import { formVersion } from '../api/publishedForms.js';
+import { formVersion, projectForms } from '../api/publishedForms.js';
 
 const startTrip = fieldTrips();
 
@@ -127,7 +127,7 @@ const fillUp = ({ device }) => {
       : run();
 };
 
-test('when storage is full, Submit drops cached lists, but no form and no unsent work', async () => {
+test('when storage is full, Submit drops cached lists, but no way to a form and no unsent work', async () => {
   const trip = await startTrip('admin');
   const version = { formId: trip.form.id, version: 1 };
   const list = {
@@ -137,7 +137,7 @@ test('when storage is full, Submit drops cached lists, but no form and no unsent
   };
   const lists = [{ limit: 10 }, { limit: 20 }, { limit: 30 }];
   for (const arg of lists) await trip.app.reader.fetchAndKeep(list, arg);
-  await trip.app.reader.fetchAndKeep(formVersion, version);
+  await trip.app.reader.fetchAndKeep(projectForms, { projectId: trip.project.id });
   const [kept, draft] = [await savedDraft(trip), await savedDraft(trip)];
   await trip.submitOffline('A');
   trip.device.isOffline = true;
@@ -146,6 +146,7 @@ test('when storage is full, Submit drops cached lists, but no form and no unsent
   await submitDraft(trip.app, trip.form, draft);
   assert.equal(await trip.app.reader.stored(list, lists[0]), undefined);
   assert.ok(await trip.app.reader.stored(formVersion, version));
+  assert.ok(await trip.app.reader.stored(projectForms, { projectId: trip.project.id }));
   assert.deepEqual(
     (await trip.app.drafts.list()).map(({ id }) => id),
     [kept.id],

@@ -1,11 +1,12 @@
 import { MAX_PAGE_SIZE } from '../../domain/limits.js';
 import ApiError from '../api/ApiError.js';
+import { projectForms } from '../api/publishedForms.js';
 import { createLocks } from './mutex.js';
 import { readCounter } from './queue/ledger.js';
 import { SPARE_FOLDERS } from './recordStore.js';
 
 const PAGE_SIZE = 50;
-const PERMANENT_FOLDER = 'kept/';
+const KEPT_FOLDER = 'kept/';
 
 /** Names a read by what it asks the server, so that equal requests share one copy. */
 export const keyOf = (read, arg) => {
@@ -18,11 +19,14 @@ export const keyOf = (read, arg) => {
  * Runs declared reads, and keeps the last copy of each on the device. A copy is
  * `{ data, savedAt, asOf }`, where `asOf` tells which of our own writes it already holds.
  */
-export const createReader = ({ client, store, clock, isForField }) => {
+export const createReader = ({ client, store, clock, fieldKit }) => {
   const lock = createLocks();
   const folderOf = (read) => {
-    if (read.permanent) return PERMANENT_FOLDER;
-    return isForField(read) ? SPARE_FOLDERS.field : SPARE_FOLDERS.seen;
+    const isAmong = (reads) => reads.some(({ name }) => name === read.name);
+    // These lists are small, and without them there is no way to a form.
+    const leadsToForms = isAmong([...fieldKit.lists, fieldKit.projects, projectForms]);
+    if (read.permanent || leadsToForms) return KEPT_FOLDER;
+    return isAmong(fieldKit.perProject) ? SPARE_FOLDERS.field : SPARE_FOLDERS.seen;
   };
   const nameOf = (read, arg) => folderOf(read) + keyOf(read, arg);
 
@@ -87,7 +91,7 @@ export const createReader = ({ client, store, clock, isForField }) => {
   /** Downloads those of the permanent reads that are not on the device yet. */
   const bring = (wanted) =>
     lock('bring', async () => {
-      const kept = new Set(await store.namesIn(PERMANENT_FOLDER));
+      const kept = new Set(await store.namesIn(KEPT_FOLDER));
       for (const [read, arg] of wanted) {
         if (!kept.has(nameOf(read, arg))) await save(read, arg, await download(read, arg));
         kept.add(nameOf(read, arg));

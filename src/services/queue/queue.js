@@ -95,10 +95,11 @@ export const createQueue = (parts) => {
       const item = toItem(write, arg, clock.now());
       const { outcome } = await ledger.edit(async (step) => {
         await intake.add(step, item);
+        // Now, so that a spell of sending that is about to end does not give up on this item.
+        sender.wake();
         const isStuck = isConflict(ledger.get(item.id));
         return { outcome: isStuck ? { queued: true, conflict: true } : waiters.wait(item.id) };
       });
-      sender.wake();
       return outcome;
     },
 

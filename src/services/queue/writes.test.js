@@ -38,7 +38,7 @@ const startEditing = async () => {
 
 test('a write that the server takes resolves to its reply, and refreshes its reads', async () => {
   const trip = await startTrip('manager');
-  await trip.app.start();
+  await trip.app.start({ isSignIn: true });
   const form = { id: randomUUID(), projectId: trip.project.id, name: 'Survey' };
   const { data } = await trip.app.queue.send(createForm, form);
   await trip.rest();

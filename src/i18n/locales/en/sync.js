@@ -34,6 +34,8 @@ export default {
   fixFor: '%{fix}: %{title}',
   saveToFile: 'Save unsent work to a file',
   submission: '%{formName}',
+  submissionAbout: '%{formName}: %{about}',
+  correctionAbout: 'Correction: %{formName}: %{about}',
   correction: 'Correction: %{formName}',
   unreadable: 'Damaged item',
   photoMissing: 'Photo %{number} of “%{question}” is no longer on this device.',

@@ -40,6 +40,8 @@ export default {
   fixFor: '%{fix} : %{title}',
   saveToFile: 'Enregistrer le travail non envoyé dans un fichier',
   submission: '%{formName}',
+  submissionAbout: '%{formName} : %{about}',
+  correctionAbout: 'Correction : %{formName} : %{about}',
   correction: 'Correction : %{formName}',
   unreadable: 'Élément endommagé',
   photoMissing: 'La photo %{number} de « %{question} » n’est plus sur cet appareil.',
