@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { eventually, journey } from '#journey';
+import { clientFor } from '../support/serverClient.js';
+
+const FORBIDDEN = "You don't have access to this project";
+const TASK = 'Visit the Kabati boreholes';
+const MONITOR = { email: 'field@example.org', password: 'anything' };
+
+const start = async ({ load }) => ({
+  server: await (await load('scripts/stand-in/server.js')).startStandIn(),
+});
+
+const openTasks = async (app, server) => {
+  await app.signIn(MONITOR);
+  await app.see('nothing is kept');
+  await app.open(`projects/${server.projectId}/activities`);
+  await app.see(TASK);
+};
+
+journey(
+  'told to fail with 403, the stand-in makes writes and reads say that there is no access',
+  async ({ app, server }) => {
+    await openTasks(app, server);
+    server.failWith('403');
+    await app.press('Start', { near: TASK });
+    await app.see(FORBIDDEN);
+
+    await app.restart();
+    await app.open(`projects/${server.projectId}/activities`);
+    await app.see(FORBIDDEN);
+    await app.notSee(TASK);
+  },
+  { start },
+);
+
+journey(
+  'told to time out, the stand-in makes the app queue writes and show stored copies',
+  async ({ app, server }) => {
+    const { token } = await clientFor(server).post('/auth/login', MONITOR);
+    await openTasks(app, server);
+    server.failWith('timeout');
+    await app.restart();
+    await app.open(`projects/${server.projectId}/activities`);
+    await app.press('Start', { near: TASK });
+    await app.see('Not sent yet');
+    await app.see(/1 item/);
+    await app.screenshot('stand-in-timeout');
+
+    server.failWith('none');
+    await app.restart();
+    await eventually(async () => {
+      const { items } = await clientFor(server, token).get(`/projects/${server.projectId}/tasks`);
+      assert.equal(items.find(({ title }) => title === TASK).status, 'in_progress');
+    });
+  },
+  { start },
+);
