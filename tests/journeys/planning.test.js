@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { eventually, journey } from '#journey';
+import {
+  addTask,
+  indicatorOn,
+  saveIndicators,
+  seedLogframe,
+  valuesOf,
+} from '../support/planSeed.js';
+import { publishForm, seedTeam } from '../support/serverSeed.js';
+
+const setUp = async (server) => {
+  const team = await seedTeam(server);
+  const path = `projects/${team.project.id}`;
+  return { ...team, ...(await seedLogframe(team)), team, path };
+};
+
+journey('a manager plans a task, filters the list and edits it', async ({ app, server }) => {
+  const { team, manager, officer, field, path, activity } = await setUp(server);
+  const form = await publishForm(team);
+  await addTask(team, officer, { title: 'Write the report' });
+  await app.signIn(manager);
+  await app.open(`${path}/activities`);
+
+  await app.press('Add task');
+  await app.press('Save');
+  await app.see('Choose who does the task');
+  await app.type('Title', 'Visit Kibera');
+  await app.type('Due date', '25/03/2025');
+  await app.choose('Assignee', field.name);
+  await app.choose('Log frame entry', `Activity 1.1.1 · ${activity.narrative}`);
+  await app.choose('Form to fill', form.name);
+  await app.screenshot('task-editor');
+  await app.press('Save');
+  await app.see('Test field · due 25 Mar 2025');
+
+  await app.choose('Status', 'Overdue');
+  await app.notSee('Write the report');
+  await app.choose('Status', 'All');
+  await app.choose('Assigned to', officer.name);
+  await app.notSee('Visit Kibera');
+  await app.press('Actions for Write the report');
+  await app.press('Edit');
+  await app.type('Title', 'Write the annual report');
+  await app.press('Save');
+  await eventually(async () => {
+    const { items } = await manager.get(`/${path}/tasks`);
+    assert.deepEqual(
+      items.map(({ title, nodeId, formId }) => [title, nodeId, formId]),
+      [
+        ['Write the annual report', null, null],
+        ['Visit Kibera', activity.id, form.id],
+      ],
+    );
+  });
+});
+
+journey('tasks come down at sign-in, and move while offline', async ({ app, server }) => {
+  const { team, field, path } = await setUp(server);
+  await addTask(team, field, { title: 'Visit Kibera', formId: (await publishForm(team)).id });
+  await app.signIn(field);
+  await app.see('Sync: Everything is sent');
+  await app.goOffline();
+  await app.open(`${path}/activities`);
+
+  await app.press('Start: Visit Kibera');
+  await app.press('Finish: Visit Kibera');
+  await app.see('Not sent yet');
+  await app.goOnline();
+  await eventually(async () =>
+    assert.equal((await field.get(`/${path}/tasks`)).items[0].status, 'done'),
+  );
+  await app.notSee('Not sent yet');
+});
+
+journey('a node, its indicator and a value made offline all arrive', async ({ app, server }) => {
+  const { manager, path } = await setUp(server);
+  await app.signIn(manager);
+  await app.open(`${path}/reports`);
+  await app.see('No indicators yet');
+  await app.press('Log frame');
+  await app.see('Outcome 1');
+  await app.goOffline();
+
+  await app.press('Add outcome');
+  await app.type('Narrative', 'Schools have latrines');
+  await app.press('Save');
+  await app.press('Add indicator to Outcome 2');
+  await app.type('Name', 'Latrines built');
+  await app.type('Target', '٥٠');
+  await app.press('Save');
+  await app.press('Actions for Latrines built');
+  await app.press('Enter value');
+  await app.type('Value', '12,5');
+  await app.press('Save');
+  await app.press('Actions for Outcome 2');
+  await app.press('Move up');
+  await app.press('Reports');
+  await app.see('25% achieved');
+
+  await app.goOnline();
+  await eventually(async () => {
+    const { nodes } = await manager.get(`/${path}/logframe`);
+    const [indicator] = (await manager.get(`/${path}/indicators`)).indicators;
+    const { narrative, order } = nodes.find(({ id }) => id === indicator.nodeId);
+    assert.deepEqual([narrative, order], ['Schools have latrines', 0]);
+    assert.deepEqual(Object.values(await valuesOf(manager, indicator)), [12.5]);
+  });
+});
+
+journey(
+  'a stale save lets the user choose, and names what it would delete',
+  async ({ app, server }) => {
+    const { team, manager, path, goal } = await setUp(server);
+    await saveIndicators(team, indicatorOn(goal, { name: 'Wells' }));
+    const names = async () =>
+      (await manager.get(`/${path}/indicators`)).indicators.map(({ name }) => name);
+    const renameWhileAnotherIsAdded = async (name, other) => {
+      await app.press('Actions for Wells');
+      await app.press('Edit');
+      await app.type('Name', name);
+      await saveIndicators(team, indicatorOn(goal, { name: other }));
+      await app.press('Save');
+      await app.see(`Keeping your version deletes these, with their indicator values: ${other}`);
+    };
+    const decide = async (choice) => {
+      await app.press(choice);
+      await app.see(`${choice.replace('my', 'your')}?`);
+      await app.press(choice);
+    };
+    await app.signIn(manager);
+    await app.open(`${path}/logframe`);
+
+    await renameWhileAnotherIsAdded('Boreholes', 'Pumps');
+    await app.screenshot('logframe-conflict');
+    await decide('Use their version');
+    await app.notSee('Boreholes');
+    await app.see('Pumps');
+    assert.deepEqual(await names(), ['Wells', 'Pumps']);
+
+    await renameWhileAnotherIsAdded('Springs', 'Taps');
+    await decide('Keep my version');
+    await eventually(async () => assert.deepEqual(await names(), ['Springs', 'Pumps']));
+  },
+);
