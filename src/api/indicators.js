@@ -1,5 +1,6 @@
 import { countsTheSame } from '../../domain/indicators/definition';
 import { byPeriod } from '../../domain/indicators/progress';
+import { startingAs } from './logframe';
 import { eachChange } from './previews';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/indicators`;
@@ -22,6 +23,7 @@ export const projectIndicators = {
   name: 'indicators.list',
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
+    'projects.create': startingAs({ revision: 0, indicators: [] }),
     'logframe.save': onRemainingNodes,
     'indicators.save': inProject((data, { revision, indicators, nodeIds, unsent }) => {
       const known = byId(data);
@@ -57,6 +59,7 @@ export const projectReport = {
   name: 'indicators.report',
   request: ({ projectId }) => ({ url: `/projects/${projectId}/report` }),
   preview: eachChange({
+    'projects.create': startingAs({ revision: 0, indicators: [] }),
     'logframe.save': onRemainingNodes,
     'indicators.save': inProject((data, { indicators }) => {
       if (!data) return data;

@@ -2,11 +2,18 @@ import { eachChange } from './previews';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/logframe`;
 
+/** Previews a project that was made offline, whose documents the server cannot give yet. */
+export const startingAs =
+  (empty) =>
+  (data, { project }, { projectId }) =>
+    data ?? (project.id === projectId ? empty : undefined);
+
 /** `{ revision, nodes }`. Under an unsent save, `onServer` keeps the nodes that it would replace. */
 export const projectLogframe = {
   name: 'logframe.get',
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
+    'projects.create': startingAs({ revision: 0, nodes: [] }),
     'logframe.save': (data, { projectId, revision, nodes, unsent }, arg) =>
       projectId === arg.projectId
         ? { revision, nodes, unsent, onServer: data?.onServer ?? data?.nodes }

@@ -21,7 +21,7 @@ export const createProject = {
   request: ({ project }) => ({ method: 'POST', url: '/projects', data: project }),
   record: ({ project }) => `project:${project.id}`,
   dependsOn: ({ project }) => [`portfolio:${project.portfolioId}`],
-  refreshes: ['projects.list', 'portfolios.list'],
+  refreshes: ['projects.list', 'portfolios.list', 'logframe.get', 'indicators.list'],
   title: ({ project }) => ['projects.sync', { name: project.name }],
 };
 

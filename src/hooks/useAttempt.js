@@ -2,10 +2,11 @@ import { useRef, useState } from 'react';
 
 /**
  * Runs an action that the user waits for. `run` ignores a second tap and resolves to whether the
- * action worked. `fields` holds a refusal's message for each input.
+ * action worked. `fields` holds a refusal's message for each input. Given the inputs' `values`, it
+ * drops a message once its input has been changed.
  */
-const useAttempt = (action) => {
-  const [{ busy, error }, setState] = useState({ busy: false });
+const useAttempt = (action, values = {}) => {
+  const [{ busy, error, refused }, setState] = useState({ busy: false });
   const running = useRef(false);
 
   const run = async (...args) => {
@@ -17,14 +18,17 @@ const useAttempt = (action) => {
       setState({ busy: false });
       return true;
     } catch (failure) {
-      setState({ busy: false, error: failure });
+      setState({ busy: false, error: failure, refused: values });
       return false;
     } finally {
       running.current = false;
     }
   };
 
-  return { run, busy, error, fields: error?.fields ?? {} };
+  const standing = Object.entries(error?.fields ?? {}).filter(
+    ([key]) => values[key] === refused[key],
+  );
+  return { run, busy, error, fields: Object.fromEntries(standing) };
 };
 
 /** Stops an attempt when any input has a message, and shows each beside its input. */

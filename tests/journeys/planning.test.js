@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { eventually, journey } from '#journey';
+import { reviewAndSubmit } from '../support/filling.js';
 import {
   addTask,
   indicatorOn,
@@ -7,7 +8,7 @@ import {
   seedLogframe,
   valuesOf,
 } from '../support/planSeed.js';
-import { publishForm, seedTeam } from '../support/serverSeed.js';
+import { publishForm, seedTeam, VISIT_FIELDS } from '../support/serverSeed.js';
 
 const setUp = async (server) => {
   const team = await seedTeam(server);
@@ -28,6 +29,7 @@ journey('a manager plans a task, filters the list and edits it', async ({ app, s
   await app.type('Title', 'Visit Kibera');
   await app.type('Due date', '25/03/2025');
   await app.choose('Assignee', field.name);
+  await app.notSee('Choose who does the task');
   await app.choose('Log frame entry', `Activity 1.1.1 · ${activity.narrative}`);
   await app.choose('Form to fill', form.name);
   await app.screenshot('task-editor');
@@ -52,6 +54,20 @@ journey('a manager plans a task, filters the list and edits it', async ({ app, s
         ['Visit Kibera', activity.id, form.id],
       ],
     );
+  });
+});
+
+journey('a form filled from a task names that task', async ({ app, server }) => {
+  const { team, field, path } = await setUp(server);
+  const form = await publishForm(team, { fields: [VISIT_FIELDS[0]] });
+  const task = await addTask(team, field, { title: 'Visit Kibera', formId: form.id });
+  await app.signIn(field);
+  await app.open(`${path}/activities`);
+  await app.press('Fill: Visit Kibera');
+  await app.type('Village', 'Kibera');
+  await reviewAndSubmit(app);
+  await eventually(async () => {
+    assert.equal((await field.get(`/submissions?formId=${form.id}`)).items[0].taskId, task.id);
   });
 });
 

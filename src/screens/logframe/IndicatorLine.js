@@ -4,8 +4,8 @@ import MenuButton from '../../components/MenuButton';
 import Text from '../../components/Text';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 import { colors, space } from '../../themes';
+import { formatValue } from '../reports/formatValue';
 import Standing from '../reports/Standing';
 
 /** An indicator as its log frame entry lists it. */
@@ -36,8 +36,8 @@ const IndicatorLine = ({ indicator, plan, open }) => {
         <Inline wrap>
           <Text variant='small' color='muted'>
             {t('logframe.indicator.span', {
-              baseline: formatNumber(baseline),
-              target: formatNumber(target),
+              baseline: formatValue(baseline),
+              target: formatValue(target),
               unit,
             }).trim()}
           </Text>

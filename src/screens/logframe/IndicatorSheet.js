@@ -27,9 +27,12 @@ const IndicatorSheet = ({ indicator, save, onClose }) => {
     options: choices.map((value) => ({ value, label: word(`choices.${value}`) })),
   });
 
+  // This sheet is long, so the input at fault may be out of view when Save is pressed.
+  const pointer = Object.keys(attempt.fields).length > 0 && { message: word('checkInputs') };
+  const error = attempt.error?.shownBesideInputs ? pointer : attempt.error;
   const title = indicator.id ? word('edit') : t('logframe.add.indicator');
   return (
-    <FormSheet {...{ title, attempt, changed, onClose }}>
+    <FormSheet attempt={{ ...attempt, error }} {...{ title, changed, onClose }}>
       <TextField {...text('name')} autoFocus={!indicator.id} />
       <TextField {...text('unit')} hint={word('unitHint')} autoCapitalize='none' />
       <Inline gap='md' style={styles.pair}>

@@ -19,7 +19,7 @@ const NodeSheet = ({ node, save, onClose }) => {
     checkInputs(problemTexts('logframe.problems', findNodeProblems(values)));
     await save({ id, parentId, level, ...values });
     onClose();
-  });
+  }, values);
 
   const title = t(node.id ? `logframe.edit.${level}` : `logframe.add.${level}`);
   return (

@@ -36,7 +36,7 @@ const useIndicatorForm = (indicator, save, onSaved) => {
     checkInputs({ ...problemTexts('logframe.indicator.problems', problems), ...messages });
     await save(edited);
     onSaved();
-  });
+  }, values);
 
   // Until the user chooses, the suggestion follows the source and direction.
   return { ...inputs, attempt, cumulative: values.cumulative ?? isUsuallyCumulative(values) };

@@ -9,8 +9,9 @@ import Text from '../../components/Text';
 import UnsentMark from '../../components/UnsentMark';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatDate, formatNumber, formatPercent } from '../../i18n/format';
+import { formatDate, formatPercent } from '../../i18n/format';
 import { colors, sizes, space, tones } from '../../themes';
+import { formatValue } from './formatValue';
 import { periodLabel } from './periodLabel';
 import { originOf, provenanceOf } from './provenance';
 import Standing, { TONE_OF } from './Standing';
@@ -21,7 +22,7 @@ const Figure = ({ name, value }) => (
     <Text variant='caption' color='muted'>
       {t(`reports.${name}`)}
     </Text>
-    <Text variant='heading'>{value === null ? '–' : formatNumber(value)}</Text>
+    <Text variant='heading'>{value === null ? '–' : formatValue(value)}</Text>
   </View>
 );
 
@@ -37,7 +38,7 @@ const explain = (indicator, report, today) => {
     cumulative && t('reports.addsUp'),
     !cumulative && t(period ? 'reports.latestIs' : 'reports.latest', { period }),
     soFar !== undefined &&
-      t('reports.soFar', { period: periodLabel(today, frequency), value: formatNumber(soFar) }),
+      t('reports.soFar', { period: periodLabel(today, frequency), value: formatValue(soFar) }),
   ].filter(Boolean);
 };
 
@@ -78,7 +79,7 @@ const IndicatorCard = ({ indicator, today, range, onEnterValue }) => {
           color={tones[TONE_OF[report.status] ?? 'quiet'].color}
         />
       )}
-      <Inline style={styles.figures}>
+      <Inline wrap style={styles.figures}>
         <Figure name='baseline' value={baseline} />
         <Figure name='actual' value={report.actual} />
         <Figure name='target' value={target} />
@@ -91,7 +92,14 @@ const IndicatorCard = ({ indicator, today, range, onEnterValue }) => {
           </Text>
         ))}
       </View>
-      {entries.length > 0 && <TrendChart indicator={indicator} trend={report.trend} />}
+      {entries.length > 0 && (
+        <View>
+          <Text variant='caption' color='muted'>
+            {t('reports.trend')}
+          </Text>
+          <TrendChart indicator={indicator} trend={report.trend} />
+        </View>
+      )}
       {listed &&
         entries.map((entry) => (
           <Text key={entry.periodStart} variant='small'>
@@ -123,7 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.corner,
     backgroundColor: colors.card,
   },
-  figure: { flex: 1 },
+  figure: { flexGrow: 1, minWidth: '28%' },
 });
 
 export default memo(IndicatorCard);

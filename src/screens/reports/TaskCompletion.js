@@ -26,6 +26,8 @@ const Counts = ({ tasks, today }) => {
         data={bars}
         xKey='status'
         yKey='count'
+        // Leaves room for the number above the tallest bar.
+        yDomain={[0, Math.max(...Object.values(counts)) * 1.25]}
         labelStrategy='show'
         formatYLabel={(count) => formatNumber(count)}
         showValuesOnTopOfBars

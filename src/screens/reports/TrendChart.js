@@ -1,7 +1,7 @@
 import { LineChart } from 'react-native-chart-kit/v2';
 import { t } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 import ChartFrame from './ChartFrame';
+import { formatValue } from './formatValue';
 import { periodLabel } from './periodLabel';
 
 /** Each period's value. A period without data breaks the line instead of pulling it to zero. */
@@ -16,7 +16,7 @@ const TrendChart = ({ indicator: { name, frequency }, trend }) => (
     xKey='period'
     yKey='value'
     yDomain={{ includeZero: true, nice: true }}
-    formatYLabel={(value) => formatNumber(value)}
+    formatYLabel={formatValue}
     connectNulls={false}
     showDots
     showHorizontalGridLines

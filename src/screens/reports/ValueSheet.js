@@ -14,10 +14,10 @@ import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 import { problemTexts } from '../../i18n/problemTexts';
 import useRead from '../../redux/useRead';
 import useWrite from '../../redux/useWrite';
+import { formatValue } from './formatValue';
 import { periodLabel } from './periodLabel';
 import { readNumbers } from './typedNumbers';
 
@@ -51,7 +51,7 @@ const ValueSheet = ({ indicator, onClose }) => {
     checkInputs({ ...problemTexts('logframe.indicator.problems', problems), ...messages });
     await enter({ ...which, ...numbers });
     onClose();
-  });
+  }, inputs.values);
 
   const remove = async () => {
     const question = { title: t('reports.confirmRemove', { period }), action: t('common.remove') };
@@ -79,7 +79,7 @@ const ValueSheet = ({ indicator, onClose }) => {
         {...inputs.typed('value')}
       />
       {existing && (
-        <Notice text={t('reports.replaces', { period, value: formatNumber(existing.value) })}>
+        <Notice text={t('reports.replaces', { period, value: formatValue(existing.value) })}>
           <Button kind='outlined' compact title={t('reports.removeValue')} onPress={remove} />
         </Notice>
       )}

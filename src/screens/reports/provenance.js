@@ -2,12 +2,13 @@ import { summarise } from '../../../domain/indicators/progress';
 import { MAX_AWAITING_COUNTED } from '../../../domain/indicators/report';
 import { t } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
+import { formatValue } from './formatValue';
 
 const counted = (key, count, params) => t(key, { ...params, count, number: formatNumber(count) });
 
 /** Says what some period values come to, and who or what gave them. */
 export const originOf = ({ source }, entries) => {
-  const value = formatNumber(Number(summarise(entries).total));
+  const value = formatValue(Number(summarise(entries).total));
   if (source === 'form') {
     const submissions = entries.reduce((sum, entry) => sum + entry.submissions, 0);
     return counted('reports.fromSubmissions', submissions, { value });

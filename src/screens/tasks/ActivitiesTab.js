@@ -16,7 +16,10 @@ import { space } from '../../themes';
 import TaskRow from './TaskRow';
 import TaskSheet from './TaskSheet';
 
-const byDueDate = (a, b) => (`${a.dueDate}${a.id}` < `${b.dueDate}${b.id}` ? -1 : 1);
+const rankOf = ({ status, dueDate, title }) => `${Number(status === 'done')} ${dueDate} ${title}`;
+
+/** Open tasks come first, the most urgent at the top. */
+const byUrgency = (a, b) => (rankOf(a) < rankOf(b) ? -1 : Number(rankOf(a) > rankOf(b)));
 
 const assigneesOf = (tasks) =>
   [...new Map(tasks.map((task) => [task.assigneeId, task.assigneeName]))]
@@ -32,7 +35,7 @@ const ActivitiesTab = () => {
   const [edited, setEdited] = useState(null);
 
   const today = todayOf(project);
-  const tasks = useMemo(() => [...(read.data ?? [])].sort(byDueDate), [read.data]);
+  const tasks = useMemo(() => [...(read.data ?? [])].sort(byUrgency), [read.data]);
   const nodes = useMemo(
     () => logframe && new Map(outline(logframe.nodes).map((node) => [node.id, node])),
     [logframe],

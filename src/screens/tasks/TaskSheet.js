@@ -47,7 +47,7 @@ const TaskSheet = ({ task, nodes = new Map(), onClose }) => {
     if (!task.id) await create({ ...common, task: { id, ...values } });
     else if (changed) await change({ ...common, id, title: values.title, changes });
     onClose();
-  });
+  }, values);
 
   const labelled = (key) => ({ label: t(`tasks.${key}`), error: attempt.fields[key] });
   const select = (key, options) => ({ ...labelled(key), ...picked(key), options });

@@ -34,6 +34,7 @@ export default {
   manyAwaiting: '%{number} or more awaiting review',
   separator: '; ',
   uncounted: 'This is worked out once your change has been sent.',
+  trend: 'Value in each period',
   trendOf: 'Trend of %{name}, by period',
   showValues: 'Show values',
   hideValues: 'Hide values',

@@ -78,6 +78,7 @@ export default {
     confirmDelete: 'Supprimer cet indicateur ?',
     deleteTakesValues:
       '« %{name} » sera supprimé, avec ses valeurs. Les soumissions sont conservées.',
+    checkInputs: 'Non enregistré. Vérifiez les champs signalés en rouge.',
     name: 'Nom',
     unit: 'Unité',
     unitHint: 'Facultatif. Par exemple ménages, litres ou %',

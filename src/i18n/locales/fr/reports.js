@@ -34,6 +34,7 @@ export default {
   manyAwaiting: '%{number} ou plus en attente de validation',
   separator: ' ; ',
   uncounted: 'Le calcul se fera une fois votre modification envoyée.',
+  trend: 'Valeur de chaque période',
   trendOf: 'Évolution de %{name}, par période',
   showValues: 'Voir les valeurs',
   hideValues: 'Masquer les valeurs',
