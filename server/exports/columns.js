@@ -1,23 +1,13 @@
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
+import { csvCell } from '../http/csv.js';
 
 // No key can hold a slash or be "meta", so these names and the parts below collide with none.
 const META_COLUMNS = ['mocked', 'clockFlagged', 'formName', 'submittedByName', 'rejectReason'];
 const POINT_PARTS = ['lat', 'lng', 'accuracyM'];
 
-/** A point is written as WKT, which GIS tools read. */
-const wholeAnswer = (answer) => {
-  if (typeof answer !== 'object') return answer;
-  return Array.isArray(answer) ? answer.join('; ') : `POINT (${answer.lng} ${answer.lat})`;
-};
-
 const partsOf = ({ type, options }) => {
   if (type === 'gps') return POINT_PARTS;
   return type === 'multiselect' ? options : [];
-};
-
-const partOfAnswer = (answer, part) => {
-  if (Array.isArray(answer)) return answer.includes(part) ? 1 : 0;
-  return typeof answer === 'object' && Object.hasOwn(answer, part) ? answer[part] : undefined;
 };
 
 /** Each key that any of the versions asks, in order of first use, with its parts in all of them. */
@@ -31,7 +21,29 @@ const questionsOf = (versions) => {
   return [...questions].map(([key, parts]) => ({ key, parts: [...parts] }));
 };
 
-/** The `names` of an export's columns, and `valuesOf(row)`, which fills them for one submission. */
+// Lines are joined as text, cell by cell, which is faster than going through arrays.
+
+/** The cells of one question, each after a comma. A point is written as WKT, which GIS tools read. */
+const answerCells = (answer, parts) => {
+  if (typeof answer !== 'object') return `,${csvCell(answer)}${','.repeat(parts.length)}`;
+  if (Array.isArray(answer)) {
+    const ticks = (cells, option) => cells + (answer.includes(option) ? ',1' : ',0');
+    return parts.reduce(ticks, `,${csvCell(answer.join('; '))}`);
+  }
+  const coordinates = (cells, part) => `${cells},${POINT_PARTS.includes(part) ? (answer[part] ?? '') : ''}`;
+  return parts.reduce(coordinates, `,POINT (${answer.lng} ${answer.lat})`);
+};
+
+/** Ids, statuses, timestamps and numbers, none of which can need quoting. */
+const fixedCells = (row) =>
+  `${row.id},${row.formVersion},${row.status},${row.submittedBy},${row.capturedAt},` +
+  `${row.syncedAt},${row.lat ?? ''},${row.lng ?? ''},${row.accuracyM ?? ''}`;
+
+const metaCells = (row, formName, submittedByName) =>
+  `,${row.mocked},${row.clockFlagged},${csvCell(formName)},${csvCell(submittedByName)},` +
+  `${csvCell(row.rejectReason)}\r\n`;
+
+/** The `names` of an export's columns, and `lineOf(row, formName, submittedByName)`. */
 export const columnsFor = (versions) => {
   const questions = questionsOf(versions);
   const names = [
@@ -39,15 +51,11 @@ export const columnsFor = (versions) => {
     ...questions.flatMap(({ key, parts }) => [key, ...parts.map((part) => `${key}/${part}`)]),
     ...META_COLUMNS.map((name) => `meta/${name}`),
   ];
-  const valuesOf = (row) => {
+  const lineOf = (row, formName, submittedByName) => {
     const answers = JSON.parse(row.answers);
-    const values = EXPORT_COLUMNS.map((name) => row[name]);
-    for (const { key, parts } of questions) {
-      values.push(wholeAnswer(answers[key]));
-      for (const part of parts) values.push(partOfAnswer(answers[key], part));
-    }
-    for (const name of META_COLUMNS) values.push(row[name]);
-    return values;
+    let line = fixedCells(row);
+    for (const { key, parts } of questions) line += answerCells(answers[key], parts);
+    return line + metaCells(row, formName, submittedByName);
   };
-  return { names, valuesOf };
+  return { names, lineOf };
 };

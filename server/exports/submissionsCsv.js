@@ -1,13 +1,12 @@
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
 import { can } from '../../domain/roles.js';
 import { contentOf } from '../forms/versions.js';
-import { csvLine } from '../http/csv.js';
 import { matchingIn, projectsToSearch } from '../submissions/filters.js';
 import { pagesOf } from '../submissions/pagesOf.js';
 import { columnsFor } from './columns.js';
 
 // Small enough that other requests wait only a few milliseconds between chunks.
-const CELLS_PER_CHUNK = 16_000;
+const CELLS_PER_CHUNK = 24_000;
 
 const ALSO_READ = ['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
 
@@ -51,16 +50,13 @@ export const exportSubmissions = async (db, userId, filters) => {
     projects.map(({ id }) => id),
     filters.formId,
   );
-  const { names, valuesOf } = columnsFor(versions);
+  const { names, lineOf } = columnsFor(versions);
   const formNames = new Map(versions.map(({ formId, name }) => [formId, name]));
   const userNames = new Map();
   const limit = Math.ceil(CELLS_PER_CHUNK / names.length);
 
-  const lineOf = (row) => {
-    row.formName = formNames.get(row.formId);
-    row.submittedByName = userNames.get(row.submittedBy);
-    return row.seq <= lastSeq ? csvLine(valuesOf(row)) : '';
-  };
+  const lineFor = (row) =>
+    row.seq <= lastSeq ? lineOf(row, formNames.get(row.formId), userNames.get(row.submittedBy)) : '';
 
   async function* chunks() {
     for (const project of projects) {
@@ -70,7 +66,7 @@ export const exportSubmissions = async (db, userId, filters) => {
       ]);
       for await (const rows of pagesOf(query, limit)) {
         await learnNames(db, userNames, rows);
-        yield rows.map(lineOf).join('');
+        yield rows.map(lineFor).join('');
       }
     }
   }

@@ -9,7 +9,7 @@ const NEEDS_QUOTES = /[",;\t\r\n]/;
 const PLAIN = /^\w[^",;\t\r\n]*$/;
 
 /** One CSV cell. Nothing is blank, a number stays a number, and text can never run as a formula. */
-const csvCell = (value) => {
+export const csvCell = (value) => {
   if (typeof value !== 'string') return value ?? '';
   if (PLAIN.test(value)) return value;
   const text = FORMULA.test(value) ? `'${value}` : value;

@@ -47,7 +47,7 @@ const parseJson = (app) => {
 /** Parses bodies and checks requests against their schemas. Only URLs have their types coerced. */
 export const checkInput = (app) => {
   const compilerWith = (coerceTypes) =>
-    AjvCompiler()({}, { customOptions: { coerceTypes, formats } });
+    AjvCompiler()({}, { customOptions: { coerceTypes, formats, validateSchema: false } });
   const [exact, coercing] = [compilerWith(false), compilerWith(true)];
   // Compiling on first use keeps start-up short.
   app.setValidatorCompiler((route) => {

@@ -18,7 +18,9 @@ const refuseUnknownVersion = async (db, userId, { formId, formVersion }) => {
 };
 
 /** The work on one record that needs no transaction. It gives an arrival, or `{ outcome }`. */
-const examine = async (db, findVersion, userId, record) => {
+const examine = async (db, findVersion, userId, given) => {
+  // RFC 3339 lets a space stand for the T, which not every reader of our data would accept.
+  const record = { ...given, capturedAt: given.capturedAt.replace(/\s/, 'T').toUpperCase() };
   const capturedMs = Date.parse(record.capturedAt);
   if (Number.isNaN(capturedMs)) {
     return {

@@ -53,6 +53,12 @@ test('answers are checked against their version, field by field', async () => {
   assert.deepEqual(await storedIds(form), []);
 });
 
+test("a capture time keeps the device's offset, in one spelling", async () => {
+  const form = await publishForm(team);
+  const sent = await submit(field, form, undefined, { capturedAt: '2026-03-01 00:30:00+05:30' });
+  assert.equal(sent.capturedAt, '2026-03-01T00:30:00+05:30');
+});
+
 test('copies that arrive together make one row, and other content under its id is a conflict', async () => {
   const form = await publishForm(team);
   const record = recordFor(form, { village: 'Kibera', households: 3 });
