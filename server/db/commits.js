@@ -1,14 +1,12 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+
+const MAX_GATHER_MS = 5;
 
 const announcements = new WeakMap();
 
 /** Has `store.events` emit this once the write is committed, and never if it is rolled back. */
 export const announce = (trx, name, payload) => announcements.get(trx).push([name, payload]);
-
-const nextTurn = () =>
-  new Promise((resolve) => {
-    setImmediate(resolve);
-  });
 
 const attempt = async (trx, work) => {
   const announced = [];
@@ -35,6 +33,17 @@ const attemptApart = async (trx, work) => {
 export const createCommits = ({ writer, excludeOtherWriters }, events) => {
   let waiting = [];
   let draining = null;
+  let arrivals = 0;
+
+  /** A commit costs much the same whatever it holds, so it waits while writes keep arriving. */
+  const letWritesArrive = async () => {
+    const deadline = performance.now() + MAX_GATHER_MS;
+    let seen;
+    do {
+      seen = arrivals;
+      await nextTurn();
+    } while (arrivals > seen && performance.now() < deadline);
+  };
 
   const runTogether = (jobs) =>
     writer.transaction().execute(async (trx) => {
@@ -47,7 +56,7 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
 
   const drain = async () => {
     do {
-      await nextTurn();
+      await letWritesArrive();
       const jobs = waiting;
       waiting = [];
       const outcomes = await runTogether(jobs).catch((error) => jobs.map(() => ({ error })));
@@ -58,6 +67,7 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
 
   const enqueue = async (work, exclusive) => {
     const { value, error, announced } = await new Promise((resolve) => {
+      arrivals += 1;
       waiting.push({ work, exclusive, resolve });
       draining ??= drain();
     });
@@ -88,6 +98,7 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
         return group;
       };
       return async (item) => {
+        arrivals += 1;
         open ??= start();
         const index = open.items.push(item) - 1;
         return (await open.results)[index];
