@@ -30,7 +30,8 @@ const answerCells = (answer, parts) => {
     const ticks = (cells, option) => cells + (answer.includes(option) ? ',1' : ',0');
     return parts.reduce(ticks, `,${csvCell(answer.join('; '))}`);
   }
-  const coordinates = (cells, part) => `${cells},${POINT_PARTS.includes(part) ? (answer[part] ?? '') : ''}`;
+  const coordinates = (cells, part) =>
+    `${cells},${POINT_PARTS.includes(part) ? (answer[part] ?? '') : ''}`;
   return parts.reduce(coordinates, `,POINT (${answer.lng} ${answer.lat})`);
 };
 

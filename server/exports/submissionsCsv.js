@@ -56,7 +56,9 @@ export const exportSubmissions = async (db, userId, filters) => {
   const limit = Math.ceil(CELLS_PER_CHUNK / names.length);
 
   const lineFor = (row) =>
-    row.seq <= lastSeq ? lineOf(row, formNames.get(row.formId), userNames.get(row.submittedBy)) : '';
+    row.seq <= lastSeq
+      ? lineOf(row, formNames.get(row.formId), userNames.get(row.submittedBy))
+      : '';
 
   async function* chunks() {
     for (const project of projects) {

@@ -3,7 +3,7 @@ import { answerTo } from '../../domain/answers/values.js';
 import { dayInZone, periodStartOf } from '../../domain/calendar.js';
 import { addToTally, amountOf, EMPTY_TALLY, valueOfTally } from '../../domain/indicators/tally.js';
 import { contentOf, findVersion } from '../forms/versions.js';
-import { eachPage } from '../submissions/eachPage.js';
+import { pagesOf } from '../submissions/pagesOf.js';
 import { changeValues, deleteValues, refreshSummaries, storeValues } from './values.js';
 
 // A published version never changes, and only its fields with special values matter here.
@@ -111,9 +111,9 @@ const recountForm = async (trx, formId, indicators, timeZone) => {
     .selectFrom('submissions')
     .select(['formId', 'formVersion', 'status', 'clockFlagged', 'syncedAt', 'answers'])
     .where((eb) => eb.and({ formId, status: 'approved' }));
-  await eachPage(approved, async (page) => {
+  for await (const page of pagesOf(approved)) {
     addCounts(tallies, await countAmounts(trx, indicators, page, timeZone));
-  });
+  }
   await storeValues(trx, [...tallies.values()]);
 };
 

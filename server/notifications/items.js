@@ -13,24 +13,27 @@ const LINKS = {
 };
 
 /**
- * A version 8 UUID that is the same for the same parts. It starts with the date and the entity, so
- * that rows stored together lie together in the index, and a commit writes fewer pages.
+ * A version 8 UUID that is the same for the same parts. It starts with a time, so that rows stored
+ * together lie together in the index, and a commit writes fewer pages.
  */
-const idFrom = (userId, series, entityId, today) => {
-  const entity = hash('sha256', entityId);
-  const whole = hash('sha256', `${userId} ${series} ${entityId}`);
-  const rest = `8${whole.slice(0, 3)}-8${whole.slice(3, 6)}-${whole.slice(6, 18)}`;
-  return `${today.replaceAll('-', '')}-${entity.slice(0, 4)}-${rest}`;
+const idFrom = (time, ...parts) => {
+  const seconds = Math.floor(Date.parse(time) / 1000)
+    .toString(16)
+    .padStart(8, '0');
+  const digest = hash('sha256', parts.join(' '));
+  return `${seconds}-${digest.replace(/^(.{4})(.{3})(.{3})(.{12}).*/, '$1-8$2-8$3-$4')}`;
 };
 
 /**
  * Makes the rows that tell `recipients` of an event in a project. `details` fill the placeholders.
  * A person gets one row a day for an entity and `series`, which is the trigger unless given.
+ * `since`, if given, is a time that never changes for this entity.
  */
-export const itemsFor = (project, recipients, { trigger, series = trigger, entityId, details }) => {
+export const itemsFor = (project, recipients, event) => {
+  const { trigger, series = trigger, entityId, details, since } = event;
   const today = todayOf(project);
   return recipients.map(({ userId, rule }) => ({
-    id: idFrom(userId, series, entityId, today),
+    id: idFrom(since ?? today, userId, series, entityId, today),
     userId,
     projectId: project.id,
     content: JSON.stringify({

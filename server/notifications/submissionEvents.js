@@ -54,7 +54,8 @@ const notify = async (trx, submissions, audiences) => {
       concernedId: submission.submittedBy,
     });
     const details = detailsOf(submission);
-    return itemsFor(project, recipients, { trigger, entityId: submission.id, details });
+    const { id: entityId, syncedAt: since } = submission;
+    return itemsFor(project, recipients, { trigger, entityId, details, since });
   });
   await storeItems(trx, items);
 };

@@ -1,5 +1,5 @@
 import { addPeriods, dayInZone } from '../../domain/calendar.js';
-import { eachPage } from './eachPage.js';
+import { pagesOf } from './pagesOf.js';
 
 const DAY_MS = 86_400_000;
 
@@ -18,20 +18,21 @@ export const reflagClocks = async (trx, before, project) => {
     .where('projectId', '=', project.id)
     .where('capturedMs', '<', laterStart - 363 * DAY_MS);
   let altered = 0;
-  await eachPage(mayChange, async (rows) => {
+  for await (const rows of pagesOf(mayChange)) {
     const keys = rows
       .filter(
         (row) =>
           isWrongClock(row.capturedMs, Date.parse(row.syncedAt), project) !== row.clockFlagged,
       )
       .map(({ seq }) => seq);
-    if (keys.length === 0) return;
-    await trx
-      .updateTable('submissions')
-      .set((eb) => ({ clockFlagged: eb.not(eb.ref('clockFlagged')) }))
-      .where('seq', 'in', keys)
-      .execute();
+    if (keys.length > 0) {
+      await trx
+        .updateTable('submissions')
+        .set((eb) => ({ clockFlagged: eb.not(eb.ref('clockFlagged')) }))
+        .where('seq', 'in', keys)
+        .execute();
+    }
     altered += keys.length;
-  });
+  }
   return altered;
 };
