@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { normalEmail } from '../../domain/emails.js';
-import { announce } from '../db/commits.js';
 import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 
@@ -76,6 +75,5 @@ export const acceptInvitation = async (trx, userId, typedCode) => {
   if (earlier) await trx.deleteFrom('memberships').where('id', '=', earlier.id).execute();
   const { email } = await findRow(trx, 'users', userId);
   await updateRow(trx, 'memberships', offer.id, { userId, email, status: 'active' });
-  announce(trx, 'access:changed', { userIds: [userId] });
   return offer.id;
 };

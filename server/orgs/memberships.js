@@ -1,4 +1,3 @@
-import { announce } from '../db/commits.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, updateRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
@@ -57,7 +56,5 @@ export const changeMembership = async (trx, id, { role, status }) => {
   }
   await updateRow(trx, 'memberships', id, { role, status });
   await requireAnAdmin(trx, membership.orgId);
-  if (!userId) return;
-  if (status === 'removed') await leaveProjects(trx, membership);
-  announce(trx, 'access:changed', { userIds: [userId] });
+  if (userId && status === 'removed') await leaveProjects(trx, membership);
 };

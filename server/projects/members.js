@@ -1,4 +1,3 @@
-import { announce } from '../db/commits.js';
 import { insertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 
@@ -47,5 +46,4 @@ export const changeProjectMembers = async (trx, { id: projectId, orgId }, change
     'projectMembers',
     [...team].map((userId) => ({ projectId, userId })),
   );
-  announce(trx, 'access:changed', { userIds: [...new Set([...beforeIds, ...team])] });
 };
