@@ -1,3 +1,4 @@
+import { newId } from '../newId.js';
 import { createSignal } from '../signal.js';
 
 const FOLDER = 'queue/';
@@ -54,7 +55,7 @@ export const createLedger = ({ store, tabs }) => {
   /** Reads items again, since another tab may have changed them. */
   const reread = async (ids) => {
     const items = await read(ids);
-    const differs = (id, at) => byId.get(id)?.edits !== items[at]?.edits || !byId.get(id)?.write;
+    const differs = (id, at) => !items[at]?.stamp || items[at].stamp !== byId.get(id)?.stamp;
     remember(
       ids.filter(differs),
       items.filter((_, at) => differs(ids[at], at)),
@@ -84,7 +85,9 @@ export const createLedger = ({ store, tabs }) => {
       };
       /** Stores and removes items, and any `other` records, all or nothing. */
       const commit = async ({ put = [], remove = [], other = {} }) => {
-        const items = put.map((item) => ({ ...item, edits: (item.edits ?? 0) + 1 }));
+        // The stamp tells a tab whether its copy is the stored one.
+        const stamp = newId();
+        const items = put.map((item) => ({ ...item, stamp }));
         await store.commit({
           put: {
             ...Object.fromEntries(items.map((item) => [nameOf(item.id), item])),
