@@ -34,7 +34,7 @@ const Banner = () => {
   const { signOut } = useSession();
   const status = useSyncStatus();
   const isWorthShowing = useIsWorthShowing(status);
-  const isLowOnSpace = useStorageWarning(status.entries.length) === 'lowSpace';
+  const warning = useStorageWarning(status.entries.length);
   const [isOpen, setOpen] = useState(false);
 
   const { state, needAttention } = status;
@@ -44,7 +44,8 @@ const Banner = () => {
     needAttention > 0 &&
       state !== 'attention' &&
       t('sync.state.attention', { count: needAttention }),
-    isLowOnSpace && t('sync.lowSpaceShort'),
+    (warning === 'lowSpace' || (warning && isWorthShowing && state !== 'sending')) &&
+      t(`sync.${warning}Short`),
   ].filter(Boolean);
   const action =
     state === 'signIn'
@@ -55,7 +56,11 @@ const Banner = () => {
     <>
       {headline && (
         <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} testID='sync-banner'>
-          <Touchable style={styles.main} onPress={() => setOpen(true)}>
+          <Touchable
+            label={[headline, ...notes].join(', ')}
+            style={styles.main}
+            onPress={() => setOpen(true)}
+          >
             <Icon name={icon} size={20} color={tones[tone].color} />
             <View style={styles.words} aria-live='polite'>
               <Text variant='small'>{headline}</Text>

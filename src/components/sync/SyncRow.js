@@ -26,13 +26,20 @@ const BADGES = {
 
 /** One unsent item: its state, why, when it is next tried, and what the user can do about it. */
 const SyncRow = ({ entry: { item, state, reason }, nextTryAt, onLeave }) => {
-  const { queue, drafts } = useAccount();
+  const { queue, drafts, refreshReads } = useAccount();
   const navigation = useNavigation();
   const title = t(...item.title);
   const isStuck = state === 'failed' || state === 'refused';
 
+  // What made the server refuse may have changed, and the lists with it.
+  const retry = () => {
+    refreshReads();
+    return queue.retry(item.id);
+  };
+
   const reopen = async () => {
     const { id: draftId, projectId, formId } = await drafts.reopen(item.id);
+    refreshReads();
     onLeave();
     navigation.navigate('Fill', { projectId, formId, draftId });
   };
@@ -46,7 +53,7 @@ const SyncRow = ({ entry: { item, state, reason }, nextTryAt, onLeave }) => {
 
   const fixes = [
     canReopen(item) && [t(reason.photo ? 'sync.retake' : 'sync.correct'), reopen, 'outlined'],
-    isStuck && !item.unreadable && [t('common.retry'), () => queue.retry(item.id)],
+    isStuck && !item.unreadable && [t('common.retry'), retry],
     (isStuck || state === 'held') && [t('common.discard'), discard],
   ].filter(Boolean);
 

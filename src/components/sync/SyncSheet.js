@@ -16,7 +16,6 @@ import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
 import ProgressBar from '../ProgressBar';
 import Sheet from '../Sheet';
-import Stack from '../Stack';
 import Text from '../Text';
 import { toastError } from '../toast';
 import { LOOKS, summaryOf } from './summary';
@@ -30,26 +29,22 @@ const byUrgency = (entries) => [
 ];
 
 const Overview = ({ status }) => {
-  const { state, entries, progress, download } = status;
-  const warning = useStorageWarning(entries.length);
+  const { state, progress, download } = status;
   return (
-    <Stack gap='sm' style={styles.overview}>
-      <Notice {...LOOKS[state]} text={summaryOf(status)}>
-        {progress && (
-          <ProgressBar
-            percent={(100 * progress.sent) / (progress.total || 1)}
-            label={t('sync.progress')}
-          />
-        )}
-        {state === 'outdated' && <Text variant='small'>{errorText(download.error)}</Text>}
-        <Text variant='small' color='muted'>
-          {download.syncedAt
-            ? t('sync.lastSync', { age: formatAge(download.syncedAt) })
-            : t('sync.neverSynced')}
-        </Text>
-      </Notice>
-      {warning && <Notice tone='warning' text={t(`sync.${warning}`)} />}
-    </Stack>
+    <Notice {...LOOKS[state]} text={summaryOf(status)} style={styles.notice}>
+      {progress && (
+        <ProgressBar
+          percent={(100 * progress.sent) / (progress.total || 1)}
+          label={t('sync.progress')}
+        />
+      )}
+      {state === 'outdated' && <Text variant='small'>{errorText(download.error)}</Text>}
+      <Text variant='small' color='muted'>
+        {download.syncedAt
+          ? t('sync.lastSync', { age: formatAge(download.syncedAt) })
+          : t('sync.neverSynced')}
+      </Text>
+    </Notice>
   );
 };
 
@@ -64,6 +59,7 @@ const SyncSheet = ({ onClose }) => {
   );
 
   const { state, entries, pause } = status;
+  const warning = useStorageWarning(entries.length + drafts.length);
   const main =
     state === 'signIn'
       ? { title: t('sync.signIn'), onPress: signOut }
@@ -97,6 +93,9 @@ const SyncSheet = ({ onClose }) => {
           <SyncRow entry={entry} nextTryAt={pause?.nextTryAt} onLeave={onClose} />
         )}
         ListHeaderComponent={<Overview status={status} />}
+        ListFooterComponent={
+          warning && <Notice tone='warning' text={t(`sync.${warning}`)} style={styles.notice} />
+        }
         contentContainerStyle={styles.list}
       />
     </Sheet>
@@ -105,7 +104,7 @@ const SyncSheet = ({ onClose }) => {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg },
-  overview: { paddingBottom: space.md },
+  notice: { marginBottom: space.md },
 });
 
 export default SyncSheet;

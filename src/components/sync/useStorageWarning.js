@@ -4,7 +4,7 @@ import { checkStorage } from '../../device/storageRisk';
 // About ten records with five photos each.
 const LOW_BYTES = 50_000_000;
 
-/** `lowSpace` or `notKept` while unsent work is at risk. It looks again when `count` changes. */
+/** `lowSpace`, or `notKept` while `count` unsent things are at risk. It looks again as they change. */
 const useStorageWarning = (count) => {
   const [warning, setWarning] = useState(null);
   useEffect(() => {
@@ -16,7 +16,7 @@ const useStorageWarning = (count) => {
       () => setWarning(null),
     );
   }, [count]);
-  return warning;
+  return warning === 'notKept' && count === 0 ? null : warning;
 };
 
 export default useStorageWarning;

@@ -51,6 +51,7 @@ export default {
   takeTheirsLoses: 'The changes that you have not sent are lost.',
   lowSpaceShort: 'This device is almost full',
   lowSpace: 'This device is almost full. Free some space, or new answers and photos may not save.',
+  notKeptShort: 'Install the app to keep your work safe',
   notKept:
     'This browser may clear unsent work when the device runs short of space. Install the app from the browser’s menu, and avoid private windows.',
   signOutQuestion: 'Sign out with unsent work?',

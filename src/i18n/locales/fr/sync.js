@@ -59,6 +59,7 @@ export default {
   lowSpaceShort: 'Cet appareil est presque plein',
   lowSpace:
     'Cet appareil est presque plein. Libérez de l’espace, sinon les nouvelles réponses et photos risquent de ne pas être enregistrées.',
+  notKeptShort: 'Installez l’application pour ne rien perdre',
   notKept:
     'Ce navigateur peut effacer le travail non envoyé si l’appareil manque d’espace. Installez l’application depuis le menu du navigateur et évitez la navigation privée.',
   signOutQuestion: 'Se déconnecter sans tout envoyer ?',
