@@ -75,7 +75,9 @@ journey('tasks come down at sign-in, and move while offline', async ({ app, serv
   const { team, field, path } = await setUp(server);
   await addTask(team, field, { title: 'Visit Kibera', formId: (await publishForm(team)).id });
   await app.signIn(field);
-  await app.see('Sync: Everything is sent');
+  await app.press('sync-status');
+  await app.see(/Last synced/);
+  await app.press('Close');
   await app.goOffline();
   await app.open(`${path}/activities`);
 

@@ -6,18 +6,19 @@ import { sizes, space, widths } from '../../themes';
 
 /** The outline as one list. A dragged row moves among its siblings, and takes its subtree along. */
 const DraggableOutline = ({ rows, header, renderRow, onMove }) => {
-  const [strayDrops, setStrayDrops] = useState(0);
+  // On a phone the list holds rows where a drag left them until their layout changes. A drop here
+  // may leave some in place, so each drop gives the rows new keys.
+  const [drops, setDrops] = useState(0);
 
   const drop = ({ from, to }) => {
+    setDrops(drops + 1);
     const position = positionAfterDrag(rows, from, to);
-    // The list leaves a row where it was dropped until its keys change, so it is made afresh.
-    if (position === rows[from].position) setStrayDrops(strayDrops + 1);
-    else onMove(rows[from], position);
+    if (position !== rows[from].position) onMove(rows[from], position);
   };
 
   return (
     <DragList
-      key={strayDrops}
+      keyOf={({ id }) => `${id} ${drops}`}
       items={rows}
       renderRow={renderRow}
       onMove={drop}
