@@ -1,6 +1,15 @@
 import { Buffer } from 'node:buffer';
 import { existsSync, mkdirSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  appendFile,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { phone } from '../phone';
 
@@ -36,6 +45,8 @@ export default {
   unlink: (file) => rm(file, { recursive: true }),
   readFile: (file) => readFile(file, 'base64'),
   writeFile: (file, base64) => writeFile(file, Buffer.from(base64, 'base64')),
+  appendFile: (file, base64) => appendFile(file, Buffer.from(base64, 'base64')),
+  getFSInfo: async () => ({ totalSpace: 16e9, freeSpace: phone.freeBytes ?? 4e9 }),
   readDir: async (folder) =>
     Promise.all((await readdir(folder)).map((name) => entryOf(path.join(folder, name)))),
 };
