@@ -16,6 +16,7 @@ import { notFound } from './errors.js';
 import { createMailer } from './mail/mailer.js';
 import { packagePath } from './package.js';
 
+const IDLE_CONNECTION_MS = 120_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 const prepareDataFolder = async ({ dataDir, photosDir }) => {
@@ -39,6 +40,8 @@ export const buildServer = async (settings) => {
     logger: { level: settings.logLevel, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy ? 1 : false,
+    // A slow upload may take as long as it needs, but not a silent one.
+    connectionTimeout: IDLE_CONNECTION_MS,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });

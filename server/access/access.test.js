@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import AjvCompiler from '@fastify/ajv-compiler';
 import { LOWEST_ROLE_FOR, ROLES } from '../../domain/roles.js';
 import {
   addTask,
@@ -67,7 +68,11 @@ const exampleOf = (schema, name) => {
 };
 
 /** A call for each filter that a route takes, or one call if it takes none. */
-const callsOf = (pattern, method, { parameters = [], requestBody, 'x-permission': permission }) => {
+const callsOf = (
+  pattern,
+  method,
+  { parameters = [], requestBody, responses, 'x-permission': permission },
+) => {
   const valueOf = (name) => exampleOf(parameters.find((one) => one.name === name).schema, name);
   const path = pattern.replace(/\{(\w+)\}/g, (_, name) =>
     name === 'id' ? ID_UNDER[pattern.split('/')[1]] : valueOf(name),
@@ -78,6 +83,7 @@ const callsOf = (pattern, method, { parameters = [], requestBody, 'x-permission'
   return queries.map((query) => ({
     route: `${method} ${pattern}`,
     permission,
+    replySchema: responses[200]?.content?.['application/json']?.schema,
     isAboutOrg:
       /^\/(orgs|portfolios)|orgId=|portfolioId=/.test(path + query) ||
       `${method} ${pattern}` === 'POST /projects',
@@ -170,6 +176,16 @@ test('each role is refused the routes above it', async () => {
   for (const role of ROLES) {
     const above = guarded.filter((call) => !allows(role, call));
     assert.deepEqual(await surprises(team[role], above, isForbidden), [], role);
+  }
+});
+
+test('what can be read fits the schema that describes it', async () => {
+  const compile = AjvCompiler()({}, { customOptions: { coerceTypes: false } });
+  for (const { route, request, replySchema } of calls) {
+    const { status, body } =
+      route.startsWith('GET') && replySchema ? await team.admin.send(...request) : {};
+    const fits = status === 200 && compile({ schema: replySchema });
+    if (fits) assert.ok(fits(body), `${route}: ${JSON.stringify(fits.errors)}`);
   }
 });
 

@@ -27,6 +27,7 @@ export const openPostgres = (connectionString) => {
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
   });
   // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
   pool.on('error', () => {});

@@ -57,7 +57,8 @@ export const rememberWrites = (app) => {
   app.addHook('preValidation', (request, reply, done) => {
     const { userId, method, url, body, headers } = request;
     const key = headers[HEADER];
-    if (key === undefined || !userId || method === 'GET') return done();
+    // A request under /auth/ holds a password, of which no quick hash may be kept.
+    if (key === undefined || !userId || method === 'GET' || url.startsWith('/auth/')) return done();
     if (!VALID_KEY.test(key)) return done(malformed('Idempotency-Key must be 1 to 200 characters'));
     const hash = createHash('sha256').update(JSON.stringify([method, url, body]));
     request.repeatable = { userId, key, requestHash: hash.digest('base64url'), reply };

@@ -38,7 +38,7 @@ const parseJson = (app) => {
   return (request, text, done) => {
     if (text === '') return done(null, undefined);
     return parse(request, text, (error, body) => {
-      if (error) return done(malformed('The body is not valid JSON'));
+      if (error) return done(malformed('The body is not valid JSON, or has a key "__proto__"'));
       return done(null, UNSTORABLE.test(text) ? JSON.parse(text, storable) : body);
     });
   };

@@ -1,5 +1,5 @@
 import { extname, join } from 'node:path';
-import { statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import serveFiles from '@fastify/static';
 import { anyone } from '../access/permissions.js';
 import { signupMode } from '../accounts/users.js';
@@ -10,8 +10,7 @@ import { packagePath, version } from '../package.js';
 const WEB_APP = packagePath('dist');
 const page = { config: anyone, schema: { hide: true } };
 
-const isBuilt = (path) =>
-  !path.includes('..') && statSync(join(WEB_APP, path), { throwIfNoEntry: false })?.isFile();
+const isBuilt = (path) => !path.includes('..') && existsSync(join(WEB_APP, path));
 
 /** Files under assets/ have their content's hash in their name, so they never change. */
 const sendWebApp = (request, reply) => {

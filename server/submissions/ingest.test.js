@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import {
   makeJpeg,
   publishForm,
@@ -106,6 +107,46 @@ test('many full batches at once are all stored', async () => {
   );
   await Promise.all(batches.map((items) => field.post('/submissions/batch', { items })));
   assert.deepEqual((await storedIds(form)).sort(), idsOf(batches.flat()).sort());
+});
+
+// Records from many people share their statements, so none may make those fail.
+test('no record, however odd, fails the batch that it is in', async () => {
+  const form = await publishForm(team);
+  const extremes = ['0000-01-01T00:00:00+23:59', '9999-12-31T23:59:59.9999999999-23:59'];
+  const anything = fc
+    .jsonValue({ stringUnit: 'binary', maxDepth: 2 })
+    .filter((value) => !JSON.stringify(value).includes('__proto__'));
+  const degrees = fc.double({ min: -90, max: 90, noNaN: true });
+  const place = fc.record({
+    lat: degrees,
+    lng: degrees,
+    accuracyM: fc.double({ min: 0 }),
+    lowAccuracyAccepted: fc.constant(true),
+  });
+  const answers = fc.record(
+    { village: fc.string({ unit: 'binary' }), place: fc.oneof(place, anything), photos: anything },
+    { requiredKeys: ['village'] },
+  );
+  const details = fc.record(
+    {
+      capturedAt: fc.constantFrom(...extremes),
+      formVersion: fc.constantFrom(1, 2 ** 31),
+      taskId: fc.uuid(),
+    },
+    { requiredKeys: [] },
+  );
+  const statuses = new Set();
+  for (const sample of fc.sample(fc.array(fc.tuple(answers, details), { minLength: 50 }), {
+    seed: 9,
+    numRuns: 10,
+  })) {
+    const items = sample.slice(0, 100).map((parts) => recordFor(form, ...parts));
+    for (const { status } of (await field.post('/submissions/batch', { items })).items)
+      statuses.add(status);
+  }
+  assert.deepEqual([...statuses].sort(), [201, 422]);
+  await officer.get(`/submissions.csv?formId=${form.id}&from=0000-01-01&to=9999-12-31`);
+  await officer.get(`/projects/${team.project.id}/map?formId=${form.id}&bbox=-1e-320,-90,180,90`);
 });
 
 test('a wrong clock is accepted and flagged', async () => {
