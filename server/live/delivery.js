@@ -33,11 +33,12 @@ export const deliver = async (io, db, { items, changes }) => {
   );
   for (const socket of listening) if (!live.has(socket.data.tokenId)) socket.disconnect(true);
 
-  for (const item of items) {
-    for (const socket of socketsOf(item.userId))
-      socket.emit('notification:new', describeItem(item));
+  const isHere = (userId) => adapter.rooms.has(userId);
+  for (const item of items.filter(({ userId }) => isHere(userId))) {
+    io.local.to(item.userId).emit('notification:new', describeItem(item));
   }
   for (const { change, userIds } of changes) {
-    for (const socket of userIds.flatMap(socketsOf)) socket.emit('submission:status', change);
+    // With no room named, socket.io would send to everyone.
+    if (userIds.some(isHere)) io.local.to(userIds).emit('submission:status', change);
   }
 };
