@@ -18,13 +18,18 @@ export const createSocket = ({ serverUrl, client }, clock) => {
 
   const renewIfRefused = () => {
     if (isClosed || socket.active) return;
+    // A 401 means that the session is over.
+    const renew = () =>
+      client.refresh().then(connect, (error) => error.status === 401 || renewIfRefused());
     cancelWait();
-    const wait = refusals && Math.min(FIRST_WAIT_MS * 2 ** refusals, LONGEST_WAIT_MS);
     refusals += 1;
-    cancelWait = clock.after(wait, () =>
-      // A 401 means that the session is over.
-      client.refresh().then(connect, (error) => error.status === 401 || renewIfRefused()),
-    );
+    // The first try needs no timer, since Android stops those in the background.
+    if (refusals === 1) renew();
+    else
+      cancelWait = clock.after(
+        Math.min(FIRST_WAIT_MS * 2 ** (refusals - 1), LONGEST_WAIT_MS),
+        renew,
+      );
   };
 
   const open = ({ io }) => {

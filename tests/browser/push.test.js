@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { eventually, journey } from '#journey';
+import { driveApp } from '../support/browser/app.js';
+import { publishForm, seedTeam, submit } from '../support/serverSeed.js';
+
+journey(
+  'two tabs both update, one without WebSockets, and share one push',
+  async ({ app, server }) => {
+    const team = await seedTeam(server);
+    const form = await publishForm(team);
+    await app.signIn(team.officer);
+    await app.open('inbox');
+
+    const page = await app.page.context().newPage();
+    await page.addInitScript(() => {
+      window.WebSocket = class Blocked extends WebSocket {
+        constructor(url) {
+          super(url.replace('transport=websocket', 'transport=blocked'));
+        }
+      };
+    });
+    const polled = page.waitForRequest(/transport=polling.*sid=/);
+    const other = await driveApp(page, server.url);
+    await other.open('inbox');
+    await polled;
+
+    for (const count of [1, 2]) {
+      await submit(team.field, form);
+      await Promise.all([app, other].map((tab) => tab.see(`${count} unread`)));
+    }
+    await eventually(async () => assert.equal((await app.pushes()).length, 2));
+    assert.equal(new Set((await app.pushes()).map(({ title, id }) => `${title} ${id}`)).size, 2);
+  },
+);
