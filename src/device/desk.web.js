@@ -1,7 +1,7 @@
 // Inputs stop their events from bubbling, so these listen on the way down.
-const listen = (type, listener) => {
-  window.addEventListener(type, listener, true);
-  return () => window.removeEventListener(type, listener, true);
+const listen = (target, type, listener) => {
+  target.addEventListener(type, listener, true);
+  return () => target.removeEventListener(type, listener, true);
 };
 
 /** Digits go by their place on the keyboard, since Shift and layouts change what they type. */
@@ -19,7 +19,7 @@ export const hasShortcuts = true;
 
 /** Runs `actions['Ctrl+Shift+Z']` and the like, outside dialogs. Returns a function that stops. */
 export const onShortcut = (actions) =>
-  listen('keydown', (event) => {
+  listen(window, 'keydown', (event) => {
     const name = nameOf(event);
     if (!Object.hasOwn(actions, name) || event.target.closest('[aria-modal]')) return;
     event.preventDefault();
@@ -27,9 +27,9 @@ export const onShortcut = (actions) =>
     actions[name]();
   });
 
-/** Hands over pasted lines or columns, which a one-line input would run together. */
-export const onPasteOfLines = (take) =>
-  listen('paste', (event) => {
+/** Hands over lines or columns pasted into a one-line input, which would run them together. */
+export const onPasteOfLines = (input, take) =>
+  listen(input, 'paste', (event) => {
     const text = event.clipboardData.getData('text/plain');
     if (!/[\t\r\n]/.test(text.trim())) return;
     event.preventDefault();
@@ -38,6 +38,6 @@ export const onPasteOfLines = (take) =>
 
 /** Has the browser ask before it closes or reloads the page, when `shouldAsk()` is true. */
 export const onWindowClose = (shouldAsk) =>
-  listen('beforeunload', (event) => {
+  listen(window, 'beforeunload', (event) => {
     if (shouldAsk()) event.preventDefault();
   });

@@ -1,27 +1,23 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { updateOption } from '../../../../domain/forms/editing/options';
-import { readPastedOptions } from '../../../../domain/forms/editing/pastedText';
 import Inline from '../../../components/Inline';
 import TextField from '../../../components/TextField';
 import { onPasteOfLines } from '../../../device/desk';
 import { t } from '../../../i18n';
 import { useEditor, useFocusTarget } from '../state/editorHooks';
-import { backOutOfOption, pasteOptions, submitOption } from './optionCommands';
+import { backOutOfOption, pasteIntoOption, submitOption } from './optionCommands';
 import OptionMenu from './OptionMenu';
 
 /** One option: what people read, and what is stored. Lines pasted into it become options. */
-const OptionRow = ({ id, row, number, isRepeat, mayExclude, focused, onFocusChange }) => {
+const OptionRow = ({ id, row, number, isRepeat, mayExclude, onFocusChange }) => {
   const editor = useEditor();
   const labelInput = useFocusTarget('options', row.id);
 
-  useEffect(() => {
-    if (!focused) return undefined;
-    return onPasteOfLines((text) => {
-      const problem = pasteOptions(editor, id, readPastedOptions(text), row.id);
-      if (problem) editor.refuse(problem);
-    });
-  }, [editor, id, row.id, focused]);
+  useEffect(
+    () => onPasteOfLines(labelInput.current, (text) => pasteIntoOption(editor, id, row.id, text)),
+    [editor, id, row.id, labelInput],
+  );
 
   const inputFor = (name) => ({
     value: row[name],

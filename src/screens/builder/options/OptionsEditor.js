@@ -33,7 +33,7 @@ const OptionsEditor = ({ id }) => {
       {page.shown.map(({ row, number }) => (
         <OptionRow
           key={row.id}
-          focused={row.id === focusedId}
+
           onFocusChange={setFocusedId}
           {...{ id, row, number, mayExclude }}
           isRepeat={repeats.has(row.value.trim())}

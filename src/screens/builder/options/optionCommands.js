@@ -5,6 +5,7 @@ import {
   addOtherSpecify,
   removeOption,
 } from '../../../../domain/forms/editing/options';
+import { readPastedOptions } from '../../../../domain/forms/editing/pastedText';
 import { MAX_OPTIONS } from '../../../../domain/limits';
 import { toast } from '../../../components/toast';
 import { t } from '../../../i18n';
@@ -50,10 +51,18 @@ export const backOutOfOption = (editor, id, optionId) => {
 };
 
 /** Adds many options, or returns the limit that they would pass. */
-export const pasteOptions = (editor, id, entries, afterOptionId) =>
+export const pasteOptions = (editor, id, entries, afterOptionId, view) =>
   entries.length > MAX_OPTIONS
     ? { code: 'tooManyOptions', params: { limit: MAX_OPTIONS } }
-    : editor.tryEdit((draft) => addOptions(draft, id, entries, afterOptionId));
+    : editor.tryEdit((draft) => addOptions(draft, id, entries, afterOptionId), view);
+
+/** Adds pasted lines after an option, and leaves the cursor in the last of them. */
+export const pasteIntoOption = (editor, id, optionId, text) => {
+  const entries = readPastedOptions(text);
+  const focus = atOption(newIdIn(editor.getState().draft, entries.length - 1));
+  const problem = pasteOptions(editor, id, entries, optionId, { focus });
+  if (problem) editor.refuse(problem);
+};
 
 export const addOther = (editor, id) => {
   const wording = { option: t('builder.options.other'), question: t('builder.options.specify') };
