@@ -1,7 +1,9 @@
+import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
+import { trimIcons } from './scripts/trim-icons.js';
 
 /**
  * Runs the worklets Babel plugin, without which dragging silently does nothing. Babel is slow,
@@ -42,6 +44,23 @@ const dragInScrolledLists = () => ({
   },
 });
 
+/** Empties files that export one function each, which the app never calls but a bundler must keep. */
+const leaveOut = (files, exportOf) => ({
+  name: 'leave-out',
+  apply: 'build',
+  load: { filter: { id: files }, handler: (id) => `export const ${exportOf(id)} = undefined;` },
+});
+
+const leaveOutUnused = () => [
+  // Intl formats our numbers and dates. These would bring bignumber.js and much of lodash.
+  leaveOut(
+    /i18n-js\/.*\/helpers\/(\w*[nN]umber\w*|expandRoundMode|strftime|timeAgoInWords)\.js$/,
+    (id) => path.basename(id, '.js'),
+  ),
+  // This serves icon fonts loaded at run time, and its require() keeps all of react-native-web.
+  leaveOut(/vector-icons\/common\/.*\/asset-registry\.js$/, () => 'getAssetByID'),
+];
+
 /** Makes the app installable, and writes the service worker that opens it with no network. */
 const offline = () =>
   VitePWA({
@@ -72,7 +91,7 @@ const offline = () =>
 export default defineConfig({
   base: '/app/',
   cacheDir: '.cache/vite',
-  plugins: [rnw(), dragInScrolledLists(), worklets(), offline()],
+  plugins: [rnw(), dragInScrolledLists(), worklets(), trimIcons(), leaveOutUnused(), offline()],
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,

@@ -7,6 +7,7 @@ const ROOT_FILES = [
   'index.html',
   'index.web.js',
   'package-lock.json',
+  'scripts/trim-icons.js',
   'vite.config.js',
 ];
 

@@ -1,6 +1,6 @@
 import { FREQUENCIES, isCalendarDate, periodStartOf } from '../calendar.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
-import { buildsUp } from './progress.js';
+import { buildsUp } from './periodValues.js';
 
 export const MAX_INDICATORS = 500;
 // Up to here, every whole number is exact in JSON.

@@ -1,5 +1,6 @@
 import BigNumber from 'bignumber.js';
 import { daysBetween, periodStartOf } from '../calendar.js';
+import { buildsUp, byPeriod } from './periodValues.js';
 
 const MAX_PERCENT_SHOWN = 150;
 const LOWEST_PACE_FOR = { on_track: 90, at_risk: 60 };
@@ -7,12 +8,6 @@ const LOWEST_PACE_FOR = { on_track: 90, at_risk: 60 };
 const RECENT_PERIODS = 3;
 
 const clamp = (number, min, max) => Math.min(Math.max(number, min), max);
-
-/** Sorts period values, oldest first. */
-export const byPeriod = (a, b) => (a.periodStart < b.periodStart ? -1 : 1);
-
-/** Whether period values build up as submissions come in, and so are low until the period ends. */
-export const buildsUp = ({ source, aggregation }) => source === 'form' && aggregation !== 'average';
 
 /** All that progress needs from an indicator's values (oldest first), small enough to store. */
 export const summarise = (values) => ({

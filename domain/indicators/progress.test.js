@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../calendar.js';
+import { byPeriod } from './periodValues.js';
 import {
-  byPeriod,
   summaryAfter,
   meanPercent,
   progressOf,

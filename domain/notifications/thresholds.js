@@ -1,5 +1,5 @@
 import { addPeriods, periodStartOf } from '../calendar.js';
-import { buildsUp } from '../indicators/progress.js';
+import { buildsUp } from '../indicators/periodValues.js';
 
 /** Null means that there is no value, which is not the same as 0. */
 const isUnder = ({ threshold }, value) => threshold !== null && value !== null && value < threshold;

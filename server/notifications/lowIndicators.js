@@ -1,5 +1,5 @@
 import { periodEndOf, todayOf } from '../../domain/calendar.js';
-import { buildsUp } from '../../domain/indicators/progress.js';
+import { buildsUp } from '../../domain/indicators/periodValues.js';
 import { recipientsOf } from '../../domain/notifications/recipients.js';
 import { activeRules } from '../../domain/notifications/rules.js';
 import {

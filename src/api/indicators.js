@@ -1,5 +1,5 @@
 import { countsTheSame } from '../../domain/indicators/definition';
-import { byPeriod } from '../../domain/indicators/progress';
+import { byPeriod } from '../../domain/indicators/periodValues';
 import { startingAs } from './logframe';
 import { eachChange } from './previews';
 
