@@ -32,15 +32,22 @@ const NEAREST = new Map(
   }),
 );
 
-const NOT_ASCII = /[^ -~]/g;
+const foldedLetters = new Map([['-', ' ']]);
+
+/** Thousands of names are made of a few dozen letters, so each letter is worked out once. */
+const foldLetter = (letter) => {
+  if (!foldedLetters.has(letter)) {
+    const bases = Array.from(letter.normalize('NFKD').toLowerCase().replace(MARKS, ''));
+    const folded = plainText(bases.map((base) => NEAREST.get(base) ?? base).join(''));
+    foldedLetters.set(letter, /\s/.test(letter) ? ' ' : folded);
+  }
+  return foldedLetters.get(letter);
+};
 
 /** Text as a search compares it: without case, accents, hyphens or spare spaces. */
 export const foldForSearch = (text) =>
-  plainText(
-    text
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(MARKS, '')
-      .replace(/-/g, ' ')
-      .replace(NOT_ASCII, (letter) => NEAREST.get(letter) ?? letter),
-  );
+  text
+    .toLowerCase()
+    .replace(/[^ -,.-~]/gu, foldLetter)
+    .replace(/ {2,}/g, ' ')
+    .trim();

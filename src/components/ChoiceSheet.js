@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import useSearch from '../hooks/useSearch';
 import { t } from '../i18n';
@@ -9,13 +10,16 @@ import SearchBox from './SearchBox';
 import Sheet from './Sheet';
 
 const labelOf = (option) => option.label;
+// Each key then rewords the rows on screen, which is far quicker than replacing them.
+const positionOf = (_, index) => String(index);
 
 /**
  * Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first.
  * With `multiple`, `value` is a list, `onChange` gets each option tapped, and the sheet stays open.
  */
 const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => {
-  const { query, setQuery, found } = useSearch(options, labelOf);
+  const { query, setQuery, found } = useSearch(options, labelOf, { picker: true });
+  const list = useRef();
   const choose = (option) => {
     if (!multiple) onClose();
     onChange(option.value);
@@ -30,17 +34,21 @@ const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => 
     >
       <SearchBox
         value={query}
-        onChangeText={setQuery}
+        onChangeText={(text) => {
+          setQuery(text);
+          list.current.scrollToOffset({ offset: 0, animated: false });
+        }}
         onSubmitEditing={() => found.length > 0 && choose(found[0])}
         autoFocus
         style={styles.search}
       />
       <FlatList
         data={found}
-        keyExtractor={(option) => String(option.value)}
+        ref={list}
+        keyExtractor={positionOf}
         keyboardShouldPersistTaps='handled'
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={2}
         contentContainerStyle={styles.list}
         ListEmptyComponent={<EmptyState icon='search-off' text={t('common.noMatches')} />}
         renderItem={({ item }) => (

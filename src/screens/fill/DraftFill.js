@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import { confirm } from '../../components/confirm';
@@ -7,27 +7,38 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errorText';
+import useDraftStore from '../../redux/useDraftStore';
 import { space } from '../../themes';
 import DraftNotices from './DraftNotices';
 import Filler from './form/Filler';
-import useDraftKeeping from './useDraftKeeping';
+import { keepDraft } from './keepDraft';
 
 const STATUS_TEXTS = { saving: 'fill.saving', saved: 'fill.draftSaved', failed: 'fill.notSaved' };
 
-/** Fills one draft, saving every change. A new one calls `onTouched` before its first write, and `onStored` after. */
+/** It changes twice per answer, so it draws apart from the page. */
+const SaveState = ({ keeper }) => {
+  const state = useSyncExternalStore(keeper.subscribe, keeper.state);
+  return t(STATUS_TEXTS[state] ?? 'fill.savedAsYouGo');
+};
+
+/** Fills one draft, saving every change. */
 const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, onSubmitted }) => {
   const navigation = useNavigation();
   const [draft] = useState(given);
-  const { status, save, openCamera, submit } = useDraftKeeping({
-    draft,
-    form,
-    onTouched,
-    onStored,
-  });
-  const hasFailed = status.state === 'failed';
-  const isGone = status.error?.code === 'draftGone';
+  const store = useDraftStore();
+  const [keeper] = useState(() => keepDraft({ store, draft, form, onTouched, onStored }));
+  const { save, openCamera, submit, close } = keeper;
+  const failure = useSyncExternalStore(keeper.subscribe, keeper.failure);
+  const isGone = failure?.code === 'draftGone';
 
-  usePreventRemove(hasFailed && !isGone, async ({ data }) => {
+  useEffect(
+    () => () => {
+      close().catch(() => {});
+    },
+    [close],
+  );
+
+  usePreventRemove(Boolean(failure) && !isGone, async ({ data }) => {
     const agreed = await confirm({
       title: t('fill.leaveUnsaved'),
       message: t('fill.leaveUnsavedMessage'),
@@ -47,15 +58,11 @@ const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, on
   );
 
   return (
-    <Page
-      title={draft.formName}
-      subtitle={status.state && t(STATUS_TEXTS[status.state])}
-      scroll={false}
-    >
-      {hasFailed && (
+    <Page title={draft.formName} subtitle={<SaveState keeper={keeper} />} scroll={false}>
+      {failure && (
         <Notice
           tone='error'
-          text={isGone ? t('fill.draftGone') : `${t('fill.saveFailed')} ${errorText(status.error)}`}
+          text={isGone ? t('fill.draftGone') : `${t('fill.saveFailed')} ${errorText(failure)}`}
           style={styles.failure}
         >
           {!isGone && (

@@ -23,6 +23,7 @@ export default {
   tapToChange: 'Tap an answer to change it.',
   noQuestions: 'This form has no questions to show.',
 
+  savedAsYouGo: 'Answers are kept as you go',
   saving: 'Saving…',
   draftSaved: 'Draft saved',
   notSaved: 'Not saved',

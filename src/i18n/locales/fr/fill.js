@@ -63,6 +63,7 @@ export default {
   tapToChange: 'Touchez une réponse pour la modifier.',
   noQuestions: 'Ce formulaire n’a aucune question à afficher.',
 
+  savedAsYouGo: 'Réponses gardées au fil de la saisie',
   saving: 'Enregistrement…',
   draftSaved: 'Brouillon enregistré',
   notSaved: 'Non enregistré',

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { photosOf } from '../../../../domain/answers/derive';
 import { answerTo } from '../../../../domain/answers/values';
@@ -8,6 +8,9 @@ import Text from '../../../components/Text';
 import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';
 import { pageTitle } from './pageTitle';
+
+/** Enough to fill a screen. The rest of a page is drawn just after it shows. */
+const FIRST_DRAWN = 7;
 
 /** One page of questions. It scrolls to the question of each new visit. */
 const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
@@ -36,6 +39,9 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
       type === 'photo' && { isSubmissionFull: photosOf({ fields }, answers).length >= MAX_PHOTOS }
     );
   };
+  const isWhole = useDeferredValue(true, false);
+  const visited = page.fields.findIndex(({ key }) => key === visit.place);
+  const drawn = isWhole ? page.fields : page.fields.slice(0, Math.max(visited, 0) + FIRST_DRAWN);
   const title = pageTitle(page);
   const position = t('fill.pageOf', { number: pages.indexOf(page) + 1, total: pages.length });
 
@@ -56,7 +62,7 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
           ) : null}
         </View>
         <View style={styles.questions}>
-          {page.fields.map((field) => (
+          {drawn.map((field) => (
             <Question
               key={field.key}
               field={field}

@@ -1,14 +1,19 @@
-import { useEffect, useState } from 'react';
 import { isBlank } from '../../../domain/answers/values';
 import { takePhoto } from '../../device/camera';
 import { remove } from '../../device/photoFiles';
-import useDraftStore from '../../redux/useDraftStore';
 import { photoNamesIn } from '../../services/drafts';
+import { createSignal } from '../../services/signal';
 import { createAutosave } from './createAutosave';
 
 const isEmpty = ({ answers }) => Object.values(answers).every(isBlank);
 
-const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
+/**
+ * The storage side of a draft on screen. A new draft calls `onTouched` before its first write, and
+ * `onStored` after it.
+ */
+export const keepDraft = ({ store, draft, form, onTouched, onStored }) => {
+  const changed = createSignal();
+  let status = { state: draft.updatedAt && 'saved' };
   let isStored = Boolean(draft.updatedAt);
   let isSubmitted = false;
   let hasAnswers = !isEmpty(draft);
@@ -25,16 +30,21 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
   const autosave = createAutosave({
     draft,
     save,
-    onStatus: (status) => {
-      const isCurrent = status.state === 'saved';
+    onStatus: (next) => {
+      const isCurrent = next.state === 'saved';
       if (!isStored) (isCurrent ? onStored : onTouched)();
       isStored ||= isCurrent;
       // A failure stays in view until a write works.
-      onStatus((shown) => (shown.state === 'failed' && status.state === 'saving' ? shown : status));
+      if (status.state !== 'failed' || next.state !== 'saving') status = next;
+      changed.emit();
     },
   });
 
   return {
+    subscribe: changed.subscribe,
+    state: () => status.state,
+    failure: () => status.error,
+
     /** Turning the pages of an untouched form leaves no draft behind. */
     save: (change) => {
       hasAnswers ||= !isEmpty({ ...autosave.current(), ...change });
@@ -66,19 +76,3 @@ const keepDraft = ({ store, draft, form, onTouched, onStored, onStatus }) => {
     },
   };
 };
-
-/** The storage side of a draft on screen: its `status`, and `save`, `openCamera` and `submit`. */
-const useDraftKeeping = ({ draft, form, onTouched, onStored }) => {
-  const store = useDraftStore();
-  const [status, onStatus] = useState({ state: draft.updatedAt && 'saved' });
-  const [keeper] = useState(() => keepDraft({ store, draft, form, onTouched, onStored, onStatus }));
-  useEffect(
-    () => () => {
-      keeper.close().catch(() => {});
-    },
-    [keeper],
-  );
-  return { status, ...keeper };
-};
-
-export default useDraftKeeping;
