@@ -5,7 +5,7 @@ import { findRow } from '../db/rows.js';
 import { createVersionCache } from '../forms/versions.js';
 import * as is from '../http/schemas.js';
 import { correctSubmission } from './correction.js';
-import { describeSubmission } from './describe.js';
+import { submissionJson } from './describe.js';
 import { createIngest } from './ingest.js';
 import { listSubmissions, readSubmission } from './reading.js';
 import { DECISIONS, reviewSubmissions } from './review.js';
@@ -40,8 +40,8 @@ export default async (app) => {
     handler: async ({ userId, body }, reply) => {
       const [outcome] = await ingest(userId, [body]);
       if (outcome.refusal) throw outcome.refusal;
-      reply.code(outcome.status);
-      return describeSubmission(outcome.row);
+      reply.code(outcome.status).type('application/json');
+      return submissionJson(outcome.row);
     },
   });
 
@@ -85,7 +85,10 @@ export default async (app) => {
       querystring: is.listQuery({ projectId: is.id, onMap: is.flag, ...filters }),
       response: { 200: is.pageOf(submission) },
     },
-    handler: ({ userId, query }) => listSubmissions(app.db, userId, query),
+    handler: ({ userId, query }, reply) => {
+      reply.type('application/json');
+      return listSubmissions(app.db, userId, query);
+    },
   });
 
   app.get('/submissions/:id', {
