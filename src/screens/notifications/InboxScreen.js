@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
 import useRead from '../../redux/useRead';
 import useWrite from '../../redux/useWrite';
+import { space } from '../../themes';
 import InboxRow from './InboxRow';
 import PushNotice from './PushNotice';
 import useOpenItem from './useOpenItem';
@@ -72,6 +73,6 @@ const InboxScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({ markAll: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({ markAll: { alignSelf: 'flex-end', marginRight: space.sm } });
 
 export default InboxScreen;
