@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import SyncSheetHost from '../components/sync/SyncSheetHost';
 import { applyLanguage } from '../i18n';
 import usePreferences from '../redux/usePreferences';
 import ReturnFromCamera from '../screens/fill/ReturnFromCamera';
@@ -25,6 +26,7 @@ const AppNavigator = () => {
       onStateChange={(state) => Object.assign(place, { state })}
     >
       <RootStack />
+      <SyncSheetHost />
       <ReturnFromCamera />
       <LiveUpdates />
     </NavigationContainer>

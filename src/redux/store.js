@@ -4,6 +4,7 @@ import { storage } from '../device/storage';
 import preferences from './preferences';
 import { reads } from './reads';
 import session from './session';
+import syncSheet from './syncSheet';
 
 // After its default timeout redux-persist would overwrite the stored state with an empty one.
 const PERSISTED = { key: 'app', storage, whitelist: ['session', 'preferences'], timeout: 0 };
@@ -11,7 +12,7 @@ const PERSISTED = { key: 'app', storage, whitelist: ['session', 'preferences'], 
 /** The store. It persists the sign-in and preferences only: unsent work has safer keeping. */
 export const createStore = () => {
   const store = configureStore({
-    reducer: persistReducer(PERSISTED, combineSlices(session, preferences, reads)),
+    reducer: persistReducer(PERSISTED, combineSlices(session, preferences, syncSheet, reads)),
     // Both checks walk the whole state on every action, which stalls on a large form.
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(reads.middleware),

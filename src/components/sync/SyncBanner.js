@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { t } from '../../i18n';
+import { syncSheetOpened } from '../../redux/syncSheet';
 import useAccount from '../../redux/useAccount';
 import useSession from '../../redux/useSession';
 import useSyncStatus from '../../redux/useSyncStatus';
@@ -11,7 +13,6 @@ import Text from '../Text';
 import { toastError } from '../toast';
 import Touchable from '../Touchable';
 import { LOOKS, summaryOf } from './summary';
-import SyncSheet from './SyncSheet';
 import useStorageWarning from './useStorageWarning';
 
 // A save that goes through at once must not make the page jump.
@@ -35,7 +36,7 @@ const Banner = () => {
   const status = useSyncStatus();
   const isWorthShowing = useIsWorthShowing(status);
   const warning = useStorageWarning(status.entries.length);
-  const [isOpen, setOpen] = useState(false);
+  const dispatch = useDispatch();
 
   const { state, needAttention } = status;
   const { icon, tone } = isWorthShowing ? LOOKS[state] : { icon: 'storage', tone: 'warning' };
@@ -52,26 +53,22 @@ const Banner = () => {
       ? { title: t('sync.signIn'), onPress: signOut }
       : { title: t('common.retry'), onPress: () => account.syncNow().catch(toastError) };
 
+  if (!headline) return null;
   return (
-    <>
-      {headline && (
-        <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} testID='sync-banner'>
-          <Touchable
-            label={[headline, ...notes].join(', ')}
-            style={styles.main}
-            onPress={() => setOpen(true)}
-          >
-            <Icon name={icon} size={20} color={tones[tone].color} />
-            <View style={styles.words} aria-live='polite'>
-              <Text variant='small'>{headline}</Text>
-              {notes.length > 0 && <Text variant='caption'>{notes.join(' · ')}</Text>}
-            </View>
-          </Touchable>
-          {isWorthShowing && state !== 'sending' && <Button kind='plain' compact {...action} />}
+    <View style={[styles.banner, { backgroundColor: tones[tone].tint }]} testID='sync-banner'>
+      <Touchable
+        label={[headline, ...notes].join(', ')}
+        style={styles.main}
+        onPress={() => dispatch(syncSheetOpened())}
+      >
+        <Icon name={icon} size={20} color={tones[tone].color} />
+        <View style={styles.words} aria-live='polite'>
+          <Text variant='small'>{headline}</Text>
+          {notes.length > 0 && <Text variant='caption'>{notes.join(' · ')}</Text>}
         </View>
-      )}
-      {isOpen && <SyncSheet onClose={() => setOpen(false)} />}
-    </>
+      </Touchable>
+      {isWorthShowing && state !== 'sending' && <Button kind='plain' compact {...action} />}
+    </View>
   );
 };
 

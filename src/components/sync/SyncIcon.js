@@ -1,24 +1,21 @@
-import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { t } from '../../i18n';
+import { syncSheetOpened } from '../../redux/syncSheet';
 import useAccount from '../../redux/useAccount';
 import useSyncStatus from '../../redux/useSyncStatus';
 import IconButton from '../IconButton';
 import { LOOKS, summaryOf } from './summary';
-import SyncSheet from './SyncSheet';
 
 const StatusButton = () => {
   const status = useSyncStatus();
-  const [isOpen, setOpen] = useState(false);
+  const dispatch = useDispatch();
   return (
-    <>
-      <IconButton
-        icon={LOOKS[status.state].icon}
-        label={t('sync.statusIs', { status: summaryOf(status) })}
-        testID='sync-status'
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <SyncSheet onClose={() => setOpen(false)} />}
-    </>
+    <IconButton
+      icon={LOOKS[status.state].icon}
+      label={t('sync.statusIs', { status: summaryOf(status) })}
+      testID='sync-status'
+      onPress={() => dispatch(syncSheetOpened())}
+    />
   );
 };
 
