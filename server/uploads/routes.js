@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { signedIn } from '../access/permissions.js';
@@ -7,7 +6,7 @@ import { breaksRule, forbidden, notFound } from '../errors.js';
 import { readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
 import { imageTypeOf } from './imageType.js';
-import { photoPath, savePhoto } from './photoFolder.js';
+import { photoIdOf, photoPath, savePhoto } from './photoFolder.js';
 import { maySeeUpload, recordUploads, urlOfUpload } from './queries.js';
 
 export default async (app) => {
@@ -28,7 +27,7 @@ export default async (app) => {
       if (!contentType) {
         throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
       }
-      const id = createHash('sha256').update(userId).update(bytes).digest('hex');
+      const id = photoIdOf(userId, bytes);
       await savePhoto(settings.photosDir, id, bytes);
       await recordUpload({ id, userId, contentType, uploadedAt: now() });
       reply.code(201);
