@@ -1,10 +1,9 @@
 import { createHash } from 'node:crypto';
-import { now } from '../db/rows.js';
+import { insertRows, now } from '../db/rows.js';
 import { conflict, malformed } from '../errors.js';
 
 const HEADER = 'idempotency-key';
 const VALID_KEY = /^[\x20-\x7e]{1,200}$/;
-const REMEMBERED_MS = 180 * 86_400_000;
 
 const findEarlier = (db, { userId, key }) =>
   db
@@ -13,12 +12,6 @@ const findEarlier = (db, { userId, key }) =>
     .where('userId', '=', userId)
     .where('key', '=', key)
     .executeTakeFirst();
-
-const remember = async (trx, row) => {
-  const tooOld = new Date(Date.now() - REMEMBERED_MS).toISOString();
-  await trx.deleteFrom('rememberedWrites').where('createdAt', '<', tooOld).execute();
-  await trx.insertInto('rememberedWrites').values(row).execute();
-};
 
 /**
  * The first reply to a refused request whose key was used before. A repeat can be refused at any
@@ -49,7 +42,7 @@ export const rememberWrites = (app) => {
       if (await findEarlier(trx, identity)) throw conflict('repeated', 'This was already done');
       const result = await work(trx);
       const outcome = { status: reply.statusCode, reply: JSON.stringify(result ?? {}) };
-      await remember(trx, { ...identity, ...outcome, createdAt: now() });
+      await insertRows(trx, 'rememberedWrites', [{ ...identity, ...outcome, createdAt: now() }]);
       return result;
     });
   });

@@ -1,8 +1,9 @@
+import { repeatWhileServing } from '../upkeep/repeat.js';
 import { readAudiences } from './audience.js';
 import { tellOfDueTasks } from './dueTasks.js';
 import { tellOfFinishedPeriods } from './lowIndicators.js';
 
-const EVERY_MS = 5 * 60_000;
+const SCHEDULE = { name: 'notification sweep', everyMs: 5 * 60_000 };
 
 /** Fires a project's rules that wait on the calendar. Running it again repeats nothing. */
 export const sweepProject = async (trx, projectId) => {
@@ -12,31 +13,11 @@ export const sweepProject = async (trx, projectId) => {
 };
 
 /** Sweeps every project that has rules, at start-up and every five minutes. */
-export const sweepRegularly = (app) => {
-  let isClosed = false;
-  let timer;
-  let running;
-  const report = ({ code, stack }) => app.log.error({ code, stack }, 'notification sweep failed');
-
-  // One write for each project, so that requests get their turn and a failure stays with its own.
-  const sweepAll = async () => {
+export const sweepRegularly = (app) =>
+  repeatWhileServing(app, SCHEDULE, async ({ isClosing, report }) => {
     const lists = await app.db.selectFrom('ruleLists').select('projectId').execute();
+    // One write for each project, so that requests get their turn and a failure stays with its own.
     for (const { projectId } of lists) {
-      if (!isClosed) await app.store.write((trx) => sweepProject(trx, projectId)).catch(report);
+      if (!isClosing()) await app.store.write((trx) => sweepProject(trx, projectId)).catch(report);
     }
-  };
-  const run = () => {
-    running = sweepAll()
-      .catch(report)
-      .then(() => {
-        if (!isClosed) timer = setTimeout(run, EVERY_MS).unref();
-      });
-  };
-
-  app.addHook('onListen', async () => run());
-  app.addHook('preClose', async () => {
-    isClosed = true;
-    clearTimeout(timer);
-    await running;
   });
-};
