@@ -15,6 +15,7 @@ import { serveLiveUpdates } from './live/sockets.js';
 import { notFound } from './errors.js';
 import { createMailer } from './mail/mailer.js';
 import { packagePath } from './package.js';
+import { clearRegularly } from './upkeep/clearing.js';
 
 const IDLE_CONNECTION_MS = 120_000;
 const SHUTDOWN_GRACE_MS = 5000;
@@ -39,7 +40,8 @@ export const buildServer = async (settings) => {
   const app = Fastify({
     logger: { level: settings.logLevel, stream: process.stderr },
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: settings.trustProxy ? 1 : false,
+    // Only the nearest hop: a caller can write anything further along X-Forwarded-For.
+    trustProxy: settings.trustProxy && ((address, hop) => hop === 0),
     // A slow upload may take as long as it needs, but not a silent one.
     connectionTimeout: IDLE_CONNECTION_MS,
     return503OnClosing: false,
@@ -70,6 +72,7 @@ export const buildServer = async (settings) => {
     dirNameRoutePrefix: false,
   });
   await serveLiveUpdates(app);
+  clearRegularly(app);
   return app;
 };
 

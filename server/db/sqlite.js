@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
@@ -26,8 +27,19 @@ const adapt = (statement) => {
   return { reader: true, all: (values) => statement.all(bindable(values)).map(toRow) };
 };
 
+/** SQLite goes on committing to a file that was deleted or replaced, where nobody will find it. */
+const guardFiles = (file) => {
+  const identityOf = (path) => statSync(path, { bigint: true, throwIfNoEntry: false })?.ino;
+  const opened = [file, `${file}-wal`].map((path) => [path, identityOf(path)]);
+  return () => {
+    if (opened.every(([path, identity]) => identityOf(path) === identity)) return;
+    const error = new Error(`${file} has been moved, deleted or replaced`);
+    throw Object.assign(error, { code: 'SQLITE_READONLY_DBMOVED' });
+  };
+};
+
 /** The connection as Kysely uses it, with each statement compiled once. */
-const forKysely = (connection) => {
+const forKysely = (connection, beforeTransaction) => {
   const statements = new LruMap(KEPT_STATEMENTS);
   return {
     get inTransaction() {
@@ -35,6 +47,7 @@ const forKysely = (connection) => {
     },
     close: () => connection.close(),
     prepare: (sql) => {
+      if (sql === 'begin') beforeTransaction?.();
       let statement = statements.get(sql);
       if (!statement) {
         // A plain "begin" fails, without waiting, if another process writes before it does.
@@ -46,8 +59,8 @@ const forKysely = (connection) => {
   };
 };
 
-const kyselyOn = (connection) => {
-  const dialect = new SqliteDialect({ database: forKysely(connection) });
+const kyselyOn = (connection, beforeTransaction) => {
+  const dialect = new SqliteDialect({ database: forKysely(connection, beforeTransaction) });
   // SQLite can roll back a half-made migration, though Kysely assumes that it cannot.
   dialect.createAdapter = () =>
     Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
@@ -65,10 +78,12 @@ export const openSqlite = (file) => {
   writing.pragma('temp_store = MEMORY');
   // Most commits rewrite the same few pages, so a longer log has fewer to copy back per commit.
   writing.pragma('wal_autocheckpoint = 4000');
+  // The first read makes the log file.
+  writing.pragma('schema_version');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
   return {
     reader: kyselyOn(reading),
-    writer: kyselyOn(writing),
+    writer: kyselyOn(writing, guardFiles(file)),
     excludeOtherWriters: () => {},
     close: () => {
       reading.close();
