@@ -28,7 +28,7 @@ const moveTitle = (from, to) => t(`tasks.move.${from === 'blocked' ? 'resume' : 
 const TaskRow = ({ task, nodes, today, onEdit }) => {
   const editable = useProject().allows('editTasks');
   const wide = useIsWide();
-  const { mayMove, move, fill, remove } = useTaskActions(task);
+  const { mayMove, move, isMoving, fill, remove } = useTaskActions(task);
   const node = nodes?.get(task.nodeId);
   const button = (title, props) => (
     <Button
@@ -67,6 +67,7 @@ const TaskRow = ({ task, nodes, today, onEdit }) => {
             {movesFrom(task.status).map((status) =>
               button(moveTitle(task.status, status), {
                 kind: status === 'blocked' ? 'plain' : 'outlined',
+                disabled: isMoving,
                 onPress: () => move(status),
               }),
             )}

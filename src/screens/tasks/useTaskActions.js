@@ -17,7 +17,7 @@ const useTaskActions = (task) => {
   const navigation = useNavigation();
   const change = useWrite(changeTask);
   const erase = useWrite(deleteTask);
-  const { run: move } = useAttempt((status) =>
+  const { run: move, busy: isMoving } = useAttempt((status) =>
     change({ id, projectId, title, changes: { status } }).catch(toastError),
   );
 
@@ -33,6 +33,7 @@ const useTaskActions = (task) => {
   return {
     mayMove: mayMoveTask(task, user.id, project.role),
     move,
+    isMoving,
     remove,
     fill: () => navigation.navigate('Fill', { projectId, formId, taskId: id }),
   };
