@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { filesUnder, inProject, remakeWhenChanged, ROOT } from './project.js';
 
 const ROOT_FILES = [
@@ -11,6 +12,10 @@ const ROOT_FILES = [
   'vite.config.js',
 ];
 
+// npm hands --global on to the install that prepares a git URL, which then gets no build tools.
+const GLOBAL_FROM_GIT = `npm cannot build a git URL during a global install. Use two steps:
+  npm pack GIT_URL && npm install --global ./fieldframe-*.tgz`;
+
 /** Builds the web app into dist/, unless dist/ already matches the sources. */
 export const buildWeb = () =>
   remakeWhenChanged({
@@ -19,6 +24,9 @@ export const buildWeb = () =>
     ),
     stamp: 'dist/.sources',
     make: async () => {
+      if (process.env.npm_config_global === 'true' && !existsSync(inProject('node_modules'))) {
+        throw new Error(GLOBAL_FROM_GIT);
+      }
       console.log('Building the web app…');
       const { build } = await import('vite');
       await build({ root: ROOT, logLevel: 'warn' });
