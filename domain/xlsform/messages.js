@@ -12,6 +12,8 @@ export default {
   unknownLanguage: 'The workbook has no language “%{language}”. It has: %{languages}.',
   workbookTooLarge:
     'This workbook needs more than the %{limit} MB of memory that an import may use. Delete unused sheets, rows and columns.',
+  tooManyCells:
+    'This workbook has more than %{limit} filled cells. Delete unused sheets, rows and columns.',
   workbookTooSlow:
     'This workbook took more than the %{limit} seconds allowed. Delete unused sheets, rows and columns.',
   reportTooLong: 'More than %{limit} rows of this workbook cannot be carried as they are.',

@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { fork } from 'node:child_process';
 import { MAX_MEMORY_MB, MAX_SECONDS } from './limits.js';
 import Refusal from './Refusal.js';
 
@@ -24,26 +23,30 @@ const passTurn = () => {
   else running -= 1;
 };
 
-const runWorker = async (workerData, { seconds, memoryMb }) => {
-  const worker = new Worker(new URL('./worker.js', import.meta.url), {
-    workerData,
-    resourceLimits: { maxOldGenerationSizeMb: memoryMb },
+const runConverter = async (order, seconds) => {
+  const converter = fork(new URL('./converter.js', import.meta.url), {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
+  let timer;
   try {
-    const [reply] = await once(worker, 'message', { signal: AbortSignal.timeout(seconds * 1000) });
-    return reply;
-  } catch (error) {
-    if (error.name === 'AbortError') throw new Refusal('workbookTooSlow', { limit: seconds });
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw new Refusal('workbookTooLarge', { limit: memoryMb });
+    return await new Promise((resolve, reject) => {
+      const refuse = (code, limit) => () => reject(new Refusal(code, { limit }));
+      timer = setTimeout(refuse('workbookTooSlow', seconds), seconds * 1000);
+      converter.on('message', resolve).on('error', reject);
+      // It ends unasked only for lack of memory: by its own hand, V8's or the system's.
+      converter.on('exit', refuse('workbookTooLarge', order.memoryMb));
+      converter.send(order);
+    });
   } finally {
-    // A worker that is being stopped may still run out of memory.
-    await worker.on('error', () => {}).terminate();
+    clearTimeout(timer);
+    converter.kill('SIGKILL');
   }
 };
 
 /**
- * Runs one of the worker's jobs in a thread of its own, under caps on time and memory, so that no
+ * Runs one of the worker's jobs in a process of its own, under caps on time and memory, so that no
  * workbook can hold up other requests. Throws a `Refusal` when the job does, or passes a cap.
  */
 export const convert = async (
@@ -52,9 +55,9 @@ export const convert = async (
   { seconds = MAX_SECONDS, memoryMb = MAX_MEMORY_MB } = {},
 ) => {
   await takeTurn();
-  const { result, refusal } = await runWorker({ job, input }, { seconds, memoryMb }).finally(
-    passTurn,
-  );
+  const order = { job, input, memoryMb };
+  const { result, refusal, error } = await runConverter(order, seconds).finally(passTurn);
+  if (error) throw error;
   if (refusal) throw new Refusal(refusal.code, refusal.params, refusal.message);
   return result;
 };

@@ -13,6 +13,13 @@ test('a job that runs out of time or memory is refused, and later ones still run
   assert.equal((await convert('import', small)).form.fields.length, 7);
 });
 
+test('memory outside the heap counts towards the cap', async () => {
+  const padded = { bytes: Buffer.concat([small.bytes, Buffer.alloc(50_000_000)]) };
+  const caps = { memoryMb: 160 };
+  await assert.rejects(convert('import', padded, caps), { code: 'workbookTooLarge' });
+  assert.equal((await convert('import', small, caps)).form.fields.length, 7);
+});
+
 test('jobs wait their turn, and a long queue is refused', async () => {
   const jobs = Array.from({ length: 23 }, () => convert('import', small, { seconds: 0.001 }));
   const codes = (await Promise.allSettled(jobs)).map(({ reason }) => reason.code);

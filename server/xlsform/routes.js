@@ -12,7 +12,12 @@ import { convert } from './convert.js';
 import Refusal from './Refusal.js';
 import { acknowledgeReport, keepReport, readReport } from './reports.js';
 
-const STATUSES = { workbookTooLarge: 413, formTooLarge: 413, converterBusy: 429 };
+const STATUSES = {
+  workbookTooLarge: 413,
+  tooManyCells: 413,
+  formTooLarge: 413,
+  converterBusy: 429,
+};
 
 const report = is.listOf(
   is.record({

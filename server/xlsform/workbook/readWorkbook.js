@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 import * as SheetJS from '@e965/xlsx';
-import { MAX_MEMORY_MB, MAX_UNPACKED_BYTES } from '../limits.js';
+import { MAX_FILLED_CELLS, MAX_MEMORY_MB, MAX_UNPACKED_BYTES } from '../limits.js';
 import Refusal from '../Refusal.js';
 import { readHeader } from './headers.js';
-import { unpacksBeyond } from './unpackedSize.js';
+import { findExcess } from './measureZip.js';
 
 // Older .xls files keep text in Windows code pages, whose tables load slower than most imports run.
 const loadCodePages = () =>
@@ -33,6 +33,12 @@ const ROWS_ABOVE_HEADER = 20;
 
 const roleOf = (sheetName) => sheetName.trim().toLowerCase().replace(/\s+/g, '_');
 
+const refuseOversized = (zip) => {
+  const excess = findExcess(zip, { bytes: MAX_UNPACKED_BYTES, cells: MAX_FILLED_CELLS });
+  if (excess === 'bytes') throw new Refusal('workbookTooLarge', { limit: MAX_MEMORY_MB });
+  if (excess === 'cells') throw new Refusal('tooManyCells', { limit: MAX_FILLED_CELLS });
+};
+
 const open = (bytes) => {
   const signature = bytes.toString('hex', 0, 4);
   // SheetJS would take any other file for a CSV.
@@ -42,9 +48,7 @@ const open = (bytes) => {
   }
   if (signature === XLS_SIGNATURE) loadCodePages();
   try {
-    if (signature === ZIP_SIGNATURE && unpacksBeyond(bytes, MAX_UNPACKED_BYTES)) {
-      throw new Refusal('workbookTooLarge', { limit: MAX_MEMORY_MB });
-    }
+    if (signature === ZIP_SIGNATURE) refuseOversized(bytes);
     const read = (sheets) => SheetJS.read(bytes, { ...READ_OPTIONS, sheets });
     const book = read(Object.keys(KEY_COLUMNS));
     const { SheetNames: names } = book;

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as SheetJS from '@e965/xlsx';
 import { workbookOf } from '../../../tests/support/workbooks.js';
 import { importWorkbook } from '../import/importWorkbook.js';
-import { unpacksBeyond } from './unpackedSize.js';
+import { findExcess } from './measureZip.js';
 
 const HEADER = ['type', 'name', 'label', 'required', 'relevant'];
 const ROWS = [
@@ -124,6 +124,7 @@ const REFUSED = [
   ['an XForm', () => Buffer.from('<?xml version="1.0"?><h:html xmlns="xforms"/>'), /XML file/],
   ['half a workbook', () => workbookOf(CLEAN).subarray(0, 3000), /cannot be read/],
   ['another zip file', () => zipOf('a.txt', Buffer.from('a')), /cannot be read/],
+  ['a mass of cells', () => zipOf('a.xml', Buffer.from('</c>'.repeat(1_000_001))), /filled cells/],
   ['a budget', () => workbookOf({ Costs: [['item']], Staff: [['name']] }), /has: Costs, Staff/],
   ['a survey without types', () => withHeader('kind', 'name'), /no column headed “type”/],
   ['a survey without questions', () => workbookOf({ survey: [HEADER] }), /no questions/],
@@ -141,5 +142,12 @@ for (const [what, write, message] of REFUSED) {
 test('a zip is measured by what it unpacks to', () => {
   const zip = zipOf('sheet.xml', Buffer.alloc(100_000));
   assert.ok(zip.length < 5000);
-  assert.deepEqual([unpacksBeyond(zip, 99_000), unpacksBeyond(zip, 101_000)], [true, false]);
+  const excessOver = (bytes) => findExcess(zip, { bytes, cells: 0 });
+  assert.deepEqual([excessOver(99_000), excessOver(101_000)], ['bytes', undefined]);
+});
+
+test('filled cells are counted over all sheets', () => {
+  const zip = workbookOf({ survey: [['a', 1], [true]], choices: [['b']] });
+  const excessOver = (cells) => findExcess(zip, { bytes: 1e6, cells });
+  assert.deepEqual([excessOver(3), excessOver(4)], ['cells', undefined]);
 });

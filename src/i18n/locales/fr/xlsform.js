@@ -13,6 +13,8 @@ export default {
     unknownLanguage: 'Le classeur n’a pas la langue « %{language} ». Il contient : %{languages}.',
     workbookTooLarge:
       'Ce classeur demande plus que les %{limit} Mo de mémoire accordés à un import. Supprimez les feuilles, lignes et colonnes inutiles.',
+    tooManyCells:
+      'Ce classeur a plus de %{limit} cellules remplies. Supprimez les feuilles, lignes et colonnes inutiles.',
     workbookTooSlow:
       'Ce classeur a dépassé les %{limit} secondes accordées. Supprimez les feuilles, lignes et colonnes inutiles.',
     reportTooLong:
