@@ -27,13 +27,11 @@ export const onShortcut = (actions) =>
     actions[name]();
   });
 
-/** Hands over lines or columns pasted into a one-line input, which would run them together. */
+/** Offers `take` the lines or columns pasted into an input. If it returns true, the input gets none. */
 export const onPasteOfLines = (input, take) =>
   listen(input, 'paste', (event) => {
     const text = event.clipboardData.getData('text/plain');
-    if (!/[\t\r\n]/.test(text.trim())) return;
-    event.preventDefault();
-    take(text);
+    if (/[\t\r\n]/.test(text.trim()) && take(text)) event.preventDefault();
   });
 
 /** Has the browser ask before it closes or reloads the page, when `shouldAsk()` is true. */

@@ -23,6 +23,7 @@ export default {
   moveUp: 'Move up',
   moveDown: 'Move down',
   moveTo: 'Move to…',
+  longPaste: 'A long list is ready to add. It starts:\n%{start}',
   nothingPasted: 'Paste or type at least one line.',
   place: { start: 'To the start', after: 'After %{name}', startOf: 'Start of section %{name}' },
   types: {

@@ -23,6 +23,7 @@ export default {
   moveUp: 'Monter',
   moveDown: 'Descendre',
   moveTo: 'Déplacer vers…',
+  longPaste: 'Une longue liste est prête à être ajoutée. Elle commence ainsi :\n%{start}',
   nothingPasted: 'Collez ou saisissez au moins une ligne.',
   place: { start: 'Tout au début', after: 'Après %{name}', startOf: 'Début de la section %{name}' },
   types: {

@@ -56,12 +56,13 @@ export const pasteOptions = (editor, id, entries, afterOptionId, view) =>
     ? { code: 'tooManyOptions', params: { limit: MAX_OPTIONS } }
     : editor.tryEdit((draft) => addOptions(draft, id, entries, afterOptionId), view);
 
-/** Adds pasted lines after an option, and leaves the cursor in the last of them. */
+/** Takes pasted lines as options after this one, and leaves the cursor in the last of them. */
 export const pasteIntoOption = (editor, id, optionId, text) => {
   const entries = readPastedOptions(text);
   const focus = atOption(newIdIn(editor.getState().draft, entries.length - 1));
   const problem = pasteOptions(editor, id, entries, optionId, { focus });
   if (problem) editor.refuse(problem);
+  return true;
 };
 
 export const addOther = (editor, id) => {

@@ -6,12 +6,14 @@ import { findDraftProblem } from '../../../../domain/forms/findDraftProblem';
 import { createSignal } from '../../../services/signal';
 import { reviewDraft } from './reviewDraft';
 
-const REVIEW_DELAY_MS = 300;
+const REVIEW_AFTER_EDIT_MS = 150;
+// Longer than the gap between two keystrokes, so that a review seldom delays one.
+const REVIEW_AFTER_TYPING_MS = 400;
 
 /**
  * The state of one editing session, kept outside React so that a keystroke redraws only the inputs
  * and the row that show it. Two slower copies of the draft serve everything else: `layout`, its
- * items as of the last edit that was not typing, and `review`, redone a few times a second.
+ * items as of the last edit that was not typing, and `review`, redone shortly after each.
  */
 export const createEditor = (form, { onRefusal }) => {
   const publishedTypes = form.publishedTypes ?? {};
@@ -34,17 +36,21 @@ export const createEditor = (form, { onRefusal }) => {
     changed.emit();
   };
 
-  const reviewNow = () => {
+  const putOffReview = () => {
     clearTimeout(reviewTimer);
     reviewTimer = undefined;
+  };
+
+  const reviewNow = () => {
+    putOffReview();
     if (state.review.draft !== state.draft)
       set({ review: reviewDraft(state.draft, publishedTypes) });
     return state.review;
   };
 
-  const show = (next, changes) => {
+  const show = (next, changes, reviewDelay = REVIEW_AFTER_EDIT_MS) => {
     history = next;
-    reviewTimer ??= setTimeout(reviewNow, REVIEW_DELAY_MS);
+    reviewTimer ??= setTimeout(reviewNow, reviewDelay);
     const { past, present, future } = history;
     const layout = present.draft.items;
     set({ ...present, canUndo: past.length > 0, canRedo: future.length > 0, layout, ...changes });
@@ -70,7 +76,7 @@ export const createEditor = (form, { onRefusal }) => {
     item: (id) => itemOf(state.draft, id),
     refuse: onRefusal,
     reviewNow,
-    stop: () => clearTimeout(reviewTimer),
+    stop: putOffReview,
 
     /** Applies `change(draft)` as one step, or returns the limit that it would pass. */
     tryEdit,
@@ -83,7 +89,9 @@ export const createEditor = (form, { onRefusal }) => {
     /** Applies a keystroke's `change(draft)`. Those in the same `input` are undone together. */
     type: (input, change) => {
       const present = { draft: change(state.draft), selectedId: state.selectedId };
-      show(record(history, present, `${state.selectedId} ${input}`), { layout: state.layout });
+      const tag = `${state.selectedId} ${input}`;
+      if (tag === history.tag) putOffReview();
+      show(record(history, present, tag), { layout: state.layout }, REVIEW_AFTER_TYPING_MS);
     },
 
     /** Opens an item. `focus` is `{ part, option? }`: the input to bring into view. */
