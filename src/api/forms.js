@@ -32,6 +32,10 @@ export const wholeForm = {
   preview: eachChange({
     'forms.create': ifSame((form, change) => form ?? { ...NEW_FORM, ...change }),
     'forms.saveDraft': ifSame((form, change) => form && asDraft(form, change)),
+    // A copy of the discarded draft must not be edited or duplicated.
+    'forms.discardDraft': ifSame((form) =>
+      form?.version === form?.publishedVersion ? form : undefined,
+    ),
   }),
 };
 

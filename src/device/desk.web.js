@@ -15,13 +15,18 @@ const nameOf = ({ ctrlKey, metaKey, altKey, shiftKey, code = '', key = '' }) =>
     .filter(Boolean)
     .join('+');
 
+const OWN_KEYS = '[aria-modal], [data-own-keys]';
+
 export const hasShortcuts = true;
 
-/** Runs `actions['Ctrl+Shift+Z']` and the like, outside dialogs. Returns a function that stops. */
+/**
+ * Runs `actions['Ctrl+Shift+Z']` and the like, except in dialogs and in views with
+ * `dataSet={{ ownKeys: true }}`. Returns a function that stops.
+ */
 export const onShortcut = (actions) =>
   listen(window, 'keydown', (event) => {
     const name = nameOf(event);
-    if (!Object.hasOwn(actions, name) || event.target.closest('[aria-modal]')) return;
+    if (!Object.hasOwn(actions, name) || event.target.closest(OWN_KEYS)) return;
     event.preventDefault();
     event.stopPropagation();
     actions[name]();

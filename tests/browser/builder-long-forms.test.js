@@ -87,3 +87,21 @@ journey(
   },
   DESK,
 );
+
+journey(
+  'a label that takes the form past 2 MB is not saved, and leaving asks first',
+  async ({ app, server }) => {
+    const fields = [
+      textField('Name'),
+      textField('Consent', { type: 'note', hint: 'x'.repeat(1_999_000) }),
+    ];
+    const { saved } = await openBuilder({ app, server }, { fields });
+    await app.type('Label', 'y'.repeat(2000));
+    await app.see('Not saved. A form can take up at most 2 MB.');
+    await app.press('Back');
+    await app.press('Keep editing');
+    await app.type('Label', 'Full name');
+    await saved((form) => form.fields[0].label, 'Full name');
+  },
+  { width: 'desktop', browser: { viewport: { width: 1000, height: 800 } } },
+);

@@ -8,7 +8,7 @@ const layoutOf = ({ fields }) =>
 journey(
   'questions are rearranged from menus, undone, and kept over a restart',
   async ({ app, server }) => {
-    const { saved } = await openBuilder(
+    const { form, formsPath, saved } = await openBuilder(
       { app, server },
       {
         fields: [
@@ -42,6 +42,7 @@ journey(
     await app.screenshot('builder-outline');
 
     await app.restart();
+    await app.open(`${formsPath}/${form.id}/edit`);
     await app.press('Collapse House');
     await app.notSee('4. Walls');
     await app.type('Search questions', 'wal');

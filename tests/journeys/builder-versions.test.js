@@ -109,6 +109,10 @@ journey(
       await app.press(action);
     };
 
+    await app.press('Publish');
+    await app.see('There is nothing new to publish.');
+    await app.press('Close');
+
     await act('This form', 'Rename');
     await app.type('Form name', 'Pump visit');
     await app.press('Save');

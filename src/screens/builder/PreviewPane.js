@@ -29,7 +29,7 @@ const PreviewPane = ({ onClose }) => {
   const content = form && <Preview form={form} focusKey={wide ? focusKey : undefined} />;
 
   return wide ? (
-    <View role='region' aria-label={title} style={styles.pane}>
+    <View role='region' aria-label={title} dataSet={{ ownKeys: true }} style={styles.pane}>
       <ListDivider title={t('builder.preview.storesNothing')} />
       {content}
     </View>

@@ -49,6 +49,7 @@ export default {
     saved: 'Saved',
     saving: 'Saving…',
     onDevice: 'Saved on this device',
+    wouldBeLost: 'Your latest edits could not be saved, and are lost if you leave.',
     failed: 'Not saved. %{reason}',
   },
   preview: {
@@ -65,10 +66,12 @@ export default {
       other:
         'Field staff get its %{count} questions when they next connect. A published version never changes; editing starts the next one.',
     },
+    nothingNew: 'There is nothing new to publish. Your first edit starts the next version.',
     notYet: 'Not ready to publish',
     blocked: { one: 'Fix this problem first.', other: 'Fix these %{count} problems first.' },
     retired: 'This form is retired. Nobody can fill it until you reopen it.',
-    notOnServer: 'Publishing needs a connection. Your draft is saved on this device.',
+    notOnServer:
+      'Publishing needs a connection. Your draft is saved on this device: try again once it has been sent.',
     done: 'Version %{version} is published',
     indicatorLosesField:
       'The indicator “%{name}” reads the question with key “%{key}”, which this version does not have. New submissions will not count towards it.',

@@ -51,6 +51,8 @@ export default {
     saved: 'Enregistré',
     saving: 'En cours…',
     onDevice: 'Enregistré sur cet appareil',
+    wouldBeLost:
+      'Vos dernières modifications n’ont pas pu être enregistrées et seront perdues si vous quittez.',
     failed: 'Non enregistré. %{reason}',
   },
   preview: {
@@ -67,6 +69,8 @@ export default {
       other:
         'Les agents de terrain recevront ses %{count} questions à leur prochaine connexion. Une version publiée ne change plus ; la modifier ouvre la suivante.',
     },
+    nothingNew:
+      'Il n’y a rien de nouveau à publier. Votre première modification ouvre la version suivante.',
     notYet: 'Publication impossible pour l’instant',
     blocked: {
       one: 'Corrigez d’abord ce problème.',
@@ -74,7 +78,7 @@ export default {
     },
     retired: 'Ce formulaire est retiré. Personne ne peut le remplir avant sa réouverture.',
     notOnServer:
-      'La publication demande une connexion. Votre brouillon est enregistré sur cet appareil.',
+      'La publication demande une connexion. Votre brouillon est enregistré sur cet appareil : réessayez une fois qu’il est envoyé.',
     done: 'La version %{version} est publiée',
     indicatorLosesField:
       'L’indicateur « %{name} » lit la question de clé « %{key} », absente de cette version. Les nouvelles soumissions ne l’alimenteront plus.',

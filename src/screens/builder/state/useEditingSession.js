@@ -7,6 +7,7 @@ import useWrite from '../../../redux/useWrite';
 import { problemText } from '../wording';
 import { createAutosave } from './createAutosave';
 import { createEditor } from './createEditor';
+import useLeaveGuard from './useLeaveGuard';
 
 const onRefusal = (problem) => toastError({ message: problemText(problem) });
 
@@ -38,6 +39,7 @@ const useEditingSession = (form) => {
     };
   }, [session]);
 
+  useLeaveGuard(session.autosave);
   return session;
 };
 

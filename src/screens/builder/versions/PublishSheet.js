@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { publishForm } from '../../../api/forms';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
@@ -10,36 +10,43 @@ import { toast } from '../../../components/toast';
 import useAttempt from '../../../hooks/useAttempt';
 import { t } from '../../../i18n';
 import { toTab } from '../../../navigation/places';
-import useWrite from '../../../redux/useWrite';
 import { space } from '../../../themes';
 import ProblemList from '../ProblemList';
 import { useEditorState } from '../state/editorHooks';
 import ChangesSince from './ChangesSince';
-import IndicatorWarnings from './IndicatorWarnings';
+import useIndicatorWarnings from './useIndicatorWarnings';
+import usePublishing from './usePublishing';
 import Acknowledgement from '../xlsform/Acknowledgement';
 import useAcknowledgement from '../xlsform/useAcknowledgement';
 
 /** Shows what stops publishing or else what it would change, and publishes. */
 const PublishSheet = ({ form, autosave, onClose }) => {
   const navigation = useNavigation();
-  const publish = useWrite(publishForm);
   const { form: content, problems } = useEditorState(({ review }) => review);
   const acknowledgement = useAcknowledgement();
-  const { id, projectId, publishedVersion } = form;
+  const canUndo = useEditorState((state) => state.canUndo);
+  const publish = usePublishing(form, content, autosave);
+  const { warnings, isChecking } = useIndicatorWarnings(form, content.fields);
+  // As it was on opening, since the form moves on a moment before the sheet closes.
+  const [{ id, projectId, publishedVersion, version: newest }] = useState(form);
   const version = (publishedVersion ?? 0) + 1;
 
   const attempt = useAttempt(async () => {
     await acknowledgement.record();
-    // Saving again proves that the server holds exactly this draft, and names its revision.
-    const saved = await autosave.saveNow();
-    if (saved.conflict) return onClose();
-    if (!saved.data) throw new Error(t('builder.publish.notOnServer'));
-    await publish({ id, revision: saved.data.revision });
-    toast(t('builder.publish.done', { version }));
+    const isPublished = await publish();
     onClose();
-    return navigation.popTo(...toTab(projectId, 'Forms'));
+    if (!isPublished) return;
+    toast(t('builder.publish.done', { version }));
+    navigation.popTo(...toTab(projectId, 'Forms'));
   });
 
+  if (newest === publishedVersion && !canUndo) {
+    return (
+      <Sheet title={t('builder.version.published', { version: newest })} onClose={onClose}>
+        <Text>{t('builder.publish.nothingNew')}</Text>
+      </Sheet>
+    );
+  }
   if (problems.length > 0) {
     const text = t('builder.publish.blocked', { count: problems.length });
     return (
@@ -60,7 +67,8 @@ const PublishSheet = ({ form, autosave, onClose }) => {
           <ErrorNotice error={attempt.error} />
           <Button
             title={t('builder.publish.action', { version })}
-            busy={attempt.busy}
+            busy={attempt.busy || isChecking}
+            disabled={isChecking}
             onPress={attempt.run}
           />
         </>
@@ -69,7 +77,9 @@ const PublishSheet = ({ form, autosave, onClose }) => {
       <Text>{t('builder.publish.explanation', { count: content.fields.length })}</Text>
       <Acknowledgement acknowledgement={acknowledgement} onLeave={onClose} />
       {form.retired && <Notice tone='warning' text={t('builder.publish.retired')} />}
-      <IndicatorWarnings form={form} fields={content.fields} />
+      {warnings.map((text) => (
+        <Notice key={text} tone='warning' text={text} />
+      ))}
       {publishedVersion && <ChangesSince formId={id} version={publishedVersion} form={content} />}
     </Sheet>
   );
