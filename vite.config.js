@@ -90,7 +90,6 @@ const offline = () =>
 
 export default defineConfig({
   base: '/app/',
-  cacheDir: '.cache/vite',
   plugins: [rnw(), dragInScrolledLists(), worklets(), trimIcons(), leaveOutUnused(), offline()],
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
