@@ -41,7 +41,7 @@ export default {
   saved: 'Saved',
   savedWaiting: 'It is safe on this device, and is sent as soon as there is a connection.',
   savedSent: 'It has reached the server.',
-  savedRefused: 'It is safe on this device, but the server did not accept it.',
+  savedRefused: 'It is safe on this device, but could not be sent as it is. See My submissions.',
   fillAnother: 'Fill another',
 
   previewPassed: 'These answers would be accepted. Nothing was saved.',

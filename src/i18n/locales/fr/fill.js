@@ -81,7 +81,7 @@ export default {
   saved: 'Enregistré',
   savedWaiting: 'La fiche est en sécurité sur cet appareil et partira dès qu’il y aura du réseau.',
   savedSent: 'La fiche est arrivée sur le serveur.',
-  savedRefused: 'La fiche est en sécurité sur cet appareil, mais le serveur ne l’a pas acceptée.',
+  savedRefused: 'La fiche est en sécurité sur cet appareil, mais n’a pas pu partir telle quelle. Voir Mes soumissions.',
   fillAnother: 'En remplir un autre',
 
   previewPassed: 'Ces réponses seraient acceptées. Rien n’a été enregistré.',
