@@ -11,12 +11,7 @@ export const FREQUENCIES = Object.keys(MONTHS_IN);
 const utcMidnight = (date) => Date.parse(`${date}T00:00:00Z`);
 const utcDate = (ms) => new Date(ms).toISOString().slice(0, 10);
 
-/** Whether this is a day that exists, so not 30 February. */
-export const isCalendarDate = (text) =>
-  typeof text === 'string' &&
-  /^\d{4}-\d{2}-\d{2}$/.test(text) &&
-  !Number.isNaN(utcMidnight(text)) &&
-  utcDate(utcMidnight(text)) === text;
+export { isCalendarDate } from './typed/isCalendarDate.js';
 
 /** The date so many days later, or earlier for a negative number. */
 export const addDays = (date, days) => utcDate(utcMidnight(date) + days * DAY_MS);

@@ -35,12 +35,20 @@ journey('a draft resumes where it was left, on its own version', async ({ app, s
   await app.type('Name', 'Moussa');
   await app.see('Draft saved');
 
+  await app.open(fillPath);
+  await app.notSee('Draft saved');
+  await app.type('Name', 'Fanta');
+  await app.see('Draft saved');
+
   await app.open(minePath);
   await app.see('4 of 4 answered');
   await app.see('1 of 4 answered');
   await app.press('Discard draft: Moussa');
   await app.press('Discard');
   await app.notSee('Moussa');
+  await app.press('Fanta');
+  await app.press('Clear answer: Name');
+  await app.press('Back');
   await app.press('Awa · river');
 
   await app.see('About where');

@@ -9,7 +9,7 @@ const DateAnswer = ({ field, name, value, error, today, onChange, onLeave }) => 
   const { min, max } = dateBounds(field, today);
   const offersToday = !value && (min ?? today) <= today && today <= (max ?? today);
   return (
-    <Inline style={styles.line}>
+    <Inline wrap style={styles.line}>
       <DateInput
         {...{ value, error, min, max, onChange, onLeave }}
         label={name}
@@ -34,7 +34,7 @@ const DateAnswer = ({ field, name, value, error, today, onChange, onLeave }) => 
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  input: { flex: 1 },
+  input: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });
 
 export default DateAnswer;

@@ -6,24 +6,29 @@ import SavedPage from './SavedPage';
 /** The address names the draft from its first write on, so that a reload resumes it. */
 const FillScreen = ({ route: { params }, navigation }) => {
   const [nextId, setNextId] = useState(newId);
-  const [savedId, setSavedId] = useState();
-  const id = params.draftId ?? nextId;
+  const [saved, setSaved] = useState();
+  const { formId, taskId, draftId } = params;
+  const id = draftId ?? nextId;
+  // Once this id is a stored draft's, a new form must never be given it.
+  if (draftId === nextId) setNextId(newId());
 
   const startNew = useCallback(
-    (justSaved) => {
-      setSavedId(justSaved);
+    (submissionId) => {
+      setSaved(submissionId && { submissionId, formId });
       setNextId(newId());
       navigation.setParams({ draftId: undefined });
     },
-    [navigation],
+    [navigation, formId],
   );
 
-  if (savedId && !params.draftId) {
-    return <SavedPage submissionId={savedId} onFillAnother={() => setSavedId(undefined)} />;
+  if (saved?.formId === formId && !draftId) {
+    return (
+      <SavedPage submissionId={saved.submissionId} onFillAnother={() => setSaved(undefined)} />
+    );
   }
   return (
     <DraftLoader
-      key={id}
+      key={`${id} ${formId} ${taskId}`}
       {...{ id, params }}
       onStored={() => navigation.isFocused() && navigation.setParams({ draftId: id })}
       onSubmitted={startNew}

@@ -20,9 +20,22 @@ const usePassingCamera = () => {
   }, [names]);
 };
 
+/** Counts the times that a key has changed its type, after which the old answers no longer fit. */
+const useRetypings = ({ fields }) => {
+  const [{ types, count }, setSeen] = useState({ types: new Map(), count: 0 });
+  const changed = fields.filter(({ key, type }) => types.get(key) !== type);
+  if (changed.length === 0) return count;
+
+  const next = count + Number(changed.some(({ key }) => types.has(key)));
+  const newTypes = changed.map(({ key, type }) => [key, type]);
+  setSeen({ types: new Map([...types, ...newTypes]), count: next });
+  return next;
+};
+
 /** The real fill screen on a form that may be half built, storing nothing. It scrolls to `focusKey`. */
 const FormPreview = ({ form, focusKey }) => {
   const usable = useMemo(() => previewable(form), [form]);
+  const retypings = useRetypings(usable);
   const [passed, setPassed] = useState(false);
   const openCamera = usePassingCamera();
   const onSubmit = useCallback(() => setPassed(true), []);
@@ -38,7 +51,13 @@ const FormPreview = ({ form, focusKey }) => {
     );
   }
   return (
-    <Filler form={usable} start={NO_ANSWERS} follow={focusKey} {...{ openCamera, onSubmit }} />
+    <Filler
+      key={retypings}
+      form={usable}
+      start={NO_ANSWERS}
+      follow={focusKey}
+      {...{ openCamera, onSubmit }}
+    />
   );
 };
 

@@ -40,7 +40,7 @@ export default {
     photosExactly: 'Photos demandées : exactement %{min}.',
     photosAtLeast: 'Photos demandées : au moins %{min}.',
     photosAtMost: 'Photos permises : au plus %{max}.',
-    tooManyPhotos: 'Une soumission contient au plus %{max} photos en tout. Retirez-en.',
+    tooManyPhotos: 'Un envoi contient au plus %{max} photos en tout. Retirez-en.',
   },
 
   required: 'obligatoire',
@@ -75,13 +75,14 @@ export default {
   retired: 'Ce formulaire a été retiré et ne prend plus de nouvelles réponses.',
   notPublished: 'Ce formulaire n’est pas encore publié.',
   startNew: 'En commencer un nouveau',
-  rejectedBecause: 'Rejetée : %{reason}',
-  refusedBecause: 'Non acceptée : %{reason}',
+  rejectedBecause: 'Rejeté : %{reason}',
+  refusedBecause: 'Non accepté : %{reason}',
 
   saved: 'Enregistré',
   savedWaiting: 'La fiche est en sécurité sur cet appareil et partira dès qu’il y aura du réseau.',
   savedSent: 'La fiche est arrivée sur le serveur.',
-  savedRefused: 'La fiche est en sécurité sur cet appareil, mais n’a pas pu partir telle quelle. Voir Mes soumissions.',
+  savedRefused:
+    'La fiche est en sécurité sur cet appareil, mais n’a pas pu partir telle quelle. Voir Mes envois.',
   fillAnother: 'En remplir un autre',
 
   previewPassed: 'Ces réponses seraient acceptées. Rien n’a été enregistré.',
@@ -133,7 +134,7 @@ export default {
     count: { one: '%{count} photo', other: '%{count} photos' },
     missing: 'Photo introuvable',
     notLoaded: 'Non chargée',
-    full: 'Une soumission contient au plus %{max} photos en tout.',
+    full: 'Un envoi contient au plus %{max} photos en tout.',
     denied: 'Appareil photo nécessaire – activez-le dans les paramètres',
     unavailable: 'L’appareil photo n’a pas pu s’ouvrir.',
     unreadable:
