@@ -54,8 +54,8 @@ journey(
     await app.setLocation({ lat: 1, lng: 2, accuracyM: 80 });
     await app.press('Get location');
     await app.see('80 m');
-  // A sheet becomes a dialog once it has slid into place.
-  await page.getByRole('dialog').waitFor();
+    // A sheet becomes a dialog once it has slid into place.
+    await page.getByRole('dialog').waitFor();
     await assertAccessible(app);
     await keyboard.press('Escape');
     await app.press('Review answers');

@@ -19,10 +19,8 @@ export default async ({ app, page, url }) => {
   await Promise.all(Object.keys(PERMISSION_NAMES).map((name) => setPermission(name, 'granted')));
 
   const photos = [];
-  const handOver = (chooser) => {
-    if (photos.length === 1) page.off('filechooser', handOver);
-    return chooser.setFiles(photos.shift());
-  };
+  // Listening from the start, since a dialog that opens before Chromium knows of a listener is cancelled.
+  page.on('filechooser', (chooser) => photos.length > 0 && chooser.setFiles(photos.shift()));
 
   return {
     allow: (name) => setPermission(name, 'granted'),
@@ -31,10 +29,7 @@ export default async ({ app, page, url }) => {
       page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM }),
     /** Each later use of the camera takes the next of these files. */
     supplyPhotos: async (...files) => {
-      if (photos.length === 0) page.on('filechooser', handOver);
       photos.push(...files);
-      // A round trip, so that the page hands over file dialogs before the next press.
-      await page.evaluate(() => {});
     },
     pickDate: app.type,
   };
