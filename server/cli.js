@@ -15,7 +15,10 @@ const SETTINGS_HELP = `Settings are environment variables:
   HOST          127.0.0.1 unless set; 0.0.0.0 lets other machines connect
   DATA_DIR      holds the database and photos; a folder of your user account unless set
   DATABASE_URL  a PostgreSQL database to use in place of the embedded one
-  PUBLIC_URL    the address at which people reach this server`;
+  PUBLIC_URL    the address at which people reach this server
+  TRUST_PROXY   true when all requests come through one reverse proxy
+
+The rest are in ${packagePath('docs/deployment.md')}`;
 
 const load = async (name) => {
   const { summary, run, parameters = [] } = await import(`./commands/${name}.js`);

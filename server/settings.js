@@ -67,17 +67,18 @@ export const readSettings = (env = process.env) => {
   if ((mail || oidc) && !publicUrl && !LOOPBACK.test(host)) {
     throw new Error('Mail and single sign-on need PUBLIC_URL, for their links to this server');
   }
+  const trustProxy = flag('TRUST_PROXY');
   const dataDir = resolve(text('DATA_DIR') ?? join(userDataFolder(env), 'fieldframe'));
   return {
     host,
     port: whole('PORT', 0, 65_535, 4000),
     publicUrl,
-    trustProxy: flag('TRUST_PROXY'),
+    trustProxy,
     dataDir,
     sqliteFile: join(dataDir, 'fieldframe.db'),
     photosDir: join(dataDir, 'photos'),
     databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql']),
-    openSignup: flag('OPEN_SIGNUP') || (LOOPBACK.test(host) && !publicUrl),
+    openSignup: flag('OPEN_SIGNUP') || (LOOPBACK.test(host) && !publicUrl && !trustProxy),
     tokenSeconds: whole('TOKEN_SECONDS', 1, 86_400, 900),
     scryptCost: whole('SCRYPT_COST', 8, 17, 14),
     googleMapsApiKey: text('GOOGLE_MAPS_API_KEY'),

@@ -6,7 +6,7 @@ import { seedProject } from '../../tests/support/serverSeed.js';
 import { serverForFile } from '../../tests/support/serverTest.js';
 
 const [proxied, direct] = await Promise.all([
-  serverForFile({ TRUST_PROXY: 'true' }),
+  serverForFile({ TRUST_PROXY: 'true', OPEN_SIGNUP: 'true' }),
   serverForFile(),
 ]);
 
