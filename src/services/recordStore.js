@@ -5,8 +5,8 @@ const FORMAT = 1;
 // AsyncStorage can set many keys at once, or remove many, but not both. So a removal that must go
 // with a write is first written as this value.
 const REMOVED = '';
-// SQLite limits the number of keys in one query.
-const KEYS_PER_CALL = 500;
+// Few enough for one SQLite query, and for a screen's own reads to get a turn while a long queue loads.
+const KEYS_PER_CALL = 100;
 
 /** What may be dropped to make room, least missed first. The server has all of it. */
 export const SPARE_FOLDERS = { seen: 'seen/', field: 'field/' };
@@ -103,7 +103,11 @@ export const createRecordStore = (storage, owner) => {
 
   return {
     read,
-    readMany: async (names) => (await Promise.all(inGroups(names).map(readGroup))).flat(),
+    readMany: async (names) => {
+      const values = [];
+      for (const group of inGroups(names)) values.push(...(await readGroup(group)));
+      return values;
+    },
     namesIn: async (folder) =>
       (await storage.getAllKeys())
         .filter((key) => key.startsWith(prefix + folder) && !isPartKey(key))
