@@ -43,7 +43,7 @@ journey(
   async ({ app, server }) => {
     const { field, fillPath, stored } = await leaveForTheField({ app, server });
     const password = 'changed on another device';
-    await field.put('/auth/password', { currentPassword: field.password, password: password });
+    await field.put('/auth/password', { currentPassword: field.password, password });
     await app.restart();
     await app.open(fillPath);
     await submitVillages(app, 'Kibera', 'Mathare');
