@@ -37,14 +37,24 @@ journey(
   'told to time out, the stand-in makes the app queue writes and show stored copies',
   async ({ app, server }) => {
     const { token } = await clientFor(server).post('/auth/login', MONITOR);
+    await app.page?.clock.install();
     await openTasks(app, server);
+    // Held requests use up a browser's connections, so its pages must come from the device.
+    await app.page?.evaluate(() => globalThis.navigator.serviceWorker.ready.then(() => true));
     server.failWith('timeout');
     await app.restart();
     await app.open(`projects/${server.projectId}/activities`);
     await app.press('Start', { near: TASK });
     await app.see('Not sent yet');
-    await app.see(/1 item/);
-    await app.screenshot('stand-in-timeout');
+    await app.see('Sending 1 of 1');
+    if (app.platform === 'browser') {
+      // Giving up takes 30 seconds without progress, which only a browser's clock can skip.
+      await eventually(async () => {
+        await app.page.clock.fastForward(5000);
+        assert.ok((await app.texts()).includes('Offline – 1 item queued'));
+      });
+      await app.see('Showing the copy saved');
+    }
 
     server.failWith('none');
     await app.restart();
