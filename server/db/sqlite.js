@@ -81,6 +81,8 @@ export const openSqlite = (file) => {
   // The first read makes the log file.
   writing.pragma('schema_version');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
+  // Every commit empties the reader's cache, so a large one would only hold memory.
+  reading.pragma('cache_size = -4000');
   return {
     reader: kyselyOn(reading),
     writer: kyselyOn(writing, guardFiles(file)),

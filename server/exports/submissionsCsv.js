@@ -5,8 +5,8 @@ import { matchingIn, projectsToSearch } from '../submissions/filters.js';
 import { pagesOf } from '../submissions/pagesOf.js';
 import { columnsFor } from './columns.js';
 
-// Small enough that other requests wait only a few milliseconds between chunks.
-const CELLS_PER_CHUNK = 24_000;
+// Small enough that other requests hardly wait, and that a chunk is collected while still young.
+const CELLS_PER_CHUNK = 8000;
 
 const ALSO_READ = ['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
 

@@ -31,4 +31,4 @@ export const sendCsv = (reply, fileName, columns, chunks) =>
   reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(withHeader(columns, chunks), { objectMode: false }));
+    .send(Readable.from(withHeader(columns, chunks), { highWaterMark: 1 }));
