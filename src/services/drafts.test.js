@@ -181,3 +181,20 @@ test('a device that can write nothing more still empties its queue, photos and a
     [['A', 'B'], [], 0],
   );
 });
+
+test('Submit does not wait for a long queue to load, and its record still goes last', async () => {
+  const trip = await startTrip();
+  await trip.submitOffline(...Array.from({ length: 600 }, (_, index) => `V${index}`));
+  trip.app.kill();
+  trip.device.intercept = ({ run }) => settle().then(run);
+  trip.app = trip.device.launch(trip.person);
+  const loading = trip.app.queue.load();
+  await settle();
+  await trip.submit('Last');
+  assert.ok(trip.states().length < 600);
+
+  await loading;
+  await trip.rest();
+  const sent = trip.device.requests.flatMap(({ data }) => data.items ?? data);
+  assert.deepEqual([sent.length, sent.at(-1).answers.village], [601, 'Last']);
+});

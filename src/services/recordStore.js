@@ -6,12 +6,12 @@ const FORMAT = 1;
 // with a write is first written as this value.
 const REMOVED = '';
 // Few enough for one SQLite query, and for a screen's own reads to get a turn while a long queue loads.
-const KEYS_PER_CALL = 100;
+const KEYS_PER_CALL = 250;
 
 /** What may be dropped to make room, least missed first. The server has all of it. */
 export const SPARE_FOLDERS = { seen: 'seen/', field: 'field/' };
 
-const inGroups = (keys) =>
+export const inGroups = (keys) =>
   Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, group) =>
     keys.slice(group * KEYS_PER_CALL, (group + 1) * KEYS_PER_CALL),
   );

@@ -1,4 +1,5 @@
 import { newId } from '../newId.js';
+import { inGroups } from '../recordStore.js';
 import { createSignal } from '../signal.js';
 
 const FOLDER = 'queue/';
@@ -34,6 +35,7 @@ export const createLedger = ({ store, tabs }) => {
   const changed = createSignal();
   let sorted = null;
   let highest = 0;
+  let isBehind = false;
 
   const remember = (ids, items) => {
     const news = ids.filter((id, at) => byId.has(id) || items[at]);
@@ -63,11 +65,16 @@ export const createLedger = ({ store, tabs }) => {
     return items.filter(Boolean);
   };
 
-  /** Picks up the items that other tabs, or the last run of the app, added or removed. */
-  const catchUp = async () => {
+  /**
+   * Picks up the items that other tabs, or the last run of the app, added or removed. `hold` gets
+   * the lock for one group at a time, so that Submit does not wait for a long queue to load.
+   */
+  const catchUp = async (hold = (work) => work()) => {
     const stored = new Set((await store.namesIn(FOLDER)).map((name) => name.slice(FOLDER.length)));
-    const added = [...stored].filter((id) => !byId.get(id)?.write);
-    await reread([...added, ...[...byId.keys()].filter((id) => !stored.has(id))]);
+    const isOutdated = (id) => !stored.has(id) || !byId.get(id)?.stamp;
+    for (const ids of inGroups([...new Set([...stored, ...byId.keys()])].filter(isOutdated))) {
+      await hold(() => reread(ids.filter(isOutdated)));
+    }
   };
 
   const edit = (work) =>
@@ -76,8 +83,8 @@ export const createLedger = ({ store, tabs }) => {
       const next = async () => {
         if (!counter) {
           const stored = (await store.read(COUNTER)) ?? 0;
-          // Another tab has added items that we have not heard of yet, and they go first.
-          if (stored.unreadable || stored > highest) await catchUp();
+          if (stored.unreadable) await catchUp();
+          isBehind ||= stored > highest;
           counter = Math.max(Number(stored) || 0, highest);
         }
         counter += 1;
@@ -114,7 +121,13 @@ export const createLedger = ({ store, tabs }) => {
     get: (id) => byId.get(id),
     unsent: () => all().filter((item) => !item.sent),
     subscribe: changed.subscribe,
-    catchUp: () => tabs.lock('store', catchUp),
+    catchUp: () => catchUp((work) => tabs.lock('store', work)),
+    /** Whether the counter has shown, since last asked, that another tab added items unheard. */
+    wasBehind: () => {
+      const answer = isBehind;
+      isBehind = false;
+      return answer;
+    },
     reread: (ids) => tabs.lock('store', () => reread(ids)),
     /** Changes those of the items that are still unsent, and resolves to them. */
     update: (ids, change) =>

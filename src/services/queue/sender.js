@@ -81,6 +81,7 @@ export const createSender = (parts) => {
   const deliver = async (items) => {
     const [{ id }] = items;
     await uploader.uploadFor(items);
+    while (ledger.wasBehind()) await ledger.catchUp();
     const ready = nextItems();
     if (ready[0]?.id !== id) return;
     // An item's last try is made alone, so that its badge is not another record's doing.
