@@ -12,7 +12,14 @@ const inboxOf = (db, userId) =>
   db
     .selectFrom('notifications')
     .where('notifications.userId', '=', userId)
-    .where('projectId', 'in', visibleProjects(db, userId).select('projects.id'));
+    // Without `is true` PostgreSQL plans a join, expects few rows, and sorts the whole inbox.
+    .where((eb) =>
+      eb(
+        eb.parens('projectId', 'in', visibleProjects(db, userId).select('projects.id')),
+        'is',
+        true,
+      ),
+    );
 
 /** Read and unread items are two runs of one index, so a page is merged from the top of each. */
 export const listItems = async (db, userId, { read, cursor, limit = PAGE_SIZE }) => {
