@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
+import ErrorNotice from '../../../components/ErrorNotice';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Inline from '../../../components/Inline';
@@ -24,42 +26,69 @@ const Shortcut = ({ tone, icon, text, onPress }) => {
   );
 };
 
-/**
- * The way on and back, always under the thumb. `main` holds the props of the widest button, and
- * `shortcut` those of a strip above it. Children go above the buttons.
- */
-const FillFooter = ({ progress, shortcut, main, onPrevious, onJump, children }) => (
-  <View>
-    {shortcut && <Shortcut {...shortcut} />}
-    <ProgressBar
-      label={t('fill.progress')}
-      percent={(100 * progress.answered) / Math.max(progress.total, 1)}
-      style={styles.progress}
-    />
+const Controls = memo(({ moves, pageIndex, pageCount, isSubmitting, submitError }) => {
+  const isSummary = pageIndex === pageCount;
+  const main = isSummary
+    ? { title: t('fill.previous'), kind: 'tinted', icon: 'chevron-left', disabled: pageCount === 0 }
+    : { title: t(pageIndex + 1 < pageCount ? 'fill.next' : 'fill.review') };
+  return (
     <View style={[styles.column, styles.controls]}>
-      {children}
+      {/* Submit stands above where Next was, so that a double tap cannot skip the summary. */}
+      {isSummary && (
+        <>
+          <ErrorNotice error={submitError} />
+          <Button title={t('fill.submit')} icon='send' busy={isSubmitting} onPress={moves.submit} />
+        </>
+      )}
       <Inline>
-        {onPrevious && (
+        {pageIndex > 0 && !isSummary && (
           <IconButton
             icon='chevron-left'
             label={t('fill.previous')}
-            onPress={onPrevious}
+            onPress={moves.previous}
             style={styles.square}
           />
         )}
-        {onJump && (
+        {pageCount > 1 && (
           <IconButton
             icon='format-list-numbered'
             label={t('fill.pages')}
-            onPress={onJump}
+            onPress={moves.jump}
             style={styles.square}
           />
         )}
-        <Button {...main} style={styles.wide} />
+        <Button {...main} onPress={isSummary ? moves.previous : moves.next} style={styles.wide} />
       </Inline>
     </View>
-  </View>
-);
+  );
+});
+
+/** The way on and back, always under the thumb. The summary's `pageIndex` is `pageCount`. */
+const FillFooter = ({ percent, toFixCount, hasSeenSummary, ...controls }) => {
+  const { moves, pageIndex, pageCount } = controls;
+  return (
+    <View>
+      {toFixCount > 0 && (
+        <Shortcut
+          tone='error'
+          icon='error'
+          text={t('fill.toFix', { count: toFixCount })}
+          onPress={moves.jump}
+        />
+      )}
+      {toFixCount === 0 && hasSeenSummary && pageIndex + 1 < pageCount && (
+        <Shortcut
+          tone='info'
+          icon='fact-check'
+          text={t('fill.backToSummary')}
+          onPress={moves.summary}
+        />
+      )}
+      <ProgressBar label={t('fill.progress')} percent={percent} style={styles.progress} />
+      <Controls {...controls} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   column: {
@@ -75,4 +104,4 @@ const styles = StyleSheet.create({
   wide: { flex: 1 },
 });
 
-export default FillFooter;
+export default memo(FillFooter);

@@ -4,10 +4,7 @@ import { deviceDate, deviceTimestamp } from '../../../../domain/answers/deviceTi
 import { progressOf, tellingName } from '../../../../domain/answers/overview';
 import { validateAnswers } from '../../../../domain/answers/validateAnswers';
 import { answerTo } from '../../../../domain/answers/values';
-import Button from '../../../components/Button';
-import ErrorNotice from '../../../components/ErrorNotice';
 import useAttempt from '../../../hooks/useAttempt';
-import { t } from '../../../i18n';
 import { answerProblemText } from '../../../i18n/answerProblemText';
 import FillFooter from './FillFooter';
 import { SUMMARY } from './fillState';
@@ -15,6 +12,7 @@ import JumpSheet from './JumpSheet';
 import QuestionPage from './QuestionPage';
 import SummaryPage from './SummaryPage';
 import useFilling from './useFilling';
+import useLastingActions from './useLastingActions';
 import useQuestionActions from './useQuestionActions';
 
 const keysOf = (fields) => fields.map(({ key }) => key);
@@ -72,32 +70,16 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
   const at = page ? pages.indexOf(page) : pages.length;
   const [previous, next] = [pages[at - 1], pages[at + 1]];
   const toFix = faulty.filter(({ key }) => left.has(key));
-  const goBack = () => go(previous.fields[0].key);
-  const openJump = () => setJumping(true);
-
-  const shortcutOf = () => {
-    // Problems on this page speak for themselves, until the user has been to the summary.
-    if (toFix.some((field) => filling.hasSeenSummary || !page.fields.includes(field))) {
-      const text = t('fill.toFix', { count: toFix.length });
-      return { tone: 'error', icon: 'error', text, onPress: openJump };
-    }
-    if (!filling.hasSeenSummary || !next) return undefined;
-    const text = t('fill.backToSummary');
-    return { tone: 'info', icon: 'fact-check', text, onPress: () => go(SUMMARY) };
-  };
-
-  const main = page
-    ? {
-        title: t(next ? 'fill.next' : 'fill.review'),
-        onPress: () => go(next?.fields[0].key ?? SUMMARY, page.fields),
-      }
-    : {
-        title: t('fill.previous'),
-        kind: 'tinted',
-        icon: 'chevron-left',
-        disabled: !previous,
-        onPress: goBack,
-      };
+  // Problems on this page speak for themselves, until the user has been to the summary.
+  const countsProblems =
+    page && toFix.some((field) => filling.hasSeenSummary || !page.fields.includes(field));
+  const moves = useLastingActions({
+    next: () => go(next?.fields[0].key ?? SUMMARY, page.fields),
+    previous: () => go(previous.fields[0].key),
+    summary: () => go(SUMMARY),
+    jump: () => setJumping(true),
+    submit: submit.run,
+  });
 
   return (
     <View style={styles.filler}>
@@ -111,19 +93,15 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
         <SummaryPage {...{ form, filling, errorOf, notices }} onGo={go} />
       )}
       <FillFooter
-        {...{ progress, main }}
-        shortcut={page && shortcutOf()}
-        onPrevious={page && previous && goBack}
-        onJump={pages.length > 1 && openJump}
-      >
-        {/* Submit stands above where Next was, so that a double tap cannot skip the summary. */}
-        {!page && (
-          <>
-            <ErrorNotice error={submit.error} />
-            <Button title={t('fill.submit')} icon='send' busy={submit.busy} onPress={submit.run} />
-          </>
-        )}
-      </FillFooter>
+        moves={moves}
+        percent={(100 * progress.answered) / Math.max(progress.total, 1)}
+        pageIndex={at}
+        pageCount={pages.length}
+        toFixCount={countsProblems ? toFix.length : 0}
+        hasSeenSummary={filling.hasSeenSummary}
+        isSubmitting={submit.busy}
+        submitError={submit.error}
+      />
       {jumping && <JumpSheet {...{ filling, toFix }} onGo={go} onClose={() => setJumping(false)} />}
     </View>
   );
