@@ -161,3 +161,33 @@ journey(
     await eventually(async () => assert.deepEqual(await names(), ['Springs', 'Pumps']));
   },
 );
+
+journey('a project made offline can be planned before it is sent', async ({ app, server }) => {
+  const { manager, org, portfolio, project } = await seedTeam(server);
+  await app.signIn(manager);
+  await app.press(org.name);
+  await app.press(new RegExp(`^${portfolio.name}`));
+  await app.see(project.name);
+  await app.goOffline();
+
+  await app.press('Add project');
+  await app.type('Project name', 'School latrines');
+  await app.type('Start date', '25/03/2025');
+  await app.type('End date', '25/03/2026');
+  await app.press('Create');
+  await app.press(/^School latrines/);
+  await app.press('Log frame');
+  await app.press('Add goal');
+  await app.type('Narrative', 'Girls stay in school');
+  await app.press('Save');
+  await app.see('Add outcome to Goal');
+
+  await app.goOnline();
+  await eventually(async () => {
+    const { id } = (await manager.get('/projects')).items.at(-1);
+    assert.equal(
+      (await manager.get(`/projects/${id}/logframe`)).nodes[0].narrative,
+      'Girls stay in school',
+    );
+  });
+});

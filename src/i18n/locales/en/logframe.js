@@ -67,7 +67,7 @@ export default {
     span: 'From %{baseline} to %{target} %{unit}',
     confirmDelete: 'Delete this indicator?',
     deleteTakesValues: '“%{name}” will be deleted, with its values. Submissions are kept.',
-    checkInputs: 'Not saved. Check the inputs marked in red.',
+    checkInputs: 'Not saved. Check the messages above.',
     name: 'Name',
     unit: 'Unit',
     unitHint: 'Optional. Such as households, litres or %',

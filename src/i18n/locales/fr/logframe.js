@@ -78,7 +78,7 @@ export default {
     confirmDelete: 'Supprimer cet indicateur ?',
     deleteTakesValues:
       '« %{name} » sera supprimé, avec ses valeurs. Les soumissions sont conservées.',
-    checkInputs: 'Non enregistré. Vérifiez les champs signalés en rouge.',
+    checkInputs: 'Non enregistré. Voyez les messages ci-dessus.',
     name: 'Nom',
     unit: 'Unité',
     unitHint: 'Facultatif. Par exemple ménages, litres ou %',
