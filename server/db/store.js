@@ -14,6 +14,10 @@ const migrate = async (db) => {
   });
   const migrator = new Migrator({ db, provider, allowUnorderedMigrations: true });
   const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    const advice = 'Install that version, or restore a backup from before it.';
+    throw new Error(`a later version of Fieldframe has changed it. ${advice}`, { cause: error });
+  }
   if (error) throw error;
 };
 

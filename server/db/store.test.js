@@ -86,3 +86,13 @@ test('an outage is a 503 or 507, acknowledges only what is stored, and passes', 
   await store.write((trx) => addUser(trx, 'after'));
   assert.ok((await usersIn(store)).includes('after'));
 });
+
+test('a database that a later version has migrated is refused', async (t) => {
+  const storage = await createStorage();
+  t.after(storage.remove);
+  const settings = readSettings(storage.env);
+  const store = await openStore(settings);
+  const later = { name: '999-later', timestamp: now() };
+  await store.write((trx) => insertRows(trx, 'kysely_migration', [later])).finally(store.close);
+  await assert.rejects(openStore(settings), /a later version of Fieldframe/);
+});
