@@ -2,6 +2,7 @@
 const listenToNothing = () => () => {};
 
 export const hasShortcuts = false;
+export const focusAtEnd = (input) => input.focus();
 export const onShortcut = listenToNothing;
 export const onPasteOfLines = listenToNothing;
 export const onWindowClose = listenToNothing;

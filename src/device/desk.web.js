@@ -19,6 +19,12 @@ const OWN_KEYS = '[aria-modal], [data-own-keys]';
 
 export const hasShortcuts = true;
 
+/** A browser would put the cursor before the text. */
+export const focusAtEnd = (input) => {
+  input.focus();
+  input.setSelectionRange(input.value.length, input.value.length);
+};
+
 /**
  * Runs `actions['Ctrl+Shift+Z']` and the like, except in dialogs and in views with
  * `dataSet={{ ownKeys: true }}`. Returns a function that stops.

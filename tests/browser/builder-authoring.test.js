@@ -122,7 +122,7 @@ journey(
     };
     await keys(['Control+Enter'], 'Name', ['Control+b'], '\nAge', ['Control+Shift+2']);
     await keys('\nRoof', ['Control+Shift+3'], '\nTin sheets\nThatch\n', ['Backspace'], '\n\n');
-    await keys('Age\nالعمر\nOops', ['Control+z'], ['Backspace'], ['Alt+Shift+ArrowUp']);
+    await keys('Age\nالعمر\nOops', ['Control+z'], ['Backspace'], ['Alt+Shift+ArrowUp'], '؟');
 
     await saved(
       ({ fields }) =>
@@ -137,7 +137,7 @@ journey(
         ['name', 'Name', 'text', true, undefined],
         ['age', 'Age', 'number', false, undefined],
         ['roof', 'Roof', 'select', false, ['tin_sheets', 'thatch']],
-        ['العمر', 'العمر', 'text', false, undefined],
+        ['العمر', 'العمر؟', 'text', false, undefined],
         ['age_2', 'Age', 'text', false, undefined],
       ],
     );

@@ -31,7 +31,7 @@ journey(
     const order = (form) => form.fields.slice(31, 38).map(({ label }) => Number(label.slice(2)));
 
     await rowOf(2).hover();
-    await mouse.wheel(0, 56 * 30);
+    await mouse.wheel(0, 64 * 30);
     await rowOf(37).hover();
     await drag(33, 3);
     await saved(order, [32, 34, 35, 36, 33, 37, 38]);

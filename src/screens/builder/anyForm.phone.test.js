@@ -20,6 +20,8 @@ test('any form that passes the publish checks can be filled and read', async () 
       fc.pre(findFormProblems(form).length === 0);
       render(<QuestionSummaries form={form} />);
       expectAllWorded();
+      screen.unmount();
+      render(<FormPreview form={form} />);
       for (const { key } of form.fields)
         screen.rerender(<FormPreview form={form} focusKey={key} />);
       await settle();

@@ -16,7 +16,7 @@ import FirstSteps from './FirstSteps';
 import OutlineRow from './OutlineRow';
 import useOutlineRows from './useOutlineRows';
 
-const ROW_HEIGHT = 56;
+const ROW_HEIGHT = 64;
 
 /** Scrolls the list, when the selected row changes or moves, just enough to show that row. */
 const useRevealedRow = (index, height) => {
@@ -87,7 +87,7 @@ const Outline = () => {
         renderRow={renderRow}
         onMove={move}
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-        initialNumToRender={12}
+        initialNumToRender={10}
         maxToRenderPerBatch={6}
         windowSize={3}
         ListEmptyComponent={<EmptyState icon='search-off' text={t('common.noMatches')} />}

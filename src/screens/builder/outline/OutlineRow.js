@@ -47,7 +47,11 @@ const OutlineRow = ({ id, number, size, isCollapsed, height, handle, onToggle })
         onPress={() => editor.select(id, wide ? { part: 'label' } : null)}
         style={styles.main}
       >
-        <Text variant={number ? 'body' : 'heading'} numberOfLines={1} style={styles.text}>
+        <Text
+          variant={number ? 'small' : 'heading'}
+          numberOfLines={number ? 2 : 1}
+          style={styles.text}
+        >
           {title}
         </Text>
         <View style={styles.facts}>

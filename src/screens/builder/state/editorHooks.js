@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useSyncExternalStore } from 'react';
 import { itemOf } from '../../../../domain/forms/editing/items';
+import { focusAtEnd } from '../../../device/desk';
 import { problemText } from '../wording';
 
 export const EditorContext = createContext(null);
@@ -31,7 +32,7 @@ export const useFocusTarget = (part, option) => {
   const isWanted = useEditorState(({ focus }) => focus?.part === part && focus.option === option);
   useEffect(() => {
     if (!isWanted) return;
-    input.current.focus();
+    focusAtEnd(input.current);
     editor.requestFocus(null);
   }, [editor, isWanted]);
   return input;
