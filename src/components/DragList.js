@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,6 +13,26 @@ const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 
 // In a browser the library's scrolling at the edges runs away from the pointer.
 const AUTOSCROLL_SPEED = Platform.OS === 'web' ? 0 : 100;
 
+/** The handle stays the same element, so that a memoised row is not redrawn for it. */
+const DragRow = ({ item, drag, isActive, renderRow }) => {
+  const handle = useMemo(
+    () => (
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID='drag-handle'
+        delayPressIn={0}
+        onPressIn={drag}
+        style={styles.handle}
+      >
+        <Icon name='drag-indicator' color={colors.muted} />
+      </Pressable>
+    ),
+    [drag],
+  );
+  return <View style={isActive && styles.lifted}>{renderRow(item, handle)}</View>;
+};
+
 /**
  * A FlatList whose rows are reordered by dragging. `renderRow(item, handle)` places the handle,
  * and `onMove({ from, to })` gets the row's old and new index. Dragging needs a pointer, so offer
@@ -22,23 +42,7 @@ const DragList = ({ items, keyOf = idOf, renderRow, onMove, ...list }) => {
   const [dragging, setDragging] = useState(false);
 
   const renderItem = useCallback(
-    ({ item, drag, isActive }) => (
-      <View style={isActive && styles.lifted}>
-        {renderRow(
-          item,
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            testID='drag-handle'
-            delayPressIn={0}
-            onPressIn={drag}
-            style={styles.handle}
-          >
-            <Icon name='drag-indicator' color={colors.muted} />
-          </Pressable>,
-        )}
-      </View>
-    ),
+    ({ item, drag, isActive }) => <DragRow {...{ item, drag, isActive, renderRow }} />,
     [renderRow],
   );
 

@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import { toTab } from '../../navigation/places';
+import BuilderScreen from './BuilderScreen';
 import FormsTab from './list/FormsTab';
 
 const forManagers = { needs: 'editForms', parent: ({ projectId }) => toTab(projectId, 'Forms') };
@@ -8,7 +9,7 @@ export const screens = [
   {
     name: 'Builder',
     path: 'projects/:projectId/forms/:formId/edit',
-    component: lazy(() => import('./BuilderScreen')),
+    component: BuilderScreen,
     ...forManagers,
   },
   {

@@ -13,7 +13,7 @@ import { space } from '../../../themes';
 import { useEditor } from '../state/editorHooks';
 import AddButtons from './AddButtons';
 import FirstSteps from './FirstSteps';
-import OutlineRow from './OutlineRow';
+import LiveRow from './LiveRow';
 import useOutlineRows from './useOutlineRows';
 
 const ROW_HEIGHT = 64;
@@ -50,7 +50,7 @@ const Outline = () => {
 
   const renderRow = useCallback(
     (row, handle) => (
-      <OutlineRow {...row} height={height} handle={searching ? null : handle} onToggle={toggle} />
+      <LiveRow {...row} height={height} handle={searching ? null : handle} onToggle={toggle} />
     ),
     [height, searching, toggle],
   );

@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isQuestion, itemOf } from '../../../../domain/forms/editing/items';
+import { isQuestion } from '../../../../domain/forms/editing/items';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
@@ -22,14 +23,12 @@ const factsOf = (item, size) =>
     .join(' · ');
 
 /** A question, which has a `number`, or a section heading, which has a `size`. */
-const OutlineRow = ({ id, number, size, isCollapsed, height, handle, onToggle }) => {
+const OutlineRow = ({ item, number, size, isCollapsed, height, handle, onToggle }) => {
   const editor = useEditor();
   const wide = useIsWide();
-  const item = useEditorState(({ draft }) => itemOf(draft, id));
+  const { id } = item;
   const isSelected = useEditorState(({ selectedId }) => wide && selectedId === id);
   const hasProblem = useEditorState(({ review }) => review.problemsById.has(id));
-  // The list lets go of a deleted row a moment after the draft does.
-  if (!item) return null;
 
   const title = numberedName(item, number);
   const facts = factsOf(item, size);
@@ -97,4 +96,4 @@ const styles = StyleSheet.create({
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
 
-export default OutlineRow;
+export default memo(OutlineRow);
