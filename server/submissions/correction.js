@@ -10,13 +10,8 @@ export const correctSubmission = async (trx, userId, id, version, given) => {
   const stored = await findRow(trx, 'submissions', id);
   if (stored.submittedBy !== userId) throw forbidden();
   const content = examineAnswers(version, given, stored.capturedAt);
-  const { corrections } = await trx
-    .selectFrom('earlierAnswers')
-    .select((eb) => eb.fn.countAll().as('corrections'))
-    .where('submissionId', '=', id)
-    .executeTakeFirst();
   if (stored.status !== 'rejected') {
-    if (corrections > 0 && content.columns?.answers === stored.answers) return;
+    if (stored.revision > 0 && content.columns?.answers === stored.answers) return;
     throw conflict('not_rejected', 'Only a rejected submission can be corrected');
   }
   const refusal =
@@ -27,9 +22,9 @@ export const correctSubmission = async (trx, userId, id, version, given) => {
   const { answers, rejectReason, reviewedBy, reviewedAt } = stored;
   const earlier = { answers, rejectReason, reviewedBy, reviewedAt, replacedAt: now() };
   await insertRows(trx, 'earlierAnswers', [
-    { submissionId: id, position: corrections, ...earlier },
+    { submissionId: id, position: stored.revision, ...earlier },
   ]);
-  const changes = { ...content.columns, ...AWAITING_REVIEW };
+  const changes = { ...content.columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
   await updateRow(trx, 'submissions', id, changes);
   await claimPhotos(trx, [{ id, photoUrls: content.photoUrls }]);
   await afterReceiving(trx, [{ ...stored, ...changes }]);

@@ -53,6 +53,7 @@ const toRow = ({ userId, record, capturedMs, content }, project, syncedAt) => ({
   taskId: record.taskId ?? null,
   submittedBy: userId,
   status: 'submitted',
+  revision: 0,
   capturedAt: record.capturedAt,
   capturedMs,
   syncedAt,
@@ -92,7 +93,7 @@ const insertNew = async (trx, arrivals) => {
   return arrivals.filter(({ row }) => ids.delete(row.id));
 };
 
-const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'capturedMs'];
+const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'taskId', 'capturedMs'];
 
 /** A late copy is still a repeat after the record has been corrected. */
 const judgeRepeat = async (trx, { row, content }) => {

@@ -1,7 +1,7 @@
 import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { now } from '../db/rows.js';
-import { breaksRule, forbidden, notFound } from '../errors.js';
+import { breaksRule, conflict, forbidden, notFound } from '../errors.js';
 import { afterReviewing } from './consequences.js';
 
 const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
@@ -24,12 +24,30 @@ const findReviewable = async (trx, userId, ids) => {
   return rows;
 };
 
+/** A decision made offline, or on an old screen, must not land on what its maker never read. */
+const requireAsSeen = (rows, seen, wantedStatus) => {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  for (const { id, revision, status } of seen) {
+    const row = byId.get(id);
+    if (row && row.revision !== revision) {
+      const message = 'A submission was corrected after you read it. Read it again, then decide.';
+      throw conflict('corrected_since', message);
+    }
+    if (row && row.status !== status && row.status !== wantedStatus) {
+      const message = 'A submission was reviewed after you read it. Read it again, then decide.';
+      throw conflict('reviewed_since', message);
+    }
+  }
+};
+
 /** Approves or rejects all of these submissions or none. A decision that already stands is kept. */
-export const reviewSubmissions = async (trx, userId, ids, { decision, reason }) => {
+export const reviewSubmissions = async (trx, userId, ids, { decision, reason, seen = [] }) => {
   const rows = await findReviewable(trx, userId, ids);
   const status = STATUS_AFTER[decision];
   const rejectReason = status === 'rejected' ? (reason ?? '').trim() : null;
   if (rejectReason === '') throw breaksRule('reason_needed', 'Say why it is rejected', 'reason');
+
+  requireAsSeen(rows, seen, status);
 
   const review = { status, rejectReason, reviewedBy: userId, reviewedAt: now() };
   const altered = rows.filter((row) => row.status !== status || row.rejectReason !== rejectReason);

@@ -52,6 +52,29 @@ test('several are reviewed together, all or none', async () => {
   assert.deepEqual(await statuses(), ['approved', 'approved']);
 });
 
+test('a decision is refused once the record is no longer as the reviewer saw it', async () => {
+  const [record, other] = [await submit(field, form), await submit(field, form)];
+  const approve = (path, seen) =>
+    officer.send('POST', path, { ids: idsOf(seen), decision: 'approve', seen });
+  const one = `/submissions/${record.id}/review`;
+  await review(record, 'reject', 'Too many', manager);
+  await refused(approve(one, [record]), 409, 'reviewed_since');
+  const { body: corrected } = await correct(record, { village: 'Changed' });
+  await refused(approve(one, [record]), 409, 'corrected_since');
+  await refused(approve('/submissions/review', [other, record]), 409, 'corrected_since');
+  for (const { id } of [record, other]) {
+    assert.equal((await officer.get(`/submissions/${id}`)).status, 'submitted');
+  }
+
+  // A colleague who made the same decision first is no obstacle.
+  await review(other, 'approve', undefined, manager);
+  const { body } = await approve('/submissions/review', [other, corrected]);
+  assert.deepEqual(
+    body.items.map(({ status }) => status),
+    ['approved', 'approved'],
+  );
+});
+
 test('a correction keeps the id, the capture time and the earlier answers', async () => {
   const original = recordFor(form, { village: 'Kibra', photos: [await uploadPhoto(field)] });
   await field.post('/submissions', original);

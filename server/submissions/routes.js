@@ -16,6 +16,9 @@ const MAX_BATCH_BYTES = 25_000_000;
 
 const decision = is.oneOf(DECISIONS);
 const reason = is.orNull({ ...is.text, maxLength: MAX_TEXT_LENGTH });
+const seen = is.listOf(is.object({ id: is.id, revision: is.count, status }), {
+  maxItems: MAX_PAGE_SIZE,
+});
 const itsProject = inProjectOf('submissions');
 const aboutOne = (summary, more) => ({
   summary,
@@ -116,7 +119,7 @@ export default async (app) => {
   app.post('/submissions/:id/review', {
     config: needs('review', itsProject),
     schema: aboutOne('Approve, or reject with a reason', {
-      body: is.object({ decision }, { reason }),
+      body: is.object({ decision }, { reason, seen }),
     }),
     handler: (request) =>
       request.write(async (trx) => {
@@ -131,7 +134,7 @@ export default async (app) => {
       summary: 'Review several submissions, all or none',
       body: is.object(
         { ids: is.listOf(is.id, { minItems: 1, maxItems: MAX_PAGE_SIZE }), decision },
-        { reason },
+        { reason, seen },
       ),
       response: { 200: is.record({ items: is.listOf(is.record({ id: is.id, status })) }) },
     },

@@ -15,6 +15,7 @@ export const submission = is.record({
   projectId: is.id,
   formName: is.text,
   status,
+  revision: is.count,
   submittedBy: is.id,
   submittedByName: is.text,
   syncedAt: is.timestamp,

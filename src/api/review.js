@@ -2,11 +2,13 @@ import { eachChange } from './previews.js';
 
 const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
 
-/** A submission as it will be once the server has this decision. */
-export const afterReview = (record, { ids, decision, reason = null, unsent }) =>
-  record && ids.includes(record.id)
+/** A submission as it will be once the server has this decision, unless it has changed since. */
+export const afterReview = (record, { seen, decision, reason = null, unsent }) => {
+  const read = record && seen.find(({ id }) => id === record.id);
+  return read && read.revision === record.revision && read.status === record.status
     ? { ...record, status: STATUS_AFTER[decision], rejectReason: reason, unsent }
     : record;
+};
 
 /** Submissions, newest first, by `projectId`, `formId`, `status`, `from`, `to` and `onMap`. */
 export const submissionPages = {
@@ -21,14 +23,20 @@ export const submissionPages = {
   }),
 };
 
+/** What a decision says of a submission, so that the server can refuse a stale one. */
+export const asSeen = ({ id, revision, status }) => ({ id, revision, status });
+
 export const reviewSubmissions = {
   name: 'submissions.review',
-  request: ({ ids, decision, reason }) =>
-    ids.length === 1
-      ? { method: 'POST', url: `/submissions/${ids[0]}/review`, data: { decision, reason } }
-      : { method: 'POST', url: '/submissions/review', data: { ids, decision, reason } },
-  // Decisions may overlap, so a project's all keep their order.
-  record: ({ projectId }) => `review:${projectId}`,
+  request: ({ seen, decision, reason }) => {
+    const ids = seen.map(({ id }) => id);
+    const data = { decision, reason, seen };
+    return ids.length === 1
+      ? { method: 'POST', url: `/submissions/${ids[0]}/review`, data }
+      : { method: 'POST', url: '/submissions/review', data: { ...data, ids } };
+  },
+  // A refused decision must not hold up those on other answers. `seen` guards any that overlap.
+  record: ({ seen: [{ id, revision }] }) => `review:${id}:${revision}`,
   refreshes: [
     'submissions.list',
     'submissions.one',
@@ -39,5 +47,5 @@ export const reviewSubmissions = {
     'projects.list',
     'portfolios.list',
   ],
-  title: ({ ids, decision }) => [`review.sync.${decision}`, { count: ids.length }],
+  title: ({ seen, decision }) => [`review.sync.${decision}`, { count: seen.length }],
 };

@@ -40,6 +40,7 @@ const asRow = (stored, { localPhotos, about, capturedAt, ...change }) => ({
   lat: null,
   lng: null,
   photoUrls: [],
+  revision: 0,
   ...stored,
   ...change,
   status: change.unsent ? 'queued' : 'submitted',

@@ -13,7 +13,13 @@ const useWrite = (write) => {
   const dispatch = useDispatch();
   return useCallback(
     async (arg) => {
-      if (!write.needsConnection) return account.queue.send(write, arg);
+      if (!write.needsConnection) {
+        return account.queue.send(write, arg).catch((error) => {
+          // A conflict means that what the screen shows is out of date.
+          if (error.status === 409) account.refreshReads(write.refreshes ?? []);
+          throw error;
+        });
+      }
       const { data } = await account.client.request(write.request(arg)).catch((error) => {
         const isCutOff = ['unreachable', 'notOurServer'].includes(error.code);
         throw isCutOff ? Object.assign(error, { code: 'needsConnection' }) : error;

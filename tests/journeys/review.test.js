@@ -47,8 +47,8 @@ journey('an officer rejects one record and approves the rest at once', async ({ 
   assert.deepEqual(await statuses(), ['approved', 'rejected', 'approved']);
 });
 
-journey('a decision made offline shows at once and is sent later', async ({ app, server }) => {
-  const { officer, project, statuses } = await seedRecords(server);
+journey('offline decisions are sent later, unless the answers changed', async ({ app, server }) => {
+  const { officer, manager, field, project, records, statuses } = await seedRecords(server);
   await app.signIn(officer);
   await app.open(`projects/${project.id}/review`);
   await app.see('Dunga');
@@ -56,9 +56,25 @@ journey('a decision made offline shows at once and is sent later', async ({ app,
   await app.press(/^Dunga/);
   await app.press('Approve');
   await app.see('Not sent yet');
+
+  await app.press(/^Nyalenda/);
+  await app.press('Approve');
+  const path = `/submissions/${records[2].id}`;
+  await manager.post(`${path}/review`, { decision: 'reject', reason: 'Wrong village' });
+  await field.send('PUT', path, { answers: { village: 'Manyatta' } });
   await app.goOnline();
+  await app.see('Manyatta');
   await eventually(async () =>
     assert.deepEqual(await statuses(), ['approved', 'submitted', 'submitted']),
+  );
+  await app.press(/^Sync: /);
+  await app.see(/corrected after you read it/);
+  await app.press('Close');
+
+  await app.press(/^Manyatta/);
+  await app.press('Approve');
+  await eventually(async () =>
+    assert.deepEqual(await statuses(), ['approved', 'submitted', 'approved']),
   );
 });
 

@@ -21,6 +21,7 @@ export const up = async (db) => {
     .addColumn('taskId', 'text')
     .addColumn('submittedBy', 'text', refersTo('users'))
     .addColumn('status', 'text', required)
+    .addColumn('revision', 'integer', required)
     .addColumn('rejectReason', 'text')
     .addColumn('reviewedBy', 'text', (column) => column.references('users.id'))
     .addColumn('reviewedAt', 'text')

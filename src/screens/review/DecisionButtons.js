@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { reviewSubmissions } from '../../api/review';
+import { asSeen, reviewSubmissions } from '../../api/review';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Inline from '../../components/Inline';
@@ -11,11 +11,12 @@ import useWrite from '../../redux/useWrite';
 import RejectSheet from './RejectSheet';
 
 /** Approve and Reject. After a decision, the other one stays on offer to reverse it. */
-const DecisionButtons = ({ record: { id, projectId, status }, onDecided }) => {
+const DecisionButtons = ({ record, onDecided }) => {
+  const { status } = record;
   const review = useWrite(reviewSubmissions);
   const [rejecting, setRejecting] = useState(false);
   const decide = async (decision, reason) => {
-    await review({ projectId, ids: [id], decision, reason });
+    await review({ seen: [asSeen(record)], decision, reason });
     toast(t(`review.decided.${decision}`));
     onDecided();
   };

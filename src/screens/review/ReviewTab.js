@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_PAGE_SIZE } from '../../../domain/limits';
-import { reviewSubmissions, submissionPages } from '../../api/review';
+import { asSeen, reviewSubmissions, submissionPages } from '../../api/review';
 import Button from '../../components/Button';
 import Choice from '../../components/Choice';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -18,6 +18,9 @@ import { space } from '../../themes';
 import FilterBar from './FilterBar';
 import SubmissionList from './SubmissionList';
 
+/** A tick is for the answers that were there when it was made, so a correction clears it. */
+const tickOf = ({ id, revision }) => `${id} ${revision}`;
+
 const ReviewTab = ({ navigation }) => {
   const { project, projectId } = useProject();
   const [filters, setFilters] = useState({ status: 'submitted' });
@@ -26,19 +29,17 @@ const ReviewTab = ({ navigation }) => {
   const review = useWrite(reviewSubmissions);
 
   const awaiting = pages.data?.filter(({ status }) => status === 'submitted') ?? [];
-  const ids = awaiting.filter(({ id }) => ticked[id]).map(({ id }) => id);
-  const tickAll = (on) => setTicked(Object.fromEntries(awaiting.map(({ id }) => [id, on])));
+  const chosen = awaiting.filter((record) => ticked[tickOf(record)]);
+  const tickAll = (on) =>
+    setTicked(Object.fromEntries(awaiting.map((record) => [tickOf(record), on])));
 
   const approval = useAttempt(async () => {
-    for (let start = 0; start < ids.length; start += MAX_PAGE_SIZE) {
-      await review({
-        projectId,
-        ids: ids.slice(start, start + MAX_PAGE_SIZE),
-        decision: 'approve',
-      });
+    for (let start = 0; start < chosen.length; start += MAX_PAGE_SIZE) {
+      const records = chosen.slice(start, start + MAX_PAGE_SIZE);
+      await review({ seen: records.map(asSeen), decision: 'approve' });
     }
     setTicked({});
-    toast(t('review.approvedCount', { count: ids.length }));
+    toast(t('review.approvedCount', { count: chosen.length }));
   });
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>
@@ -47,10 +48,10 @@ const ReviewTab = ({ navigation }) => {
     record.status === 'submitted' && (
       <IconButton
         role='checkbox'
-        aria-checked={Boolean(ticked[record.id])}
-        icon={ticked[record.id] ? 'check-box' : 'check-box-outline-blank'}
+        aria-checked={Boolean(ticked[tickOf(record)])}
+        icon={ticked[tickOf(record)] ? 'check-box' : 'check-box-outline-blank'}
         label={t('review.select', { name: whoAndWhen(record) })}
-        onPress={() => setTicked({ ...ticked, [record.id]: !ticked[record.id] })}
+        onPress={() => setTicked({ ...ticked, [tickOf(record)]: !ticked[tickOf(record)] })}
         style={styles.tick}
       />
     );
@@ -60,11 +61,12 @@ const ReviewTab = ({ navigation }) => {
       title={t('common.tabs.Review')}
       scroll={false}
       footer={
-        ids.length > 0 && (
+        (chosen.length > 0 || approval.error) && (
           <>
             <ErrorNotice error={approval.error} />
             <Button
-              title={t('review.approveCount', { count: ids.length })}
+              title={t('review.approveCount', { count: chosen.length })}
+              disabled={chosen.length === 0}
               busy={approval.busy}
               onPress={approval.run}
             />
@@ -83,7 +85,7 @@ const ReviewTab = ({ navigation }) => {
           awaiting.length > 1 && (
             <Choice
               label={t('review.selectAll', { count: awaiting.length })}
-              checked={ids.length === awaiting.length}
+              checked={chosen.length === awaiting.length}
               onChange={tickAll}
               style={styles.tickAll}
             />

@@ -13,6 +13,8 @@ export default {
     'Not saved: this device’s storage is full or failing. Free some space and try again.',
   draftGone: 'This draft was submitted or discarded in another tab.',
   unreadable: 'This cannot be read. It is kept, and goes into the file of unsent work.',
+  corrected_since: 'A submission was corrected after you read it. Read it again, then decide.',
+  reviewed_since: 'A submission was reviewed after you read it. Read it again, then decide.',
   invitation_needed: 'You need an invitation to join this server',
   invalid_reset: 'This link is used or expired. Ask for a new one.',
   no_mail: 'This server sends no email. Ask the person who runs it for a password-reset link.',

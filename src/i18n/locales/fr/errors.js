@@ -14,6 +14,8 @@ export default {
   draftGone: 'Ce brouillon a été envoyé ou abandonné dans un autre onglet.',
   unreadable:
     'Cet élément est illisible. Il est conservé et figure dans le fichier du travail non envoyé.',
+  corrected_since: 'Un envoi a été corrigé depuis votre lecture. Relisez-le, puis décidez.',
+  reviewed_since: 'Un envoi a été examiné depuis votre lecture. Relisez-le, puis décidez.',
   invitation_needed: 'Il faut une invitation pour rejoindre ce serveur',
   invalid_reset: 'Ce lien a déjà servi ou a expiré. Demandez-en un nouveau.',
   no_mail:
