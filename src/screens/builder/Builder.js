@@ -46,7 +46,6 @@ const Builder = ({ opened, form, onReplace }) => {
   };
   const publish = () => {
     editor.closeItem();
-    editor.reviewNow();
     setPublishing(true);
   };
   // The import report and the preview share one place.

@@ -99,9 +99,11 @@ export const createEditor = (form, { onRefusal }) => {
       const present = { draft: leaving(state.draft, selectedId), selectedId };
       show({ ...history, present, tag: undefined }, { focus, isItemOpen: true });
     },
+    /** Whatever comes next, such as the preview or publishing, sees the finished item. */
     closeItem: () => {
       const present = { ...history.present, draft: settleItem(state.draft, state.selectedId) };
       show({ ...history, present, tag: undefined }, { isItemOpen: false });
+      reviewNow();
     },
     requestFocus: (focus) => set({ focus }),
     undo: () => show(undo(history)),
