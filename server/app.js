@@ -34,11 +34,11 @@ const prepareDataFolder = async ({ dataDir, photosDir }) => {
  * The whole server, migrated but not yet listening. Routes read through `app.db` and write through
  * `request.write`; `app.store` has the rest of the database layer.
  */
-export const buildServer = async (settings) => {
+export const buildServer = async (settings, logStream = process.stderr) => {
   await prepareDataFolder(settings);
   const store = await openStore(settings);
   const app = Fastify({
-    logger: { level: settings.logLevel, stream: process.stderr },
+    logger: { level: settings.logLevel, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
     // Only the nearest hop: a caller can write anything further along X-Forwarded-For.
     trustProxy: settings.trustProxy && ((address, hop) => hop === 0),

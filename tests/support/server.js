@@ -34,16 +34,21 @@ export const createStorage = async () => {
   };
 };
 
-const launch = (env, onLog) =>
+const launchProcess = (env, onLog) =>
   new Promise((started, failed) => {
     const child = spawn(process.execPath, [CLI, 'serve'], { env: { ...process.env, ...env } });
     running.add(child);
+    const kill = async (signal) => {
+      if (!running.has(child)) return child.exitCode;
+      child.kill(signal);
+      return (await once(child, 'close'))[0];
+    };
     let log = '';
     const hear = (chunk) => {
       onLog(String(chunk));
       log = `${log}${chunk}`.slice(-2000);
       const url = /listening on (http:[^"]+)/.exec(chunk)?.[1];
-      if (url) started({ child, url });
+      if (url) started({ url, pid: child.pid, kill });
     };
     child.stdout.on('data', hear);
     child.stderr.on('data', hear);
@@ -58,36 +63,31 @@ const launch = (env, onLog) =>
  * environment variables; pass another server's `env` to share its storage. `kill` ends the process
  * and keeps the data, `restart` brings it back at the same address, and `stop` clears up.
  */
-export const startServer = async (settings = {}) => {
+export const startServer = async (settings = {}, launchFirst = launchProcess) => {
   const storage = settings.DATA_DIR ? undefined : await createStorage();
   const env = { HOST: '127.0.0.1', PORT: '0', SCRYPT_COST: '8', ...storage?.env, ...settings };
   const server = { env, dataDir: env.DATA_DIR, log: '' };
-  let child;
+  let current;
 
-  const start = async (changes) => {
-    const launched = await launch({ ...env, ...changes }, (text) => {
+  const start = async (launch, changes) => {
+    current = await launch({ ...env, ...changes }, (text) => {
       server.log += text;
       if (text.includes('"level":50') && !server.expectsErrors) process.stderr.write(text);
     });
-    child = launched.child;
-    Object.assign(server, { url: launched.url, pid: child.pid });
+    Object.assign(server, { url: current.url, pid: current.pid });
   };
 
-  server.kill = async (signal = 'SIGKILL') => {
-    if (!running.has(child)) return child.exitCode;
-    child.kill(signal);
-    return (await once(child, 'close'))[0];
-  };
+  server.kill = (signal = 'SIGKILL') => current.kill(signal);
   server.restart = async (changes) => {
     await server.kill('SIGTERM');
-    await start({ PORT: new URL(server.url).port, ...changes });
+    await start(launchProcess, { PORT: new URL(server.url).port, ...changes });
   };
   server.stop = async () => {
     await server.kill();
     await storage?.remove();
   };
 
-  await start().catch(async (error) => {
+  await start(launchFirst).catch(async (error) => {
     await storage?.remove();
     throw error;
   });

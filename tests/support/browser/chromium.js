@@ -7,6 +7,27 @@ export const VIEWPORTS = {
   desktop: { width: 1280, height: 800 },
 };
 
+// Chromium heeds only the last --disable-features, so this repeats what we need of Playwright's.
+const FEATURES_OFF = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  // Each window would load these beside the app, at more cost than the app's own start.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 /** Starts Chromium, after building the web app if it is stale. It can reach only this machine. */
 export const launchChromium = async () => {
   await buildWeb();
@@ -14,6 +35,7 @@ export const launchChromium = async () => {
     executablePath: findChromium(),
     headless: !process.env.HEADED,
     args: [
+      `--disable-features=${FEATURES_OFF}`,
       '--disable-gpu',
       '--disable-quic',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',

@@ -4,7 +4,7 @@
  * the usual server: it returns `{ server }`, and may add `origins`, `stop` and things of its own.
  */
 export const withServer = async (load, { env, start }, steps) => {
-  const { startServer } = await load('tests/support/server.js');
+  const { startServerHere: startServer } = await load('tests/support/serverHere.js');
   const {
     stop,
     origins = [],
