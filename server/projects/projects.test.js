@@ -72,6 +72,14 @@ test('team edits made apart both hold', async () => {
   await refused(team.field.send('GET', path), 403, 'forbidden');
 });
 
+test('creating a project under a known id does not show it to a manager outside it', async () => {
+  const team = await seedTeam(server);
+  const outsider = await addPerson({ ...team, project: undefined }, 'manager');
+  const again = projectIn(team, { id: team.project.id });
+  await refused(outsider.send('POST', '/projects', again), 403, 'forbidden');
+  assert.equal((await team.manager.send('POST', '/projects', again)).status, 200);
+});
+
 test('a portfolio is renamed, archived and restored', async () => {
   const { admin, portfolio } = await seedProject(server);
   const path = `/portfolios/${portfolio.id}`;

@@ -2,10 +2,10 @@ import { findProjectProblems } from '../../domain/projects/findProjectProblems.j
 import messages from '../../domain/projects/messages.js';
 import { meanPercent } from '../../domain/indicators/progress.js';
 import { can } from '../../domain/roles.js';
-import { accessToOrg, visibleProjects } from '../access/roles.js';
+import { accessToOrg, accessToProject, visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
-import { breaksRule, hasProblems } from '../errors.js';
+import { breaksRule, forbidden, hasProblems } from '../errors.js';
 import { recountProject } from '../indicators/counting.js';
 import { readProgress } from '../indicators/reading.js';
 import { reflagClocks } from '../submissions/clock.js';
@@ -55,8 +55,12 @@ export const createProject = async (trx, userId, { memberIds, sites = [], ...det
   checkProject({ ...project, sites });
   const row = { ...project, orgId, sites: JSON.stringify(sites), createdAt: now() };
   const { id, created } = await insertOnce(trx, 'projects', row, ['orgId']);
-  if (created)
+  if (created) {
     await changeProjectMembers(trx, { id, orgId }, { memberIds, addMemberIds: [userId] });
+  } else if (!(await accessToProject(trx, userId, id)).role) {
+    // A repeat is answered with the project, which is only for those who may see it.
+    throw forbidden();
+  }
   return { id, created };
 };
 
