@@ -22,6 +22,8 @@ test('a bad body gets a clear refusal and stores nothing', async () => {
     assert.match((await refused(post(text), 400, 'malformed')).message, message);
   }
   await refused(post('<name/>', { 'content-type': 'text/xml' }), 400, 'malformed');
+  const empty = post('', { 'content-type': 'application/x-www-form-urlencoded' });
+  assert.match((await refused(empty, 400, 'malformed')).message, /name is required/);
   await refused(post('not gzip', { 'content-encoding': 'gzip' }), 400, 'malformed');
   await refused(post(JSON.stringify({ name: 'x'.repeat(201) })), 422, 'invalid');
   const huge = JSON.stringify({ name: 'x'.repeat(1_100_000) });
@@ -37,6 +39,12 @@ test('a bad address gets the same shape of error', async () => {
   for (const path of ['/projects/%E0%A4%A', '/projects/a%00', '/forms?projectId=a&projectId=b']) {
     await refused(person.send('GET', path), 400, 'malformed');
   }
+});
+
+test('a blank filter is no filter, and no reply with data may be cached', async () => {
+  const person = await signUp(server);
+  const { body, headers } = await person.send('GET', '/submissions?formId=&from=&to=&cursor=');
+  assert.deepEqual([body, headers['cache-control']], [{ items: [], next: null }, 'no-store']);
 });
 
 test('text stays as typed, less what no database can store', async () => {

@@ -44,5 +44,9 @@ export const setSecurityHeaders = (app) => {
     // Google checks a restricted key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+  app.addHook('onRequest', (request, reply, done) => {
+    // Unless a route says otherwise: a phone's or a shared browser's HTTP cache must keep no data.
+    reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, done);
+  });
 };

@@ -60,6 +60,14 @@ export const checkInput = (app) => {
   // Reply schemas describe, and do not filter: JSON.stringify is faster on free-form answers.
   app.setSerializerCompiler(() => JSON.stringify);
   app.addContentTypeParser('application/json', { parseAs: 'string' }, parseJson(app));
+  app.addHook('onRequest', ({ query, raw: { headers } }, reply, done) => {
+    // Many HTTP clients give a type, often a form's, to a POST that has no body.
+    if (headers['content-length'] === '0') delete headers['content-type'];
+    // A filter left blank, as in `?formId=&from=`, is not given.
+    for (const [name, value] of Object.entries(query)) if (value === '') delete query[name];
+    done();
+  });
+
   app.addHook('preValidation', (request, reply, done) => {
     if (request.body === undefined) request.body = {};
     done(request.url.includes('%00') ? malformed('The address holds a NUL character') : undefined);

@@ -33,9 +33,8 @@ export default async (app) => {
   app.get('/health', {
     config: anyone,
     schema: { summary: 'Whether the server is ready', response: { 200: record({ status: text }) } },
-    handler: async (request, reply) => {
+    handler: async () => {
       await app.db.selectFrom('users').select('id').limit(1).execute();
-      reply.header('cache-control', 'no-store');
       return { status: 'ok' };
     },
   });

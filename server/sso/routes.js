@@ -50,7 +50,6 @@ export default async (app) => {
       // In base64url, whatever the provider sent is safe in an address and in a page.
       const answer = Buffer.from(new URL(url, 'http://any').search).toString('base64url');
       const path = `app/single-sign-on?answer=${answer}`;
-      reply.header('cache-control', 'no-store');
       if (!query.state?.startsWith('phone-')) return reply.redirect(`/${path}`);
       return reply.type('text/html; charset=utf-8').send(pageLeadingTo(`fieldframe://${path}`));
     },
