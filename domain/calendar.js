@@ -48,15 +48,28 @@ export const isTimeZone = (name) => {
   }
 };
 
+const usableZones = new Map();
+
+/**
+ * The zone, or else undefined for the device's own. A phone knows only its system's list of zones,
+ * which may lack a newer name such as Europe/Kyiv. Its user is most likely in the project's zone.
+ */
+export const zoneIfKnown = (name) => {
+  if (!usableZones.has(name)) usableZones.set(name, isTimeZone(name) ? name : undefined);
+  return usableZones.get(name);
+};
+
 const readOffset = ({ clock }, ms) => {
   const [, day, hour, minute, second] = clock.format(ms).match(/\d+/g).map(Number);
   const utcSeconds = Math.floor((ms - Math.floor(ms / DAY_MS) * DAY_MS) / 1000);
-  const gap = (hour * 3600 + minute * 60 + second - utcSeconds) * 1000;
+  // On Android, Hermes asks for hours from 1 to 24 whatever `hourCycle` says.
+  const gap = ((hour % 24) * 3600 + minute * 60 + second - utcSeconds) * 1000;
   return day === new Date(ms).getUTCDate() ? gap : gap - Math.sign(gap) * DAY_MS;
 };
 
 // Asking Intl is slow, so the offset is remembered for each day on which the clocks do not change.
 const offsetAt = (ms, timeZone) => {
+  if (!zoneIfKnown(timeZone)) return -new Date(ms).getTimezoneOffset() * 60_000;
   const zone = zoneNamed(timeZone);
   const day = Math.floor(ms / DAY_MS);
   if (!zone.offsetsByDay.has(day)) {

@@ -34,6 +34,21 @@ test('a time zone has to be named', () => {
   for (const name of ['Mars/Olympus', '', undefined]) assert.equal(isTimeZone(name), false);
 });
 
+test('a clock that calls midnight 24, as on Android, gives the same days', (t) => {
+  const { DateTimeFormat } = Intl;
+  function CountingTo24(locale, options) {
+    return new DateTimeFormat(locale, { ...options, hourCycle: 'h24' });
+  }
+  t.mock.method(Intl, 'DateTimeFormat', CountingTo24);
+  assert.equal(dayInZone('2025-06-30T12:00:00Z', 'Africa/Bamako'), '2025-06-30');
+});
+
+test("a zone that the device does not know is read as the device's own", () => {
+  const lateEvening = new Date(2025, 5, 30, 23, 59);
+  assert.equal(dayInZone(lateEvening, 'Europe/Renamed'), '2025-06-30');
+  assert.equal(dayInZone(lateEvening.getTime() + 60_000, 'Europe/Renamed'), '2025-07-01');
+});
+
 for (const [instant, zone, day, quarter] of [
   ['2025-03-31T09:59:59.999Z', 'Pacific/Kiritimati', '2025-03-31', '2025-01-01'],
   ['2025-03-31T10:00:00Z', 'Pacific/Kiritimati', '2025-04-01', '2025-04-01'],

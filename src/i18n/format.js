@@ -1,3 +1,4 @@
+import { zoneIfKnown } from '../../domain/calendar';
 import { currentLanguage, t } from '.';
 
 // Day before month, with the month in letters, reads the same in every country.
@@ -19,15 +20,21 @@ const formatWith = (Format, options, value) => {
 export const formatDate = (date, parts = DAY) =>
   formatWith(Intl.DateTimeFormat, { ...parts, timeZone: 'UTC' }, new Date(`${date}T00:00:00Z`));
 
-/** The day of an instant, in the given time zone or the device's. */
-export const formatDay = (instant, timeZone) =>
-  formatWith(Intl.DateTimeFormat, { ...DAY, timeZone }, new Date(instant));
+// On Android, Hermes may write half past midnight as 24:30.
+const formatInstant = (parts, instant, zone) =>
+  formatWith(
+    Intl.DateTimeFormat,
+    { ...parts, timeZone: zoneIfKnown(zone) },
+    new Date(instant),
+  ).replace(/\b24:/, '00:');
 
-export const formatTime = (instant, timeZone) =>
-  formatWith(Intl.DateTimeFormat, { ...TIME, timeZone }, new Date(instant));
+/** The day of an instant, in the given time zone or the device's. */
+export const formatDay = (instant, timeZone) => formatInstant(DAY, instant, timeZone);
+
+export const formatTime = (instant, timeZone) => formatInstant(TIME, instant, timeZone);
 
 export const formatDateTime = (instant, timeZone) =>
-  formatWith(Intl.DateTimeFormat, { ...DAY, ...TIME, timeZone }, new Date(instant));
+  formatInstant({ ...DAY, ...TIME }, instant, timeZone);
 
 export const formatNumber = (value, maximumFractionDigits = 2) =>
   formatWith(Intl.NumberFormat, { maximumFractionDigits }, value);
