@@ -11,6 +11,9 @@ import Touchable from './Touchable';
 
 const SEARCH_FROM = 25;
 
+// Without a key the library uses the label, which two people or forms can share.
+const toPickerItem = ({ label }, index) => ({ label, value: String(index), key: `#${index}` });
+
 /**
  * Picks one of `options`, each `{ value, label }` with a value of any type. Short lists open the
  * platform's own picker, laid unseen over our outline; long ones open a sheet with a search box.
@@ -41,7 +44,7 @@ const SelectField = ({ label, hideLabel, options, value, onChange, placeholder, 
         />
       ) : (
         <PickerSelect
-          items={options.map((option, index) => ({ label: option.label, value: String(index) }))}
+          items={options.map(toPickerItem)}
           value={chosen < 0 ? '' : String(chosen)}
           placeholder={chosen < 0 ? { label: prompt, value: '' } : {}}
           onValueChange={(index) => {
