@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { afterModalCloses } from '../device/modals';
 import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
 import Icon from './Icon';
@@ -32,7 +33,7 @@ const MenuButton = ({ name, items, icon = 'more-vert' }) => {
                 style={styles.item}
                 onPress={() => {
                   setOpen(false);
-                  item.onPress();
+                  afterModalCloses(item.onPress);
                 }}
               >
                 <Icon name={item.icon} color={item.danger ? colors.error : colors.muted} />

@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { afterModalCloses, modalsTakeTurns } from '../device/modals';
 import useIsWide from '../hooks/useIsWide';
 import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
@@ -10,12 +12,17 @@ import Text from './Text';
 const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, above }) => {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  // This sheet may be taking the place of another.
+  const [isItsTurn, setIsItsTurn] = useState(!modalsTakeTurns());
+  useEffect(() => afterModalCloses(() => setIsItsTurn(true)), []);
+  if (!isItsTurn) return null;
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={wide ? 'none' : 'slide'}
+      animationType={wide || modalsTakeTurns() ? 'none' : 'slide'}
       onRequestClose={onClose}
       aria-label={title}
     >

@@ -1,3 +1,5 @@
+import { afterModalCloses } from '../device/modals';
+
 let state = { question: null, hosts: [] };
 const listeners = new Set();
 
@@ -28,7 +30,7 @@ export const confirm = (wording) =>
     state.question?.answer(false);
     const answer = (agreed) => {
       update({ question: null });
-      resolve(agreed);
+      afterModalCloses(() => resolve(agreed));
     };
     update({ question: { ...wording, answer } });
   });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { afterModalCloses } from '../../device/modals';
 import { t } from '../../i18n';
 import { space } from '../../themes';
 import Button from '../Button';
@@ -15,7 +16,7 @@ const PhotoStrip = ({ photos, inert, onRetake, onRemove }) => {
   const [open, setOpen] = useState(null);
   const closeAnd = (action) => () => {
     setOpen(null);
-    action(open);
+    afterModalCloses(() => action(open));
   };
 
   return (
