@@ -6,6 +6,16 @@ import globals from 'globals';
 const APP = ['App.js', 'index*.js', 'src/**'];
 const NODE = ['server/**', 'scripts/**', 'bench/**', 'tests/**', '*.config.*', '**/*.test.js'];
 
+const OLD_SYNTAX = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
+
+/** Jest and Chromium have these, so no test would notice that a phone does not. */
+const NOT_ON_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]',
+  'MemberExpression[object.name=/^(AbortSignal|crypto)$/]',
+  'MemberExpression[object.name=Intl][property.name!=/^(DateTimeFormat|NumberFormat|Collator)$/]',
+  'Identifier[name=/^(structuredClone|TextDecoder)$/]',
+].map((selector) => ({ selector, message: 'Hermes, the engine on phones, lacks this.' }));
+
 /** Forbids imports from the named top-level folders, to keep the layers pointing one way. */
 const neverImports = (files, folders, packages = []) => ({
   files,
@@ -48,7 +58,7 @@ export default [
       'jsdoc/require-returns': 'off',
       'jsdoc/require-yields': 'off',
       // Airbnb bans these for the sake of old browsers, and queues and transactions need them.
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-restricted-syntax': ['error', ...OLD_SYNTAX],
       'no-await-in-loop': 'off',
       'no-param-reassign': ['error', { props: false }],
       // Styles stand at the foot of a component's file.
@@ -74,6 +84,11 @@ export default [
     files: [...APP, 'tests/support/phone/**', 'tests/phone/**'],
     languageOptions: { globals: { __DEV__: 'readonly', requestAnimationFrame: 'readonly' } },
     rules: { 'import-x/extensions': 'off' },
+  },
+  {
+    files: [...APP, 'domain/**'],
+    ignores: ['**/*.web.js', '**/*.test.js'],
+    rules: { 'no-restricted-syntax': ['error', ...OLD_SYNTAX, ...NOT_ON_HERMES] },
   },
   { files: NODE, languageOptions: { globals: globals.node } },
   {
