@@ -30,17 +30,12 @@ journey('a point worse than 50 m needs the override', async ({ app, server }) =>
 
 journey('photos are checked when attached, and five is the most', async ({ app, server }) => {
   const fields = ['pump', 'tank'].map((key) => ({ key, label: key, type: 'photo' }));
-  await app.deny('camera');
   const { received } = await openForm({ app, server }, { fields });
   const take = async (within, number) => {
     await app.supplyPhotos(photoFile(server));
     await app.press(/^Take (another )?photo$/, { within });
     await app.see(`Photo ${number}`, { within });
   };
-
-  await app.press('Take photo', { within: 'pump' });
-  await app.see('Camera needed – enable in settings', { within: 'pump' });
-  await app.allow('camera');
 
   const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
   for (const [within, bytes] of Object.entries({ pump: heic, tank: 'a shopping list' })) {
@@ -60,7 +55,11 @@ journey('photos are checked when attached, and five is the most', async ({ app, 
   await app.press('Remove');
   await app.see('Remove this photo?');
   await app.press('Remove');
-  await app.see('Take another photo');
+
+  await app.deny('camera');
+  await app.supplyPhotos(photoFile(server));
+  await app.press('Take another photo', { within: 'pump' });
+  await app.see('Camera needed – enable in settings', { within: 'pump' });
 
   await reviewAndSubmit(app);
   const { answers, photoUrls } = await received();
