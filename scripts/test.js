@@ -14,12 +14,13 @@ const inChromium = (file) => /^tests\/(journeys|browser)\//.test(file);
 
 const cores = availableParallelism();
 const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${cores}`];
+const CHROMIUM = ['--test-reporter=spec', 'tests/support/browser/runFiles.js'];
 const JEST = ['node_modules/jest/bin/jest.js', `--maxWorkers=${cores}`, '--runTestsByPath'];
 
 const suites = [
   ['Rules, services and API', NODE_TEST, files.filter((f) => !inJest(f) && !inChromium(f))],
   ['Android files in Jest', JEST, files.filter(inJest)],
-  ['Chromium', NODE_TEST, files.filter(inChromium)],
+  ['Chromium', CHROMIUM, files.filter(inChromium)],
 ].filter(([, , chosen]) => chosen.length > 0);
 
 if (suites.length === 0) {

@@ -2,10 +2,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 // Generous, because it only delays a failure. A passing step returns as soon as it can.
 export const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 20_000);
+const POLL_MS = 25;
+const STALL_MS = 1000;
 
 /** Repeats `check` until it stops throwing, and returns its result. */
 export const eventually = async (check) => {
-  const start = Date.now();
+  let start = Date.now();
   for (;;) {
     const waitedMs = Date.now() - start;
     try {
@@ -13,6 +15,9 @@ export const eventually = async (check) => {
     } catch (error) {
       if (waitedMs > PATIENCE_MS) throw error;
     }
-    await pause(25);
+    const pausedAt = Date.now();
+    await pause(POLL_MS);
+    // With an empty cache, Jest holds this process for many seconds while it compiles a screen.
+    start += Math.max(0, Date.now() - pausedAt - STALL_MS);
   }
 };
