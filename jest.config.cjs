@@ -28,8 +28,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js', `${SUPPORT}/setUp.js`],
   setupFilesAfterEnv: [`${SUPPORT}/resetBetweenTests.js`],
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  testTimeout: 180_000,
-  // A journey that times out never stops its server, which would keep Jest waiting for ever.
-  forceExit: true,
+  // Longer than a journey's own deadline, after which it still stops its app and server.
+  testTimeout: 360_000,
   watchman: false,
 };

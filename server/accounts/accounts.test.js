@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout as delay } from 'node:timers/promises';
+import { eventually } from '../../tests/support/journey/eventually.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import { PASSWORD, signUp } from '../../tests/support/serverSeed.js';
 import { refused, serverForFile, serverForTest } from '../../tests/support/serverTest.js';
@@ -77,8 +77,8 @@ test('the log holds no password, token or invitation code', async () => {
 test('an access token expires, and a refresh replaces it', async () => {
   await server.restart({ TOKEN_SECONDS: '1' });
   const person = await signUp(server);
-  await Promise.all([server.restart(), delay(1000)]);
-  await refused(person.send('GET', '/orgs'), 401, 'not_signed_in');
+  await server.restart();
+  await eventually(() => refused(person.send('GET', '/orgs'), 401, 'not_signed_in'));
   const { token } = await nobody.post('/auth/refresh', { refreshToken: person.refreshToken });
   await clientFor(server, token).get('/orgs');
 });

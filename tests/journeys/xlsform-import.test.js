@@ -19,9 +19,6 @@ const SURVEY = [
   row('text', 'job', 'Occupation', 'Métier', { required: 'yes', relevant: '${age} > 14' }),
 ];
 
-// react-native-draggable-flatlist passes dependency lists that Reanimated ignores on a phone.
-const DRAG_LIST_WARNING = /Dependencies should only be used on the web/;
-
 journey(
   'an XLSForm is imported, its report is accepted, and the form is published',
   async ({ app, server }) => {
@@ -79,5 +76,5 @@ journey(
       required: false,
     });
   },
-  { width: 'both', expectedLogs: [/422/, DRAG_LIST_WARNING] },
+  { width: 'both' },
 );

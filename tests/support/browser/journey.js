@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { inProject } from '../../../scripts/project.js';
+import { withDeadline } from '../journey/withDeadline.js';
 import { withServer } from '../journey/withServer.js';
 import { driveApp } from './app.js';
 import { launchChromium, openPage, VIEWPORTS } from './chromium.js';
@@ -47,7 +48,7 @@ export const journey = (title, steps, { width = 'phone', expectedLogs = [], ...o
         const problems = watchForProblems(page.context(), origins);
         const app = await driveApp(page, given.server.url);
         try {
-          await steps({ app, ...given });
+          await withDeadline(steps({ app, ...given }));
         } catch (error) {
           await app.screenshot('failure');
           problems.forEach((problem) => process.stderr.write(`The app logged: ${problem}\n`));

@@ -1,11 +1,12 @@
 import { format } from 'node:util';
+import { withDeadline } from '../journey/withDeadline';
 import { withServer } from '../journey/withServer';
 import { driveApp } from './app';
 import { phone } from './phone';
 
 export { eventually } from '../journey/eventually';
 
-// react-native-draggable-flatlist uses two older interfaces, which still work but warn developers.
+// The drag list and the stack navigator use older interfaces, which warn in development builds.
 const LIBRARY_LOGS = [
   /^\[Reanimated\] Dependencies should only be used on the web/,
   /^InteractionManager has been deprecated/,
@@ -22,7 +23,7 @@ export const journey = (title, steps, { expectedLogs = [], ...options } = {}) =>
       );
       const app = driveApp();
       try {
-        await steps({ app, ...given });
+        await withDeadline(steps({ app, ...given }));
       } catch (error) {
         new Set(problems).forEach((text) => process.stderr.write(`The app logged: ${text}\n`));
         throw error;
