@@ -59,6 +59,8 @@ journey('offline decisions are sent later, unless the answers changed', async ({
 
   await app.press(/^Nyalenda/);
   await app.press('Approve');
+  await app.see('Offline – 2 items queued');
+  await app.see('Obunga');
   const path = `/submissions/${records[2].id}`;
   await manager.post(`${path}/review`, { decision: 'reject', reason: 'Wrong village' });
   await field.send('PUT', path, { answers: { village: 'Manyatta' } });
