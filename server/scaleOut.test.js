@@ -107,9 +107,9 @@ describe('two processes on one PostgreSQL and one photo folder', ON_POSTGRES, ()
     assert.deepEqual(await remindedOf(field), []);
 
     // A process sweeps as it starts, and finishes that before it stops.
-    await times(2, (index) => servers[index].restart());
+    await times(2, (index) => servers[index].restart({ PORT: '0' }));
     await eventually(async () => assert.notDeepEqual(await remindedOf(field), []));
-    await times(2, (index) => servers[index].restart());
+    await times(2, (index) => servers[index].restart({ PORT: '0' }));
     for (const person of [field, manager]) {
       assert.deepEqual(await remindedOf(person), idsOf(tasks).sort());
     }

@@ -34,7 +34,7 @@ test('the embedded database is copied whole, and work goes on there', ON_POSTGRE
   assert.deepEqual(await contentsOf(postgres), await contentsOf(embedded));
   assert.match((await copy()).stderr, /is not empty/);
 
-  await server.restart(postgres);
+  await server.restart({ ...postgres, PORT: '0' });
   assert.deepEqual(await seenOn(server, work), seen);
   const record = await submit(field, form, { village: 'After', households: 8 });
   await review(officer, record, 'approve');

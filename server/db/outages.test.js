@@ -43,7 +43,7 @@ const setUp = async (t, settings) => {
     assert.deepEqual(await storedIds(), [first.id]);
     assert.equal((await admin.send('POST', '/submissions', record)).status, 201);
     await server.kill();
-    await server.restart();
+    await server.restart({ PORT: '0' });
     assert.deepEqual(await storedIds(), [first.id, record.id].sort());
   };
   return { server, admin, form, writesAreRefused, hasRecovered };
