@@ -4,7 +4,7 @@ import { firstRun, LONGEST_RUN, sendable } from './order.js';
 import { postRun } from './post.js';
 import { createUploader } from './uploader.js';
 
-export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 // The system does not always say when the network is back.
 const OFFLINE_CHECK_MS = 60_000;
 
@@ -62,7 +62,7 @@ export const createSender = (parts) => {
     } catch (error) {
       if (run.length === 1) throw error;
       // One record may be to blame, or the link may not last that long: close in on it.
-      if (!isOffline()) longestRun = Math.ceil(run.length / 2);
+      longestRun = Math.ceil(run.length / 2);
       if (isRefusal(error)) return [];
       throw error;
     }
@@ -86,7 +86,8 @@ export const createSender = (parts) => {
     if (ready[0]?.id !== id) return;
     // An item's last try is made alone, so that its badge is not another record's doing.
     const isLastTry = state.failures.get(id)?.count === RETRY_DELAYS_MS.length;
-    const run = await claim(firstRun(ready, isLastTry ? 1 : longestRun));
+    // So is a try while offline, which follows every Submit and must cost next to nothing.
+    const run = await claim(firstRun(ready, isLastTry || isOffline() ? 1 : longestRun));
     if (!run || isStopped) return;
     const results = await post(run);
     const confirmed = results.filter(({ error }) => !error);
