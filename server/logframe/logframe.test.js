@@ -77,3 +77,20 @@ test('a save cannot take over a node of another project', async () => {
   assert.equal(status, 409);
   assert.deepEqual(await theirs.admin.get(theirs.url), before);
 });
+
+test('a delete is refused when it would take an indicator that the user had not seen', async () => {
+  const { team, admin, url, activity } = await setUp();
+  const { revision, nodes } = await admin.get(url);
+  const [added] = await saveIndicators(team, indicatorOn(activity));
+  const deleteKnowing = (indicatorIds) =>
+    admin.send('PUT', url, {
+      revision,
+      nodes: nodes.filter(({ id }) => id !== activity.id),
+      confirmed: { nodeIds: [activity.id], indicatorIds },
+    });
+
+  const { status, body } = await deleteKnowing([]);
+  assert.deepEqual([status, body.error.code], [422, 'unseen_indicator']);
+  assert.deepEqual(await admin.get(url), { revision, nodes });
+  assert.equal((await deleteKnowing([added.id])).status, 200);
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findLogframeProblems } from '../../domain/logframe/findLogframeProblems.js';
 import messages from '../../domain/logframe/messages.js';
 import { advanceRevision, readRecords, readRevision, replaceRecords } from '../db/documents.js';
-import { refuseProblems } from '../errors.js';
+import { breaksRule, refuseProblems } from '../errors.js';
 
 export const readLogframe = async (db, projectId) => ({
   revision: await readRevision(db, 'logframeNodes', projectId),
@@ -18,12 +18,27 @@ const nodeOf = (given, index) => ({
   assumptions: given.assumptions?.trim() ?? '',
 });
 
+/** A delete must not take an indicator, with its values, that was added after the user agreed. */
+const refuseUnseenLosses = async (trx, projectId, { nodeIds, indicatorIds }) => {
+  const [deleted, seen] = [new Set(nodeIds), new Set(indicatorIds)];
+  const indicators = await trx
+    .selectFrom('indicators')
+    .select(['id', 'nodeId', 'name'])
+    .where('projectId', '=', projectId)
+    .execute();
+  const unseen = indicators.find(({ id, nodeId }) => deleted.has(nodeId) && !seen.has(id));
+  if (unseen) {
+    throw breaksRule('unseen_indicator', `This would also delete the indicator "${unseen.name}"`);
+  }
+};
+
 /** Replaces the tree. Foreign keys delete the indicators of removed nodes and unlink their tasks. */
-export const saveLogframe = async (trx, projectId, { revision, nodes: given }) => {
+export const saveLogframe = async (trx, projectId, { revision, nodes: given, confirmed }) => {
   await advanceRevision(trx, 'logframeNodes', projectId, revision);
   const nodes = given.map(nodeOf);
   const problems = findLogframeProblems(nodes).map(({ id = 'nodes', ...problem }) => [id, problem]);
   refuseProblems('invalid_logframe', messages, Object.fromEntries(problems));
+  if (confirmed) await refuseUnseenLosses(trx, projectId, confirmed);
   await replaceRecords(trx, 'logframeNodes', projectId, nodes);
   return readLogframe(trx, projectId);
 };

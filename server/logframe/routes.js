@@ -7,7 +7,9 @@ const node = is.object(
   { level: is.text, narrative: is.text },
   { id: is.id, parentId: is.orNull(is.id), assumptions: is.orNull(is.text), order: is.count },
 );
-const logframe = is.object({ revision: is.count, nodes: is.listOf(node) });
+const tree = { revision: is.count, nodes: is.listOf(node) };
+const logframe = is.object(tree);
+const confirmed = is.object({ nodeIds: is.listOf(is.id), indicatorIds: is.listOf(is.id) });
 
 export default async (app) => {
   app.get('/projects/:id/logframe', {
@@ -21,7 +23,7 @@ export default async (app) => {
     schema: {
       summary: 'Replace the log frame. A node that is left out takes its indicators with it',
       params: is.byId,
-      body: logframe,
+      body: is.object(tree, { confirmed }),
       response: { 200: logframe },
     },
     handler: (request) =>

@@ -14,19 +14,20 @@ export const projectLogframe = {
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'projects.create': startingAs({ revision: 0, nodes: [] }),
-    'logframe.save': (data, { projectId, revision, nodes, unsent }, arg) =>
+    'logframe.save': (data, { projectId, revision, nodes, confirmed, unsent }, arg) =>
       projectId === arg.projectId
-        ? { revision, nodes, unsent, onServer: data?.onServer ?? data?.nodes }
+        ? { revision, nodes, confirmed, unsent, onServer: data?.onServer ?? data?.nodes }
         : data,
   }),
 };
 
+/** `confirmed` names the deleted nodes, and the indicators that the user agreed to lose with them. */
 export const saveLogframe = {
   name: 'logframe.save',
-  request: ({ revision, nodes, ...arg }) => ({
+  request: ({ revision, nodes, confirmed, ...arg }) => ({
     method: 'PUT',
     url: urlOf(arg),
-    data: { revision, nodes },
+    data: { revision, nodes, confirmed },
   }),
   record: ({ projectId }) => `logframe:${projectId}`,
   dependsOn: ({ projectId }) => [`project:${projectId}`],

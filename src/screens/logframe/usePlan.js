@@ -14,6 +14,8 @@ import useWrite from '../../redux/useWrite';
 
 const NONE = [];
 
+const idsOf = (records) => records.map(({ id }) => id);
+
 const describeLosses = (losses) =>
   Object.entries(losses)
     .filter(([, count]) => count > 0)
@@ -38,16 +40,26 @@ const usePlan = () => {
     indicators.forEach((indicator) => groups.get(indicator.nodeId).push(indicator));
     return groups;
   }, [indicators]);
+  const indicatorsOf = ({ id }) => indicatorsByNode.get(id) ?? NONE;
 
-  const saveNodes = (changed) =>
-    writeLogframe({ projectId, revision: logframe.revision, nodes: changed });
+  const saveNodes = (changed) => {
+    const kept = new Set(idsOf(changed));
+    const deleted = nodes.filter(({ id }) => !kept.has(id));
+    // This save replaces any that is unsent, so it answers for that one's deletes too.
+    const { nodeIds = [], indicatorIds = [] } = (logframe.unsent && logframe.confirmed) || {};
+    const confirmed = {
+      nodeIds: [...nodeIds, ...idsOf(deleted)],
+      indicatorIds: [...indicatorIds, ...idsOf(deleted.flatMap(indicatorsOf))],
+    };
+    return writeLogframe({ projectId, revision: logframe.revision, nodes: changed, confirmed });
+  };
 
   const saveIndicatorList = (changed) =>
     writeIndicators({
       projectId,
       revision: indicatorList.revision,
       indicators: changed.map(definitionOf),
-      nodeIds: nodes.map(({ id }) => id),
+      nodeIds: idsOf(nodes),
     });
 
   const deleteNode = async (node) => {
@@ -77,7 +89,7 @@ const usePlan = () => {
     logframe,
     indicatorList,
     nodes,
-    indicatorsOf: ({ id }) => indicatorsByNode.get(id) ?? NONE,
+    indicatorsOf,
     saveNode: (node) => saveNodes(withNode(nodes, node)),
     saveIndicator: (indicator) => saveIndicatorList(withRow(indicators, indicator)),
     moveNode: ({ id }, position) => saveNodes(withNodeAt(nodes, id, position)).catch(toastError),

@@ -1,6 +1,8 @@
 export default {
   forbidden: "You don't have access to this project",
   serverDown: 'The server could not do this just now. Try again in a moment.',
+  unseen_indicator:
+    'Not deleted: somebody has since added an indicator there. Look at the log frame again first.',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   timedOut: 'The connection is too slow or has dropped. Try again.',

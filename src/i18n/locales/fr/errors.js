@@ -1,6 +1,8 @@
 export default {
   forbidden: 'Vous n’avez pas accès à ce projet',
   serverDown: 'Le serveur ne peut pas le faire pour le moment. Réessayez dans un instant.',
+  unseen_indicator:
+    'Suppression refusée : un indicateur y a été ajouté entre-temps. Consultez d’abord à nouveau le cadre logique.',
   unexpected: 'Un problème est survenu. Réessayez.',
   unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
   timedOut: 'La connexion est trop lente ou a été coupée. Réessayez.',
