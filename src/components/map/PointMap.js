@@ -89,6 +89,9 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
       style={styles.map}
       initialRegion={initialRegion}
       toolbarEnabled={false}
+      // The library's spiral misplaces all but the first cluster, so close up there are no clusters.
+      spiralEnabled={false}
+      maxZoom={17}
       renderCluster={drawCluster}
       onMapLoaded={onLoaded}
       onRegionChangeComplete={(region) => onMove?.(boundsOfRegion(region))}
