@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { inbox, markAllRead, markItem, unreadItems } from '../../api/notifications';
 import Button from '../../components/Button';
-import ListDivider from '../../components/ListDivider';
+import DayList from '../../components/DayList';
 import Page from '../../components/Page';
-import RowList from '../../components/RowList';
 import { toastError } from '../../components/toast';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
@@ -23,7 +22,6 @@ const InboxScreen = () => {
   const markAll = useWrite(markAllRead);
 
   const items = pages.data ?? [];
-  const dayAt = (index) => items[index] && formatDay(items[index].createdAt);
   const newestUnread = items.find(({ read }) => !read) ?? (count > 0 && items.at(-1));
 
   return (
@@ -32,9 +30,9 @@ const InboxScreen = () => {
       subtitle={count > 0 && t('notifications.unreadCount', { count, number: countLabel(count) })}
       scroll={false}
     >
-      <RowList
-        read={pages}
-        items={items}
+      <DayList
+        pages={pages}
+        dayOf={({ createdAt }) => formatDay(createdAt)}
         header={
           <>
             <PushNotice />
@@ -51,23 +49,9 @@ const InboxScreen = () => {
           </>
         }
         empty={{ icon: 'notifications-none', text: t('notifications.empty') }}
-        onEndReached={pages.loadMore}
-        renderRow={(item, index) => (
-          <>
-            {dayAt(index) !== dayAt(index - 1) && <ListDivider title={dayAt(index)} />}
-            <InboxRow item={item} onOpen={open} onMark={(arg) => mark(arg).catch(toastError)} />
-          </>
+        renderRow={(item) => (
+          <InboxRow item={item} onOpen={open} onMark={(arg) => mark(arg).catch(toastError)} />
         )}
-        footer={
-          pages.hasMore && (
-            <Button
-              kind='plain'
-              title={t('common.loadMore')}
-              busy={pages.isLoadingMore}
-              onPress={pages.loadMore}
-            />
-          )
-        }
       />
     </Page>
   );
