@@ -41,4 +41,7 @@ journey('check 7: offline submission', async ({ app, server }) => {
     ['submitted', field.id, -1.3125, 36.7875, 2, []],
   );
   for (const url of record.photoUrls) assert.equal((await field.send('GET', url)).status, 200);
+
+  await app.press('Map');
+  await app.see(/^-1\.31250, 36\.78750/);
 });
