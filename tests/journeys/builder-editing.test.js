@@ -38,6 +38,8 @@ journey(
     await act('Name', 'Delete question');
     await app.press('Undo');
     await app.press('Redo');
+    // The server may hold this layout from before the Undo, with later saves still to come.
+    await app.see(/^Saved$/);
     await saved(layoutOf, 'house:floor house:door house:roof house:walls');
     await app.screenshot('builder-outline');
 
