@@ -1,7 +1,9 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { buildWeb } from './build-web.js';
 import { installChromium, installPackages } from './install.js';
-import { filesUnder, run } from './project.js';
+import { filesUnder, ROOT, run } from './project.js';
 
 // `npm test -- PATH…` runs only the test files whose paths start that way.
 const wanted = process.argv.slice(2).map((start) => start.replace(/^\.\//, ''));
@@ -15,7 +17,13 @@ const inChromium = (file) => /^tests\/(journeys|browser)\//.test(file);
 const cores = availableParallelism();
 const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${cores}`];
 const CHROMIUM = ['--test-reporter=spec', 'tests/support/browser/runFiles.js'];
-const JEST = ['node_modules/jest/bin/jest.js', `--maxWorkers=${cores}`, '--runTestsByPath'];
+const JEST = [
+  // Each start of the app makes much short-lived garbage.
+  '--max-semi-space-size=64',
+  'node_modules/jest/bin/jest.js',
+  `--maxWorkers=${cores}`,
+  '--runTestsByPath',
+];
 
 const suites = [
   ['Rules, services and API', NODE_TEST, files.filter((f) => !inJest(f) && !inChromium(f))],
@@ -30,13 +38,27 @@ if (suites.length === 0) {
 
 installPackages();
 if (files.some(inChromium)) await installChromium();
+
+// On an empty cache every Jest worker would compile the whole app, some of it in mid-journey.
+const compiled =
+  files.some(inJest) &&
+  once(
+    spawn(process.execPath, [...JEST, 'tests/phone/modules.test.js'], {
+      cwd: ROOT,
+      stdio: 'ignore',
+    }),
+    'exit',
+  );
 await buildWeb();
 
-const results = suites.map(([name, runner, chosen]) => {
+const results = [];
+for (const [name, runner, chosen] of suites) {
   console.log(`\n${name}\n`);
   const start = Date.now();
+  if (runner === JEST) await compiled;
   const passed = run(process.execPath, [...runner, ...chosen]);
   if (!passed) process.exitCode = 1;
-  return `${passed ? 'passed' : 'FAILED'}  ${name} (${Math.round((Date.now() - start) / 1000)} s)`;
-});
+  const seconds = Math.round((Date.now() - start) / 1000);
+  results.push(`${passed ? 'passed' : 'FAILED'}  ${name} (${seconds} s)`);
+}
 console.log(`\n${results.join('\n')}`);
