@@ -6,15 +6,16 @@ import useAccount from './useAccount';
 /**
  * Gives a function that makes a declared write. It resolves to `{ data }` once the server has it,
  * or to `{ queued: true }` once it is safe on the device and the server is not answering promptly.
- * It throws an ApiError, and keeps nothing, if the server refuses while the user waits.
+ * It throws an ApiError, and keeps nothing, if the server refuses while the user waits. A second
+ * argument, `{ patienceMs }`, sets how long a slow server is waited for.
  */
 const useWrite = (write) => {
   const account = useAccount();
   const dispatch = useDispatch();
   return useCallback(
-    async (arg) => {
+    async (arg, options) => {
       if (!write.needsConnection) {
-        return account.queue.send(write, arg).catch((error) => {
+        return account.queue.send(write, arg, options).catch((error) => {
           // A conflict means that what the screen shows is out of date.
           if (error.status === 409) account.refreshReads(write.refreshes ?? []);
           throw error;

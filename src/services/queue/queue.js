@@ -90,7 +90,7 @@ export const createQueue = (parts) => {
     add: (step, write, arg, other) => intake.add(step, toItem(write, arg, clock.now()), other),
 
     /** Stores a write, then waits a moment for the server: see `useWrite`. */
-    send: async (write, arg) => {
+    send: async (write, arg, options) => {
       await load();
       const item = toItem(write, arg, clock.now());
       const { outcome } = await ledger.edit(async (step) => {
@@ -98,7 +98,9 @@ export const createQueue = (parts) => {
         // Now, so that a spell of sending that is about to end does not give up on this item.
         sender.wake();
         const isStuck = isConflict(ledger.get(item.id));
-        return { outcome: isStuck ? { queued: true, conflict: true } : waiters.wait(item.id) };
+        return {
+          outcome: isStuck ? { queued: true, conflict: true } : waiters.wait(item.id, options),
+        };
       });
       return outcome;
     },

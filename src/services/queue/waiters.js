@@ -4,9 +4,9 @@ const PATIENCE_MS = 4000;
 export const createWaiters = (clock) => {
   const byId = new Map();
 
-  const wait = (id) =>
+  const wait = (id, { patienceMs = PATIENCE_MS } = {}) =>
     new Promise((resolve, reject) => {
-      const cancel = clock.after(PATIENCE_MS, () => byId.get(id).resolve({ queued: true }));
+      const cancel = clock.after(patienceMs, () => byId.get(id).resolve({ queued: true }));
       /** Stops "queued" from being said. */
       const hold = () => {
         cancel();

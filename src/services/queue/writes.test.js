@@ -29,7 +29,8 @@ const startEditing = async () => {
   const draft = { projectId: trip.project.id, name: 'First', fields: [] };
   const { id, revision } = await trip.admin.post('/forms', draft);
   return Object.assign(trip, {
-    save: (name, app = trip.app) => app.queue.send(renameDraft, { id, revision, name }),
+    save: (name, app = trip.app, options = {}) =>
+      app.queue.send(renameDraft, { id, revision, name }, options),
     saveElsewhere: (name) => trip.admin.put(`/forms/${id}/draft`, { revision, name, fields: [] }),
     nameOnServer: async () => (await trip.admin.get(`/forms/${id}`)).name,
     firstItem: () => trip.app.queue.status().entries[0].item,
@@ -59,6 +60,17 @@ test('the user is not kept waiting for a slow server', async () => {
     return faults.stalled(call);
   });
   assert.deepEqual(await trip.save('Second'), { queued: true });
+});
+
+test('a caller that needs the reply can wait longer for a slow server', async () => {
+  const trip = await startEditing();
+  trip.onRequest(() => (call) => {
+    trip.device.clock.after(10_000, () => {});
+    trip.device.clock.skip();
+    return call.run();
+  });
+  const { data } = await trip.save('Second', trip.app, { patienceMs: 60_000 });
+  assert.equal(data.name, 'Second');
 });
 
 test('a write waits for a refused one that it depends on, and others go on', async () => {

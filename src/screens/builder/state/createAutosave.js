@@ -28,10 +28,10 @@ export const createAutosave = (editor, write) => {
     timer = null;
   };
 
-  const send = async (form, text) => {
+  const send = async (form, text, options) => {
     savedText = text;
     report({ stage: 'saving' });
-    const attempt = write(form);
+    const attempt = write(form, options);
     latest = attempt;
     const finish = (next) => {
       if (latest !== attempt) return;
@@ -86,10 +86,10 @@ export const createAutosave = (editor, write) => {
     /** Drops the edits that wait to be saved. */
     cancel,
     /** Saves even an unchanged form, and resolves as the write does. */
-    saveNow: () => {
+    saveNow: (options) => {
       cancel();
       const { form } = editor.reviewNow();
-      return send(form, JSON.stringify(form));
+      return send(form, JSON.stringify(form), options);
     },
   };
 };

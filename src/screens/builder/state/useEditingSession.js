@@ -18,7 +18,9 @@ const useEditingSession = (form) => {
     const { id, revision } = form;
     const editor = createEditor(form, { onRefusal });
     // The queue moves the revision on past our own saves, but never past anybody else's.
-    const autosave = createAutosave(editor, (content) => write({ id, revision, ...content }));
+    const autosave = createAutosave(editor, (content, options) =>
+      write({ id, revision, ...content }, options),
+    );
     return { editor, autosave };
   });
 

@@ -2,6 +2,9 @@ import { publishForm } from '../../../api/forms';
 import { t } from '../../../i18n';
 import useWrite from '../../../redux/useWrite';
 
+// Publishing cannot go on without the save, and a long form takes a while on a slow link.
+const SAVE_PATIENCE_MS = 60_000;
+
 const textOf = ({ name, fields, sections }) => JSON.stringify([name, fields, sections]);
 
 /**
@@ -13,7 +16,7 @@ const usePublishing = (form, content, autosave) => {
   const publishAt = (revision) => write({ id: form.id, revision }).then(() => true);
 
   const saveAndPublish = async () => {
-    const { data, conflict } = await autosave.saveNow();
+    const { data, conflict } = await autosave.saveNow({ patienceMs: SAVE_PATIENCE_MS });
     if (conflict) return false;
     if (!data) throw new Error(t('builder.publish.notOnServer'));
     return publishAt(data.revision);
