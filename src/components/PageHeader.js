@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useWindowTitle from '../hooks/useWindowTitle';
 import { t } from '../i18n';
 import { colors, space, widths } from '../themes';
 import IconButton from './IconButton';
@@ -15,6 +16,7 @@ const PageHeader = ({ title, actions, search, ...own }) => {
   const onBack = own.onBack ?? given.onBack;
   const subtitle = own.subtitle ?? given.subtitle;
   const { top } = useSafeAreaInsets();
+  useWindowTitle(title);
   return (
     <View style={[styles.band, { paddingTop: top }]}>
       <View style={styles.line}>

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onWindowBack } from '../device/desk';
 import { afterModalCloses, modalsTakeTurns } from '../device/modals';
 import useIsWide from '../hooks/useIsWide';
 import { t } from '../i18n';
@@ -15,6 +16,8 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
   // This sheet may be taking the place of another.
   const [isItsTurn, setIsItsTurn] = useState(!modalsTakeTurns());
   useEffect(() => afterModalCloses(() => setIsItsTurn(true)), []);
+  const close = useEffectEvent(onClose);
+  useEffect(() => onWindowBack(() => close()), []);
   if (!isItsTurn) return null;
 
   return (

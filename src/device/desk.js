@@ -3,6 +3,9 @@ const listenToNothing = () => () => {};
 
 export const hasShortcuts = false;
 export const focusAtEnd = (input) => input.focus();
+export const setWindowTitle = () => {};
+export const setWindowLanguage = () => {};
 export const onShortcut = listenToNothing;
 export const onPasteOfLines = listenToNothing;
+export const onWindowBack = listenToNothing;
 export const onWindowClose = listenToNothing;

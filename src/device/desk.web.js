@@ -50,3 +50,30 @@ export const onWindowClose = (shouldAsk) =>
   listen(window, 'beforeunload', (event) => {
     if (shouldAsk()) event.preventDefault();
   });
+
+const backTakers = [];
+
+// Older browsers have no `navigation`, and there Back always leaves the page.
+window.navigation?.addEventListener('navigate', (event) => {
+  const isUsersStep = event.navigationType === 'traverse' && event.userInitiated;
+  if (!isUsersStep || !event.cancelable || backTakers.length === 0) return;
+  event.preventDefault();
+  backTakers.at(-1)();
+});
+
+/** Has the browser's Back run `take` and stay on the page. The latest caller comes first. */
+export const onWindowBack = (take) => {
+  backTakers.push(take);
+  return () => {
+    backTakers.splice(backTakers.indexOf(take), 1);
+  };
+};
+
+export const setWindowTitle = (title) => {
+  document.title = title;
+};
+
+/** Screen readers choose their voice by this, and browsers whether to offer a translation. */
+export const setWindowLanguage = (language) => {
+  document.documentElement.lang = language;
+};

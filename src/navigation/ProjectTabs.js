@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import useIsWide from '../hooks/useIsWide';
-import { t } from '../i18n';
 import TabBar from './TabBar';
 import TabFrame from './TabFrame';
 import TabRail from './TabRail';
@@ -25,12 +24,7 @@ const ProjectTabs = () => {
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
       {all.map(({ name, component }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{ title: t(`common.tabs.${name}`) }}
-        />
+        <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
   );

@@ -6,6 +6,7 @@ import Inline from '../../components/Inline';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useIsWide from '../../hooks/useIsWide';
+import useWindowTitle from '../../hooks/useWindowTitle';
 import { currentLanguage, LANGUAGES, t } from '../../i18n';
 import usePreferences from '../../redux/usePreferences';
 import { colors, space, widths } from '../../themes';
@@ -15,6 +16,7 @@ const WelcomePage = ({ title, children }) => {
   const { setLanguage } = usePreferences();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  useWindowTitle(title);
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.fill}>
       <ScrollView
