@@ -12,10 +12,12 @@ import SyncBanner from './sync/SyncBanner';
  * The frame of every screen. The header takes `title`, `subtitle`, `onBack`, `actions` (icon
  * buttons) and `search` (from useSearch, with a `label`). Children scroll, spaced and at most
  * `width` wide, unless `scroll` is false. `footer` stays in view; `add` is the floating button.
+ * A `textOnly` page takes the focus itself, so that the arrow keys can scroll it.
  */
 const Page = ({
   scroll = true,
   scrollRef,
+  textOnly,
   width = 'reading',
   footer,
   add,
@@ -36,6 +38,7 @@ const Page = ({
           {scroll ? (
             <ScrollView
               ref={scrollRef}
+              tabIndex={textOnly ? 0 : undefined}
               keyboardShouldPersistTaps='handled'
               contentContainerStyle={[column, styles.content, add && styles.clearOfButton]}
             >

@@ -43,7 +43,7 @@ journey('an officer rejects one record and approves the rest at once', async ({ 
 
   await app.press('Select all 2 shown');
   await app.press('Approve 2 submissions');
-  await app.see('No submissions match these filters');
+  await app.see('Nothing awaits review');
   assert.deepEqual(await statuses(), ['approved', 'rejected', 'approved']);
 });
 
@@ -74,6 +74,8 @@ journey('offline decisions are sent later, unless the answers changed', async ({
   await app.press('Close');
 
   await app.press(/^Manyatta/);
+  await app.see('Sent again after this rejection: Wrong village');
+  await app.see('1 answer was changed');
   await app.press('Approve');
   await eventually(async () =>
     assert.deepEqual(await statuses(), ['approved', 'submitted', 'approved']),

@@ -28,6 +28,7 @@ const ReviewTab = ({ navigation }) => {
   const pages = useRead(submissionPages, { projectId, ...filters });
   const review = useWrite(reviewSubmissions);
 
+  const isNarrowed = filters.status !== 'submitted' || filters.formId || filters.from || filters.to;
   const awaiting = pages.data?.filter(({ status }) => status === 'submitted') ?? [];
   const chosen = awaiting.filter((record) => ticked[tickOf(record)]);
   const tickAll = (on) =>
@@ -43,7 +44,7 @@ const ReviewTab = ({ navigation }) => {
   });
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>
-    `${formName} · ${submittedByName} · ${formatTime(capturedAt, project.timeZone)}`;
+    `${formatTime(capturedAt, project.timeZone)} · ${submittedByName} · ${formName}`;
   const tickBox = (record) =>
     record.status === 'submitted' && (
       <IconButton
@@ -80,7 +81,7 @@ const ReviewTab = ({ navigation }) => {
         subtitleOf={whoAndWhen}
         leadingOf={tickBox}
         onOpen={(submissionId) => navigation.navigate('Submission', { submissionId })}
-        empty={{ icon: 'fact-check', text: t('review.empty') }}
+        empty={{ icon: 'fact-check', text: t(isNarrowed ? 'review.empty' : 'review.noneAwaiting') }}
         header={
           awaiting.length > 1 && (
             <Choice

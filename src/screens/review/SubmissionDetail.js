@@ -9,6 +9,7 @@ import { toTab } from '../../navigation/places';
 import useRead from '../../redux/useRead';
 import useSession from '../../redux/useSession';
 import CorrectButton from '../fill/CorrectButton';
+import CorrectionNotice from './CorrectionNotice';
 import DecisionButtons from './DecisionButtons';
 import EarlierAnswers from './EarlierAnswers';
 import SubmissionFacts from './SubmissionFacts';
@@ -22,6 +23,7 @@ const SubmissionDetail = ({ read }) => {
   const form = useRead(formVersion, { formId: record.formId, version: record.formVersion });
   const { user } = useSession();
   const reviews = allows('review');
+  const earlier = record.status === 'submitted' && record.history?.at(-1);
   const leave = () =>
     navigation.canGoBack()
       ? navigation.goBack()
@@ -32,6 +34,7 @@ const SubmissionDetail = ({ read }) => {
       title={t('review.submission')}
       subtitle={record.formName}
       onBack={leave}
+      textOnly
       footer={
         reviews &&
         record.status !== 'queued' && <DecisionButtons record={record} onDecided={leave} />
@@ -45,6 +48,9 @@ const SubmissionDetail = ({ read }) => {
       <ReadState read={form}>
         {(version) => (
           <>
+            {earlier && (
+              <CorrectionNotice form={version} answers={record.answers} earlier={earlier} />
+            )}
             <AnswerList form={version} answers={record.answers} />
             {record.lat !== null && <SubmissionMap record={record} />}
             <EarlierAnswers form={version} history={record.history ?? []} />

@@ -11,6 +11,7 @@ export default {
   sinceDate: 'from %{date}',
   untilDate: 'to %{date}',
   empty: 'No submissions match these filters',
+  noneAwaiting: 'Nothing awaits review. Use Filters to see past submissions.',
   select: 'Select %{name}',
   selectAll: 'Select all %{count} shown',
   approve: 'Approve',
@@ -27,6 +28,9 @@ export default {
   captured: 'Collected %{time}',
   received: 'Received %{time}',
   reviewed: 'Reviewed by %{name}, %{time}',
+  resentAfter: 'Sent again after this rejection: %{reason}',
+  changed: { one: '1 answer was changed', other: '%{count} answers were changed' },
+  unchanged: 'No answer was changed',
   answersBefore: 'Answers before the correction of %{time}',
   flags: { clock: 'Wrong clock', mocked: 'Mock location', lowAccuracy: 'Low GPS accuracy' },
   flagMeanings: {

@@ -11,6 +11,7 @@ export default {
   sinceDate: 'à partir du %{date}',
   untilDate: 'jusqu’au %{date}',
   empty: 'Aucun envoi ne correspond à ces filtres',
+  noneAwaiting: 'Rien n’est à valider. Les filtres donnent accès aux envois passés.',
   select: 'Sélectionner %{name}',
   selectAll: 'Sélectionner les %{count} affichés',
   approve: 'Approuver',
@@ -27,6 +28,9 @@ export default {
   captured: 'Collecté le %{time}',
   received: 'Reçu le %{time}',
   reviewed: 'Examiné par %{name}, le %{time}',
+  resentAfter: 'Renvoyé après ce rejet : %{reason}',
+  changed: { one: '1 réponse a été modifiée', other: '%{count} réponses ont été modifiées' },
+  unchanged: 'Aucune réponse n’a été modifiée',
   answersBefore: 'Réponses avant la correction du %{time}',
   flags: { clock: 'Horloge fausse', mocked: 'Position simulée', lowAccuracy: 'GPS peu précis' },
   flagMeanings: {
