@@ -29,8 +29,7 @@ const check = (reply) => {
   }
   const error = errorIn(reply);
   if (typeof error?.code === 'string') throw new ApiError({ ...error, status });
-  if (status === 413)
-    throw new ApiError({ status, code: 'tooLarge', message: 'This is too large for the server' });
+  if (status === 413) throw new ApiError({ status, code: 'tooLarge' });
   if (status === 429 || status >= 500) throw new ApiError({ status, code: 'serverDown' });
   throw new ApiError({ code: 'notOurServer' });
 };

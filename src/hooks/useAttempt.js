@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { fieldTexts } from '../i18n/errorText';
 
 /**
  * Runs an action that the user waits for. `run` ignores a second tap and resolves to whether the
@@ -25,9 +26,7 @@ const useAttempt = (action, values = {}) => {
     }
   };
 
-  const standing = Object.entries(error?.fields ?? {}).filter(
-    ([key]) => values[key] === refused[key],
-  );
+  const standing = fieldTexts(error ?? {}).filter(([key]) => values[key] === refused[key]);
   return { run, busy, error, fields: Object.fromEntries(standing) };
 };
 

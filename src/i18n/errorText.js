@@ -8,3 +8,10 @@ export const errorText = (error) => {
   if (error.status >= 500) return t('errors.serverDown');
   return error.message || t('errors.unexpected');
 };
+
+/** The same for each input that a refusal names, as `[key, text]`. */
+export const fieldTexts = ({ code, fields = {} }) =>
+  Object.entries(fields).map(([key, message]) => [
+    key,
+    hasText(`errors.${code}`) ? t(`errors.${code}`) : message,
+  ]);

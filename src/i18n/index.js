@@ -9,9 +9,12 @@ export const LANGUAGES = [
 
 const i18n = new I18n({ en, fr }, { enableFallback: true });
 
+/** French sets some marks off with a space, where a line must not break. */
+const bindPunctuation = (message) => message.replace(/(«) | ([:;?!»])/g, '$1\u00a0$2');
+
 // The library fills placeholders one after another, which would expand one typed by a user.
 i18n.interpolate = (_, message, params) =>
-  message.replace(/%\{(\w+)\}/g, (__, name) => String(params[name] ?? ''));
+  bindPunctuation(message).replace(/%\{(\w+)\}/g, (__, name) => String(params[name] ?? ''));
 
 i18n.pluralization.register('fr', (_, count) => (count < 2 ? ['one'] : ['other']));
 

@@ -1,11 +1,11 @@
 import { t } from '../../i18n';
-import { errorText } from '../../i18n/errorText';
+import { errorText, fieldTexts } from '../../i18n/errorText';
 
 /** Why an item was not sent, naming the photo or the answers at fault. */
 export const reasonText = (reason) => {
   const photo = reason.photo && { number: reason.photo.index + 1, question: reason.photo.label };
   if (reason.code === 'photoMissing') return t('sync.photoMissing', photo);
-  const details = [errorText(reason), ...Object.values(reason.fields ?? {})];
+  const details = [errorText(reason), ...fieldTexts(reason).map(([, text]) => text)];
   return [...new Set([photo && t('sync.photoRefused', photo), ...details])]
     .filter(Boolean)
     .join('\n');

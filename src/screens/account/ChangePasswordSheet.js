@@ -19,7 +19,7 @@ const ChangePasswordSheet = ({ onClose }) => {
     });
     await change(values).catch((error) => {
       checkInputs({
-        currentPassword: error.code === 'wrong_password' && t('account.wrongPassword'),
+        currentPassword: error.code === 'wrong_password' && t('errors.wrong_password'),
       });
       throw error;
     });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { isEmail, normalEmail } from '../../../domain/emails';
+import { normalEmail } from '../../../domain/emails';
 import { askForResetLink } from '../../api/account';
 import { readServerUrl } from '../../api/auth';
 import Button from '../../components/Button';
-import EmailField from '../../components/EmailField';
+import EmailField, { problemWithEmail } from '../../components/EmailField';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
@@ -22,7 +22,7 @@ const ForgotPasswordScreen = ({ navigation }) => {
     const email = normalEmail(values.email);
     checkInputs({
       serverUrl: !values.serverUrl.trim() && t('auth.serverNeeded'),
-      email: !isEmail(email) && t('common.emailNeeded'),
+      email: problemWithEmail(email),
     });
     await askForResetLink(readServerUrl(values.serverUrl), { email, language: currentLanguage() });
     setSentTo(email);

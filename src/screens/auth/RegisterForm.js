@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import Button from '../../components/Button';
-import EmailField from '../../components/EmailField';
+import EmailField, { problemWithEmail } from '../../components/EmailField';
 import ErrorNotice from '../../components/ErrorNotice';
 import TextField from '../../components/TextField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
@@ -26,12 +26,12 @@ const RegisterForm = ({ code, onRegistered }) => {
     checkInputs({
       serverUrl: !values.serverUrl?.trim() && t('auth.serverNeeded'),
       name: !values.name.trim() && t('common.nameNeeded'),
-      email: !values.email.trim() && t('common.emailNeeded'),
+      email: problemWithEmail(values.email),
       password: problemWithPassword(values.password),
     });
     await register({ ...values, inviteCode });
     onRegistered?.();
-  });
+  }, values);
   const input = (key) => ({
     ...typed(key),
     error: attempt.fields[key],

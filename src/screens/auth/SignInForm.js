@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import Button from '../../components/Button';
-import EmailField from '../../components/EmailField';
+import EmailField, { problemWithEmail } from '../../components/EmailField';
 import ErrorNotice from '../../components/ErrorNotice';
 import TextField from '../../components/TextField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
@@ -20,7 +20,7 @@ const SignInForm = ({ code }) => {
   const attempt = useAttempt(() => {
     checkInputs({
       serverUrl: !values.serverUrl?.trim() && t('auth.serverNeeded'),
-      email: !values.email.trim() && t('common.emailNeeded'),
+      email: problemWithEmail(values.email),
       password: !values.password && t('auth.passwordNeeded'),
     });
     return signIn(values);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { isEmail, splitEmails } from '../../../domain/emails';
 import { invitePeople } from '../../api/orgs';
+import { checkInputs } from '../../hooks/useAttempt';
 import { currentLanguage, t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
 
@@ -17,6 +18,14 @@ const useInvitees = () => {
   const invites = rows.flatMap(({ emails, role }) =>
     splitEmails(emails).map((email) => ({ email, role })),
   );
+  const nameTheMember = (error) => {
+    const { email } = invites.find((_, index) => error.fields?.[`invites.${index}.email`]) ?? {};
+    if (error.code === 'already_member' && email) {
+      const { key } = rows.find(({ emails }) => splitEmails(emails).includes(email));
+      checkInputs({ [key]: t('team.alreadyMember', { email }) });
+    }
+    throw error;
+  };
   return {
     rows,
     invites,
@@ -25,8 +34,11 @@ const useInvitees = () => {
     addRow: () => setRows([...rows, { key: rows.length, emails: '', role: 'field' }]),
     changeRow: (key, change) =>
       setRows((now) => now.map((row) => (row.key === key ? { ...row, ...change } : row))),
-    send: async (orgId) =>
-      setSent((await invite({ orgId, invites, language: currentLanguage() })).data.items),
+    send: async (orgId) => {
+      const language = currentLanguage();
+      const { data } = await invite({ orgId, invites, language }).catch(nameTheMember);
+      setSent(data.items);
+    },
   };
 };
 

@@ -4,7 +4,6 @@ export default {
   changePassword: 'Change password',
   currentPassword: 'Current password',
   newPassword: 'New password',
-  wrongPassword: 'This is not your current password',
   otherDevices: 'Your other devices will ask you to sign in again. They keep their unsent work.',
   passwordChanged: 'Your password is changed',
   noPassword: 'You use single sign-on, so your password is not kept here.',

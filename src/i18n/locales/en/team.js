@@ -6,6 +6,7 @@ export default {
   emails: 'Email addresses',
   emailsHint: 'One, or several separated by commas or on their own lines',
   notAnEmail: '“%{email}” is not an email address',
+  alreadyMember: '%{email} is already a member',
   role: 'Role',
   roleHints: {
     field: 'Fills forms and does their own tasks',

@@ -4,7 +4,6 @@ export default {
   changePassword: 'Changer le mot de passe',
   currentPassword: 'Mot de passe actuel',
   newPassword: 'Nouveau mot de passe',
-  wrongPassword: 'Ce n’est pas votre mot de passe actuel',
   otherDevices:
     'Vos autres appareils vous demanderont de vous reconnecter. Ils conservent le travail non envoyé.',
   passwordChanged: 'Votre mot de passe est changé',

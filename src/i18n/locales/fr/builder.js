@@ -43,8 +43,7 @@ export default {
   },
   deleteForm: {
     title: 'Supprimer « %{name} » ?',
-    message:
-      'Il n’a jamais été publié et n’a donc aucune soumission. La suppression est définitive.',
+    message: 'Il n’a jamais été publié et n’a donc aucun envoi. La suppression est définitive.',
     action: 'Supprimer le formulaire',
   },
   save: {
@@ -81,7 +80,7 @@ export default {
       'La publication demande une connexion. Votre brouillon est enregistré sur cet appareil : réessayez une fois qu’il est envoyé.',
     done: 'La version %{version} est publiée',
     indicatorLosesField:
-      'L’indicateur « %{name} » lit la question de clé « %{key} », absente de cette version. Les nouvelles soumissions ne l’alimenteront plus.',
+      'L’indicateur « %{name} » lit la question de clé « %{key} », absente de cette version. Les nouveaux envois ne l’alimenteront plus.',
     indicatorsUnknown:
       'Les indicateurs n’ont pas pu être chargés : impossible de savoir si l’un d’eux lit une question supprimée.',
   },

@@ -18,8 +18,7 @@ export default {
     'La clé « %{key} » a été publiée avec le type %{type}. Gardez ce type ou prenez une nouvelle clé.',
   unknownSection: 'Le formulaire n’a pas de section « %{section} ».',
   sectionSplit: 'Les questions de la section « %{section} » doivent se suivre.',
-  tooManyRequiredPhotos:
-    'Le formulaire exige plus que les %{limit} photos permises par soumission.',
+  tooManyRequiredPhotos: 'Le formulaire exige plus que les %{limit} photos permises par envoi.',
 
   noOptions: 'Ajoutez au moins une option.',
   blankOption: 'L’option %{position} est vide.',
@@ -28,7 +27,7 @@ export default {
   boundNotNumber: 'Le minimum et le maximum doivent être des nombres.',
   boundNotDate: 'Chaque limite doit être une date ou « aujourd’hui ».',
   boundNotCount: 'Le minimum doit être un entier à partir de 0, et le maximum à partir de 1.',
-  boundAbovePhotos: 'Une soumission contient au plus %{limit} photos.',
+  boundAbovePhotos: 'Un envoi contient au plus %{limit} photos.',
   minAboveLength: 'Une réponse contient au plus %{limit} caractères.',
   minAboveOptions: 'Le minimum dépasse le nombre d’options.',
   minAboveMax: 'Le minimum (%{min}) dépasse le maximum (%{max}).',

@@ -76,8 +76,7 @@ export default {
     edit: 'Modifier l’indicateur',
     span: 'De %{baseline} à %{target} %{unit}',
     confirmDelete: 'Supprimer cet indicateur ?',
-    deleteTakesValues:
-      '« %{name} » sera supprimé, avec ses valeurs. Les soumissions sont conservées.',
+    deleteTakesValues: '« %{name} » sera supprimé, avec ses valeurs. Les envois sont conservés.',
     checkInputs: 'Non enregistré. Voyez les messages ci-dessus.',
     name: 'Nom',
     unit: 'Unité',
@@ -91,12 +90,12 @@ export default {
     noForms: 'Publiez d’abord un formulaire, dans l’onglet Formulaires',
     aggregation: 'Calcul',
     aggregationHint: {
-      count: 'Le nombre de soumissions approuvées qui répondent à la question',
+      count: 'Le nombre d’envois approuvés qui répondent à la question',
       sum: 'Additionne les réponses approuvées. Pour oui/non, le nombre de Oui',
       average: 'La moyenne des réponses approuvées. Pour oui/non, le pourcentage de Oui',
     },
     fieldKey: 'Question',
-    everySubmission: 'Aucune : compter toutes les soumissions',
+    everySubmission: 'Aucune : compter tous les envois',
     removedField: '%{key} (versions précédentes seulement)',
     choices: {
       increase: 'Hausse',
@@ -138,7 +137,7 @@ export default {
       periodRequired: 'Choisissez une période',
       notPeriodStart: 'Une période se désigne par son premier jour, ici %{start}',
       futurePeriod: 'Cette période n’a pas encore commencé',
-      valueIsComputed: 'Cet indicateur est calculé à partir des soumissions approuvées',
+      valueIsComputed: 'Cet indicateur est calculé à partir des envois approuvés',
     },
   },
 };

@@ -22,8 +22,8 @@ export default {
   latestIs: 'Le réalisé est la valeur pour %{period}.',
   soFar: '%{period} à ce jour : %{value}. Comptera à la fin de la période.',
   fromSubmissions: {
-    one: '%{value}, d’après 1 soumission approuvée',
-    other: '%{value}, d’après %{number} soumissions approuvées',
+    one: '%{value}, d’après 1 envoi approuvé',
+    other: '%{value}, d’après %{number} envois approuvés',
   },
   enteredBy: '%{value}, saisi par %{name}',
   enteredByHand: {
@@ -57,7 +57,7 @@ export default {
     contents: 'Données à exporter',
     indicators: 'Valeurs des indicateurs',
     indicatorFile: '%{name} indicateurs',
-    submissions: 'Soumissions : %{name}',
+    submissions: 'Envois : %{name}',
     status: 'Statut',
     period: 'Période : %{period}',
   },

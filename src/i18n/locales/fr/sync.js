@@ -38,7 +38,7 @@ export default {
   correct: 'Corriger',
   retake: 'Reprendre la photo',
   fixFor: '%{fix} : %{title}',
-  saveToFile: 'Enregistrer le travail non envoyé dans un fichier',
+  saveToFile: 'Exporter le travail non envoyé',
   submission: '%{formName}',
   submissionAbout: '%{formName} : %{about}',
   correctionAbout: 'Correction : %{formName} : %{about}',

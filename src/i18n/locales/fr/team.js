@@ -6,6 +6,7 @@ export default {
   emails: 'Adresses e-mail',
   emailsHint: 'Une seule, ou plusieurs séparées par des virgules ou des retours à la ligne',
   notAnEmail: '« %{email} » n’est pas une adresse e-mail',
+  alreadyMember: '%{email} est déjà membre',
   role: 'Rôle',
   roleHints: {
     field: 'Remplit les formulaires et réalise ses tâches',
@@ -13,7 +14,7 @@ export default {
     manager: 'Planifie aussi les projets et crée les formulaires',
     admin: 'Gère aussi les membres et les portefeuilles',
   },
-  anotherRole: 'Ajouter des personnes avec un autre rôle',
+  anotherRole: 'Inviter avec un autre rôle',
   invitationsReady: 'Les invitations sont prêtes',
   passOnLinks:
     'Envoyez à chaque personne son lien ou son code. Il ne sert qu’une fois. Quand elle aura rejoint l’organisation, ajoutez-la à un projet dans l’onglet Équipe.',

@@ -26,7 +26,7 @@ export default {
       'La colonne %{column} de « %{name} » dépasse les %{limit} caractères d’une cellule.',
 
     calculation: 'Les calculs ne sont pas pris en charge.',
-    metadata: '« %{type} » n’est pas enregistré. Chaque soumission a sa propre date et son auteur.',
+    metadata: '« %{type} » n’est pas enregistré. Chaque envoi a sa propre date et son auteur.',
     unsupportedType: 'Les questions de type « %{type} » ne sont pas prises en charge.',
     notAType: '« %{type} » n’est pas un type XLSForm.',
     noType: 'La ligne n’a pas de type.',
@@ -41,8 +41,8 @@ export default {
     choiceWithoutList: 'Le choix n’appartient à aucune liste.',
     otherLanguages: 'Seule la langue %{language} a été importée. Écartées : %{languages}.',
     entities:
-      'Les entités ne sont pas prises en charge : les soumissions n’en créent ni n’en modifient.',
-    encryption: 'Les soumissions ne sont pas chiffrées avec cette clé.',
+      'Les entités ne sont pas prises en charge : les envois n’en créent ni n’en modifient.',
+    encryption: 'Les envois ne sont pas chiffrés avec cette clé.',
     misspeltColumn:
       'Cette colonne a été ignorée. S’il s’agit de « %{column} », renommez-la et importez de nouveau.',
     repeatedColumn:
@@ -66,7 +66,7 @@ export default {
     requiredNote:
       'Une note ne peut pas être obligatoire : elle ne bloque plus l’envoi du formulaire.',
     tooManyPhotos:
-      'Une soumission contient %{limit} photos en tout, et cette question vient après. Elle est facultative.',
+      'Un envoi contient %{limit} photos en tout, et cette question vient après. Elle est facultative.',
     changedToText:
       'Les questions de type « %{type} » ne sont pas prises en charge. La réponse est saisie comme texte.',
     changedToDate: 'Elle demande une date, sans l’heure.',
