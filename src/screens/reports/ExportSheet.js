@@ -12,18 +12,20 @@ import useRead from '../../redux/useRead';
 const STATUSES = ['submitted', 'approved', 'rejected'];
 
 /** Saves the indicator values, or one form's submissions, of the chosen `period` as a CSV file. */
-const ExportSheet = ({ period, onClose }) => {
+const ExportSheet = ({ period, hasIndicators, onClose }) => {
   const { project, projectId } = useProject();
   const { data: forms = [] } = useRead(projectForms, { projectId });
   const download = useFileDownload();
-  const { values, picked } = useInputs({ formId: null, status: undefined });
-  const form = forms.find(({ id }) => id === values.formId);
+  const { values, picked } = useInputs({ formId: undefined, status: undefined });
+  const published = forms.filter(({ publishedVersion }) => publishedVersion);
+  const { formId = hasIndicators ? null : (published[0]?.id ?? null), status } = values;
+  const form = published.find(({ id }) => id === formId);
 
   const attempt = useAttempt(async () => {
     const name = form?.name ?? t('reports.export.indicatorFile', { name: project.name });
     await download({
       url: form ? '/submissions.csv' : `/projects/${projectId}/indicators.csv`,
-      params: { ...period.range, ...(form && values) },
+      params: { ...period.range, ...(form && { formId, status }) },
       fileName: `${[name, period.range && period.label].filter(Boolean).join(' ')}.csv`,
       type: 'text/csv',
     });
@@ -32,12 +34,10 @@ const ExportSheet = ({ period, onClose }) => {
 
   const contents = [
     { value: null, label: t('reports.export.indicators') },
-    ...forms
-      .filter(({ publishedVersion }) => publishedVersion)
-      .map(({ id, name }) => ({
-        value: id,
-        label: t('reports.export.submissions', { name }),
-      })),
+    ...published.map(({ id, name }) => ({
+      value: id,
+      label: t('reports.export.submissions', { name }),
+    })),
   ];
   const statuses = [
     { value: undefined, label: t('common.all') },
@@ -49,7 +49,12 @@ const ExportSheet = ({ period, onClose }) => {
       action={t('reports.export.action')}
       {...{ attempt, onClose }}
     >
-      <SelectField label={t('reports.export.contents')} options={contents} {...picked('formId')} />
+      <SelectField
+        label={t('reports.export.contents')}
+        options={contents}
+        {...picked('formId')}
+        value={formId}
+      />
       {form && (
         <SelectField label={t('reports.export.status')} options={statuses} {...picked('status')} />
       )}

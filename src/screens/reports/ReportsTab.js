@@ -90,7 +90,13 @@ const ReportsTab = () => {
         }
       />
       {valueFor && <ValueSheet indicator={valueFor} onClose={() => setValueFor(null)} />}
-      {exporting && <ExportSheet period={period} onClose={() => setExporting(false)} />}
+      {exporting && (
+        <ExportSheet
+          period={period}
+          hasIndicators={indicators?.length !== 0}
+          onClose={() => setExporting(false)}
+        />
+      )}
     </Page>
   );
 };
