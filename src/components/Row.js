@@ -8,9 +8,9 @@ import Touchable from './Touchable';
 import UnsentMark from './UnsentMark';
 
 /**
- * A list row. It starts with `icon`, or the initials of `avatar` or the title. Children, such as
- * badges, go below the subtitle, or in a column of their own on a wide screen. `leading` and
- * `trailing` hold controls, outside the part that `onPress` covers.
+ * A list row. It starts with `icon`, or the initials of `avatar` or the title, unless `avatar` is
+ * false. Children, such as badges, go below the subtitle, or in a column of their own on a wide
+ * screen. `leading` and `trailing` hold controls, outside the part that `onPress` covers.
  */
 const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children, ...rest }) => {
   const { leading, trailing, testID } = rest;
@@ -20,7 +20,7 @@ const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children,
     <View style={styles.row} testID={testID}>
       {leading}
       <Main style={[styles.main, leading && styles.afterControl]} {...(onPress && { onPress })}>
-        {!leading && <Avatar name={avatar} icon={icon} />}
+        {!leading && avatar !== false && <Avatar name={avatar} icon={icon} />}
         <View style={[styles.words, wide && styles.columns]}>
           <View style={wide && styles.firstColumn}>
             <Text variant='strong' numberOfLines={3} style={styles.text}>

@@ -4,6 +4,7 @@ import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import MenuButton from '../../../components/MenuButton';
 import Row from '../../../components/Row';
+import useIsWide from '../../../hooks/useIsWide';
 import useProject from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import useFormActions from './useFormActions';
@@ -15,6 +16,7 @@ const FormRow = ({ form, onDuplicate }) => {
   const navigation = useNavigation();
   const { projectId, allows } = useProject();
   const actions = useFormActions(form);
+  const wide = useIsWide();
   const builds = allows('editForms');
   const { name, publishedVersion } = form;
   const open = (screen) => () => navigation.navigate(screen, { projectId, formId: form.id });
@@ -54,6 +56,8 @@ const FormRow = ({ form, onDuplicate }) => {
   return (
     <Row
       icon='assignment'
+      // On a phone, the name needs the room that two controls leave.
+      avatar={wide && name}
       title={name}
       unsent={form.unsent}
       onPress={open('Builder')}
