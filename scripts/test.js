@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { buildWeb } from './build-web.js';
 import { installChromium, installPackages } from './install.js';
 import { filesUnder, ROOT, run } from './project.js';
 
@@ -49,7 +48,8 @@ const compiled =
     }),
     'exit',
   );
-await buildWeb();
+// In a process of its own, since Vite sets NODE_ENV to production and Jest would inherit that.
+if (!run(process.execPath, ['scripts/build-web.js'])) process.exit(1);
 
 const results = [];
 for (const [name, runner, chosen] of suites) {
