@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../themes';
+import { gaps } from './gaps';
 
 /** Children side by side, a theme `space` apart. */
 const Inline = ({ gap = 'sm', wrap, style, ...rest }) => (
-  <View style={[styles.line, wrap && styles.wrap, { gap: space[gap] }, style]} {...rest} />
+  <View style={[styles.line, wrap && styles.wrap, gaps[gap], style]} {...rest} />
 );
 
 const styles = StyleSheet.create({

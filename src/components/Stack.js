@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import { space } from '../themes';
+import { gaps } from './gaps';
 
 /** Children one below another, a theme `space` apart. */
-const Stack = ({ gap = 'lg', style, ...rest }) => (
-  <View style={[{ gap: space[gap] }, style]} {...rest} />
-);
+const Stack = ({ gap = 'lg', style, ...rest }) => <View style={[gaps[gap], style]} {...rest} />;
 
 export default Stack;
