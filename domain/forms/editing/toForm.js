@@ -36,8 +36,19 @@ const settingsOf = (item) => {
   });
 };
 
-// An edit replaces one item, so the others, with their thousands of options, are not redone.
-const settingsByItem = new WeakMap();
+const fieldsByItem = new WeakMap();
+
+/**
+ * An edit replaces one item. The others keep their field objects, unless a key that they refer to
+ * has changed, so that neither their thousands of options nor their preview are redone.
+ */
+const fieldWith = (item, references) => {
+  const text = JSON.stringify(references);
+  if (fieldsByItem.get(item)?.text !== text) {
+    fieldsByItem.set(item, { text, field: { ...settingsOf(item), ...onlySet(references) } });
+  }
+  return fieldsByItem.get(item).field;
+};
 
 /** The form that a draft stands for: `{ name, fields, sections }`. */
 export const toForm = ({ name, items }) => {
@@ -56,18 +67,12 @@ export const toForm = ({ name, items }) => {
   };
 
   const fieldOf = (item) => {
-    if (!settingsByItem.has(item)) settingsByItem.set(item, settingsOf(item));
-    const settings = settingsByItem.get(item);
-    if (!item.section && !item.showIf && item.checks.length === 0) return settings;
     const { showIf, checks } = mapItemComparisons(item, withKeys);
-    return {
-      ...settings,
-      ...onlySet({
-        section: keyOf(item.section),
-        showIf,
-        checks: item.type === 'note' ? undefined : unlessEmpty(checks),
-      }),
-    };
+    return fieldWith(item, {
+      section: keyOf(item.section),
+      showIf,
+      checks: item.type === 'note' ? undefined : unlessEmpty(checks),
+    });
   };
 
   const sectionOf = (item) => {

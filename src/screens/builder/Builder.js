@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Page from '../../components/Page';
 import ConflictNotice from '../../components/sync/ConflictNotice';
@@ -98,4 +98,4 @@ const styles = StyleSheet.create({
   outline: { width: '28%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.divider },
 });
 
-export default Builder;
+export default memo(Builder);

@@ -4,8 +4,9 @@ import Page from '../../components/Page';
 import ReadState from '../../components/ReadState';
 import { t } from '../../i18n';
 import useRead from '../../redux/useRead';
+import { loadBuilder } from './loadBuilder';
 
-const BuilderSessions = lazy(() => import('./BuilderSessions'));
+const BuilderSessions = lazy(loadBuilder);
 
 /** Fetches the form and the builder's code at the same time. */
 const BuilderScreen = ({ route }) => {

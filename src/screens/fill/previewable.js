@@ -6,23 +6,31 @@ const usableBound = ({ type }, bound) => {
   return fits ? bound : undefined;
 };
 
+const usableField = (field, key) => {
+  const specials = (field.specialValues ?? []).filter(({ value }) => Number.isFinite(value));
+  return {
+    ...field,
+    key,
+    label: field.label || '…',
+    min: usableBound(field, field.min),
+    max: usableBound(field, field.max),
+    options: [...new Set(field.options)].filter(Boolean),
+    specialValues: [...new Map(specials.map((special) => [special.value, special])).values()],
+    checks: field.checks?.filter(({ rule, message }) => rule && message),
+  };
+};
+
+// A field that an edit has left alone stays the same object, so its question is not drawn again.
+const usableByField = new WeakMap();
+
 /** A half-built form, less whatever in it cannot be filled yet. */
 export const previewable = ({ fields, sections }) => {
   const taken = new Set();
   const usable = fields.map((field, index) => {
     const key = field.key && !taken.has(field.key) ? field.key : `#${index}`;
     taken.add(key);
-    const specials = (field.specialValues ?? []).filter(({ value }) => Number.isFinite(value));
-    return {
-      ...field,
-      key,
-      label: field.label || '…',
-      min: usableBound(field, field.min),
-      max: usableBound(field, field.max),
-      options: [...new Set(field.options)].filter(Boolean),
-      specialValues: [...new Map(specials.map((special) => [special.value, special])).values()],
-      checks: field.checks?.filter(({ rule, message }) => rule && message),
-    };
+    if (usableByField.get(field)?.key !== key) usableByField.set(field, usableField(field, key));
+    return usableByField.get(field);
   });
   return { fields: usable, sections };
 };

@@ -1,17 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listedForms } from '../../../api/forms';
 import Button from '../../../components/Button';
 import Inline from '../../../components/Inline';
 import Page from '../../../components/Page';
 import RowList from '../../../components/RowList';
+import useIsWide from '../../../hooks/useIsWide';
 import useProject from '../../../hooks/useProject';
 import useSearch from '../../../hooks/useSearch';
 import { t } from '../../../i18n';
 import useRead from '../../../redux/useRead';
 import { space } from '../../../themes';
 import DraftsToResume from '../../fill/DraftsToResume';
+import { loadBuilder } from '../loadBuilder';
 import FormRow, { isFillable } from './FormRow';
 import NewFormSheet from './NewFormSheet';
 
@@ -21,12 +23,10 @@ const nameOf = ({ name }) => name;
 const openFirstThenByName = (one, other) =>
   one.retired - other.retired || one.name.localeCompare(other.name);
 
-/** A project's forms: everyone fills them from here, and managers build them. */
-const FormsTab = () => {
+const FormsPage = ({ read }) => {
   const navigation = useNavigation();
-  const { projectId, allows } = useProject();
+  const { allows } = useProject();
   const builds = allows('editForms');
-  const read = useRead(listedForms, { projectId });
   const forms = useMemo(
     () => read.data?.filter((form) => builds || isFillable(form)).sort(openFirstThenByName),
     [read.data, builds],
@@ -72,6 +72,21 @@ const FormsTab = () => {
       {creating && <NewFormSheet {...creating} onClose={() => setCreating(null)} />}
     </Page>
   );
+};
+
+// Each save in the builder changes the list several times, behind the input that is being typed in.
+const FormsPageWhileSeen = memo(FormsPage, (_, { isCovered }) => isCovered);
+
+/** A project's forms: everyone fills them from here, and managers build them. */
+const FormsTab = () => {
+  const { projectId, allows } = useProject();
+  const read = useRead(listedForms, { projectId });
+  const expectsBuilder = useIsWide() && allows('editForms') && Boolean(read.data);
+  useEffect(() => {
+    // The builder's own screen reports a failure.
+    if (expectsBuilder) loadBuilder().catch(() => {});
+  }, [expectsBuilder]);
+  return <FormsPageWhileSeen read={read} isCovered={!useIsFocused()} />;
 };
 
 const styles = StyleSheet.create({ links: { padding: space.sm } });
