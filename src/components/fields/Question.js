@@ -111,6 +111,9 @@ const styles = StyleSheet.create({
     // It takes focus only so that screen readers and the Tab key go on from here.
     outlineStyle: 'solid',
     outlineWidth: 0,
+    // A browser can then move it without painting it again. The margin keeps focus rings whole.
+    contain: 'content',
+    overflowClipMargin: `${space.xs}px`,
   },
   wrong: { borderLeftColor: colors.error },
   top: { flexDirection: 'row', alignItems: 'flex-end' },

@@ -94,7 +94,7 @@ const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }
       )}
       <FillFooter
         moves={moves}
-        percent={(100 * progress.answered) / Math.max(progress.total, 1)}
+        percent={Math.round((100 * progress.answered) / Math.max(progress.total, 1))}
         pageIndex={at}
         pageCount={pages.length}
         toFixCount={countsProblems ? toFix.length : 0}

@@ -9,8 +9,20 @@ import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';
 import { pageTitle } from './pageTitle';
 
-/** Enough to fill a screen. The rest of a page is drawn just after it shows. */
-const FIRST_DRAWN = 7;
+/** Enough to fill a phone's screen. */
+const FIRST_DRAWN = 5;
+
+/**
+ * A new question is slow to draw, so only those that a visit lands on are drawn at once. The rest of
+ * a page, and the questions that an answer calls up, follow as soon as the tap has been shown.
+ */
+const useDrawnFields = (fields, visit) => {
+  const known = new Set(useDeferredValue(fields, []).map(({ key }) => key));
+  const isArriving = useDeferredValue(visit, null) !== visit;
+  const visited = fields.findIndex(({ key }) => key === visit.place);
+  const urgent = isArriving ? Math.max(visited, 0) + FIRST_DRAWN : 0;
+  return fields.filter(({ key }, index) => index < urgent || known.has(key));
+};
 
 /** One page of questions. It scrolls to the question of each new visit. */
 const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
@@ -39,9 +51,7 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
       type === 'photo' && { isSubmissionFull: photosOf({ fields }, answers).length >= MAX_PHOTOS }
     );
   };
-  const isWhole = useDeferredValue(true, false);
-  const visited = page.fields.findIndex(({ key }) => key === visit.place);
-  const drawn = isWhole ? page.fields : page.fields.slice(0, Math.max(visited, 0) + FIRST_DRAWN);
+  const drawn = useDrawnFields(page.fields, visit);
   const title = pageTitle(page);
   const position = t('fill.pageOf', { number: pages.indexOf(page) + 1, total: pages.length });
 
