@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { journey } from '#journey';
-import { redrawnQuestions } from '../../bench/fill/timing.js';
+import { redrawnQuestions } from '../../bench/fill/redraws.js';
 import { openForm } from '../support/filling.js';
 import { HOUSEHOLD_FORM } from '../support/householdForm.js';
 
