@@ -8,6 +8,8 @@ import EmptyState from './EmptyState';
 import Loading from './Loading';
 import Text from './Text';
 
+const ICONS = { 403: 'lock', 404: 'search-off' };
+
 /**
  * Shows a read's loading or error state, or the age of the saved copy that stands in for it.
  * `children`, if given, is a function that draws the data once there is some.
@@ -16,7 +18,7 @@ const ReadState = ({ read: { data, error, cachedAt, refetch }, children }) => {
   if (data === undefined) {
     if (!error) return <Loading />;
     return (
-      <EmptyState icon={error.status === 403 ? 'lock' : 'cloud-off'} text={errorText(error)}>
+      <EmptyState icon={ICONS[error.status] ?? 'cloud-off'} text={errorText(error)}>
         <Button kind='outlined' compact title={t('common.retry')} onPress={refetch} />
       </EmptyState>
     );

@@ -121,3 +121,15 @@ journey(
   },
   { width: 'both' },
 );
+
+journey('with no indicators, the export starts on a form', async ({ app, server }) => {
+  const team = await seedProject(server);
+  const form = await publishForm(team);
+  await app.signIn(team.admin);
+  await app.open(`projects/${team.project.id}/reports`);
+  await app.see('No indicators yet');
+  await app.press('Export CSV');
+  await app.see(`Submissions: ${form.name}`);
+  const [file] = await Promise.all([app.page.waitForEvent('download'), app.press('Export')]);
+  assert.equal(file.suggestedFilename(), `${form.name}.csv`);
+});

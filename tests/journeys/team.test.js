@@ -113,3 +113,13 @@ journey('an admin changes a role and removes a member', async ({ app, server }) 
   await app.screenshot('members');
   await eventually(() => assert.rejects(officer.get(`/projects/${project.id}`)));
 });
+
+journey('inviting a list names the address that is already a member', async ({ app, server }) => {
+  const { admin, org } = await seedProject(server);
+  await app.signIn(admin);
+  await app.open(`organisations/${org.id}/members`);
+  await app.press('Invite people');
+  await app.type('Email addresses', `new@example.org, ${admin.email}`);
+  await app.press('Invite');
+  await app.see(`${admin.email} is already a member`);
+});

@@ -65,7 +65,7 @@ export default {
     Team: 'Équipe',
     Review: 'Validation',
     MySubmissions: 'Mes envois',
-    Rules: 'Règles de notification',
-    Settings: 'Paramètres du projet',
+    Rules: 'Alertes',
+    Settings: 'Paramètres',
   },
 };
