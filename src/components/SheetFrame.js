@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   tall: { height: 720 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 });

@@ -66,7 +66,9 @@ journey(
     await app.choose('Question', '1. Has latrine');
     await app.choose('Value', 'No');
     await addQuestion('Why not', 'Text');
+    await app.see('The selected question shows once', PREVIEW);
     await app.press('1. Has latrine');
+    await app.notSee('The selected question shows once', PREVIEW);
 
     await app.press('Yes', PREVIEW);
     await app.type('Members', '4', PREVIEW);

@@ -10,7 +10,7 @@ import {
   saveIndicators,
   seedLogframe,
 } from '../support/planSeed.js';
-import { publishForm, seedTeam, submit } from '../support/serverSeed.js';
+import { publishForm, seedProject, seedTeam, submit } from '../support/serverSeed.js';
 
 journey(
   'dragging reorders siblings, and a drop among other entries changes nothing',

@@ -4,10 +4,8 @@ import EmptyState from '../../components/EmptyState';
 import { takePhoto } from '../../device/camera';
 import { remove } from '../../device/photoFiles';
 import { t } from '../../i18n';
-import Filler from './form/Filler';
 import { previewable } from './previewable';
-
-const NO_ANSWERS = { answers: {} };
+import TrialFiller from './TrialFiller';
 
 /** The camera, for photos that last only as long as the caller. */
 const usePassingCamera = () => {
@@ -51,13 +49,7 @@ const FormPreview = ({ form, focusKey }) => {
     );
   }
   return (
-    <Filler
-      key={retypings}
-      form={usable}
-      start={NO_ANSWERS}
-      follow={focusKey}
-      {...{ openCamera, onSubmit }}
-    />
+    <TrialFiller key={retypings} form={usable} follow={focusKey} {...{ openCamera, onSubmit }} />
   );
 };
 

@@ -44,6 +44,7 @@ export default {
   savedRefused: 'It is safe on this device, but could not be sent as it is. See My submissions.',
   fillAnother: 'Fill another',
 
+  previewHides: 'The selected question shows once the answers here meet its condition.',
   previewPassed: 'These answers would be accepted. Nothing was saved.',
   startAgain: 'Start again',
 

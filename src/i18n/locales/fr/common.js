@@ -65,7 +65,7 @@ export default {
     Team: 'Équipe',
     Review: 'Validation',
     MySubmissions: 'Mes envois',
-    Rules: 'Alertes',
+    Rules: 'Règles d’alerte',
     Settings: 'Paramètres',
   },
 };

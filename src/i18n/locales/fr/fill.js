@@ -85,6 +85,8 @@ export default {
     'La fiche est en sécurité sur cet appareil, mais n’a pas pu partir telle quelle. Voir Mes envois.',
   fillAnother: 'En remplir un autre',
 
+  previewHides:
+    'La question choisie s’affiche quand les réponses données ici remplissent sa condition.',
   previewPassed: 'Ces réponses seraient acceptées. Rien n’a été enregistré.',
   startAgain: 'Recommencer',
 
