@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import { colors, sizes, space } from '../../themes';
 import Card from '../Card';
 import { confirm } from '../confirm';
+import { plainColumn } from '../plainColumn';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import ChoiceAnswer from './ChoiceAnswer';
@@ -54,7 +55,7 @@ const Question = ({ field, value, error, actions, ...extra }) => {
       role='group'
       aria-label={label}
       tabIndex={-1}
-      style={[styles.question, error && styles.wrong]}
+      style={[plainColumn, styles.question, error && styles.wrong]}
     >
       {Input ? (
         <>
@@ -104,6 +105,8 @@ const Question = ({ field, value, error, actions, ...extra }) => {
 
 const styles = StyleSheet.create({
   question: {
+    marginBottom: space.sm,
+    paddingBottom: space.xs,
     paddingLeft: space.md,
     paddingRight: space.lg,
     borderLeftWidth: space.xs,
@@ -111,9 +114,8 @@ const styles = StyleSheet.create({
     // It takes focus only so that screen readers and the Tab key go on from here.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    // A browser can then move it without painting it again. The margin keeps focus rings whole.
+    // A browser can then move it without painting it again. The padding keeps focus rings whole.
     contain: 'content',
-    overflowClipMargin: `${space.xs}px`,
   },
   wrong: { borderLeftColor: colors.error },
   top: { flexDirection: 'row', alignItems: 'flex-end' },

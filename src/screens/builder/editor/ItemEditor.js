@@ -1,5 +1,6 @@
 import { memo, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { plainColumn } from '../../../components/plainColumn';
 import { space, widths } from '../../../themes';
 import ShowIfEditor from '../conditions/ShowIfEditor';
 import { useSetting } from '../state/editorHooks';
@@ -22,7 +23,12 @@ const ItemEditor = ({ id }) => {
   );
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps='handled'>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps='handled'
+      style={plainColumn}
+      contentContainerStyle={plainColumn}
+    >
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealContext value={reveal}>
           {kind === 'question' && <ImportNotes id={id} />}
@@ -39,7 +45,7 @@ const styles = StyleSheet.create({
   content: {
     width: '100%',
     maxWidth: widths.reading,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     padding: space.lg,
     gap: space.lg,
   },

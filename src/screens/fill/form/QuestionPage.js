@@ -4,6 +4,7 @@ import { photosOf } from '../../../../domain/answers/derive';
 import { answerTo } from '../../../../domain/answers/values';
 import { MAX_PHOTOS } from '../../../../domain/limits';
 import Question from '../../../components/fields/Question';
+import { plainColumn } from '../../../components/plainColumn';
 import Text from '../../../components/Text';
 import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';
@@ -56,8 +57,13 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
   const position = t('fill.pageOf', { number: pages.indexOf(page) + 1, total: pages.length });
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps='handled'>
-      <View ref={column} style={styles.column}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps='handled'
+      style={plainColumn}
+      contentContainerStyle={plainColumn}
+    >
+      <View ref={column} style={[plainColumn, styles.column]}>
         <View ref={heading} tabIndex={-1} style={styles.top}>
           {notices}
           {pages.length > 1 && (
@@ -71,7 +77,7 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
             </Text>
           ) : null}
         </View>
-        <View style={styles.questions}>
+        <View style={[plainColumn, styles.questions]}>
           {drawn.map((field) => (
             <Question
               key={field.key}
@@ -89,7 +95,7 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
 };
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: widths.reading, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: widths.reading, marginHorizontal: 'auto' },
   top: {
     gap: space.xs,
     paddingHorizontal: space.lg,
@@ -97,7 +103,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  questions: { gap: space.md, paddingBottom: space.xxl },
+  questions: { paddingBottom: space.xl },
 });
 
 export default QuestionPage;
