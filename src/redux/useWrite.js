@@ -26,9 +26,12 @@ const useWrite = (write) => {
         throw isCutOff ? Object.assign(error, { code: 'needsConnection' }) : error;
       });
       // There is no preview of such a write, so screens must have the new lists before going on.
-      account.refreshReads(write.refreshes ?? []);
-      const running = dispatch(reads.util.getRunningQueriesThunk());
-      await Promise.all(running.filter((query) => write.refreshes?.includes(query.arg.name)));
+      if (write.refreshes?.length) {
+        account.refreshReads(write.refreshes);
+        // RTK Query holds a refresh back until no read at all is under way.
+        const running = () => dispatch(reads.util.getRunningQueriesThunk());
+        while (running().length > 0) await Promise.all(running());
+      }
       return { data };
     },
     [account, dispatch, write],
