@@ -30,6 +30,52 @@ const INPUTS = {
 /** These answers cannot be given again from memory, so clearing them asks first. */
 const BEFORE_CLEARING = { gps: clearPointQuestion, photo: removePhotosQuestion };
 
+const Hint = ({ text }) =>
+  text ? (
+    <Text variant='small' color='muted'>
+      {text}
+    </Text>
+  ) : null;
+
+/** It gets an answer only where that is `atStake` in clearing, so typing does not draw it again. */
+const Heading = memo(({ field, actions, isAnswered, atStake }) => {
+  const { key, label, hint, type, required } = field;
+  const clear = async () => {
+    const question = BEFORE_CLEARING[type]?.(atStake);
+    if (!question || (await confirm(question))) actions.answer(key, null);
+  };
+
+  return (
+    <View style={styles.top}>
+      <View style={styles.words}>
+        <Text variant='heading'>
+          {label}
+          {required && (
+            <Text variant='heading' color='error'>
+              {'\u00a0*'}
+            </Text>
+          )}
+        </Text>
+        <Hint text={hint} />
+      </View>
+      {/* Its place is kept, so that the label does not move under the user's thumb. */}
+      <View style={styles.clear}>
+        {isAnswered && (
+          <Touchable
+            label={t('fill.clearAnswer', { label })}
+            onPress={clear}
+            style={styles.clearButton}
+          >
+            <Text variant='small' color='muted' numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t('common.clear')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+});
+
 /**
  * A field's label, input and problem. It draws again only when its own props change, so `actions`
  * (`answer`, `leave`, `register`, `takePhoto`) must be the same object every time.
@@ -38,16 +84,6 @@ const Question = ({ field, value, error, actions, ...extra }) => {
   const { key, label, hint, type, required } = field;
   const Input = INPUTS[type];
   const name = required ? `${label} (${t('fill.required')})` : label;
-  const hintText = hint ? (
-    <Text variant='small' color='muted'>
-      {hint}
-    </Text>
-  ) : null;
-
-  const clear = async () => {
-    const question = BEFORE_CLEARING[type]?.(value);
-    if (!question || (await confirm(question))) actions.answer(key, null);
-  };
 
   return (
     <View
@@ -59,33 +95,11 @@ const Question = ({ field, value, error, actions, ...extra }) => {
     >
       {Input ? (
         <>
-          <View style={styles.top}>
-            <View style={styles.words}>
-              <Text variant='heading'>
-                {label}
-                {required && (
-                  <Text variant='heading' color='error'>
-                    {'\u00a0*'}
-                  </Text>
-                )}
-              </Text>
-              {hintText}
-            </View>
-            {/* Its place is kept, so that the label does not move under the user's thumb. */}
-            <View style={styles.clear}>
-              {!isBlank(value) && (
-                <Touchable
-                  label={t('fill.clearAnswer', { label })}
-                  onPress={clear}
-                  style={styles.clearButton}
-                >
-                  <Text variant='small' color='muted' numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                    {t('common.clear')}
-                  </Text>
-                </Touchable>
-              )}
-            </View>
-          </View>
+          <Heading
+            {...{ field, actions }}
+            isAnswered={!isBlank(value)}
+            atStake={BEFORE_CLEARING[type] && value}
+          />
           <Input
             {...{ field, name, value, error, ...extra }}
             onChange={(next) => actions.answer(key, next)}
@@ -96,7 +110,7 @@ const Question = ({ field, value, error, actions, ...extra }) => {
       ) : (
         <Card>
           <Text variant='strong'>{label}</Text>
-          {hintText}
+          <Hint text={hint} />
         </Card>
       )}
     </View>
