@@ -43,6 +43,12 @@ export const launchChromium = async () => {
   });
 };
 
+/** Makes a page's processor `rate` times slower from now on. */
+export const slowDown = async (page, rate) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate });
+};
+
 /** A page in a new, empty profile. Other options go to Playwright's `newContext`. */
 export const openPage = async (browser, { width = 'phone', cpuSlowdown, ...options } = {}) => {
   const context = await browser.newContext({
@@ -52,9 +58,6 @@ export const openPage = async (browser, { width = 'phone', cpuSlowdown, ...optio
     ...options,
   });
   const page = await context.newPage();
-  if (cpuSlowdown) {
-    const session = await context.newCDPSession(page);
-    await session.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown });
-  }
+  if (cpuSlowdown) await slowDown(page, cpuSlowdown);
   return page;
 };
