@@ -70,10 +70,10 @@ journey('the inbox works offline, and catches up on reconnecting', async ({ app,
   const { officer, field, form } = await seed(server);
   for (let count = 0; count < 3; count += 1) await submit(field, form);
   await app.signIn(officer);
+  await eventually(async () => assert.equal((await app.pushes())[0].title, '3 new submissions'));
   await app.open('inbox');
   await app.see('3 unread');
   await app.see('Test field sent');
-  await eventually(async () => assert.equal((await app.pushes())[0].title, '3 new submissions'));
 
   await app.goOffline();
   await app.press('Mark as read', { nth: 1 });
