@@ -34,15 +34,21 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
   let waiting = [];
   let draining = null;
   let arrivals = 0;
+  let lastShared = 0;
 
-  /** A commit costs much the same whatever it holds, so it waits while writes keep arriving. */
+  /**
+   * A commit costs much the same whatever it holds, so it waits while writes keep arriving. After
+   * a crowded commit it also waits through a lull, since those clients are about to write again.
+   */
   const letWritesArrive = async () => {
     const deadline = performance.now() + MAX_GATHER_MS;
     let seen;
     do {
       seen = arrivals;
       await nextTurn();
-    } while (arrivals > seen && performance.now() < deadline);
+    } while ((arrivals > seen || arrivals < lastShared / 2) && performance.now() < deadline);
+    lastShared = arrivals;
+    arrivals = 0;
   };
 
   const runTogether = (jobs) =>
