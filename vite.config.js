@@ -29,17 +29,19 @@ const worklets = () => ({
  * and a phone does not, so a scrolled list dropped rows in the wrong place. Measure them against
  * the list's content instead.
  */
-const dragInScrolledLists = () => ({
-  name: 'drag-in-scrolled-lists',
+const mendDragList = () => ({
+  name: 'mend-drag-list',
   transform: {
-    filter: { id: /react-native-draggable-flatlist.*CellRendererComponent\./ },
-    handler(code) {
-      const faulty = 'viewNode.measureLayout(nodeHandle,';
-      if (!code.includes(faulty)) this.error('The drag list has changed: review this fix.');
-      return {
-        code: code.replace(faulty, 'viewNode.measureLayout(viewNode.parentNode,'),
-        map: null,
-      };
+    filter: {
+      id: /react-native-draggable-flatlist.*\/(CellRendererComponent|DraggableFlatList)\./,
+    },
+    handler(code, id) {
+      const [faulty, mended] = id.includes('CellRendererComponent')
+        ? [/viewNode\.measureLayout\(nodeHandle,/, 'viewNode.measureLayout(viewNode.parentNode,']
+        : // A drop exactly on its place has no way to spring, which cancels the next drag.
+          [/springTo ?= ?placeholderOffset\.value/, '$& + 0.5'];
+      if (!faulty.test(code)) this.error('The drag list has changed: review this fix.');
+      return { code: code.replace(faulty, mended), map: null };
     },
   },
 });
@@ -90,7 +92,7 @@ const offline = () =>
 
 export default defineConfig({
   base: '/app/',
-  plugins: [rnw(), dragInScrolledLists(), worklets(), trimIcons(), leaveOutUnused(), offline()],
+  plugins: [rnw(), mendDragList(), worklets(), trimIcons(), leaveOutUnused(), offline()],
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,
@@ -98,6 +100,6 @@ export default defineConfig({
   },
   optimizeDeps: {
     entries: ['index.html'],
-    rolldownOptions: { plugins: [dragInScrolledLists(), worklets()] },
+    rolldownOptions: { plugins: [mendDragList(), worklets()] },
   },
 });

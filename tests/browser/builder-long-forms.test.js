@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { journey } from '#journey';
+import { dragRow } from '../support/browser/dragging.js';
 import { closeSettings, openBuilder, publish, textField } from '../support/building.js';
 
 const DESK = { width: 'desktop' };
@@ -20,22 +21,23 @@ journey(
     const { mouse } = app.page;
     const rowOf = (number) =>
       app.page.getByRole('button', { name: new RegExp(`^\\d+\\. Q ${number},`) });
-    const drag = async (number, rows) => {
+    const drag = async (number, onto) => {
       const { x, y, height } = await rowOf(number).boundingBox();
-      await mouse.move(x - 24, y + height / 2);
-      await mouse.down();
-      await mouse.move(x - 24, y + height / 2 + rows * (height + 1), { steps: 20 });
-      await app.screenshot('builder-dragging');
-      await mouse.up();
+      const toY = (await rowOf(onto).boundingBox()).y + height / 2;
+      await dragRow(app.page, {
+        from: { x: x - 24, y: y + height / 2 },
+        toY,
+        displaced: rowOf(onto),
+      });
     };
     const order = (form) => form.fields.slice(31, 38).map(({ label }) => Number(label.slice(2)));
 
     await rowOf(2).hover();
     await mouse.wheel(0, 64 * 30);
     await rowOf(37).hover();
-    await drag(33, 3);
+    await drag(33, 36);
     await saved(order, [32, 34, 35, 36, 33, 37, 38]);
-    await drag(37, -4);
+    await drag(37, 34);
     await saved(order, [32, 37, 34, 35, 36, 33, 38]);
   },
   DESK,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { eventually, journey } from '#journey';
 import { outline } from '../../domain/logframe/tree.js';
+import { dragRow } from '../support/browser/dragging.js';
 import {
   addTask,
   indicatorOn,
@@ -33,11 +34,11 @@ journey(
     const topOf = async ({ narrative }) => (await page.getByText(narrative).boundingBox()).y;
     const drag = async (handle, onto) => {
       const { x, y } = await page.getByTestId('drag-handle').nth(handle).boundingBox();
-      const end = await topOf(onto);
-      await page.mouse.move(x + 24, y + 24);
-      await page.mouse.down();
-      await page.mouse.move(x + 24, end, { steps: 40 });
-      await page.mouse.up();
+      await dragRow(page, {
+        from: { x: x + 24, y: y + 24 },
+        toY: await topOf(onto),
+        displaced: page.getByText(onto.narrative),
+      });
     };
     const shownInOrder = (...nodes) =>
       eventually(async () => {
