@@ -24,11 +24,19 @@ const worklets = () => ({
   },
 });
 
-/**
- * The drag list measures its rows against its frame. A browser counts scrolling into that distance
- * and a phone does not, so a scrolled list dropped rows in the wrong place. Measure them against
- * the list's content instead.
- */
+/** Where the drag list assumes a phone: each file's faulty code, and what a browser needs. */
+const DRAG_LIST_FIXES = {
+  // Rows are measured against the list's frame. A browser counts scrolling into that distance, so
+  // a scrolled list would drop rows in the wrong place. Measure against the list's content.
+  CellRendererComponent: [
+    /viewNode\.measureLayout\(nodeHandle,/,
+    'viewNode.measureLayout(viewNode.parentNode,',
+  ],
+  // A finished drag is cleared "after interactions". That is at once on a phone, but a browser
+  // waits for an idle moment, which can come seconds later and clear the next drag instead.
+  DraggableFlatList: [/[\w.]*InteractionManager\.runAfterInteractions\(/, 'queueMicrotask('],
+};
+
 const mendDragList = () => ({
   name: 'mend-drag-list',
   transform: {
@@ -36,10 +44,7 @@ const mendDragList = () => ({
       id: /react-native-draggable-flatlist.*\/(CellRendererComponent|DraggableFlatList)\./,
     },
     handler(code, id) {
-      const [faulty, mended] = id.includes('CellRendererComponent')
-        ? [/viewNode\.measureLayout\(nodeHandle,/, 'viewNode.measureLayout(viewNode.parentNode,']
-        : // A drop exactly on its place has no way to spring, which cancels the next drag.
-          [/springTo ?= ?placeholderOffset\.value/, '$& + 0.5'];
+      const [faulty, mended] = DRAG_LIST_FIXES[path.parse(id).name];
       if (!faulty.test(code)) this.error('The drag list has changed: review this fix.');
       return { code: code.replace(faulty, mended), map: null };
     },

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, sizes } from '../themes';
 import Icon from './Icon';
 
-const idOf = (item) => item.id;
+const keyOf = ({ key }) => key;
 
 // A drop counts only once its spring has come to rest, which the default takes seconds to do.
 const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 0.001 };
@@ -38,27 +38,39 @@ const DragRow = ({ item, drag, isActive, renderRow }) => {
  * and `onMove({ from, to })` gets the row's old and new index. Dragging needs a pointer, so offer
  * moves in a menu too. Import this only from screens that load on demand: its libraries are large.
  */
-const DragList = ({ items, keyOf = idOf, renderRow, onMove, ...list }) => {
-  const [dragging, setDragging] = useState(false);
+const DragList = ({ items, renderRow, onMove, ...list }) => {
+  // A drop may leave rows where they were. The library forgets a drag only when its keys change,
+  // and a phone holds a row where the drag left it until its layout does, so a drop renews all keys.
+  const [drops, setDrops] = useState(0);
+  const data = useMemo(
+    () => items.map((item) => ({ key: `${item.id} ${drops}`, item })),
+    [items, drops],
+  );
+  // New rows end a drag with no `onDragEnd`, so a drag counts only for the rows that it began on.
+  const [draggedIn, setDraggedIn] = useState(null);
+
+  const drop = ({ from, to }) => {
+    setDraggedIn(null);
+    if (from === to) return;
+    setDrops(drops + 1);
+    onMove({ from, to });
+  };
 
   const renderItem = useCallback(
-    ({ item, drag, isActive }) => <DragRow {...{ item, drag, isActive, renderRow }} />,
+    ({ item: { item }, drag, isActive }) => <DragRow {...{ item, drag, isActive, renderRow }} />,
     [renderRow],
   );
 
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
-        data={items}
+        data={data}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        onDragBegin={() => setDragging(true)}
-        onDragEnd={({ from, to }) => {
-          setDragging(false);
-          if (from !== to) onMove({ from, to });
-        }}
+        onDragBegin={() => setDraggedIn(data)}
+        onDragEnd={drop}
         // Until a row is lifted, a swipe must be left to scroll the list.
-        activationDistance={dragging ? 1 : 20}
+        activationDistance={draggedIn === data ? 1 : 20}
         animationConfig={QUICK_SPRING}
         autoscrollSpeed={AUTOSCROLL_SPEED}
         keyboardShouldPersistTaps='handled'

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { eventually } from '../journey/eventually.js';
 
 /** Runs in the page: whether a row with a handle has the shadow of a lifted one. */
-const isLifted = () =>
+export const isLifted = () =>
   [...document.querySelectorAll('div:has([data-testid=drag-handle])')].some((node) =>
     / 8px /.test(getComputedStyle(node).boxShadow),
   );
