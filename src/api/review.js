@@ -37,6 +37,7 @@ export const reviewSubmissions = {
   },
   // A refused decision must not hold up those on other answers. `seen` guards any that overlap.
   record: ({ seen: [{ id, revision }] }) => `review:${id}:${revision}`,
+  splitsBy: 'seen',
   refreshes: [
     'submissions.list',
     'submissions.one',

@@ -82,6 +82,25 @@ journey('offline decisions are sent later, unless the answers changed', async ({
   );
 });
 
+journey('approving several leaves out only the one that changed', async ({ app, server }) => {
+  const { officer, manager, project, records, statuses } = await seedRecords(server);
+  await app.signIn(officer);
+  await app.open(`projects/${project.id}/review`);
+  await app.press('Select all 3 shown');
+  await app.goOffline();
+  await app.press('Approve 3 submissions');
+  await app.see('Offline – 1 item queued');
+  await manager.post(`/submissions/${records[2].id}/review`, { decision: 'reject', reason: 'No' });
+
+  await app.goOnline();
+  await eventually(async () =>
+    assert.deepEqual(await statuses(), ['approved', 'approved', 'rejected']),
+  );
+  await app.press(/^Sync: /);
+  await app.see('Approval of 1 submission');
+  await app.see(/reviewed after you read it/);
+});
+
 journey('with no maps key, the map lists its points and sites', async ({ app, server }) => {
   const { admin, project, records } = await seedRecords(server);
   await app.signIn(admin);

@@ -7,7 +7,7 @@ import Choice from '../../components/Choice';
 import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
-import { toast } from '../../components/toast';
+import { toast, toastError } from '../../components/toast';
 import useAttempt from '../../hooks/useAttempt';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
@@ -35,12 +35,14 @@ const ReviewTab = ({ navigation }) => {
     setTicked(Object.fromEntries(awaiting.map((record) => [tickOf(record), on])));
 
   const approval = useAttempt(async () => {
+    const outcomes = [];
     for (let start = 0; start < chosen.length; start += MAX_PAGE_SIZE) {
       const records = chosen.slice(start, start + MAX_PAGE_SIZE);
-      await review({ seen: records.map(asSeen), decision: 'approve' });
+      outcomes.push(await review({ seen: records.map(asSeen), decision: 'approve' }));
     }
     setTicked({});
-    toast(t('review.approvedCount', { count: chosen.length }));
+    if (outcomes.some(({ split }) => split)) toastError({ message: t('review.someChanged') });
+    else toast(t('review.approvedCount', { count: chosen.length }));
   });
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>

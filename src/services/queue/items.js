@@ -26,6 +26,7 @@ export const toItem = (write, arg, queuedAt) => {
     document: write.document?.(arg),
     revision: write.document && data.revision,
     batch: write.batch,
+    splitsBy: write.splitsBy,
     photos: write.photos?.(arg) ?? [],
     uploaded: {},
     queuedAt,

@@ -1,3 +1,4 @@
+import { blamesSomeRows, halvesOf } from './halves.js';
 import { areRelated, argWithUploads, isConflict } from './items.js';
 
 /** Records what the server said about items, and tells whoever is waiting for them. */
@@ -72,6 +73,9 @@ export const createOutcomes = ({ ledger, photoFiles, waiters }) => {
       const waiter = waiters.get(id);
       if (blamesAnUpload(item, error)) {
         await step.commit({ put: [{ ...item, uploaded: {}, uploadedAgain: true }] });
+      } else if (blamesSomeRows(item, error)) {
+        await step.commit({ put: halvesOf(item), remove: [id] });
+        waiter?.resolve({ queued: true, split: true });
       } else if (successor) {
         const put = [{ ...successor, after: item.after, holdsEarlier: true }];
         await step.commit({ put, remove: [id] });

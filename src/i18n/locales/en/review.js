@@ -17,6 +17,7 @@ export default {
   approve: 'Approve',
   approveCount: { one: 'Approve 1 submission', other: 'Approve %{count} submissions' },
   approvedCount: { one: '1 submission approved', other: '%{count} submissions approved' },
+  someChanged: 'Any submission that changed after you read it is left out. The rest are approved.',
   decided: { approve: 'Submission approved', reject: 'Submission rejected' },
   reject: 'Reject',
   rejectTitle: 'Reject this submission',

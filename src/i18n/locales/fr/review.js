@@ -17,6 +17,7 @@ export default {
   approve: 'Approuver',
   approveCount: { one: 'Approuver 1 envoi', other: 'Approuver %{count} envois' },
   approvedCount: { one: '1 envoi approuvé', other: '%{count} envois approuvés' },
+  someChanged: 'Tout envoi modifié depuis votre lecture est écarté. Les autres sont approuvés.',
   decided: { approve: 'Envoi approuvé', reject: 'Envoi rejeté' },
   reject: 'Rejeter',
   rejectTitle: 'Rejeter cet envoi',
