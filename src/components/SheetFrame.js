@@ -8,6 +8,7 @@ import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
 import IconButton from './IconButton';
 import Text from './Text';
+import ToastHost from './ToastHost';
 
 /** The look of a sheet: it rises from the bottom of a phone, and is a dialog on a wide screen. */
 const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, above }) => {
@@ -63,6 +64,7 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <ToastHost />
       {above}
     </Modal>
   );

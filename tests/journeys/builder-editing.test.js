@@ -133,3 +133,15 @@ journey(
     await app.see('Version 1 is published');
   },
 );
+
+journey('a message raised in a sheet shows over it, and outlasts it', async ({ app, server }) => {
+  const fields = [textField('Source', { type: 'select', options: ['Well'] })];
+  await openBuilder({ app, server }, { fields });
+  await app.press(/^1\. Source/);
+  await app.press('Other, specify');
+  await app.see('Choosing “Other” now asks for details');
+  await app.screenshot('toast-over-sheet');
+  await closeSettings(app);
+  await app.see('2. Specify the other answer');
+  await app.see('Choosing “Other” now asks for details');
+});
