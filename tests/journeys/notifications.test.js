@@ -151,6 +151,7 @@ journey('a manager corrects, switches off and deletes a rule', async ({ app, ser
   await app.press('M&E officer');
   await app.type('Message', '{indicator} is low');
   await app.press('Save');
+  await app.see(/\[Indicator\] is low/);
   await app.press('Actions for Indicator below threshold');
   await app.press('Switch off');
   await app.see('Off');

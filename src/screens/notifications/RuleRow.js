@@ -3,10 +3,10 @@ import Badge from '../../components/Badge';
 import MenuButton from '../../components/MenuButton';
 import Row from '../../components/Row';
 import { t } from '../../i18n';
-import { defaultTemplate, ICONS } from './wording';
+import { ICONS, wordRule } from './wording';
 
 const RuleRow = ({ rule, unsent, onEdit, onSwitch, onDelete }) => {
-  const { trigger, daysBefore, recipientRoles, template, enabled } = rule;
+  const { trigger, daysBefore, recipientRoles, enabled } = rule;
   const title =
     trigger === 'task_due'
       ? t('notifications.rules.dueIn', { count: daysBefore })
@@ -24,7 +24,7 @@ const RuleRow = ({ rule, unsent, onEdit, onSwitch, onDelete }) => {
     <Row
       icon={ICONS[trigger]}
       title={title}
-      subtitle={template || defaultTemplate(trigger)}
+      subtitle={wordRule(rule)}
       unsent={unsent}
       onPress={onEdit}
       trailing={<MenuButton name={title} items={actions} />}

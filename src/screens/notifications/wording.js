@@ -1,4 +1,4 @@
-import { fillTemplate } from '../../../domain/notifications/templates';
+import { fillTemplate, PLACEHOLDERS } from '../../../domain/notifications/templates';
 import { t } from '../../i18n';
 import { formatDate, formatNumber } from '../../i18n/format';
 import { periodLabel } from '../reports/periodLabel';
@@ -22,6 +22,15 @@ const FORMATS = {
 };
 
 export const defaultTemplate = (trigger) => t(`notifications.wording.${trigger}.body`);
+
+/** A rule's message, with each placeholder named as on the button that adds it. */
+export const wordRule = ({ trigger, template }) => {
+  const names = PLACEHOLDERS[trigger].map((name) => [
+    name,
+    `[${t(`notifications.placeholders.${name}`)}]`,
+  ]);
+  return fillTemplate(template || defaultTemplate(trigger), Object.fromEntries(names));
+};
 
 /** A notification in the reader's language. A rule's own message stays as it was written. */
 export const wordItem = ({ trigger, template, details }) => {
