@@ -32,3 +32,34 @@ journey(
     assert.equal(new Set((await app.pushes()).map(({ title, id }) => `${title} ${id}`)).size, 2);
   },
 );
+
+const openInboxUndecided = async ({ app, server }, answer) => {
+  const team = await seedTeam(server);
+  const form = await publishForm(team);
+  await app.answerPushPrompt(answer);
+  await app.signIn(team.officer);
+  await app.open('inbox');
+  await app.see('This device can alert you');
+  return () => submit(team.field, form);
+};
+
+journey('alerts start once they are turned on', async ({ app, server }) => {
+  const sendRecord = await openInboxUndecided({ app, server }, 'granted');
+  await app.press('Turn on alerts');
+  await app.notSee('This device can alert you');
+  await sendRecord();
+  await eventually(async () => {
+    const titles = (await app.pushes()).map(({ title }) => title);
+    assert.deepEqual(titles, ['New submission']);
+  });
+});
+
+journey('the inbox says so when the browser’s prompt is refused', async ({ app, server }) => {
+  const sendRecord = await openInboxUndecided({ app, server }, 'denied');
+  await app.press('Turn on alerts');
+  await app.see('Alerts are off in this device’s settings');
+  await app.notSee('Turn on alerts');
+  await sendRecord();
+  await app.see('1 unread');
+  assert.deepEqual(await app.pushes(), []);
+});

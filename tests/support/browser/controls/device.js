@@ -4,6 +4,16 @@ const PERMISSION_NAMES = {
   notifications: 'notifications',
 };
 
+/** Runs in the page. No script can press the browser's own prompt, so its answer is set first. */
+const showPushPrompt = () => {
+  const request = Notification.requestPermission.bind(Notification);
+  Notification.requestPermission = async () => {
+    if (!navigator.userActivation.isActive) return 'default';
+    await window.answerPrompt();
+    return request();
+  };
+};
+
 /** Every permission starts granted, and the camera starts with no photo to take. */
 export default async ({ app, page, url }) => {
   const session = await page.context().newCDPSession(page);
@@ -25,6 +35,12 @@ export default async ({ app, page, url }) => {
   return {
     allow: (name) => setPermission(name, 'granted'),
     deny: (name) => setPermission(name, 'denied'),
+    /** Leaves notifications undecided until the app asks after a click, as browsers require. */
+    answerPushPrompt: async (setting) => {
+      await setPermission('notifications', 'prompt');
+      await page.exposeFunction('answerPrompt', () => setPermission('notifications', setting));
+      await page.addInitScript(showPushPrompt);
+    },
     setLocation: ({ lat, lng, accuracyM }) =>
       page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM }),
     /** Each later use of the camera takes the next of these files. */
