@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useWindowTitle from '../hooks/useWindowTitle';
+import usePageHeading from '../hooks/usePageHeading';
 import { t } from '../i18n';
 import { colors, space, widths } from '../themes';
 import IconButton from './IconButton';
@@ -16,13 +16,20 @@ const PageHeader = ({ title, actions, search, ...own }) => {
   const onBack = own.onBack ?? given.onBack;
   const subtitle = own.subtitle ?? given.subtitle;
   const { top } = useSafeAreaInsets();
-  useWindowTitle(title);
+  const heading = usePageHeading(title);
   return (
     <View style={[styles.band, { paddingTop: top }]}>
       <View style={styles.line}>
         {onBack && <IconButton icon='arrow-back' label={t('common.back')} onPress={onBack} />}
         <View style={[styles.titles, !onBack && styles.indented]}>
-          <Text variant='title' role='heading' aria-level={1} numberOfLines={1} style={styles.text}>
+          <Text
+            ref={heading}
+            variant='title'
+            role='heading'
+            aria-level={1}
+            numberOfLines={1}
+            style={styles.text}
+          >
             {title}
           </Text>
           {subtitle ? (

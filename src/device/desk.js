@@ -5,6 +5,7 @@ export const hasShortcuts = false;
 export const focusAtEnd = (input) => input.focus();
 export const setWindowTitle = () => {};
 export const setWindowLanguage = () => {};
+export const focusPage = listenToNothing;
 export const onShortcut = listenToNothing;
 export const onPasteOfLines = listenToNothing;
 export const onWindowBack = listenToNothing;

@@ -25,6 +25,28 @@ export const focusAtEnd = (input) => {
   input.setSelectionRange(input.value.length, input.value.length);
 };
 
+const isInView = (node) =>
+  node?.isConnected && node !== document.body && !node.closest('[aria-hidden=true]');
+
+const lastFocusUnder = new WeakMap();
+
+/**
+ * Brings the focus to a page that has come into view, unless something in view has it: to where it
+ * was when the page was left, or else to its heading. Returns a function to call on leaving.
+ */
+export const focusPage = (heading) => {
+  // The Tab key passes a heading by, and a ring would make it look like a control.
+  heading.tabIndex = -1;
+  heading.style.outline = 'none';
+  if (!isInView(document.activeElement)) {
+    const last = lastFocusUnder.get(heading);
+    (isInView(last) ? last : heading).focus({ preventScroll: true });
+  }
+  return listen(document, 'focusin', ({ target }) => {
+    if (isInView(heading) && target.closest('#root')) lastFocusUnder.set(heading, target);
+  });
+};
+
 /**
  * Runs `actions['Ctrl+Shift+Z']` and the like, except in dialogs and in views with
  * `dataSet={{ ownKeys: true }}`. Returns a function that stops.

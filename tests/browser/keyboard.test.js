@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { journey } from '#journey';
-import { seedProject } from '../support/serverSeed.js';
+import { eventually, journey } from '#journey';
+import { publishForm, seedProject, seedTeam, submit } from '../support/serverSeed.js';
 
 const MOST_TABS = 60;
 
@@ -62,6 +62,42 @@ journey(
     await app.see('Yes');
     await press('Approve');
     await app.see('Submission approved');
+  },
+  { width: 'desktop' },
+);
+
+journey(
+  'a new screen takes the focus, and Back returns it to where it was',
+  async ({ app, server }) => {
+    const team = await seedTeam(server);
+    await submit(team.field, await publishForm(team), { village: 'Dunga' });
+    const { press } = keyboardUser(app);
+    const focusIsOn = (name) =>
+      eventually(async () => {
+        const focused = await app.page.evaluate(() => {
+          const { role, ariaLabel, textContent } = document.activeElement;
+          return `${role} ${ariaLabel ?? textContent}`;
+        });
+        assert.match(focused, name);
+      });
+    await app.signIn(team.officer);
+    await app.open(`projects/${team.project.id}/forms`);
+
+    await press('Review', { role: 'tab' });
+    await app.see('Dunga');
+    await focusIsOn(/^tab Review$/);
+    await press(/^Dunga/);
+    await app.see('Form version 1');
+    await focusIsOn(/^heading Submission$/);
+    await press('Back');
+    await focusIsOn(/^button Dunga/);
+
+    await press('Menu');
+    await press('Account');
+    await app.see('Sign out');
+    await focusIsOn(/^heading Account$/);
+    await press('Back');
+    await focusIsOn(/^button Menu$/);
   },
   { width: 'desktop' },
 );

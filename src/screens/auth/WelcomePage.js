@@ -6,7 +6,7 @@ import Inline from '../../components/Inline';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useIsWide from '../../hooks/useIsWide';
-import useWindowTitle from '../../hooks/useWindowTitle';
+import usePageHeading from '../../hooks/usePageHeading';
 import { currentLanguage, LANGUAGES, t } from '../../i18n';
 import usePreferences from '../../redux/usePreferences';
 import { colors, space, widths } from '../../themes';
@@ -16,7 +16,7 @@ const WelcomePage = ({ title, children }) => {
   const { setLanguage } = usePreferences();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
-  useWindowTitle(title);
+  const heading = usePageHeading(title);
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.fill}>
       <ScrollView
@@ -32,7 +32,7 @@ const WelcomePage = ({ title, children }) => {
         </View>
         <View style={[styles.side, wide && styles.fill]}>
           <Stack style={styles.form}>
-            <Text variant='title' role='heading' aria-level={1}>
+            <Text ref={heading} variant='title' role='heading' aria-level={1}>
               {title}
             </Text>
             {children}
