@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 /**
  * The values of a small form: `saved`, with the user's `changes` laid over it. `typed(key)` and
- * `picked(key)` are the props that bind an input.
+ * `picked(key)` are the props that bind an input. `typed(key, attempt)` also shows the attempt's
+ * message for it, and has Enter run the attempt.
  */
 const useInputs = (saved) => {
   const [changes, setChanges] = useState({});
@@ -13,7 +14,11 @@ const useInputs = (saved) => {
     changes,
     changed: Object.keys(changes).some((key) => changes[key] !== saved[key]),
     reset: () => setChanges({}),
-    typed: (key) => ({ value: values[key], onChangeText: setter(key) }),
+    typed: (key, attempt) => ({
+      value: values[key],
+      onChangeText: setter(key),
+      ...(attempt && { error: attempt.fields[key], onSubmitEditing: () => attempt.run() }),
+    }),
     picked: (key) => ({ value: values[key], onChange: setter(key) }),
   };
 };

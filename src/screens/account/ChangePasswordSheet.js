@@ -26,11 +26,6 @@ const ChangePasswordSheet = ({ onClose }) => {
     toast(t('account.passwordChanged'));
     onClose();
   });
-  const input = (key) => ({
-    ...typed(key),
-    error: attempt.fields[key],
-    onSubmitEditing: () => attempt.run(),
-  });
 
   return (
     <FormSheet title={t('account.changePassword')} {...{ attempt, changed, onClose }}>
@@ -38,9 +33,9 @@ const ChangePasswordSheet = ({ onClose }) => {
         label={t('account.currentPassword')}
         secret
         autoComplete='current-password'
-        {...input('currentPassword')}
+        {...typed('currentPassword', attempt)}
       />
-      <NewPasswordField {...input('password')} />
+      <NewPasswordField {...typed('password', attempt)} />
       <Text variant='small' color='muted'>
         {t('account.otherDevices')}
       </Text>

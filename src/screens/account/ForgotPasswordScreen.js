@@ -36,11 +36,7 @@ const ForgotPasswordScreen = ({ navigation }) => {
         <>
           <Text>{t('account.resetHelp')}</Text>
           <ServerField {...typed('serverUrl')} error={attempt.fields.serverUrl} />
-          <EmailField
-            {...typed('email')}
-            error={attempt.fields.email}
-            onSubmitEditing={() => attempt.run()}
-          />
+          <EmailField {...typed('email', attempt)} />
           <ErrorNotice error={attempt.error} />
           <Button title={t('account.sendLink')} busy={attempt.busy} onPress={attempt.run} />
         </>

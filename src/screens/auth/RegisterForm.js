@@ -32,30 +32,25 @@ const RegisterForm = ({ code, onRegistered }) => {
     await register({ ...values, inviteCode });
     onRegistered?.();
   }, values);
-  const input = (key) => ({
-    ...typed(key),
-    error: attempt.fields[key],
-    onSubmitEditing: () => attempt.run(),
-  });
 
   return (
     <>
-      <ServerField {...input('serverUrl')} />
+      <ServerField {...typed('serverUrl', attempt)} />
       <TextField
         label={t('auth.yourName')}
         autoComplete='name'
         maxLength={MAX_NAME_LENGTH}
-        {...input('name')}
+        {...typed('name', attempt)}
       />
-      <EmailField {...input('email')} />
-      <NewPasswordField label={t('auth.password')} {...input('password')} />
+      <EmailField {...typed('email', attempt)} />
+      <NewPasswordField label={t('auth.password')} {...typed('password', attempt)} />
       {!code && (
         <TextField
           label={t('auth.inviteCode')}
           hint={t('auth.inviteCodeHint')}
           autoCapitalize='none'
           autoCorrect={false}
-          {...input('inviteCode')}
+          {...typed('inviteCode', attempt)}
         />
       )}
       <ErrorNotice error={attempt.error} />

@@ -41,9 +41,7 @@ const SignInForm = ({ code }) => {
         label={t('auth.password')}
         secret
         autoComplete='current-password'
-        {...typed('password')}
-        error={attempt.fields.password}
-        onSubmitEditing={() => attempt.run()}
+        {...typed('password', attempt)}
       />
       <ErrorNotice error={attempt.error} />
       <Button

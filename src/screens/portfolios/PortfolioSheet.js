@@ -27,11 +27,9 @@ const PortfolioSheet = ({ portfolio: { id, orgId, name: before = '' }, onClose }
     >
       <TextField
         label={t('portfolios.name')}
-        {...typed('name')}
-        error={attempt.fields.name}
+        {...typed('name', attempt)}
         maxLength={MAX_NAME_LENGTH}
         autoFocus
-        onSubmitEditing={() => attempt.run()}
       />
     </FormSheet>
   );

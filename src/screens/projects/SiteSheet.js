@@ -20,28 +20,23 @@ const SiteSheet = ({ site: { name = '', lat = '', lng = '' } = {}, onSave, onClo
     await onSave(site);
     onClose();
   });
-  const input = (key) => ({
-    ...typed(key),
-    error: attempt.fields[key],
-    onSubmitEditing: () => attempt.run(),
-  });
   return (
     <FormSheet title={t('projects.site')} {...{ attempt, changed, onClose }}>
       <TextField
         label={t('common.name')}
         maxLength={MAX_NAME_LENGTH}
         autoFocus
-        {...input('name')}
+        {...typed('name', attempt)}
       />
       <TextField
         label={t('projects.latitude')}
         hint={t('projects.latitudeHint')}
-        {...input('lat')}
+        {...typed('lat', attempt)}
       />
       <TextField
         label={t('projects.longitude')}
         hint={t('projects.longitudeHint')}
-        {...input('lng')}
+        {...typed('lng', attempt)}
       />
     </FormSheet>
   );

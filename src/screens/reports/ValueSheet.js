@@ -72,11 +72,9 @@ const ValueSheet = ({ indicator, onClose }) => {
         hint={[unit, t(cumulative ? 'reports.valueAdds' : 'reports.valueStands')]
           .filter(Boolean)
           .join(' · ')}
-        error={attempt.fields.value}
         keyboardType='numbers-and-punctuation'
         autoFocus
-        onSubmitEditing={attempt.run}
-        {...inputs.typed('value')}
+        {...inputs.typed('value', attempt)}
       />
       {existing && (
         <Notice text={t('reports.replaces', { period, value: formatValue(existing.value) })}>
