@@ -1,35 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import Icon from '../components/Icon';
 import Text from '../components/Text';
-import Touchable from '../components/Touchable';
-import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
+import TabButton from './TabButton';
 import useProjectTabs from './useProjectTabs';
+
+const renderLabel = (label, current) => (
+  <Text
+    color={current ? 'ink' : 'muted'}
+    numberOfLines={1}
+    maxFontSizeMultiplier={1.2}
+    style={styles.label}
+  >
+    {label}
+  </Text>
+);
 
 /** A phone's bottom bar. */
 const TabBar = ({ state, navigation, insets }) => {
   const { inBar } = useProjectTabs();
   return (
     <View role='tablist' style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {inBar.map(({ name, icon }) => {
-        const current = state.routes[state.index].name === name;
-        const color = current ? 'ink' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role='tab'
-            label={t(`common.tabs.${name}`)}
-            aria-selected={current}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, current && styles.current]}
-          >
-            <Icon name={icon} color={colors[color]} />
-            <Text color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {inBar.map((tab) => (
+        <TabButton key={tab.name} {...{ tab, state, navigation, styles, renderLabel }} />
+      ))}
     </View>
   );
 };

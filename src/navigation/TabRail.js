@@ -1,12 +1,17 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
-import Icon from '../components/Icon';
 import Text from '../components/Text';
-import Touchable from '../components/Touchable';
 import useProject from '../hooks/useProject';
 import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
+import TabButton from './TabButton';
 import useProjectTabs from './useProjectTabs';
+
+const renderLabel = (label, current) => (
+  <Text variant={current ? 'strong' : 'body'} style={styles.label}>
+    {label}
+  </Text>
+);
 
 /** The left rail that takes the bottom bar's place on a wide screen. */
 const TabRail = ({ state, navigation, insets }) => {
@@ -26,24 +31,9 @@ const TabRail = ({ state, navigation, insets }) => {
           {project.name}
         </Text>
         <View role='tablist' aria-orientation='vertical'>
-          {all.map(({ name, icon }) => {
-            const current = state.routes[state.index].name === name;
-            return (
-              <Touchable
-                key={name}
-                role='tab'
-                label={t(`common.tabs.${name}`)}
-                aria-selected={current}
-                onPress={() => navigation.navigate(name)}
-                style={[styles.tab, current && styles.current]}
-              >
-                <Icon name={icon} color={current ? colors.ink : colors.muted} />
-                <Text variant={current ? 'strong' : 'body'} style={styles.label}>
-                  {t(`common.tabs.${name}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {all.map((tab) => (
+            <TabButton key={tab.name} {...{ tab, state, navigation, styles, renderLabel }} />
+          ))}
         </View>
       </ScrollView>
     </View>
