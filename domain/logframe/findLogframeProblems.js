@@ -1,7 +1,7 @@
 import { LEVELS, levelUnder } from './tree.js';
 
-export const MAX_NODES = 1000;
-export const MAX_NARRATIVE_LENGTH = 2000;
+const MAX_NODES = 1000;
+const MAX_NARRATIVE_LENGTH = 2000;
 
 /** What is wrong with one node's wording, by property. */
 export const findNodeProblems = ({ narrative, assumptions }) => {

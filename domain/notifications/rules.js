@@ -3,8 +3,8 @@ import { findTemplateProblem, PLACEHOLDERS } from './templates.js';
 
 export const TRIGGERS = Object.keys(PLACEHOLDERS);
 export const MAX_RULES = 50;
-export const MAX_DAYS_BEFORE = 365;
-export const MAX_TEMPLATE_LENGTH = 500;
+const MAX_DAYS_BEFORE = 365;
+const MAX_TEMPLATE_LENGTH = 500;
 
 /** A rule's own properties, with the optional ones filled in and the unused ones cleared. */
 export const ruleOf = ({ id, trigger, daysBefore, recipientRoles = [], template, enabled }) => ({

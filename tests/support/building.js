@@ -31,7 +31,7 @@ export const openBuilder = async ({ app, server }, { published, ...details } = {
   };
 };
 
-export const isWide = (app) => app.page?.viewportSize().width >= 900;
+const isWide = (app) => app.page?.viewportSize().width >= 900;
 
 /** Closes the settings of a question, which only a phone shows over the outline. */
 export const closeSettings = async (app) => {

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
 // Generous, because it only delays a failure. A passing step returns as soon as it can.
-export const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 20_000);
+const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 20_000);
 const POLL_MS = 25;
 const STALL_MS = 1000;
 
