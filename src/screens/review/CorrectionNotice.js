@@ -1,8 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import { answerTo } from '../../../domain/answers/values';
 import Answer from '../../components/answers/Answer';
 import Notice from '../../components/Notice';
+import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { t } from '../../i18n';
+import { colors, space } from '../../themes';
 
 /** Says why a record was sent back and what its author then changed, so nobody rereads it all. */
 const CorrectionNotice = ({ form, answers, earlier }) => {
@@ -18,10 +21,22 @@ const CorrectionNotice = ({ form, answers, earlier }) => {
           : t('review.unchanged')}
       </Text>
       {changed.map((field) => (
-        <Answer key={field.key} field={field} value={answerTo(answers, field.key)} />
+        <Stack key={field.key} gap='xs'>
+          <Answer field={field} value={answerTo(answers, field.key)} />
+          <View style={styles.before}>
+            <Answer
+              field={{ ...field, label: t('review.before') }}
+              value={answerTo(earlier.answers, field.key)}
+            />
+          </View>
+        </Stack>
       ))}
     </Notice>
   );
 };
+
+const styles = StyleSheet.create({
+  before: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.muted },
+});
 
 export default CorrectionNotice;
