@@ -44,6 +44,18 @@ export const formatPercent = (percent) => t('common.percent', { value: formatNum
 /** Five decimals are about a metre on the ground. */
 export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+// A browser takes a line's direction from its first letter, isolated or not, so a mark comes first.
+const isolated = (text) => `\u200E\u2068${text}\u2069`;
+
+/** Facts on one line. One in Arabic or Hebrew script is isolated, or it would reorder the others. */
+export const formatFacts = (...facts) =>
+  facts
+    .filter(Boolean)
+    .map((fact) => (RIGHT_TO_LEFT.test(fact) ? isolated(fact) : fact))
+    .join(' · ');
+
 /** How long ago an instant was, such as "5 minutes ago". Hermes has no RelativeTimeFormat. */
 export const formatAge = (instant) => {
   const minutes = Math.floor((Date.now() - new Date(instant).getTime()) / MINUTE);

@@ -27,7 +27,7 @@ const TabRail = ({ state, navigation, insets }) => {
           title={t('projects.title')}
           onPress={leave}
         />
-        <Text variant='heading' style={styles.project}>
+        <Text variant='heading' numberOfLines={3} style={styles.project}>
           {project.name}
         </Text>
         <View role='tablist' aria-orientation='vertical'>
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.quietTint,
   },
   content: { padding: space.sm },
-  project: { padding: space.md },
+  project: { margin: space.md },
   tab: {
     minHeight: sizes.target,
     flexDirection: 'row',

@@ -3,12 +3,12 @@ import ListDivider from '../../components/ListDivider';
 import Row from '../../components/Row';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatPoint } from '../../i18n/format';
+import { formatFacts, formatPoint } from '../../i18n/format';
 import useRead from '../../redux/useRead';
 import SubmissionList from '../review/SubmissionList';
 
 const whereAndWho = (record) =>
-  `${formatPoint(record)} · ${record.formName} · ${record.submittedByName}`;
+  formatFacts(formatPoint(record), record.submittedByName, record.formName);
 
 /** What the map would show, as a list with coordinates. */
 const PointList = ({ filters, onOpen, header }) => {

@@ -6,7 +6,7 @@ import Inline from '../../components/Inline';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { t } from '../../i18n';
-import { formatTime } from '../../i18n/format';
+import { formatFacts, formatTime } from '../../i18n/format';
 import { colors, space } from '../../themes';
 import { ICONS, wordItem } from './wording';
 
@@ -27,7 +27,7 @@ const InboxRow = ({ item, onOpen, onMark }) => {
             {body}
           </Text>
           <Text variant='caption' color='muted'>
-            {`${details.project} · ${formatTime(createdAt)}`}
+            {formatFacts(details.project, formatTime(createdAt))}
           </Text>
         </View>
       </Touchable>

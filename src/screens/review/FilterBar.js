@@ -6,7 +6,7 @@ import Inline from '../../components/Inline';
 import Text from '../../components/Text';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { formatDate, formatFacts } from '../../i18n/format';
 import useRead from '../../redux/useRead';
 import { colors, space, widths } from '../../themes';
 import FilterSheet from './FilterSheet';
@@ -33,7 +33,7 @@ const FilterBar = ({ filters, onChange, anyStatus }) => {
     <View style={styles.bar}>
       <Inline style={styles.content}>
         <Text variant='small' style={styles.summary}>
-          {summary.filter(Boolean).join(' · ')}
+          {formatFacts(...summary)}
         </Text>
         <Button
           kind='plain'

@@ -11,7 +11,7 @@ import { toast, toastError } from '../../components/toast';
 import useAttempt from '../../hooks/useAttempt';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatTime } from '../../i18n/format';
+import { formatFacts, formatTime } from '../../i18n/format';
 import useRead from '../../redux/useRead';
 import useWrite from '../../redux/useWrite';
 import { space } from '../../themes';
@@ -46,7 +46,7 @@ const ReviewTab = ({ navigation }) => {
   });
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>
-    `${formatTime(capturedAt, project.timeZone)} · ${submittedByName} · ${formName}`;
+    formatFacts(formatTime(capturedAt, project.timeZone), submittedByName, formName);
   const tickBox = (record) =>
     record.status === 'submitted' && (
       <IconButton
