@@ -10,7 +10,9 @@ const listOf = (fits) => (value) => Array.isArray(value) && value.every(fits);
 
 /** The first property that is set to the wrong kind of value. Unknown properties pass. */
 const misfitIn = (object, shape) =>
-  Object.keys(shape).find((name) => isSet(object[name]) && !shape[name](object[name]));
+  Object.keys(object).find(
+    (name) => Object.hasOwn(shape, name) && isSet(object[name]) && !shape[name](object[name]),
+  );
 const shaped = (shape) => (value) => isObject(value) && !misfitIn(value, shape);
 
 const isComparison = shaped({

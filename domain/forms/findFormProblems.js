@@ -9,9 +9,9 @@ const when = (holds, code, params = {}) => (holds ? [{ code, params }] : []);
 
 /** Flattens `{ part: problems }`, marking each problem with its part and its place. */
 const placed = (problemsByPart, place) =>
-  Object.entries(problemsByPart).flatMap(([part, problems]) =>
-    problems.map((problem) => ({ ...problem, ...place, part })),
-  );
+  Object.keys(problemsByPart)
+    .filter((part) => problemsByPart[part].length > 0)
+    .flatMap((part) => problemsByPart[part].map((problem) => ({ ...problem, ...place, part })));
 
 const keyCheckerFor = (entries) => {
   const repeated = new Set(repeatsIn(entries.map(({ key }) => foldKey(key ?? ''))));

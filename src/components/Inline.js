@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { gaps } from './gaps';
+import { inFlow } from './webLayout';
 
 /** Children side by side, a theme `space` apart. */
 const Inline = ({ gap = 'sm', wrap, style, ...rest }) => (
-  <View style={[styles.line, wrap && styles.wrap, gaps[gap], style]} {...rest} />
+  <View style={[inFlow, styles.line, wrap && styles.wrap, gaps[gap], style]} {...rest} />
 );
 
 const styles = StyleSheet.create({

@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { gaps } from './gaps';
+import { inFlow } from './webLayout';
 
 /** Children one below another, a theme `space` apart. */
-const Stack = ({ gap = 'lg', style, ...rest }) => <View style={[gaps[gap], style]} {...rest} />;
+const Stack = ({ gap = 'lg', style, ...rest }) => (
+  <View style={[inFlow, gaps[gap], style]} {...rest} />
+);
 
 export default Stack;

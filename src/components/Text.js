@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../themes';
+import { inFlow } from './webLayout';
 
 /** Text in one of the theme's `type` variants and `colors`. */
 const Text = ({ variant = 'body', color = 'ink', style, ...rest }) => (
-  <NativeText style={[variants[variant], inks[color], style]} {...rest} />
+  <NativeText style={[inFlow, variants[variant], inks[color], style]} {...rest} />
 );
 
 // A browser gets these as classes, where it would parse a plain object anew for every element.
@@ -12,4 +14,4 @@ const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
 
-export default Text;
+export default memo(Text);

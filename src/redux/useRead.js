@@ -64,6 +64,11 @@ const useRead = (read, arg = {}, { skip = false } = {}) => {
         : withChanges({ read, arg: query.arg, copy, items, error }),
     [isSkipped, isLookingUp, read, query, copy, items, error],
   );
+  const { refetch: fetchAgain } = fresh;
+  const refetch = useCallback(
+    () => (isSkipped ? undefined : fetchAgain()),
+    [isSkipped, fetchAgain],
+  );
 
   return {
     data,
@@ -71,7 +76,7 @@ const useRead = (read, arg = {}, { skip = false } = {}) => {
     isLoading: !isSkipped && data === undefined && (!error || fresh.isFetching),
     isFetching: fresh.isFetching,
     cachedAt: error && copy?.savedAt,
-    refetch: () => (isSkipped ? undefined : fresh.refetch()),
+    refetch,
     hasMore: fresh.hasNextPage,
     isLoadingMore: fresh.isFetchingNextPage,
     loadMore: () => fresh.hasNextPage && fresh.fetchNextPage(),

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { describeRange } from '../../../domain/answers/answerTypes';
 import { optionLabel, withOptionToggled } from '../../../domain/answers/values';
+import useLastingActions from '../../hooks/useLastingActions';
 import { t } from '../../i18n';
 import { answerProblemText } from '../../i18n/answerProblemText';
 import { formatNumber } from '../../i18n/format';
@@ -35,10 +36,13 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
   const isLong = options.length > MAX_LISTED;
   const chosen = [value ?? []].flat();
 
-  const choose = (option) => {
-    onChange(multiple ? withOptionToggled(field, chosen, option) : option);
-    if (!multiple) onLeave();
-  };
+  const { choose, search } = useLastingActions({
+    choose: (option) => {
+      onChange(multiple ? withOptionToggled(field, chosen, option) : option);
+      if (!multiple) onLeave();
+    },
+    search: () => setSearching(true),
+  });
 
   return (
     <Stack gap='sm'>
@@ -55,7 +59,8 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
               role={multiple ? 'checkbox' : 'radio'}
               label={optionLabel(field, option)}
               checked={chosen.includes(option)}
-              onPress={() => (isLong && !multiple ? setSearching(true) : choose(option))}
+              value={option}
+              onChoose={isLong && !multiple ? search : choose}
             />
           ))}
         </Stack>
@@ -65,7 +70,7 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
           kind='tinted'
           icon='search'
           title={t('fill.choice.searchAmong', { total: formatNumber(options.length) })}
-          onPress={() => setSearching(true)}
+          onPress={search}
         />
       )}
       <ProblemLine text={error} />

@@ -59,7 +59,8 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
           key={special.value}
           label={special.label}
           checked={special.value === value}
-          onPress={() => choose(special.value)}
+          value={special.value}
+          onChoose={choose}
         />
       ))}
     </Stack>

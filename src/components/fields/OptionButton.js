@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { colors, sizes, space } from '../../themes';
 import Icon from '../Icon';
@@ -10,14 +11,14 @@ const ICONS = {
 };
 
 /** An option of a question. A chosen one turns dark, which shows in sunlight where a tick does not. */
-const OptionButton = ({ label, role = 'radio', checked, onPress, style }) => (
+const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }) => (
   <Touchable
     role={role}
     label={label}
     aria-checked={checked}
     onPress={() => {
       if (Keyboard.isVisible()) Keyboard.dismiss();
-      onPress();
+      onChoose(value);
     }}
     style={[styles.option, checked && styles.checked, style]}
   >
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
 });
 
-export default OptionButton;
+export default memo(OptionButton);

@@ -5,9 +5,9 @@ import { t } from '../../i18n';
 import { colors, sizes, space } from '../../themes';
 import Card from '../Card';
 import { confirm } from '../confirm';
-import { plainColumn } from '../plainColumn';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import { inFlow, plainColumn } from '../webLayout';
 import ChoiceAnswer from './ChoiceAnswer';
 import DateAnswer from './DateAnswer';
 import GpsAnswer, { clearPointQuestion } from './GpsAnswer';
@@ -46,8 +46,8 @@ const Heading = memo(({ field, actions, isAnswered, atStake }) => {
   };
 
   return (
-    <View style={styles.top}>
-      <View style={styles.words}>
+    <View style={[inFlow, styles.top]}>
+      <View style={[inFlow, styles.words]}>
         <Text variant='heading'>
           {label}
           {required && (
@@ -59,7 +59,7 @@ const Heading = memo(({ field, actions, isAnswered, atStake }) => {
         <Hint text={hint} />
       </View>
       {/* Its place is kept, so that the label does not move under the user's thumb. */}
-      <View style={styles.clear}>
+      <View style={[inFlow, styles.clear]}>
         {isAnswered && (
           <Touchable
             label={t('fill.clearAnswer', { label })}

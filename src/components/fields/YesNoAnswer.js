@@ -1,29 +1,36 @@
 import { StyleSheet, View } from 'react-native';
+import useLastingActions from '../../hooks/useLastingActions';
 import { t } from '../../i18n';
 import { space } from '../../themes';
 import Stack from '../Stack';
 import OptionButton from './OptionButton';
 import ProblemLine from './ProblemLine';
 
-const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => (
-  <Stack gap='xs'>
-    <View role='radiogroup' aria-label={name} style={styles.pair}>
-      {[true, false].map((answer) => (
-        <OptionButton
-          key={String(answer)}
-          label={t(answer ? 'common.yes' : 'common.no')}
-          checked={value === answer}
-          onPress={() => {
-            onChange(answer);
-            onLeave();
-          }}
-          style={styles.half}
-        />
-      ))}
-    </View>
-    <ProblemLine text={error} />
-  </Stack>
-);
+const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => {
+  const { choose } = useLastingActions({
+    choose: (answer) => {
+      onChange(answer);
+      onLeave();
+    },
+  });
+  return (
+    <Stack gap='xs'>
+      <View role='radiogroup' aria-label={name} style={styles.pair}>
+        {[true, false].map((answer) => (
+          <OptionButton
+            key={String(answer)}
+            label={t(answer ? 'common.yes' : 'common.no')}
+            checked={value === answer}
+            value={answer}
+            onChoose={choose}
+            style={styles.half}
+          />
+        ))}
+      </View>
+      <ProblemLine text={error} />
+    </Stack>
+  );
+};
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.sm },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { itemOf } from '../../../../domain/forms/editing/items';
 import Stack from '../../../components/Stack';
 import TextField from '../../../components/TextField';
@@ -12,7 +13,7 @@ import useScope from './useScope';
 const CheckEditor = ({ id, index }) => {
   const editor = useEditor();
   const checks = useSetting(id, 'checks');
-  const own = useEditorState(({ review }) => itemOf(review.draft, id));
+  const own = useDeferredValue(useEditorState(({ review }) => itemOf(review.draft, id)));
   const scope = useScope(id, own);
   const check = checks?.[index];
   if (!check) return null;

@@ -1,6 +1,6 @@
 import { memo, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { plainColumn } from '../../../components/plainColumn';
+import { plainColumn } from '../../../components/webLayout';
 import { space, widths } from '../../../themes';
 import ShowIfEditor from '../conditions/ShowIfEditor';
 import { useSetting } from '../state/editorHooks';

@@ -5,6 +5,7 @@ import { progressOf, tellingName } from '../../../../domain/answers/overview';
 import { validateAnswers } from '../../../../domain/answers/validateAnswers';
 import { answerTo } from '../../../../domain/answers/values';
 import useAttempt from '../../../hooks/useAttempt';
+import useLastingActions from '../../../hooks/useLastingActions';
 import { answerProblemText } from '../../../i18n/answerProblemText';
 import FillFooter from './FillFooter';
 import { SUMMARY } from './fillState';
@@ -12,7 +13,6 @@ import JumpSheet from './JumpSheet';
 import QuestionPage from './QuestionPage';
 import SummaryPage from './SummaryPage';
 import useFilling from './useFilling';
-import useLastingActions from './useLastingActions';
 import useQuestionActions from './useQuestionActions';
 
 const keysOf = (fields) => fields.map(({ key }) => key);

@@ -4,7 +4,7 @@ import { photosOf } from '../../../../domain/answers/derive';
 import { answerTo } from '../../../../domain/answers/values';
 import { MAX_PHOTOS } from '../../../../domain/limits';
 import Question from '../../../components/fields/Question';
-import { plainColumn } from '../../../components/plainColumn';
+import { plainColumn } from '../../../components/webLayout';
 import Text from '../../../components/Text';
 import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';

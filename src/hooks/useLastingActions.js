@@ -7,7 +7,9 @@ const useLastingActions = (actions) => {
     Object.assign(latest, actions);
   });
   const [lasting] = useState(() =>
-    Object.fromEntries(Object.keys(actions).map((name) => [name, () => latest[name]()])),
+    Object.fromEntries(
+      Object.keys(actions).map((name) => [name, (...given) => latest[name](...given)]),
+    ),
   );
   return lasting;
 };
