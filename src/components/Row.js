@@ -13,13 +13,16 @@ import UnsentMark from './UnsentMark';
  * screen. `leading` and `trailing` hold controls, outside the part that `onPress` covers.
  */
 const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children, ...rest }) => {
-  const { leading, trailing, testID } = rest;
+  const { leading, trailing, onPressIn, testID } = rest;
   const wide = useIsWide();
   const Main = onPress ? Touchable : View;
   return (
     <View style={styles.row} testID={testID}>
       {leading}
-      <Main style={[styles.main, leading && styles.afterControl]} {...(onPress && { onPress })}>
+      <Main
+        style={[styles.main, leading && styles.afterControl]}
+        {...(onPress && { onPress, onPressIn })}
+      >
         {!leading && avatar !== false && <Avatar name={avatar} icon={icon} />}
         <View style={[styles.words, wide && styles.columns]}>
           <View style={wide && styles.firstColumn}>

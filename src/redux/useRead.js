@@ -2,27 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useMemo } from 'react';
 import { isRefusal } from '../api/ApiError';
 import { changeOf } from '../services/queue/items';
-import { keyOf } from '../services/reader';
 import { reads } from './reads';
-import useAccount from './useAccount';
+import useQueryArg from './useQueryArg';
 import useQueueItems from './useQueueItems';
-
-const useQueryArg = (read, arg, skip) => {
-  const account = useAccount();
-  const argText = JSON.stringify(arg);
-  return useMemo(() => {
-    if (skip || !account) return skipToken;
-    const given = JSON.parse(argText);
-    return {
-      key: `${account.owner} ${keyOf(read, given)}`,
-      name: read.name,
-      permanent: read.permanent,
-      arg: given,
-      stored: () => account.reader.stored(read, given),
-      fetch: (cursor) => account.reader.fetch(read, given, { cursor }),
-    };
-  }, [account, read, argText, skip]);
-};
 
 const joinPages = (pages) =>
   pages.length === 1 ? pages[0] : { ...pages[0], data: pages.flatMap(({ data }) => data) };

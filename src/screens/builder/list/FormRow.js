@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { formVersion } from '../../../api/publishedForms';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import MenuButton from '../../../components/MenuButton';
@@ -7,6 +8,7 @@ import Row from '../../../components/Row';
 import useIsWide from '../../../hooks/useIsWide';
 import useProject from '../../../hooks/useProject';
 import { t } from '../../../i18n';
+import useReadAhead from '../../../redux/useReadAhead';
 import useFormActions from './useFormActions';
 
 export const isFillable = ({ publishedVersion, retired }) => Boolean(publishedVersion) && !retired;
@@ -20,6 +22,8 @@ const FormRow = ({ form, onDuplicate }) => {
   const builds = allows('editForms');
   const { name, publishedVersion } = form;
   const open = (screen) => () => navigation.navigate(screen, { projectId, formId: form.id });
+  const readAhead = useReadAhead(formVersion, { formId: form.id, version: publishedVersion });
+  const fill = { onPressIn: readAhead, onPress: open('Fill') };
 
   const fillButton = isFillable(form) && (
     <View>
@@ -28,20 +32,14 @@ const FormRow = ({ form, onDuplicate }) => {
         compact
         title={t('builder.list.fill')}
         label={t('builder.list.fillNamed', { name })}
-        onPress={open('Fill')}
+        {...fill}
       />
     </View>
   );
   if (!builds) {
     const subtitle = t('builder.version.plain', { version: publishedVersion });
     return (
-      <Row
-        icon='assignment'
-        title={name}
-        subtitle={subtitle}
-        onPress={open('Fill')}
-        trailing={fillButton}
-      />
+      <Row icon='assignment' title={name} subtitle={subtitle} trailing={fillButton} {...fill} />
     );
   }
 
