@@ -123,6 +123,8 @@ export default defineConfig({
     compileAhead(),
     offline(),
   ],
+  // react-native-web spreads objects for every element, through a helper that copies descriptors.
+  resolve: { alias: { '@babel/runtime/helpers/objectSpread2': '@babel/runtime/helpers/extends' } },
   build: {
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,

@@ -3,6 +3,7 @@ import { colors, sizes, space } from '../themes';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import { inFlow } from './webLayout';
 
 const ICONS = {
   checkbox: ['check-box-outline-blank', 'check-box'],
@@ -20,7 +21,7 @@ const Choice = ({ label, hint, role = 'checkbox', checked, onChange, style, ...r
     {...rest}
   >
     <Icon name={ICONS[role][checked ? 1 : 0]} color={checked ? colors.ink : colors.muted} />
-    <View style={styles.words}>
+    <View style={[inFlow, styles.words]}>
       <Text>{label}</Text>
       {hint ? (
         <Text variant='small' color='muted'>

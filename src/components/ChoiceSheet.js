@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import useLastingActions from '../hooks/useLastingActions';
 import useSearch from '../hooks/useSearch';
 import { t } from '../i18n';
 import { space } from '../themes';
@@ -12,6 +13,21 @@ import Sheet from './Sheet';
 const labelOf = (option) => option.label;
 // Each key then rewords the rows on screen, which is far quicker than replacing them.
 const positionOf = (_, index) => String(index);
+/** More than the sheet has room for. */
+const ROWS_IN_VIEW = 13;
+
+const OptionRow = memo(({ option, onChoose, ...choice }) => (
+  <Choice label={option.label} hint={option.hint} onChange={() => onChoose(option)} {...choice} />
+));
+
+/** A key rewords the rows in view at once, and those below them after it has been shown. */
+const useRowsInViewFirst = (found) => {
+  const earlier = useDeferredValue(found);
+  return useMemo(
+    () => found.slice(0, ROWS_IN_VIEW).concat(earlier.slice(ROWS_IN_VIEW, found.length)),
+    [found, earlier],
+  );
+};
 
 /**
  * Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first.
@@ -20,10 +36,13 @@ const positionOf = (_, index) => String(index);
 const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => {
   const { query, setQuery, found } = useSearch(options, labelOf, { picker: true });
   const list = useRef();
-  const choose = (option) => {
-    if (!multiple) onClose();
-    onChange(option.value);
-  };
+  const rows = useRowsInViewFirst(found);
+  const { choose } = useLastingActions({
+    choose: (option) => {
+      if (!multiple) onClose();
+      onChange(option.value);
+    },
+  });
   return (
     <Sheet
       title={title}
@@ -43,21 +62,20 @@ const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => 
         style={styles.search}
       />
       <FlatList
-        data={found}
+        data={rows}
         ref={list}
         keyExtractor={positionOf}
         keyboardShouldPersistTaps='handled'
-        initialNumToRender={14}
+        initialNumToRender={ROWS_IN_VIEW}
         windowSize={2}
         contentContainerStyle={styles.list}
         ListEmptyComponent={<EmptyState icon='search-off' text={t('common.noMatches')} />}
         renderItem={({ item }) => (
-          <Choice
+          <OptionRow
             role={multiple ? 'checkbox' : 'radio'}
-            label={item.label}
-            hint={item.hint}
+            option={item}
             checked={multiple ? value.includes(item.value) : item.value === value}
-            onChange={() => choose(item)}
+            onChoose={choose}
           />
         )}
       />

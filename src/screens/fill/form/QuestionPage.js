@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { photosOf } from '../../../../domain/answers/derive';
 import { answerTo } from '../../../../domain/answers/values';
@@ -24,6 +24,22 @@ const useDrawnFields = (fields, visit) => {
   const urgent = isArriving ? Math.max(visited, 0) + FIRST_DRAWN : 0;
   return fields.filter(({ key }, index) => index < urgent || known.has(key));
 };
+
+const PageTop = memo(({ ref, notices, title, number, total }) => (
+  <View ref={ref} tabIndex={-1} style={styles.top}>
+    {notices}
+    {total > 1 && (
+      <Text variant='small' color='muted' aria-live='polite'>
+        {t('fill.pageOf', { number, total })}
+      </Text>
+    )}
+    {title ? (
+      <Text variant='title' role='heading' aria-level={2}>
+        {title}
+      </Text>
+    ) : null}
+  </View>
+));
 
 /** One page of questions. It scrolls to the question of each new visit. */
 const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
@@ -53,8 +69,6 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
     );
   };
   const drawn = useDrawnFields(page.fields, visit);
-  const title = pageTitle(page);
-  const position = t('fill.pageOf', { number: pages.indexOf(page) + 1, total: pages.length });
 
   return (
     <ScrollView
@@ -64,38 +78,35 @@ const QuestionPage = ({ filling, errorOf, today, actions, views, notices }) => {
       contentContainerStyle={plainColumn}
     >
       <View ref={column} style={[plainColumn, styles.column]}>
-        <View ref={heading} tabIndex={-1} style={styles.top}>
-          {notices}
-          {pages.length > 1 && (
-            <Text variant='small' color='muted' aria-live='polite'>
-              {position}
-            </Text>
-          )}
-          {title ? (
-            <Text variant='title' role='heading' aria-level={2}>
-              {title}
-            </Text>
-          ) : null}
-        </View>
-        <View style={[plainColumn, styles.questions]}>
-          {drawn.map((field) => (
-            <Question
-              key={field.key}
-              field={field}
-              value={answerTo(answers, field.key)}
-              error={errorOf(field.key)}
-              actions={actions}
-              {...extraFor(field)}
-            />
-          ))}
-        </View>
+        <PageTop
+          ref={heading}
+          notices={notices}
+          title={pageTitle(page)}
+          number={pages.indexOf(page) + 1}
+          total={pages.length}
+        />
+        {drawn.map((field) => (
+          <Question
+            key={field.key}
+            field={field}
+            value={answerTo(answers, field.key)}
+            error={errorOf(field.key)}
+            actions={actions}
+            {...extraFor(field)}
+          />
+        ))}
       </View>
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: widths.reading, marginHorizontal: 'auto' },
+  column: {
+    width: '100%',
+    maxWidth: widths.reading,
+    marginHorizontal: 'auto',
+    paddingBottom: space.xl,
+  },
   top: {
     gap: space.xs,
     paddingHorizontal: space.lg,
@@ -103,7 +114,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  questions: { paddingBottom: space.xl },
 });
 
 export default QuestionPage;
