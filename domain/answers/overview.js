@@ -9,12 +9,21 @@ export const progressOf = (fields, values) => {
   return { answered: asked.filter(({ key }) => values.has(key)).length, total: asked.length };
 };
 
+const shortened = (text) => {
+  const letters = Array.from(text);
+  if (letters.length <= MAX_PART_LENGTH) return text;
+  return `${letters
+    .slice(0, MAX_PART_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+};
+
 /** Tells a set of answers from its siblings by its first texts or choices: "Awa Diallo · Kati". */
 export const tellingName = ({ fields }, answers) => {
   const isNamed = (type) => (field) => field.type === type && answerTo(answers, field.key);
   return [...fields.filter(isNamed('text')), ...fields.filter(isNamed('select'))]
     .slice(0, NAME_PARTS)
     .map((field) => optionLabel(field, answers[field.key]).replace(/\s+/g, ' '))
-    .map((text) => Array.from(text).slice(0, MAX_PART_LENGTH).join(''))
+    .map(shortened)
     .join(' · ');
 };
