@@ -11,7 +11,7 @@ import { isBlank, isSet } from '../values.js';
  */
 
 /** What a reference holds when its target is gone. No item or option has this id. */
-export const MISSING = 'missing';
+const MISSING = 'missing';
 
 const optionRowsOf = ({ options, optionLabels, exclusiveOptions }) => {
   const labels = new Map(Object.entries(optionLabels ?? {}));

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   wrong: { borderLeftColor: colors.error },
   top: { flexDirection: 'row', alignItems: 'flex-end' },
   words: { flex: 1, gap: 2, paddingTop: space.lg, paddingBottom: space.sm },
-  clear: { width: 60, height: sizes.target },
+  clear: { minWidth: 60, height: sizes.target },
   clearButton: {
     flex: 1,
     alignItems: 'flex-end',
