@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inboxOf } from '../../../tests/support/notifications.js';
 import { faults } from '../../../tests/support/queue/faults.js';
 import { fieldTrips } from '../../../tests/support/queue/fieldTrip.js';
+import { addPerson } from '../../../tests/support/serverSeed.js';
 import { canReopen } from '../drafts.js';
 
 const startTrip = fieldTrips();
@@ -28,8 +30,9 @@ test('a failing item is tried after 30 s, 2 min and 10 min, then stays with a ba
 for (const [name, fault] of Object.entries(faults).filter(([key]) => key !== 'stalled')) {
   test(`after the fault ${name}, the record and its photos stay queued, then arrive once`, async () => {
     const trip = await startTrip();
+    const officers = [await addPerson(trip, 'officer'), await addPerson(trip, 'officer')];
     trip.onRequest(({ url }) => url === '/submissions' && fault);
-    await trip.submit('A', { photos: 2 });
+    const { id } = await trip.submit('A', { photos: 2 });
     await trip.rest();
     assert.deepEqual(trip.states(), ['waiting']);
     assert.equal(trip.device.photos.size, 2);
@@ -41,6 +44,10 @@ for (const [name, fault] of Object.entries(faults).filter(([key]) => key !== 'st
       [2],
     );
     assert.equal(trip.device.photos.size, 0);
+    for (const officer of officers) {
+      const told = (await inboxOf(officer)).map(({ trigger, entityId }) => [trigger, entityId]);
+      assert.deepEqual(told, [['submission_received', id]]);
+    }
   });
 }
 
