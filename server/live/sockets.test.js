@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { eventually } from '../../tests/support/journey/eventually.js';
 import { inboxOf, listenAs } from '../../tests/support/notifications.js';
-import { startServer } from '../../tests/support/server.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import {
   addPerson,
@@ -12,12 +11,9 @@ import {
   signUp,
   submit,
 } from '../../tests/support/serverSeed.js';
+import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 
-let server;
-before(async () => {
-  server = await startServer();
-});
-after(() => server.stop());
+const server = await serverForFile();
 
 const seed = async () => {
   const team = await seedTeam(server);
@@ -102,8 +98,7 @@ test('signing out closes the sockets of that session alone', async (t) => {
 
 test('a socket whose token has expired is closed, and hears nothing', async (t) => {
   const { officer, field, form } = await seed();
-  const hasty = await startServer({ ...server.env, TOKEN_SECONDS: '2' });
-  t.after(hasty.stop);
+  const hasty = await serverForTest(t, { ...server.env, TOKEN_SECONDS: '2' });
   const { token } = await clientFor(hasty).post('/auth/login', officer);
   const socket = await listenAs(t, server, { token });
   await eventually(async () => {
@@ -115,7 +110,7 @@ test('a socket whose token has expired is closed, and hears nothing', async (t) 
 });
 
 test('the server stops cleanly with sockets open, and lets them reconnect', async (t) => {
-  const other = await startServer(server.env);
+  const other = await serverForTest(t, server.env);
   const socket = await listenAs(t, other, await signUp(other));
   assert.equal(await other.kill('SIGTERM'), 0);
   assert.equal(await socket.closed, 'transport close');
@@ -125,8 +120,7 @@ const onPostgres = { skip: !process.env.DATABASE_URL && 'needs PostgreSQL' };
 
 test('news and sign-outs cross between server processes', onPostgres, async (t) => {
   const { officer, field, form } = await seed();
-  const other = await startServer(server.env);
-  t.after(other.stop);
+  const other = await serverForTest(t, server.env);
   const socket = await listenAs(t, other, officer);
   await socket.hears('submission:status', (await submit(field, form)).id);
   const items = Array.from({ length: 100 }, () => recordFor(form));

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startMailbox } from '../../tests/support/mailbox.js';
-import { startServer } from '../../tests/support/server.js';
 import { signUp } from '../../tests/support/serverSeed.js';
+import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 
 const mailbox = await startMailbox();
-const server = await startServer({ ...mailbox.env, MAIL_FROM: 'M&E <data@example.org>' });
-after(() => server.stop().then(mailbox.stop));
+const server = await serverForFile({ ...mailbox.env, MAIL_FROM: 'M&E <data@example.org>' });
+after(mailbox.stop);
 
 const invite = async (emails, { on = server, orgName = 'Water Trust', language, headers } = {}) => {
   const admin = await signUp(on, { name: 'Test admin' });
@@ -57,8 +57,7 @@ test('a refused address keeps its invitation, and does not hold back the others'
 test('with the mail server down the invitation stands, and the log holds no secret', async (t) => {
   const gone = await startMailbox();
   await gone.stop();
-  const own = await startServer(gone.env);
-  t.after(own.stop);
+  const own = await serverForTest(t, gone.env);
   const [{ emailed, code }] = await invite(['six@example.org'], { on: own });
   assert.equal(emailed, false);
   assert(await joins(own, code));

@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { addDays, todayOf } from '../../domain/calendar.js';
 import { eventually } from '../../tests/support/journey/eventually.js';
 import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
 import { addTask } from '../../tests/support/planSeed.js';
-import { startServer } from '../../tests/support/server.js';
 import { addPerson, seedTeam } from '../../tests/support/serverSeed.js';
+import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 
-let server;
-before(async () => {
-  server = await startServer();
-});
-after(() => server.stop());
+const server = await serverForFile();
 
 const RULE = { trigger: 'task_due', daysBefore: 2, template: '{task} in {daysLeft}' };
 
@@ -87,8 +83,7 @@ test('on a later day, servers that start together report only what is new', asyn
 
   // This zone is 25 hours ahead, so it is always on a later day.
   await admin.patch(`/projects/${project.id}`, { timeZone: 'Pacific/Kiritimati' });
-  const others = await Promise.all([startServer(server.env), startServer(server.env)]);
-  t.after(() => Promise.all(others.map((other) => other.stop())));
+  const others = await Promise.all([serverForTest(t, server.env), serverForTest(t, server.env)]);
   const expected = [`Moved ${inDays(4)}`, `Missed ${inDays(6)}`, ...firstDay];
   await eventually(async () => assert.deepEqual(await bodiesOf(field), expected));
   await Promise.all(others.map((other) => other.kill('SIGTERM')));

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { addPeriods, periodEndOf, periodStartOf, todayOf } from '../../domain/calendar.js';
 import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
 import {
@@ -9,14 +9,10 @@ import {
   saveIndicators,
   seedLogframe,
 } from '../../tests/support/planSeed.js';
-import { startServer } from '../../tests/support/server.js';
 import { publishForm, seedTeam, submit } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 
-let server;
-before(async () => {
-  server = await startServer();
-});
-after(() => server.stop());
+const server = await serverForFile();
 
 const RULE = { trigger: 'indicator_below', recipientRoles: ['manager', 'field'] };
 

@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { inboxOf, setRules } from '../../tests/support/notifications.js';
-import { startServer } from '../../tests/support/server.js';
 import { publishForm, recordFor, seedTeam, signUp } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 
-let server;
-before(async () => {
-  server = await startServer();
-});
-after(() => server.stop());
+const server = await serverForFile();
 
 /** A team whose officer has this many notifications, given as `items`, newest first. */
 const seed = async (count) => {

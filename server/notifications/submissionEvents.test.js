@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
-import { startServer } from '../../tests/support/server.js';
 import {
   addPerson,
   publishForm,
@@ -10,12 +9,9 @@ import {
   seedTeam,
   submit,
 } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 
-let server;
-before(async () => {
-  server = await startServer();
-});
-after(() => server.stop());
+const server = await serverForFile();
 
 const seed = async () => {
   const team = await seedTeam(server, { timeZone: zoneAtMidday() });

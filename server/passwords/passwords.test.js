@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { after, test } from 'node:test';
 import { startMailbox } from '../../tests/support/mailbox.js';
-import { startServer } from '../../tests/support/server.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import { signUp } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 import { openStore } from '../db/store.js';
 import { readSettings } from '../settings.js';
 import { createResetLink } from './resets.js';
@@ -12,8 +12,8 @@ import { createResetLink } from './resets.js';
 const NEW_PASSWORD = 'rain after the dry season';
 
 const mailbox = await startMailbox();
-const server = await startServer(mailbox.env);
-after(() => server.stop().then(mailbox.stop));
+const server = await serverForFile(mailbox.env);
+after(mailbox.stop);
 const nobody = clientFor(server);
 
 const statusOf = async (client, ...request) => (await client.send(...request)).status;

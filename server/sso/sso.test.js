@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { UnsecuredJWT, decodeJwt } from 'jose';
 import { newSigningKey, startWithProvider } from '../../tests/support/identityProvider.js';
-import { startServer } from '../../tests/support/server.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import { seedProject, signUp } from '../../tests/support/serverSeed.js';
+import { serverForTest } from '../../tests/support/serverTest.js';
 import { readSettings } from '../settings.js';
 
 const start = async (cleanUp, options) => {
@@ -140,8 +140,7 @@ test('what the provider sends back stays text in the page for phones', async () 
 });
 
 test('with no provider, the server says so', async (t) => {
-  const plain = await startServer();
-  t.after(plain.stop);
+  const plain = await serverForTest(t);
   assert.equal((await clientFor(plain).get('/config')).sso, null);
   assert.deepEqual((await nobody.get('/config')).sso, { name: 'Staff login' });
   assert.equal(await refusal(clientFor(plain), '/auth/sso', { idToken: 'x' }), '422 no_sso');

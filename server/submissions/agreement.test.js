@@ -3,19 +3,18 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { validateAnswers } from '../../domain/answers/validateAnswers.js';
 import { CAPTURED_AT, randomFormWithAnswers } from '../../tests/support/randomForms.js';
-import { startServer } from '../../tests/support/server.js';
 import {
   publishForm,
   recordFor,
   seedProject,
   uploadPhoto,
 } from '../../tests/support/serverSeed.js';
+import { serverForTest } from '../../tests/support/serverTest.js';
 
 const captured = { capturedAt: CAPTURED_AT };
 
 test('the server stores unchanged what the app lets through, and refuses the rest', async (t) => {
-  const server = await startServer();
-  t.after(() => server.stop());
+  const server = await serverForTest(t);
   const team = await seedProject(server);
   const photos = [await uploadPhoto(team.admin), await uploadPhoto(team.admin)];
   const seen = { stored: 0, refused: 0 };

@@ -1,16 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import { startServer } from '../../tests/support/server.js';
+import { test } from 'node:test';
 import { publishForm, seedTeam, submit } from '../../tests/support/serverSeed.js';
+import { serverForFile } from '../../tests/support/serverTest.js';
 import { longQuestionnaire, sheetsOf, workbookOf } from '../../tests/support/workbooks.js';
 
-let server;
-let team;
-before(async () => {
-  server = await startServer();
-  team = await seedTeam(server);
-});
-after(() => server.stop());
+const server = await serverForFile();
+const team = await seedTeam(server);
 
 const WORKBOOK = workbookOf(longQuestionnaire(10));
 const send = (bytes, { as = team.manager, path = '/forms/import', query = '' } = {}) =>
