@@ -1,7 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 
-const MAX_GATHER_MS = 5;
+const MAX_GATHER_MS = 8;
+const SHARE_EXPECTED_BACK = 0.8;
 
 const announcements = new WeakMap();
 
@@ -26,15 +27,12 @@ const attemptApart = async (trx, work) => {
   return outcome;
 };
 
-/**
- * Writes run one after another, across all server processes, so that a rule which reads and then
- * writes needs no lock of its own. Those that arrive while a commit is under way share the next.
- */
-export const createCommits = ({ writer, excludeOtherWriters }, events) => {
+/** A line of writes. Those that arrive while a commit is under way share the next. */
+const createLine = ({ writer, excludeOtherWriters }, events) => {
   let waiting = [];
   let draining = null;
   let arrivals = 0;
-  let lastShared = 0;
+  let expected = 0;
 
   /**
    * A commit costs much the same whatever it holds, so it waits while writes keep arriving. After
@@ -46,8 +44,8 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
     do {
       seen = arrivals;
       await nextTurn();
-    } while ((arrivals > seen || arrivals < lastShared / 2) && performance.now() < deadline);
-    lastShared = arrivals;
+    } while ((arrivals > seen || arrivals < expected) && performance.now() < deadline);
+    expected = Math.floor(arrivals * SHARE_EXPECTED_BACK);
     arrivals = 0;
   };
 
@@ -73,7 +71,6 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
 
   const enqueue = async (work, exclusive) => {
     const { value, error, announced } = await new Promise((resolve) => {
-      arrivals += 1;
       waiting.push({ work, exclusive, resolve });
       draining ??= drain();
     });
@@ -82,35 +79,60 @@ export const createCommits = ({ writer, excludeOtherWriters }, events) => {
     return value;
   };
 
+  const countArrival = () => {
+    arrivals += 1;
+  };
+
+  return { enqueue, countArrival, idle: () => draining };
+};
+
+const gatherIn = (line, work) => {
+  let open = null;
+  const start = () => {
+    const group = { items: [] };
+    const seal = () => {
+      if (open === group) open = null;
+    };
+    group.results = line
+      .enqueue((trx) => {
+        seal();
+        return work(trx, group.items);
+      }, false)
+      .finally(seal);
+    return group;
+  };
+  return async (item) => {
+    line.countArrival();
+    open ??= start();
+    const index = open.items.push(item) - 1;
+    return (await open.results)[index];
+  };
+};
+
+/** The two ways to write. Each resolves only once its commit is on disk. */
+export const createCommits = (connection, events) => {
+  const common = createLine(connection, events);
+  const lines = new Set([common]);
   return {
-    /** Runs `work(trx)` atomically, and resolves with its result once that is on disk. */
-    write: (work) => enqueue(work, true),
+    /**
+     * Runs `work(trx)` atomically. Such writes run one after another, across all server processes,
+     * so that a rule which reads and then writes needs no lock of its own.
+     */
+    write: (work) => {
+      common.countArrival();
+      return common.enqueue(work, true);
+    },
 
     /**
      * Turns `work(trx, items) → results` into a write of one item, gathering those that arrive
-     * together. Other processes may write meanwhile, so `work` must rely on constraints alone.
+     * together. Other writes may run meanwhile, so `work` must rely on constraints alone.
      */
     gather: (work) => {
-      let open = null;
-      const start = () => {
-        const group = { items: [] };
-        const seal = () => {
-          if (open === group) open = null;
-        };
-        group.results = enqueue((trx) => {
-          seal();
-          return work(trx, group.items);
-        }, false).finally(seal);
-        return group;
-      };
-      return async (item) => {
-        arrivals += 1;
-        open ??= start();
-        const index = open.items.push(item) - 1;
-        return (await open.results)[index];
-      };
+      const line = connection.writesInParallel ? createLine(connection, events) : common;
+      lines.add(line);
+      return gatherIn(line, work);
     },
 
-    idle: () => draining,
+    idle: () => Promise.all([...lines].map((line) => line.idle())),
   };
 };

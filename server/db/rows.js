@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
-import { isPostgres } from './dialect.js';
+import { compiledOnce } from './compiled.js';
 
 // Both databases limit a statement's parameters: SQLite to 32,766 and PostgreSQL to 65,535.
 const ROWS_PER_STATEMENT = 1000;
+// Fewer, because each number of rows is a statement to keep.
+const ROWS_PER_KEPT_STATEMENT = 100;
 
 export const now = () => new Date().toISOString();
 
@@ -13,14 +15,44 @@ export const inChunks = (rows, size = ROWS_PER_STATEMENT) =>
     rows.slice(index * size, (index + 1) * size),
   );
 
-const lookups = new Map();
+/** The different values that rows have in a column. */
+export const distinct = (rows, column) => [...new Set(rows.map((row) => row[column]))];
 
-/** Every request does this, so its SQL is written once for each table and dialect. */
+/** `compiledOnce` for `build(db, list)`, which then takes a list of any length, none included. */
+export const compiledForLists = (build) => {
+  const run = compiledOnce(build);
+  return async (db, list) => {
+    const rows = [];
+    for (const chunk of inChunks(list, ROWS_PER_KEPT_STATEMENT))
+      rows.push(...(await run(db, chunk)));
+    return rows;
+  };
+};
+
+const lookups = {};
+
 export const findRow = async (db, table, id) => {
-  const key = `${table} ${isPostgres(db)}`;
-  if (!lookups.has(key))
-    lookups.set(key, db.selectFrom(table).selectAll().where('id', '=', '').compile());
-  return (await db.executeQuery({ ...lookups.get(key), parameters: [id] })).rows[0];
+  lookups[table] ??= compiledOnce((from, key) =>
+    from.selectFrom(table).selectAll().where('id', '=', key),
+  );
+  return (await lookups[table](db, id))[0];
+};
+
+/** Makes `insert(trx, rows)`, which stores in order those whose `key` columns are new, and gives them. */
+export const insertingNew = (table, key) => {
+  const insert = compiledForLists((trx, rows) =>
+    trx
+      .insertInto(table)
+      .values(rows)
+      .onConflict((clash) => clash.columns(key).doNothing())
+      .returning(key),
+  );
+  const keyOf = (row) => key.map((column) => row[column]).join(' ');
+  return async (trx, rows) => {
+    const stored = new Set((await insert(trx, rows)).map(keyOf));
+    // Of two copies in one call, the first was stored.
+    return rows.filter((row) => stored.delete(keyOf(row)));
+  };
 };
 
 /** Inserts any number of rows, none included. */

@@ -1,17 +1,16 @@
 import { projectAccess } from '../access/roles.js';
+import { compiledOnce } from '../db/compiled.js';
 
-/**
- * For each of these projects, by id: its `name`, `timeZone` and `rules`, and the `people` who may
- * see it, as `{ userId, role, name }`. Field users are left out unless they are concerned.
- */
-export const readAudiences = async (db, projectIds, concernedIds = []) => {
-  const projects = await db
+const findProjects = compiledOnce((db, projectIds) =>
+  db
     .selectFrom('projects')
     .leftJoin('ruleLists', 'ruleLists.projectId', 'projects.id')
-    .select(['id', 'name', 'timeZone', 'rules'])
-    .where('id', 'in', projectIds)
-    .execute();
-  const people = await projectAccess(db)
+    .select(['id', 'name', 'startDate', 'timeZone', 'rules'])
+    .where('id', 'in', projectIds),
+);
+
+const findPeople = compiledOnce((db, projectIds, concernedIds) =>
+  projectAccess(db)
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['projects.id as projectId', 'memberships.userId', 'role', 'users.name'])
     .where('projects.id', 'in', projectIds)
@@ -20,11 +19,24 @@ export const readAudiences = async (db, projectIds, concernedIds = []) => {
         eb('role', '!=', 'field'),
         ...(concernedIds.length > 0 ? [eb('memberships.userId', 'in', concernedIds)] : []),
       ]),
-    )
-    .execute();
-  const audiences = new Map(
-    projects.map((row) => [row.id, { ...row, rules: JSON.parse(row.rules ?? '[]'), people: [] }]),
-  );
-  for (const person of people) audiences.get(person.projectId).people.push(person);
+    ),
+);
+
+/**
+ * For each of these projects, by id: its `name`, `startDate`, `timeZone` and `rules`, and the
+ * `people` who may see it, as `{ userId, role, name }`. Field users are left out unless concerned.
+ */
+export const readAudiences = async (db, projectIds, concernedIds) => {
+  const audiences = new Map();
+  for (const row of await findProjects(db, projectIds)) {
+    audiences.set(row.id, { ...row, rules: JSON.parse(row.rules ?? '[]'), people: [] });
+  }
+  for (const person of await findPeople(db, projectIds, concernedIds)) {
+    audiences.get(person.projectId).people.push(person);
+  }
   return audiences;
 };
+
+/** The same for one project. */
+export const readAudience = async (db, projectId, concernedIds = []) =>
+  (await readAudiences(db, [projectId], concernedIds)).get(projectId);

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { addDays, daysBetween, todayOf } from '../../domain/calendar.js';
 import { recipientsOf } from '../../domain/notifications/recipients.js';
 import { activeRules } from '../../domain/notifications/rules.js';
-import { readAudiences } from './audience.js';
+import { distinct } from '../db/rows.js';
+import { readAudience } from './audience.js';
 import { itemsFor, storeItems } from './items.js';
 import { spendOccasions } from './occasions.js';
 
@@ -30,8 +31,7 @@ const findUnreported = (trx, project, rule, taskId) => {
 };
 
 const applyRule = async (trx, projectId, rule, tasks) => {
-  const assigneeIds = [...new Set(tasks.map(({ assigneeId }) => assigneeId))];
-  const project = (await readAudiences(trx, [projectId], assigneeIds)).get(projectId);
+  const project = await readAudience(trx, projectId, distinct(tasks, 'assigneeId'));
   const reminders = tasks.map(({ id, title, dueDate, assigneeId, name, occasion }) => {
     const daysLeft = daysBetween(todayOf(project), dueDate);
     const details = { task: title, assignee: name, dueDate, daysLeft };
@@ -45,12 +45,14 @@ const applyRule = async (trx, projectId, rule, tasks) => {
     });
     return { items, own: items.find(({ userId }) => userId === assigneeId), id, occasion };
   });
-  const stored = await storeItems(
-    trx,
-    reminders.flatMap(({ items }) => items),
+  const stored = new Set(
+    await storeItems(
+      trx,
+      reminders.flatMap(({ items }) => items),
+    ),
   );
   // A reminder that the once-a-day limit held back from its assignee is owed tomorrow.
-  const told = reminders.filter(({ own }) => !own || stored.has(own.id));
+  const told = reminders.filter(({ own }) => !own || stored.has(own));
   await spendOccasions(
     trx,
     told.map(({ id, occasion }) => ({ entityId: id, occasion })),
@@ -67,4 +69,4 @@ export const tellOfDueTasks = async (trx, project, taskId) => {
 
 /** For a task that has just been saved. */
 export const tellIfDue = async (trx, { id, projectId }) =>
-  tellOfDueTasks(trx, (await readAudiences(trx, [projectId])).get(projectId), id);
+  tellOfDueTasks(trx, await readAudience(trx, projectId), id);

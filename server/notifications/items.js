@@ -3,7 +3,7 @@ import { todayOf } from '../../domain/calendar.js';
 import { fillTemplate } from '../../domain/notifications/templates.js';
 import wording from '../../domain/notifications/wording.js';
 import { announce } from '../db/commits.js';
-import { inChunks, now } from '../db/rows.js';
+import { insertingNew, now } from '../db/rows.js';
 
 const LINKS = {
   task_due: ({ projectId }) => `/app/projects/${projectId}/activities`,
@@ -13,15 +13,14 @@ const LINKS = {
 };
 
 /**
- * A version 8 UUID that is the same for the same parts. It starts with a time, so that rows stored
+ * A version 8 UUID that is the same for the same time and name. It starts with a time, so that rows stored
  * together lie together in the index, and a commit writes fewer pages.
  */
-const idFrom = (time, ...parts) => {
-  const seconds = Math.floor(Date.parse(time) / 1000)
-    .toString(16)
-    .padStart(8, '0');
-  const digest = hash('sha256', parts.join(' '));
-  return `${seconds}-${digest.replace(/^(.{4})(.{3})(.{3})(.{12}).*/, '$1-8$2-8$3-$4')}`;
+const idFrom = (time, name) => {
+  const ms = Date.parse(time).toString(16).padStart(12, '0');
+  const digest = hash('sha256', name);
+  const tail = `8${digest.slice(0, 3)}-8${digest.slice(3, 6)}-${digest.slice(6, 18)}`;
+  return `${ms.slice(0, 8)}-${ms.slice(8)}-${tail}`;
 };
 
 /**
@@ -33,7 +32,7 @@ export const itemsFor = (project, recipients, event) => {
   const { trigger, series = trigger, entityId, details, since } = event;
   const today = todayOf(project);
   return recipients.map(({ userId, rule }) => ({
-    id: idFrom(since ?? today, userId, series, entityId, today),
+    id: idFrom(since ?? today, `${userId} ${series} ${entityId} ${today}`),
     userId,
     projectId: project.id,
     content: JSON.stringify({
@@ -41,29 +40,20 @@ export const itemsFor = (project, recipients, event) => {
       entityId,
       ruleId: rule?.id,
       template: rule?.template || undefined,
-      details: { ...details, project: project.name },
+      details: { project: project.name, ...details },
     }),
   }));
 };
 
-/** Stores the rows that are not repeats, sends them on once committed, and gives their ids. */
+const insertNewItems = insertingNew('notifications', ['id']);
+
+/** Stores the rows that are not repeats, sends them on once committed, and gives them. */
 export const storeItems = async (trx, items) => {
   const createdAt = now();
-  const rows = items.map((item) => ({ ...item, createdAt }));
-  const stored = new Set();
-  for (const chunk of inChunks(rows)) {
-    const inserted = await trx
-      .insertInto('notifications')
-      .values(chunk)
-      .onConflict((clash) => clash.column('id').doNothing())
-      .returning('id')
-      .execute();
-    for (const { id } of inserted) stored.add(id);
-  }
-  const unannounced = new Set(stored);
-  const fresh = rows.filter(({ id }) => unannounced.delete(id));
+  for (const item of items) item.createdAt = createdAt;
+  const fresh = await insertNewItems(trx, items);
   if (fresh.length > 0) announce(trx, 'notifications:stored', fresh);
-  return stored;
+  return fresh;
 };
 
 /** `title` and `body` are in English. The app words its own from `template` and `details`. */

@@ -7,7 +7,7 @@ import {
   dropsUnder,
   lastFinishedPeriod,
 } from '../../domain/notifications/thresholds.js';
-import { readAudiences } from './audience.js';
+import { readAudience } from './audience.js';
 import { itemsFor, storeItems } from './items.js';
 import { spendOccasions } from './occasions.js';
 
@@ -29,7 +29,7 @@ const readValue = async (trx, indicator, is, periodStart) => {
 
 /** Whether this is the first alarm for the period. */
 const spendPeriod = async (trx, { id }, periodStart) =>
-  (await spendOccasions(trx, [{ entityId: id, occasion: periodStart }])) > 0;
+  (await spendOccasions(trx, [{ entityId: id, occasion: periodStart }])).length > 0;
 
 const raiseAlarm = (trx, project, indicator, periodStart, value) => {
   const { id, name, unit, threshold, frequency } = indicator;
@@ -47,7 +47,7 @@ export const tellOfChangedValues = async (trx, changes) => {
     const mayDrop = dropsUnder(indicator, before, after);
     const earlier = mayDrop && (await readValue(trx, indicator, '<', periodStart));
     if (mayDrop && changeDropsUnder(indicator, { before, after, earlier })) {
-      const project = (await readAudiences(trx, [projectId])).get(projectId);
+      const project = await readAudience(trx, projectId);
       if (activeRules(project.rules, trigger).length > 0) {
         await spendPeriod(trx, indicator, periodStart);
         await raiseAlarm(trx, project, indicator, periodStart, after);

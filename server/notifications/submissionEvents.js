@@ -2,13 +2,13 @@ import { recipientsOf } from '../../domain/notifications/recipients.js';
 import { activeRules } from '../../domain/notifications/rules.js';
 import { can } from '../../domain/roles.js';
 import { announce } from '../db/commits.js';
+import { compiledOnce } from '../db/compiled.js';
+import { distinct } from '../db/rows.js';
 import { readAudiences } from './audience.js';
 import { itemsFor, storeItems } from './items.js';
 
 const MAX_REASON_SHOWN = 300;
 const TRIGGER_FOR = { submitted: 'submission_received', rejected: 'submission_rejected' };
-
-const distinct = (rows, column) => [...new Set(rows.map((row) => row[column]))];
 
 const shorten = (text) => {
   const characters = [...text];
@@ -16,24 +16,28 @@ const shorten = (text) => {
   return `${characters.slice(0, MAX_REASON_SHOWN).join('')}…`;
 };
 
-/** Makes a function that gives a submission's placeholder values. */
-const readDetails = async (trx, submissions) => {
-  const peopleIds = [
-    ...distinct(submissions, 'submittedBy'),
-    ...distinct(submissions, 'reviewedBy'),
-  ];
-  const rows = await trx
+const findNames = compiledOnce((db, formIds, versions, userIds) =>
+  db
     .selectFrom('formVersions')
     .select(['formId as id', 'version', 'name'])
-    .where('formId', 'in', distinct(submissions, 'formId'))
-    .where('version', 'in', distinct(submissions, 'formVersion'))
+    .where('formId', 'in', formIds)
+    .where('version', 'in', versions)
     .unionAll((eb) =>
       eb
         .selectFrom('users')
         .select(['id', eb.lit(0).as('version'), 'name'])
-        .where('id', 'in', peopleIds),
-    )
-    .execute();
+        .where('id', 'in', userIds),
+    ),
+);
+
+/** Makes a function that gives a submission's placeholder values. */
+const readDetails = async (trx, submissions) => {
+  const rows = await findNames(
+    trx,
+    distinct(submissions, 'formId'),
+    distinct(submissions, 'formVersion'),
+    [...distinct(submissions, 'submittedBy'), ...distinct(submissions, 'reviewedBy')],
+  );
   const names = new Map(rows.map(({ id, version, name }) => [`${id} ${version}`, name]));
   const nameOf = (id, version = 0) => names.get(`${id} ${version}`);
   return ({ formId, formVersion, submittedBy, reviewedBy, rejectReason }) => ({
@@ -67,16 +71,16 @@ const statusChangeOf = ({ id, projectId, formId, status, submittedBy }, { people
     .map(({ userId }) => userId),
 });
 
+/** The audiences of these submissions' projects, with their authors. */
+export const readAudiencesOf = (trx, submissions) =>
+  readAudiences(trx, distinct(submissions, 'projectId'), distinct(submissions, 'submittedBy'));
+
 /**
- * Tells people of submissions that have arrived or been reviewed, in four statements however many
- * there are. Who may hear is settled here, in the same transaction as the change.
+ * Tells people of rows of `submissions` that have arrived or been reviewed. Who may hear is settled
+ * in the same transaction as the change, here unless the caller has read that already.
  */
-export const tellOfSubmissions = async (trx, submissions) => {
-  const audiences = await readAudiences(
-    trx,
-    distinct(submissions, 'projectId'),
-    distinct(submissions, 'submittedBy'),
-  );
+export const tellOfSubmissions = async (trx, submissions, knownAudiences) => {
+  const audiences = knownAudiences ?? (await readAudiencesOf(trx, submissions));
   const notable = submissions.filter(({ status }) => TRIGGER_FOR[status]);
   if (notable.length > 0) await notify(trx, notable, audiences);
   const changes = submissions.map((row) => statusChangeOf(row, audiences.get(row.projectId)));

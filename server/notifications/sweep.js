@@ -1,5 +1,5 @@
 import { repeatWhileServing } from '../upkeep/repeat.js';
-import { readAudiences } from './audience.js';
+import { readAudience } from './audience.js';
 import { tellOfDueTasks } from './dueTasks.js';
 import { tellOfFinishedPeriods } from './lowIndicators.js';
 
@@ -7,7 +7,7 @@ const SCHEDULE = { name: 'notification sweep', everyMs: 5 * 60_000 };
 
 /** Fires a project's rules that wait on the calendar. Running it again repeats nothing. */
 export const sweepProject = async (trx, projectId) => {
-  const project = (await readAudiences(trx, [projectId])).get(projectId);
+  const project = await readAudience(trx, projectId);
   await tellOfDueTasks(trx, project);
   await tellOfFinishedPeriods(trx, project);
 };

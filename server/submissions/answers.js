@@ -1,7 +1,7 @@
 import { hasMockedPoint, locationOf, photosOf } from '../../domain/answers/derive.js';
 import messages from '../../domain/answers/messages.js';
 import { validateAnswers } from '../../domain/answers/validateAnswers.js';
-import { inChunks } from '../db/rows.js';
+import { insertingNew } from '../db/rows.js';
 import { ApiError, hasProblems } from '../errors.js';
 import { idOfUpload } from '../uploads/queries.js';
 
@@ -12,8 +12,11 @@ export const examineAnswers = (version, given, capturedAt) => {
     return { refusal: hasProblems('invalid_answers', messages, problems) };
   }
   const photoUrls = photosOf(version, answers);
+  const { lat, lng, accuracyM } = locationOf(version, answers);
   const columns = {
-    ...locationOf(version, answers),
+    lat,
+    lng,
+    accuracyM,
     mocked: hasMockedPoint(version, answers),
     photoUrls: JSON.stringify(photoUrls),
     answers: JSON.stringify(answers),
@@ -36,16 +39,13 @@ export const refuseStrangePhotos = ({ answers, photoUrls }, userId, uploaders) =
   return new ApiError(422, 'unknown_upload', message, { fields, urls });
 };
 
+const insertNewClaims = insertingNew('submissionPhotos', ['uploadId', 'submissionId']);
+
 /** Ties uploads to the submissions that show them, which keeps them and lets reviewers see them. */
-export const claimPhotos = async (trx, submissions) => {
-  const rows = submissions.flatMap(({ id, photoUrls }) =>
-    photoUrls.map((url) => ({ submissionId: id, uploadId: idOfUpload(url) })),
+export const claimPhotos = (trx, submissions) =>
+  insertNewClaims(
+    trx,
+    submissions.flatMap(({ id, photoUrls }) =>
+      photoUrls.map((url) => ({ submissionId: id, uploadId: idOfUpload(url) })),
+    ),
   );
-  for (const chunk of inChunks(rows)) {
-    await trx
-      .insertInto('submissionPhotos')
-      .values(chunk)
-      .onConflict((clash) => clash.doNothing())
-      .execute();
-  }
-};

@@ -1,8 +1,8 @@
 import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { conflict, forbidden } from '../errors.js';
+import { tellOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { claimPhotos, examineAnswers, refuseStrangePhotos } from './answers.js';
-import { afterReceiving } from './consequences.js';
 import { AWAITING_REVIEW } from './review.js';
 
 /** Replaces the answers of the caller's own rejected submission, and keeps the earlier ones. */
@@ -27,5 +27,5 @@ export const correctSubmission = async (trx, userId, id, version, given) => {
   const changes = { ...content.columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
   await updateRow(trx, 'submissions', id, changes);
   await claimPhotos(trx, [{ id, photoUrls: content.photoUrls }]);
-  await afterReceiving(trx, [{ ...stored, ...changes }]);
+  await tellOfSubmissions(trx, [{ ...stored, ...changes }]);
 };

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { can } from '../../domain/roles.js';
-import { accessToProject, projectAccess } from '../access/roles.js';
-import { findRow, inChunks, now } from '../db/rows.js';
+import { accessToProject } from '../access/roles.js';
+import { compiledForLists, distinct, findRow, inChunks, insertingNew, now } from '../db/rows.js';
 import { breaksRule, conflict, forbidden, malformed, notFound } from '../errors.js';
+import { readAudiencesOf, tellOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { claimPhotos, examineAnswers, refuseStrangePhotos } from './answers.js';
 import { isWrongClock } from './clock.js';
-import { afterReceiving } from './consequences.js';
 import { AWAITING_REVIEW } from './review.js';
 
 const refuseUnknownVersion = async (db, userId, { formId, formVersion }) => {
@@ -18,10 +18,10 @@ const refuseUnknownVersion = async (db, userId, { formId, formVersion }) => {
 };
 
 /** The work on one record that needs no transaction. It gives an arrival, or `{ outcome }`. */
-const examine = async (db, findVersion, userId, given) => {
+const examine = async (db, findVersion, userId, record) => {
   // RFC 3339 lets a space stand for the T, which not every reader of our data would accept.
-  const record = { ...given, capturedAt: given.capturedAt.replace(/\s/, 'T').toUpperCase() };
-  const capturedMs = Date.parse(record.capturedAt);
+  const capturedAt = record.capturedAt.replace(/\s/, 'T').toUpperCase();
+  const capturedMs = Date.parse(capturedAt);
   if (Number.isNaN(capturedMs)) {
     return {
       outcome: { refusal: malformed('capturedAt must be an ISO 8601 time with an offset') },
@@ -29,71 +29,63 @@ const examine = async (db, findVersion, userId, given) => {
   }
   const version = await findVersion(record.formId, record.formVersion);
   if (!version) return { outcome: { refusal: await refuseUnknownVersion(db, userId, record) } };
-  const content = examineAnswers(version, record.answers, record.capturedAt);
-  return { userId, record, capturedMs, projectId: version.projectId, content };
+  const content = examineAnswers(version, record.answers, capturedAt);
+  const row = {
+    id: record.id ?? randomUUID(),
+    projectId: version.projectId,
+    formId: record.formId,
+    formVersion: record.formVersion,
+    taskId: record.taskId ?? null,
+    submittedBy: userId,
+    revision: 0,
+    capturedAt,
+    capturedMs,
+    ...AWAITING_REVIEW,
+    ...content.columns,
+  };
+  return { row, content };
 };
 
-/** The projects that each arrival's author may submit to, by `${userId} ${projectId}`. */
-const findOpenProjects = async (trx, arrivals) => {
-  const distinct = (name) => [...new Set(arrivals.map((arrival) => arrival[name]))];
-  const rows = await projectAccess(trx)
-    .select(['projects.id', 'startDate', 'timeZone', 'memberships.userId', 'role'])
-    .where('projects.id', 'in', distinct('projectId'))
-    .where('memberships.userId', 'in', distinct('userId'))
-    .execute();
-  const open = rows.filter(({ role }) => can(role, 'submit'));
-  return new Map(open.map((row) => [`${row.userId} ${row.id}`, row]));
-};
+const rowsOf = (arrivals) => arrivals.map(({ row }) => row);
 
-const toRow = ({ userId, record, capturedMs, content }, project, syncedAt) => ({
-  id: record.id ?? randomUUID(),
-  projectId: project.id,
-  formId: record.formId,
-  formVersion: record.formVersion,
-  taskId: record.taskId ?? null,
-  submittedBy: userId,
-  status: 'submitted',
-  revision: 0,
-  capturedAt: record.capturedAt,
-  capturedMs,
-  syncedAt,
-  clockFlagged: isWrongClock(capturedMs, Date.parse(syncedAt), project),
-  ...content.columns,
-});
+const maySubmit = (userId, { people }) =>
+  people.some((person) => person.userId === userId && can(person.role, 'submit'));
 
-/** Gives each arrival its `row`, or else its `outcome`. */
-const admit = async (trx, arrivals) => {
-  const projects = await findOpenProjects(trx, arrivals);
+/** Completes the rows of the arrivals that may be stored, and gives the rest their `outcome`. */
+const admit = async (trx, arrivals, projects) => {
   const uploaders = await findUploaders(
     trx,
     arrivals.flatMap(({ content }) => content.photoUrls ?? []),
   );
   const syncedAt = now();
+  const receivedMs = Date.parse(syncedAt);
   for (const arrival of arrivals) {
-    const { userId, content } = arrival;
-    const project = projects.get(`${userId} ${arrival.projectId}`);
-    const refusal = project
-      ? (content.refusal ?? refuseStrangePhotos(content, userId, uploaders))
+    const { row, content } = arrival;
+    const project = projects.get(row.projectId);
+    const refusal = maySubmit(row.submittedBy, project)
+      ? (content.refusal ?? refuseStrangePhotos(content, row.submittedBy, uploaders))
       : forbidden();
     if (refusal) arrival.outcome = { refusal };
-    else arrival.row = toRow(arrival, project, syncedAt);
+    row.syncedAt = syncedAt;
+    row.clockFlagged = isWrongClock(row.capturedMs, receivedMs, project);
   }
+  return arrivals.filter(({ outcome }) => !outcome);
 };
 
-/** Inserts rows in order, and gives those arrivals whose id was new. */
-const insertNew = async (trx, arrivals) => {
-  const inserted = await trx
-    .insertInto('submissions')
-    .values(arrivals.map(({ row }) => row))
-    .onConflict((clash) => clash.column('id').doNothing())
-    .returning('id')
-    .execute();
-  const ids = new Set(inserted.map(({ id }) => id));
-  // Of two copies in one statement, the first was stored.
-  return arrivals.filter(({ row }) => ids.delete(row.id));
+const findTasks = compiledForLists((db, ids) =>
+  db.selectFrom('tasks').select(['id', 'projectId']).where('id', 'in', ids),
+);
+
+/** A task may be deleted while its record waits on a phone, so a wrong one costs only the link. */
+const unlinkStrangeTasks = async (trx, rows) => {
+  const tasks = await findTasks(trx, distinct(rows, 'taskId').filter(Boolean));
+  const projectIds = new Map(tasks.map(({ id, projectId }) => [id, projectId]));
+  for (const row of rows) if (projectIds.get(row.taskId) !== row.projectId) row.taskId = null;
 };
 
-const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'taskId', 'capturedMs'];
+const insertNewRows = insertingNew('submissions', ['id']);
+
+const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'capturedMs'];
 
 /** A late copy is still a repeat after the record has been corrected. */
 const judgeRepeat = async (trx, { row, content }) => {
@@ -104,29 +96,33 @@ const judgeRepeat = async (trx, { row, content }) => {
     .where('submissionId', '=', row.id)
     .execute();
   const given = JSON.parse(content.columns.answers);
+  // Between two copies, their task may have been made or deleted.
+  const namesOtherTask = stored.taskId && row.taskId && stored.taskId !== row.taskId;
   const isRepeat =
+    !namesOtherTask &&
     SAME_IN_A_REPEAT.every((column) => stored[column] === row[column]) &&
     [stored, ...earlier].some(({ answers }) => isDeepStrictEqual(JSON.parse(answers), given));
   if (isRepeat) return { status: 200, row: stored };
   return { refusal: conflict('id_taken', 'A different submission has this id') };
 };
 
+/** Other server processes may be storing records at the same time. */
 const storeTogether = async (trx, arrivals) => {
-  await admit(trx, arrivals);
-  const admitted = arrivals.filter(({ row }) => row);
-  const fresh = admitted.length > 0 ? await insertNew(trx, admitted) : [];
-  for (const arrival of fresh)
-    arrival.outcome = { status: 201, row: { ...arrival.row, ...AWAITING_REVIEW } };
-  for (const arrival of admitted) arrival.outcome ??= await judgeRepeat(trx, arrival);
+  const projects = await readAudiencesOf(trx, rowsOf(arrivals));
+  const admitted = await admit(trx, arrivals, projects);
+  await unlinkStrangeTasks(trx, rowsOf(admitted));
+  const inserted = new Set(await insertNewRows(trx, rowsOf(admitted)));
+  for (const arrival of admitted) {
+    const { row } = arrival;
+    arrival.outcome = inserted.has(row) ? { status: 201, row } : await judgeRepeat(trx, arrival);
+  }
+  const fresh = admitted.filter(({ row }) => inserted.has(row));
   if (fresh.length === 0) return;
   await claimPhotos(
     trx,
     fresh.map(({ row, content }) => ({ id: row.id, photoUrls: content.photoUrls })),
   );
-  await afterReceiving(
-    trx,
-    fresh.map(({ outcome }) => outcome.row),
-  );
+  await tellOfSubmissions(trx, rowsOf(fresh), projects);
 };
 
 /**

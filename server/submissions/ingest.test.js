@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { addTask } from '../../tests/support/planSeed.js';
 import {
   makeJpeg,
   publishForm,
@@ -73,6 +74,26 @@ test('copies that arrive together make one row, and other content under its id i
   await refused(post({ ...record, answers: { village: 'Elsewhere' } }), 409, 'id_taken');
   await refused(post(record, officer), 409, 'id_taken');
   assert.deepEqual(await storedIds(form), [record.id]);
+});
+
+test('a record keeps a task of its own project, and loses nothing but any other', async () => {
+  const form = await publishForm(team);
+  const elsewhere = await seedProject(server);
+  const [own, second] = [await addTask(team, field), await addTask(team, field)];
+  const foreign = await addTask(elsewhere, elsewhere.admin);
+  const records = [own.id, foreign.id, randomUUID()].map((taskId) =>
+    recordFor(form, undefined, { taskId }),
+  );
+  const sendAll = async () =>
+    (await Promise.all(records.map((record) => post(record)))).map(({ status, body }) => [
+      status,
+      body.taskId,
+    ]);
+  const linked = (status) => [own.id, null, null].map((taskId) => [status, taskId]);
+  assert.deepEqual(await sendAll(), linked(201));
+  await refused(post({ ...records[0], taskId: second.id }), 409, 'id_taken');
+  await team.admin.delete(`/tasks/${own.id}`);
+  assert.deepEqual(await sendAll(), linked(200));
 });
 
 test('a batch is stored in order, and each record is judged by itself', async () => {

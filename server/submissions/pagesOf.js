@@ -4,14 +4,22 @@ import { BY_CAPTURE } from './filters.js';
 
 const OLDEST_FIRST = { by: BY_CAPTURE, direction: 'asc' };
 
-/** All that a query on `submissions` finds, a page at a time, letting other requests in between. */
+/**
+ * All that a query on `submissions` finds, a page at a time, letting other requests in between.
+ * The database reads each page while the caller works on the one before.
+ */
 export async function* pagesOf(query, limit) {
   const withPlace = query.select(Object.keys(BY_CAPTURE));
-  let cursor;
-  do {
-    const { items, next } = await readPage(withPlace, { cursor, limit }, OLDEST_FIRST);
+  const read = (cursor) => readPage(withPlace, { cursor, limit }, OLDEST_FIRST);
+  let coming = read();
+  while (coming) {
+    const { items, next } = await coming;
+    coming = next && read(next);
+    if (coming) {
+      // A caller that stops early never hears of this page's failure.
+      coming.catch(() => {});
+      await nextTurn();
+    }
     yield items;
-    cursor = next;
-    if (cursor) await nextTurn();
-  } while (cursor);
+  }
 }

@@ -1,8 +1,9 @@
 import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
-import { now } from '../db/rows.js';
+import { distinct, now } from '../db/rows.js';
 import { breaksRule, conflict, forbidden, notFound } from '../errors.js';
-import { afterReviewing } from './consequences.js';
+import { followReviews } from '../indicators/counting.js';
+import { tellOfSubmissions } from '../notifications/submissionEvents.js';
 
 const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
 
@@ -17,7 +18,7 @@ export const AWAITING_REVIEW = {
 
 const findReviewable = async (trx, userId, ids) => {
   const rows = await trx.selectFrom('submissions').selectAll().where('id', 'in', ids).execute();
-  for (const projectId of new Set(rows.map((row) => row.projectId))) {
+  for (const projectId of distinct(rows, 'projectId')) {
     if (!can((await accessToProject(trx, userId, projectId)).role, 'review')) throw forbidden();
   }
   if (rows.length < new Set(ids).size) throw notFound('submission');
@@ -58,6 +59,9 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
   const moved = rows
     .filter((row) => row.status !== status)
     .map((row) => ({ ...row, ...review, previousStatus: row.status }));
-  if (moved.length > 0) await afterReviewing(trx, moved);
+  if (moved.length > 0) {
+    await followReviews(trx, moved);
+    await tellOfSubmissions(trx, moved);
+  }
   return rows.map(({ id }) => ({ id, status }));
 };

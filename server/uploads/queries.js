@@ -1,35 +1,34 @@
 import { rolesThatCan, visibleProjects } from '../access/roles.js';
-import { inChunks } from '../db/rows.js';
+import { compiledForLists } from '../db/rows.js';
 
 export const urlOfUpload = (id) => `/uploads/${id}`;
 
 export const idOfUpload = (url) => /^\/uploads\/([0-9a-f]{64})$/.exec(url)?.[1];
 
+const upsertUploads = compiledForLists((trx, uploads) =>
+  trx
+    .insertInto('uploads')
+    .values(uploads)
+    .onConflict((clash) => clash.column('id').doUpdateSet({ uploadedAt: uploads[0].uploadedAt })),
+);
+
 /** Records uploads whose files are on disk. Sending one again renews its date. */
 export const recordUploads = async (trx, uploads) => {
-  const distinct = [...new Map(uploads.map((upload) => [upload.id, upload])).values()];
-  for (const chunk of inChunks(distinct)) {
-    await trx
-      .insertInto('uploads')
-      .values(chunk)
-      .onConflict((clash) => clash.column('id').doUpdateSet({ uploadedAt: chunk[0].uploadedAt }))
-      .execute();
-  }
+  await upsertUploads(trx, [...new Map(uploads.map((upload) => [upload.id, upload])).values()]);
   return uploads;
 };
 
+const findUploads = compiledForLists((db, ids) =>
+  db.selectFrom('uploads').select(['id', 'userId']).where('id', 'in', ids),
+);
+
 /** Who uploaded each of these urls, as a map. Unknown ones are left out. */
 export const findUploaders = async (db, urls) => {
-  const uploaders = new Map();
-  for (const ids of inChunks(urls.flatMap((url) => idOfUpload(url) ?? []))) {
-    const rows = await db
-      .selectFrom('uploads')
-      .select(['id', 'userId'])
-      .where('id', 'in', ids)
-      .execute();
-    for (const { id, userId } of rows) uploaders.set(urlOfUpload(id), userId);
-  }
-  return uploaders;
+  const uploads = await findUploads(
+    db,
+    urls.flatMap((url) => idOfUpload(url) ?? []),
+  );
+  return new Map(uploads.map(({ id, userId }) => [urlOfUpload(id), userId]));
 };
 
 /** A photo is for whoever may see a submission that holds it, and until one does, its uploader. */
