@@ -1,7 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './access/guard.js';
 import { openStore } from './db/store.js';
@@ -64,7 +63,6 @@ export const buildServer = async (settings, logStream = process.stderr) => {
   guardRoutes(app);
   rememberWrites(app);
   await app.register(compress, { encodings: ['br', 'gzip'], zlibOptions: { level: 4 } });
-  await app.register(multipart);
   await describeRoutes(app);
   await app.register(autoload, {
     dir: packagePath('server'),

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
-import { open, readdir, rename, stat } from 'node:fs/promises';
+import { readdir, rename, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
-import { syncFolder } from '../uploads/photoFolder.js';
+import { syncFile, syncFolder } from '../uploads/photoFolder.js';
 
 // A backup folder holds one dated copy of the database for each backup, and one photo folder that
 // they all share. These copies are never migrated, so their SQL relies on few columns.
@@ -53,8 +53,7 @@ export const copyUploads = async (connection, copy) => {
 
 /** A database gets its real name last, so that one which has the name is whole. */
 export const putInPlace = async (unfinished, file) => {
-  const written = await open(unfinished, 'r+');
-  await written.sync().finally(() => written.close());
+  await syncFile(unfinished);
   await rename(unfinished, file);
   await syncFolder(dirname(file));
 };

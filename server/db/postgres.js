@@ -37,7 +37,9 @@ export const openPostgres = (connectionString) => {
     pool,
     openListener: () => openListener(pool.options),
     reader: db,
+    scanner: db,
     writer: db,
+    writesInParallel: true,
     excludeOtherWriters: (trx) => sql`select pg_advisory_xact_lock(${WRITERS_LOCK})`.execute(trx),
     close: () => pool.end(),
   };

@@ -2,28 +2,14 @@ import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
+import { openScanner } from './sqliteScanner.js';
+import { bindable, rowMakerFor } from './sqliteValues.js';
 
 const KEPT_STATEMENTS = 500;
 
-const bindable = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
-
-/**
- * A statement whose `boolean` columns behave as PostgreSQL's do, where SQLite has only 0 and 1.
- * Rows are fetched as arrays, because the driver takes twice as long to make objects as we do.
- */
 const adapt = (statement) => {
   if (!statement.reader) return { run: (values) => statement.run(bindable(values)) };
-  const columns = statement.raw().columns();
-  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
-  const toRow = (cells) => {
-    const row = { ...blank };
-    for (let index = 0; index < cells.length; index += 1) {
-      const { name, type } = columns[index];
-      const cell = cells[index];
-      row[name] = cell !== null && type === 'boolean' ? cell === 1 : cell;
-    }
-    return row;
-  };
+  const toRow = rowMakerFor(statement.raw().columns());
   return { reader: true, all: (values) => statement.all(bindable(values)).map(toRow) };
 };
 
@@ -77,17 +63,21 @@ export const openSqlite = (file) => {
   // Each statement keeps the pages that it changes in case it fails, and need not put them on disk.
   writing.pragma('temp_store = MEMORY');
   // Most commits rewrite the same few pages, so a longer log has fewer to copy back per commit.
-  writing.pragma('wal_autocheckpoint = 4000');
+  writing.pragma('wal_autocheckpoint = 10000');
   // The first read makes the log file.
   writing.pragma('schema_version');
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
   // Every commit empties the reader's cache, so a large one would only hold memory.
   reading.pragma('cache_size = -4000');
+  const reader = kyselyOn(reading);
+  const scanning = writing.memory ? undefined : openScanner(file);
   return {
-    reader: kyselyOn(reading),
+    reader,
+    scanner: scanning?.db ?? reader,
     writer: kyselyOn(writing, guardFiles(file)),
     excludeOtherWriters: () => {},
-    close: () => {
+    close: async () => {
+      await scanning?.close();
       reading.close();
       writing.close();
     },

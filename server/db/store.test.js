@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { administer, createStorage } from '../../tests/support/server.js';
+import { idsOf } from '../../tests/support/serverTest.js';
 import { readSettings } from '../settings.js';
 import { announce } from './commits.js';
+import { compiledOnce } from './compiled.js';
 import { isPostgres } from './dialect.js';
 import { asOutage } from './outages.js';
 import { insertRows, now } from './rows.js';
@@ -19,7 +21,7 @@ const storeFor = async (t) => {
 const addUser = (trx, id, name = id) =>
   insertRows(trx, 'users', [{ id, name, email: id, createdAt: now() }]);
 const usersIn = async ({ db }) =>
-  (await db.selectFrom('users').select('id').orderBy('id').execute()).map(({ id }) => id);
+  idsOf(await db.selectFrom('users').select('id').orderBy('id').execute());
 
 test('writes share a commit, and one that fails undoes only itself', async (t) => {
   const store = await storeFor(t);
@@ -64,6 +66,41 @@ test('gathered items go in one call, and each gets its own result', async (t) =>
   });
   assert.deepEqual([await Promise.all([1, 2, 3].map(double)), await double(4)], [[2, 4, 6], 8]);
   assert.deepEqual(calls, [[1, 2, 3], [4]]);
+});
+
+test('a query that is compiled once takes new values, and lists of any length', async (t) => {
+  const store = await storeFor(t);
+  for (const id of 'abc') await store.write((trx) => addUser(trx, id));
+  let builds = 0;
+  const find = compiledOnce((db, ids, except) => {
+    builds += 1;
+    const users = db.selectFrom('users').select('id').where('name', '!=', 'nobody');
+    return users.where('id', '!=', except).where('id', 'in', ids).orderBy('id');
+  });
+  const found = async (ids, except) => idsOf(await find(store.db, [...ids], except)).join('');
+  assert.deepEqual(
+    [await found('ab', 'a'), await found('ac', 'b'), await found('abc', 'c'), builds],
+    ['b', 'ac', 'ab', 2],
+  );
+});
+
+test('a long scan holds up no read or write, and a failed one spoils no other', async (t) => {
+  const store = await storeFor(t);
+  let isScanned = false;
+  const scanning = sql`with recursive numbers(n) as (
+    select 1 union all select n + 1 from numbers where n < 3000000
+  ) select count(*) as count from numbers`
+    .execute(store.scanner)
+    .finally(() => {
+      isScanned = true;
+    });
+  await store.write((trx) => addUser(trx, 'a'));
+  assert.deepEqual([await usersIn(store), isScanned], [['a'], false]);
+  assert.deepEqual((await scanning).rows, [{ count: 3_000_000 }]);
+  await assert.rejects(sql`select 1 from nowhere`.execute(store.scanner), {
+    code: /^(SQLITE_ERROR|42P01)$/,
+  });
+  assert.deepEqual(await usersIn({ db: store.scanner }), ['a']);
 });
 
 /** Makes a write fail as an outage would: a lost connection, or a database that cannot grow. */

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
 import { csvCell } from '../http/csv.js';
 
@@ -18,14 +19,18 @@ const questionsOf = (versions) => {
       questions.set(field.key, new Set([...(questions.get(field.key) ?? []), ...partsOf(field)]));
     }
   }
-  return [...questions].map(([key, parts]) => ({ key, parts: [...parts] }));
+  return [...questions].map(([key, parts]) => ({
+    key,
+    parts: [...parts],
+    blanks: ','.repeat(parts.size),
+  }));
 };
 
 // Lines are joined as text, cell by cell, which is faster than going through arrays.
 
 /** The cells of one question, each after a comma. A point is written as WKT, which GIS tools read. */
-const answerCells = (answer, parts) => {
-  if (typeof answer !== 'object') return `,${csvCell(answer)}${','.repeat(parts.length)}`;
+const answerCells = (answer, { parts, blanks }) => {
+  if (typeof answer !== 'object') return `,${csvCell(answer)}${blanks}`;
   if (Array.isArray(answer)) {
     const ticks = (cells, option) => cells + (answer.includes(option) ? ',1' : ',0');
     return parts.reduce(ticks, `,${csvCell(answer.join('; '))}`);
@@ -35,16 +40,25 @@ const answerCells = (answer, parts) => {
   return parts.reduce(coordinates, `,POINT (${answer.lng} ${answer.lat})`);
 };
 
-/** Ids, statuses, timestamps and numbers, none of which can need quoting. */
+const LEADING = EXPORT_COLUMNS.filter((name) => !POINT_PARTS.includes(name));
+
+/**
+ * What a line needs of `submissions`. Each value costs time to fetch, so the database joins the
+ * leading ones: ids, a status and timestamps, none of which can be null or need quoting.
+ */
+export const READ_FOR_A_LINE = [
+  sql`concat_ws(',', ${sql.join(LEADING.map(sql.ref))})`.as('leading'),
+  ...POINT_PARTS,
+  ...['answers', 'formId', 'submittedBy', 'mocked', 'clockFlagged', 'rejectReason'],
+];
+
 const fixedCells = (row) =>
-  `${row.id},${row.formVersion},${row.status},${row.submittedBy},${row.capturedAt},` +
-  `${row.syncedAt},${row.lat ?? ''},${row.lng ?? ''},${row.accuracyM ?? ''}`;
+  `${row.leading},${row.lat ?? ''},${row.lng ?? ''},${row.accuracyM ?? ''}`;
 
-const metaCells = (row, formName, submittedByName) =>
-  `,${row.mocked},${row.clockFlagged},${csvCell(formName)},${csvCell(submittedByName)},` +
-  `${csvCell(row.rejectReason)}\r\n`;
+const metaCells = (row, formCell, authorCell) =>
+  `,${row.mocked},${row.clockFlagged},${formCell},${authorCell},${csvCell(row.rejectReason)}\r\n`;
 
-/** The `names` of an export's columns, and `lineOf(row, formName, submittedByName)`. */
+/** The `names` of an export's columns, and `lineOf(row, formCell, authorCell)`, given the names as cells. */
 export const columnsFor = (versions) => {
   const questions = questionsOf(versions);
   const names = [
@@ -52,11 +66,11 @@ export const columnsFor = (versions) => {
     ...questions.flatMap(({ key, parts }) => [key, ...parts.map((part) => `${key}/${part}`)]),
     ...META_COLUMNS.map((name) => `meta/${name}`),
   ];
-  const lineOf = (row, formName, submittedByName) => {
+  const lineOf = (row, formCell, authorCell) => {
     const answers = JSON.parse(row.answers);
     let line = fixedCells(row);
-    for (const { key, parts } of questions) line += answerCells(answers[key], parts);
-    return line + metaCells(row, formName, submittedByName);
+    for (const question of questions) line += answerCells(answers[question.key], question);
+    return line + metaCells(row, formCell, authorCell);
   };
   return { names, lineOf };
 };

@@ -1,14 +1,13 @@
-import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
 import { can } from '../../domain/roles.js';
+import { distinct } from '../db/rows.js';
 import { contentOf } from '../forms/versions.js';
+import { csvCell } from '../http/csv.js';
 import { matchingIn, projectsToSearch } from '../submissions/filters.js';
 import { pagesOf } from '../submissions/pagesOf.js';
-import { columnsFor } from './columns.js';
+import { columnsFor, READ_FOR_A_LINE } from './columns.js';
 
 // Small enough that other requests hardly wait, and that a chunk is collected while still young.
 const CELLS_PER_CHUNK = 8000;
-
-const ALSO_READ = ['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'];
 
 const readVersions = async (db, projectIds, formId) => {
   if (projectIds.length === 0) return [];
@@ -26,14 +25,14 @@ const readVersions = async (db, projectIds, formId) => {
 };
 
 const learnNames = async (db, names, rows) => {
-  const unknown = [...new Set(rows.map((row) => row.submittedBy))].filter((id) => !names.has(id));
+  const unknown = distinct(rows, 'submittedBy').filter((id) => !names.has(id));
   if (unknown.length === 0) return;
   const users = await db
     .selectFrom('users')
     .select(['id', 'name'])
     .where('id', 'in', unknown)
     .execute();
-  for (const { id, name } of users) names.set(id, name);
+  for (const { id, name } of users) names.set(id, csvCell(name));
 };
 
 /** The `columns` and the `chunks` of lines for the submissions that a user may export. */
@@ -51,7 +50,7 @@ export const exportSubmissions = async (db, userId, filters) => {
     filters.formId,
   );
   const { names, lineOf } = columnsFor(versions);
-  const formNames = new Map(versions.map(({ formId, name }) => [formId, name]));
+  const formNames = new Map(versions.map(({ formId, name }) => [formId, csvCell(name)]));
   const userNames = new Map();
   const limit = Math.ceil(CELLS_PER_CHUNK / names.length);
 
@@ -62,10 +61,7 @@ export const exportSubmissions = async (db, userId, filters) => {
 
   async function* chunks() {
     for (const project of projects) {
-      const query = matchingIn(db, userId, [project], filters).select([
-        ...EXPORT_COLUMNS,
-        ...ALSO_READ,
-      ]);
+      const query = matchingIn(db, userId, [project], filters).select(READ_FOR_A_LINE);
       for await (const rows of pagesOf(query, limit)) {
         await learnNames(db, userNames, rows);
         yield rows.map(lineFor).join('');

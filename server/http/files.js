@@ -1,4 +1,8 @@
+import multipart from '@fastify/multipart';
 import { malformed, tooLarge } from '../errors.js';
+
+/** Lets these routes take files. Its hooks would slow every other route. */
+export const acceptFiles = (routes) => routes.register(multipart);
 
 /** What a route that takes a file puts in its schema. */
 export const takesFile = {

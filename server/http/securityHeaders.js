@@ -1,3 +1,4 @@
+import { OutgoingMessage } from 'node:http';
 import helmet from 'helmet';
 
 const SELF = "'self'";
@@ -44,9 +45,13 @@ export const setSecurityHeaders = (app) => {
     // Google checks a restricted key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
   });
+  // They are the same for every reply, so helmet runs once.
+  const model = new OutgoingMessage();
+  setHeaders({}, model, () => {});
+  // Unless a route says otherwise: a phone's or a shared browser's HTTP cache must keep no data.
+  const headers = { ...model.getHeaders(), 'cache-control': 'no-store' };
   app.addHook('onRequest', (request, reply, done) => {
-    // Unless a route says otherwise: a phone's or a shared browser's HTTP cache must keep no data.
-    reply.header('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, done);
+    reply.headers(headers);
+    done();
   });
 };

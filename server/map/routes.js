@@ -14,6 +14,6 @@ export default async (app) => {
       response: { 200: is.record({ type: is.text, features: is.listOf(is.anyObject) }) },
     },
     handler: ({ userId, params, query }) =>
-      readMap(app.db, userId, { ...query, projectId: params.id }),
+      readMap(app.store.scanner, userId, { ...query, projectId: params.id }),
   });
 };

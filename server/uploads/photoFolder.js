@@ -1,7 +1,16 @@
 import { createHash } from 'node:crypto';
-import { rmSync, statSync } from 'node:fs';
-import { constants, mkdir, open, writeFile } from 'node:fs/promises';
+import {
+  closeSync,
+  constants,
+  fsync,
+  mkdirSync,
+  openSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 // eslint-disable-next-line no-bitwise -- open(2) takes its flags as bits
 const WITHOUT_TRUNCATING = constants.O_WRONLY | constants.O_CREAT;
@@ -14,11 +23,23 @@ export const photoIdOf = (userId, bytes) =>
 /** Photos are spread over 256 folders, which keeps each quick to list and to back up. */
 export const photoPath = (photosDir, id) => join(photosDir, id.slice(0, 2), id);
 
+// A server saves photos in a thread of their own, so only the waits for the disk need Node's pool.
+const flush = promisify(fsync);
+
+const withOpen = async (path, flags, work) => {
+  const file = openSync(path, flags);
+  try {
+    await work(file);
+  } finally {
+    closeSync(file);
+  }
+};
+
+export const syncFile = (path) => withOpen(path, 'r+', flush);
+
 /** A new name survives a power cut only once its folder is synced. Windows cannot open folders. */
 export const syncFolder = async (path) => {
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
+  if (process.platform !== 'win32') await withOpen(path, 'r', flush);
 };
 
 /**
@@ -27,14 +48,11 @@ export const syncFolder = async (path) => {
  */
 export const savePhoto = async (photosDir, id, bytes) => {
   const path = photoPath(photosDir, id);
-  const write = () => writeFile(path, bytes, { flag: WITHOUT_TRUNCATING, flush: true });
-  await write().catch(async (error) => {
-    if (error.code !== 'ENOENT') throw error;
-    await mkdir(dirname(path), { recursive: true });
-    await syncFolder(photosDir);
-    await write();
+  if (mkdirSync(dirname(path), { recursive: true })) await syncFolder(photosDir);
+  await withOpen(path, WITHOUT_TRUNCATING, (file) => {
+    writeFileSync(file, bytes);
+    return Promise.all([flush(file), syncFolder(dirname(path))]);
   });
-  await syncFolder(dirname(path));
 };
 
 /** Removes the file of an upload whose row has gone, unless it has just been sent again. */

@@ -3,15 +3,19 @@ import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { signedIn } from '../access/permissions.js';
 import { findRow, now } from '../db/rows.js';
 import { breaksRule, forbidden, notFound } from '../errors.js';
-import { readUploadedFile, takesFile } from '../http/files.js';
+import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
+import { createThread } from '../threads.js';
 import { imageTypeOf } from './imageType.js';
-import { photoIdOf, photoPath, savePhoto } from './photoFolder.js';
+import { photoPath } from './photoFolder.js';
 import { maySeeUpload, recordUploads, urlOfUpload } from './queries.js';
 
 export default async (app) => {
+  await acceptFiles(app);
   const { db, settings } = app;
   const recordUpload = app.store.gather(recordUploads);
+  const saver = createThread(new URL('./savingThread.js', import.meta.url));
+  app.addHook('onClose', saver.close);
 
   app.post('/uploads', {
     config: signedIn,
@@ -27,8 +31,9 @@ export default async (app) => {
       if (!contentType) {
         throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
       }
-      const id = photoIdOf(userId, bytes);
-      await savePhoto(settings.photosDir, id, bytes);
+      // Handed over, not copied, which halves the garbage here. A small buffer shares its memory.
+      const own = bytes.length < Buffer.poolSize ? [] : [bytes.buffer];
+      const id = await saver.call([settings.photosDir, userId, bytes], own);
       await recordUpload({ id, userId, contentType, uploadedAt: now() });
       reply.code(201);
       return { url: urlOfUpload(id) };

@@ -6,7 +6,7 @@ import { ApiError } from '../errors.js';
 import { createForm } from '../forms/editing.js';
 import { readForm } from '../forms/reading.js';
 import { form, versionParams } from '../forms/schemas.js';
-import { readUploadedFile, takesFile } from '../http/files.js';
+import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
 import { convert } from './convert.js';
 import Refusal from './Refusal.js';
@@ -44,6 +44,7 @@ const run = (job, input) =>
   });
 
 export default async (app) => {
+  await acceptFiles(app);
   app.post('/forms/import/languages', {
     config: importer,
     schema: {
