@@ -43,5 +43,4 @@ export const type = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
-export const pressedLook = { opacity: 0.6 };
-export const disabledLook = { opacity: 0.45 };
+export const opacities = { pressed: 0.6, disabled: 0.45 };
