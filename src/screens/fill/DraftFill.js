@@ -12,14 +12,7 @@ import { space } from '../../themes';
 import DraftNotices from './DraftNotices';
 import Filler from './form/Filler';
 import { keepDraft } from './keepDraft';
-
-const STATUS_TEXTS = { saving: 'fill.saving', saved: 'fill.draftSaved', failed: 'fill.notSaved' };
-
-/** It changes twice per answer, so it draws apart from the page. */
-const SaveState = ({ keeper }) => {
-  const state = useSyncExternalStore(keeper.subscribe, keeper.state);
-  return t(STATUS_TEXTS[state] ?? 'fill.savedAsYouGo');
-};
+import SaveState from './SaveState';
 
 /** Fills one draft, saving every change. */
 const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, onSubmitted }) => {

@@ -18,7 +18,9 @@ const FIRST_DRAWN = 5;
  * a page, and the questions that an answer calls up, follow as soon as the tap has been shown.
  */
 const useDrawnFields = (fields, visit) => {
-  const known = new Set(useDeferredValue(fields, []).map(({ key }) => key));
+  // As one text, which an answer that shows and hides nothing leaves the same.
+  const keys = JSON.stringify(fields.map(({ key }) => key));
+  const known = new Set(JSON.parse(useDeferredValue(keys, '[]')));
   const isArriving = useDeferredValue(visit, null) !== visit;
   const visited = fields.findIndex(({ key }) => key === visit.place);
   const urgent = isArriving ? Math.max(visited, 0) + FIRST_DRAWN : 0;
