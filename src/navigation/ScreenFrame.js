@@ -26,6 +26,7 @@ const ScreenFrame = ({ route, navigation, children }) => {
     return {
       onBack: name === home ? undefined : leave,
       tools: screen?.main && <HeaderTools />,
+      steady: screen?.steady,
     };
   }, [navigation, screen, params, home, isFirst, name]);
 

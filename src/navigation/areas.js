@@ -31,7 +31,8 @@ const AREAS = [
 
 /**
  * Every stack screen, as `{ name, path, component }` and optionally: `needs`, an action of the role
- * table; `parent`, where Back leads after a reload; `access`, 'signedOut' or 'anyone'.
+ * table; `parent`, where Back leads after a reload; `access`, 'signedOut' or 'anyone';
+ * `steady`, for a page that the sync banner may move only when there is trouble.
  */
 export const SCREENS = AREAS.flatMap((area) => area.screens);
 

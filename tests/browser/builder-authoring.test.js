@@ -143,6 +143,17 @@ journey(
         ['age_2', 'Age', 'text', false, undefined],
       ],
     );
+
+    // A save that takes long must not move the page under the cursor.
+    const topOfTools = async () => (await app.page.getByLabel('Undo').boundingBox()).y;
+    await app.see('Sync: Everything is sent');
+    const top = await topOfTools();
+    await app.page.route('**/draft', () => {});
+    await app.page.clock.install();
+    await keys('!');
+    await app.see('Sync: Sending 1 of 1');
+    await app.page.clock.runFor(2000);
+    assert.equal(await topOfTools(), top);
   },
   DESK,
 );

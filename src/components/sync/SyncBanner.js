@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { t } from '../../i18n';
@@ -9,6 +9,7 @@ import useSyncStatus from '../../redux/useSyncStatus';
 import { sizes, space, tones } from '../../themes';
 import Button from '../Button';
 import Icon from '../Icon';
+import PageContext from '../PageContext';
 import Text from '../Text';
 import { toastError } from '../toast';
 import Touchable from '../Touchable';
@@ -18,15 +19,19 @@ import useStorageWarning from './useStorageWarning';
 // A save that goes through at once must not make the page jump.
 const QUIET_MS = 1500;
 
-/** Whether the queue has been in trouble, or busy for a while, since it was last empty. */
-const useIsWorthShowing = ({ entries, state, pause }) => {
+/**
+ * Whether the queue has been in trouble, or busy for a while, since it was last empty. On a `steady`
+ * page only trouble counts: a slow link would move its inputs with every item sent.
+ */
+const useIsWorthShowing = ({ entries, state, pause }, steady) => {
   const isEmpty = entries.length === 0;
   const isTrouble = !isEmpty && (Boolean(pause) || state === 'attention');
   const [isLasting, setLasting] = useState(false);
   useEffect(() => {
+    if (steady && !isEmpty && !isTrouble) return undefined;
     const timer = setTimeout(() => setLasting(!isEmpty), isEmpty || isTrouble ? 0 : QUIET_MS);
     return () => clearTimeout(timer);
-  }, [isEmpty, isTrouble]);
+  }, [isEmpty, isTrouble, steady]);
   return state === 'signIn' || isTrouble || (!isEmpty && isLasting);
 };
 
@@ -34,7 +39,7 @@ const Banner = () => {
   const account = useAccount();
   const { signOut } = useSession();
   const status = useSyncStatus();
-  const isWorthShowing = useIsWorthShowing(status);
+  const isWorthShowing = useIsWorthShowing(status, useContext(PageContext).steady);
   const warning = useStorageWarning(status.entries.length);
   const dispatch = useDispatch();
 

@@ -10,6 +10,7 @@ export const screens = [
     name: 'Builder',
     path: 'projects/:projectId/forms/:formId/edit',
     component: BuilderScreen,
+    steady: true,
     ...forManagers,
   },
   {

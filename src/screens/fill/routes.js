@@ -7,6 +7,7 @@ export const screens = [
     path: 'projects/:projectId/forms/:formId/fill',
     component: FillScreen,
     needs: 'submit',
+    steady: true,
   },
 ];
 
