@@ -39,6 +39,10 @@ export const formatDateTime = (instant, timeZone) =>
 export const formatNumber = (value, maximumFractionDigits = 2) =>
   formatWith(Intl.NumberFormat, { maximumFractionDigits }, value);
 
+/** A number with all its digits, never grouped: a year or a phone number is not a quantity. */
+export const formatExact = (value) =>
+  typeof value === 'number' ? String(value).replace('.', t('common.decimalMark')) : value;
+
 export const formatPercent = (percent) => t('common.percent', { value: formatNumber(percent, 0) });
 
 /** Five decimals are about a metre on the ground. */

@@ -1,16 +1,15 @@
 import { isBlank, optionLabel, specialValueOf } from '../../../domain/answers/values';
 import { isCalendarDate } from '../../../domain/typed/isCalendarDate';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/format';
+import { formatDate, formatExact } from '../../i18n/format';
 import Stack from '../Stack';
 import Text from '../Text';
 import PhotoStrip from './PhotoStrip';
 import PointSummary from './PointSummary';
 
-// Numbers are never grouped: a year or a phone number is not a quantity.
 const WORDS = {
   text: (text) => text,
-  number: (number, field) => specialValueOf(field, number)?.label ?? String(number),
+  number: (number, field) => specialValueOf(field, number)?.label ?? formatExact(number),
   select: (option, field) => optionLabel(field, option),
   multiselect: (options, field) => options.map((option) => optionLabel(field, option)).join('\n'),
   date: (date) => (isCalendarDate(date) ? formatDate(date) : date),

@@ -29,6 +29,7 @@ export default {
   yes: 'Yes',
   noMatches: 'Nothing matches your search',
   notFound: 'This page does not exist, or was removed.',
+  decimalMark: '.',
   percent: '%{value}%',
   remove: 'Remove',
   rename: 'Rename',

@@ -29,6 +29,7 @@ export default {
   yes: 'Oui',
   noMatches: 'Aucun résultat pour votre recherche',
   notFound: 'Cette page n’existe pas ou a été supprimée.',
+  decimalMark: ',',
   percent: '%{value} %',
   remove: 'Retirer',
   rename: 'Renommer',

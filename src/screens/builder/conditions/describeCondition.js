@@ -2,7 +2,7 @@ import { asGroup, isGroup, unwrapNot } from '../../../../domain/forms/editing/co
 import { isSet } from '../../../../domain/forms/values';
 import { isCalendarDate } from '../../../../domain/typed/isCalendarDate';
 import { t } from '../../../i18n';
-import { formatDate } from '../../../i18n/format';
+import { formatDate, formatExact } from '../../../i18n/format';
 import { nameOf, optionName } from '../wording';
 
 const UNFINISHED = '…';
@@ -27,7 +27,7 @@ const operandName = ({ field, value, option, otherField }, itemsById) => {
   }
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   if (isCalendarDate(value)) return formatDate(value);
-  return isSet(value) ? String(value) : UNFINISHED;
+  return isSet(value) ? formatExact(value) : UNFINISHED;
 };
 
 /** A draft's condition in words, such as: “Has latrine” is Yes and “Members” is at least 5. */
