@@ -9,7 +9,10 @@ const Text = ({ variant = 'body', color = 'ink', style, ...rest }) => (
 );
 
 // A browser gets these as classes, where it would parse a plain object anew for every element.
-const variants = StyleSheet.create(type);
+// With no `minWidth`, it would let one long word push a text out of its row.
+const variants = StyleSheet.create(
+  Object.fromEntries(Object.entries(type).map(([name, font]) => [name, { ...font, minWidth: 0 }])),
+);
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

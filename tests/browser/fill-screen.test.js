@@ -49,6 +49,8 @@ journey(
 
     await page.getByRole('checkbox', { name: 'Rice' }).press('Space');
     assert.equal(await app.valueOf('Rice'), true);
+    const unbroken = page.getByRole('checkbox', { name: /^Beans/ });
+    assert(await unbroken.evaluate((option) => option.scrollWidth <= option.clientWidth));
 
     await app.press('Next');
     await app.setLocation({ lat: 1, lng: 2, accuracyM: 80 });

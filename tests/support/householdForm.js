@@ -1,5 +1,11 @@
 const villages = Array.from({ length: 7999 }, (_, index) => `Village ${index + 1}`);
-const crops = { maize: 'Maize', rice: 'Rice', millet: 'Millet', none: 'None' };
+const crops = {
+  maize: 'Maize',
+  rice: 'Rice',
+  millet: 'Millet',
+  pulses: 'Beans/cowpeas/groundnuts/lentils/chickpeas/soya',
+  none: 'None',
+};
 
 const inSection = (section, fields) => fields.map((field) => ({ ...field, section }));
 
