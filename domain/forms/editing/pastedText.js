@@ -50,10 +50,13 @@ export const readPastedOptions = (text) => {
     );
 };
 
-const HEADING = /^#+ ?(.+)$/;
+// "# of children" is a question.
+const HEADING = /^(?!# ?(?:of |de |d['’]))#+ ?(.+)$/;
 const TICK_BOX = /^(?:[☐□▢]|\[ ?\]) ?(.+)$/;
 const BULLET = /^(?:[-–•◦○●▪]|\* |\( ?\)|\(?[a-z]\)|[a-z]\. ) ?(.+)$/;
-const NUMBERING = /^(?:[A-Z]{0,2}\d+(?:\.\d+)*[a-z]?[.):]|[A-Z]{1,2}\d+|\d+(?:\.\d+)+) /;
+// With no mark after it, a number that the sentence goes on from is a word: "CD4 count".
+const NUMBERING =
+  /^(?:[A-Z]{0,2}\d+(?:\.\d+)*[a-z]?[.):] |(?:[A-Z]{1,2}\d+|\d+(?:\.\d+)+) (?!\p{Ll}))/u;
 const YES_NO = ['yes no', 'oui non'];
 
 const withOptions = ({ labels, ...entry }) => {

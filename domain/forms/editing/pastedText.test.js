@@ -45,6 +45,16 @@ test('a pasted questionnaire gives sections, questions and their options', () =>
   );
 });
 
+test('words that look like a heading or a number stay in their question', () => {
+  const labels = ['# of children', '# d’enfants', 'CD4 count', '1.5 litre bottles owned'];
+  assert.deepEqual(
+    readPastedQuestions([...labels, 'Q2 Age', '2.3 العمر', 'Q4. age'].join('\n')).map(
+      ({ kind, label }) => [kind, label],
+    ),
+    [...labels, 'Age', 'العمر', 'age'].map((label) => ['question', label]),
+  );
+});
+
 test('any text gives options and questions, and no option is blank', () => {
   const text = fc.string({ unit: fc.constantFrom(...'a1 "\t\n\r-#*.)☐é') });
   fc.assert(
