@@ -33,8 +33,9 @@ const toDraft = ({ write, arg, refusal }) => {
 /** Answers that are still being filled in, one storage key each. */
 export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
   const changed = createSignal();
-  // A draft that was stored and no longer is was submitted or discarded, here or in another tab.
-  const wasStored = new Set();
+  // Each draft's answers as this tab last read or wrote them, to notice what another has done since.
+  const lastSeen = new Map();
+  const noteSeen = ({ id, answers }) => lastSeen.set(id, JSON.stringify(answers));
   const submitted = new Map();
 
   const announce = () => {
@@ -44,10 +45,13 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
 
   const removePhotos = (names) => Promise.allSettled(names.map((name) => photoFiles.remove(name)));
 
-  const checkStillThere = async (id) => {
+  const checkAsLastSeen = async (id) => {
+    if (!lastSeen.has(id)) return;
     const stored = await store.read(FOLDER + id);
-    if (!stored && wasStored.has(id)) throw new ApiError({ code: 'draftGone' });
-    return stored;
+    if (!stored) throw new ApiError({ code: 'draftGone' });
+    if (stored.answers && JSON.stringify(stored.answers) !== lastSeen.get(id)) {
+      throw new ApiError({ code: 'draftChanged' });
+    }
   };
 
   const handOver = async (draft, { form, answers, capturedAt }) => {
@@ -59,10 +63,10 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
       ...{ answers, localPhotos, capturedAt: draft.capturedAt ?? capturedAt },
     };
     await queue.ledger.edit(async (step) => {
-      await checkStillThere(id);
+      await checkAsLastSeen(id);
       const write = corrects ? correctSubmission : createSubmission;
       await queue.add(step, write, arg, { remove: [FOLDER + id] });
-      wasStored.add(id);
+      noteSeen(draft);
     });
     announce();
     queue.wake();
@@ -88,7 +92,7 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
     get: async (id) => {
       const draft = await store.read(FOLDER + id);
       if (!draft) return undefined;
-      wasStored.add(id);
+      noteSeen({ ...draft, id });
       submitted.delete(id);
       return { ...draft, id };
     },
@@ -97,10 +101,10 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
       tabs.lock('store', async () => {
         // A save that was on its way when Submit was tapped must not bring the draft back.
         if (submitted.has(draft.id) && !(await store.read(FOLDER + draft.id))) return;
-        await checkStillThere(draft.id);
+        await checkAsLastSeen(draft.id);
         const updatedAt = new Date(clock.now()).toISOString();
         await store.commit({ put: { [FOLDER + draft.id]: { ...draft, updatedAt } } });
-        wasStored.add(draft.id);
+        noteSeen(draft);
         announce();
       }),
 
@@ -136,6 +140,7 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
         });
         return { draft: reopened, photo: item.refusal.photo };
       });
+      noteSeen(draft);
       submitted.delete(draft.id);
       announce();
       await removePhotos(photo ? [photo.name] : []);

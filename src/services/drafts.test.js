@@ -93,6 +93,23 @@ test('a draft that one tab submitted can be neither saved nor submitted by anoth
   await assert.rejects(submitDraft(otherTab, trip.form, open), { code: 'draftGone' });
 });
 
+test('a tab that holds old answers cannot put them over those of another tab', async () => {
+  const trip = await startTrip();
+  const draft = await savedDraft(trip);
+  const otherTab = trip.device.launch(trip.person);
+  const open = await otherTab.drafts.get(draft.id);
+  await otherTab.drafts.save({ ...open, place: 'village' });
+  await trip.app.drafts.save(draft);
+
+  const answers = { village: 'Newer' };
+  await otherTab.drafts.save({ ...open, answers });
+  await assert.rejects(trip.app.drafts.save(draft), { code: 'draftChanged' });
+  await assert.rejects(submitDraft(trip.app, trip.form, draft), { code: 'draftChanged' });
+  const newer = await trip.app.drafts.get(draft.id);
+  assert.deepEqual(newer.answers, answers);
+  await submitDraft(trip.app, trip.form, newer);
+});
+
 test('Retry in two tabs sends five items once', async () => {
   const trip = await startTrip();
   const otherTab = trip.device.launch(trip.person);

@@ -5,7 +5,7 @@ import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { eventually, journey } from '#journey';
 import { driveApp } from '../support/browser/app.js';
-import { photoFile, reviewAndSubmit } from '../support/filling.js';
+import { photoFile } from '../support/filling.js';
 import { leaveForTheField, submitVillages } from '../support/offline.js';
 
 journey('two tabs share one queue, and send each record once', async ({ app, server }) => {
@@ -18,14 +18,21 @@ journey('two tabs share one queue, and send each record once', async ({ app, ser
   await other.open(app.page.url());
   assert.equal(await other.valueOf('Village'), 'E');
 
-  await reviewAndSubmit(app);
+  await other.type('Village', 'F');
+  await other.press('Review answers');
+  await other.see('Draft saved');
+  await app.press('Clear answer: Village');
+  await app.press('Open the newer answers');
+  await app.see('F');
+
+  await app.press('Submit');
   await other.see('Offline – 5 items queued');
-  await reviewAndSubmit(other);
+  await other.press('Submit');
   await other.see(/submitted or discarded/);
 
   await app.goOnline();
   await Promise.all([app, other].map((tab) => tab.see('Sync: Everything is sent')));
-  assert.deepEqual((await stored()).map(({ answers }) => answers.village).sort(), [...'ABCDE']);
+  assert.deepEqual((await stored()).map(({ answers }) => answers.village).sort(), [...'ABCDF']);
 });
 
 journey('unsent work downloads as one file, photos included', async ({ app, server }) => {

@@ -19,7 +19,8 @@ export const createPeople = ({ world, dice, form, users }) => {
     people.isBusy = true;
     work(people.user)
       .catch((error) => {
-        if (!['storageFull', 'draftGone'].includes(error.code)) people.crash = error;
+        if (!['storageFull', 'draftGone', 'draftChanged'].includes(error.code))
+          people.crash = error;
       })
       .finally(() => {
         if (action === mine) people.isBusy = false;

@@ -1,28 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
 import { confirm } from '../../components/confirm';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { t } from '../../i18n';
-import { errorText } from '../../i18n/errorText';
 import useDraftStore from '../../redux/useDraftStore';
-import { space } from '../../themes';
 import DraftNotices from './DraftNotices';
 import Filler from './form/Filler';
 import { keepDraft } from './keepDraft';
+import SaveFailure, { isOvertaken } from './SaveFailure';
 import SaveState from './SaveState';
 
 /** Fills one draft, saving every change. */
-const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, onSubmitted }) => {
+const DraftFill = ({ form, draft: given, wasInterrupted, onSubmitted, onReload, ...events }) => {
   const navigation = useNavigation();
   const [draft] = useState(given);
   const store = useDraftStore();
-  const [keeper] = useState(() => keepDraft({ store, draft, form, onTouched, onStored }));
+  const [keeper] = useState(() => keepDraft({ store, draft, form, ...events }));
   const { save, openCamera, submit, close } = keeper;
   const failure = useSyncExternalStore(keeper.subscribe, keeper.failure);
-  const isGone = failure?.code === 'draftGone';
 
   useEffect(
     () => () => {
@@ -31,7 +26,7 @@ const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, on
     [close],
   );
 
-  usePreventRemove(Boolean(failure) && !isGone, async ({ data }) => {
+  usePreventRemove(Boolean(failure) && !isOvertaken(failure), async ({ data }) => {
     const agreed = await confirm({
       title: t('fill.leaveUnsaved'),
       message: t('fill.leaveUnsavedMessage'),
@@ -52,22 +47,10 @@ const DraftFill = ({ form, draft: given, wasInterrupted, onTouched, onStored, on
 
   return (
     <Page title={draft.formName} subtitle={<SaveState keeper={keeper} />} scroll={false}>
-      {failure && (
-        <Notice
-          tone='error'
-          text={isGone ? t('fill.draftGone') : `${t('fill.saveFailed')} ${errorText(failure)}`}
-          style={styles.failure}
-        >
-          {!isGone && (
-            <Button kind='outlined' compact title={t('fill.tryAgain')} onPress={() => save({})} />
-          )}
-        </Notice>
-      )}
+      {failure && <SaveFailure {...{ failure, onReload }} onRetry={() => save({})} />}
       <Filler start={draft} onChange={save} {...{ form, notices, openCamera, onSubmit }} />
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ failure: { margin: space.sm } });
 
 export default DraftFill;

@@ -34,7 +34,7 @@ const obstacleTo = (listed) => {
  * Finds the stored draft `id` or starts a new one, and loads the version of the form that it is on.
  * A new one follows the newest version until it holds an answer, and keeps that version from then on.
  */
-const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew }) => {
+const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew, onReload }) => {
   const { projectId, formId, taskId } = params;
   const [isNew] = useState(!params.draftId);
   const [begunOn, setBegunOn] = useState();
@@ -59,7 +59,7 @@ const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew }) => {
         draft={{ formName: version.data.name, answers: {}, ...draft }}
         wasInterrupted={stored.data?.wasInterrupted}
         onTouched={() => setBegunOn(listed)}
-        {...{ onStored, onSubmitted }}
+        {...{ onStored, onSubmitted, onReload }}
       />
     );
   }

@@ -7,6 +7,7 @@ import SavedPage from './SavedPage';
 const FillScreen = ({ route: { params }, navigation }) => {
   const [nextId, setNextId] = useState(newId);
   const [saved, setSaved] = useState();
+  const [reloads, setReloads] = useState(0);
   const { formId, taskId, draftId } = params;
   const id = draftId ?? nextId;
   // Once this id is a stored draft's, a new form must never be given it.
@@ -28,10 +29,11 @@ const FillScreen = ({ route: { params }, navigation }) => {
   }
   return (
     <DraftLoader
-      key={`${id} ${formId} ${taskId}`}
+      key={`${id} ${formId} ${taskId} ${reloads}`}
       {...{ id, params }}
       onStored={() => navigation.isFocused() && navigation.setParams({ draftId: id })}
       onSubmitted={startNew}
+      onReload={() => setReloads(reloads + 1)}
       onStartNew={() => startNew()}
     />
   );

@@ -71,7 +71,7 @@ export const keepDraft = ({ store, draft, form, onTouched, onStored }) => {
     /** A draft whose answers were all cleared is not worth a row, nor a message if it stays. */
     close: async () => {
       await autosave.settled();
-      if (!isStored || isSubmitted || draft.refusal) return;
+      if (!isStored || isSubmitted || draft.refusal || status.error) return;
       if (isEmpty(autosave.current())) await store.discard(draft.id);
     },
   };

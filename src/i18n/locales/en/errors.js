@@ -13,6 +13,7 @@ export default {
   signInAgain: 'Your sign-in has expired. Sign in again.',
   storageFull:
     'Not saved: this device’s storage is full or failing. Free some space and try again.',
+  draftChanged: 'This draft has newer answers in another tab, so your change here is not saved.',
   draftGone: 'This draft was submitted or discarded in another tab.',
   unreadable: 'This cannot be read. It is kept, and goes into the file of unsent work.',
   tooLarge: 'This is too large for the server',

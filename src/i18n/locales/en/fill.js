@@ -32,6 +32,7 @@ export default {
   leaveUnsavedMessage: 'Your latest answers could not be saved, and will be lost.',
   leave: 'Leave',
   draftGone: 'This draft has been submitted or discarded.',
+  openNewer: 'Open the newer answers',
   retired: 'This form has been retired, and takes no new answers.',
   notPublished: 'This form has not been published yet.',
   startNew: 'Start a new one',

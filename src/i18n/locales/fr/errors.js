@@ -13,6 +13,8 @@ export default {
   signInAgain: 'Votre connexion a expiré. Reconnectez-vous.',
   storageFull:
     'Non enregistré : le stockage de cet appareil est plein ou défaillant. Libérez de l’espace et réessayez.',
+  draftChanged:
+    'Ce brouillon a des réponses plus récentes dans un autre onglet : votre modification ici n’est pas enregistrée.',
   draftGone: 'Ce brouillon a été envoyé ou abandonné dans un autre onglet.',
   unreadable:
     'Cet élément est illisible. Il est conservé et figure dans le fichier du travail non envoyé.',

@@ -72,6 +72,7 @@ export default {
   leaveUnsavedMessage: 'Vos dernières réponses n’ont pas pu être enregistrées et seront perdues.',
   leave: 'Quitter',
   draftGone: 'Ce brouillon a été envoyé ou supprimé.',
+  openNewer: 'Ouvrir les réponses récentes',
   retired: 'Ce formulaire a été retiré et ne prend plus de nouvelles réponses.',
   notPublished: 'Ce formulaire n’est pas encore publié.',
   startNew: 'En commencer un nouveau',
