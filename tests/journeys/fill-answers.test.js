@@ -8,6 +8,9 @@ journey('a long form is filled page by page, checked, and sent', async ({ app, s
   await app.see('Page 1 of 2');
   await app.type('Head of household', 'عائشة ديالو ');
   await app.press('Search 8,000 options');
+  await app.type('Search', 'village 77');
+  await app.see('Village 7702');
+  await app.notSee('Village 14');
   await app.type('Search', 'sao');
   await app.screenshot('fill-search');
   await app.press('São Tomé');
