@@ -2,6 +2,7 @@ import { specialValueOf } from '../../../domain/answers/values';
 import { readNumber } from '../../../domain/typed/readNumber';
 import useTypedValue from '../../hooks/useTypedValue';
 import { t } from '../../i18n';
+import { formatExact } from '../../i18n/format';
 import Button from '../Button';
 import Readings from '../Readings';
 import Stack from '../Stack';
@@ -32,7 +33,11 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
         autoComplete='off'
         enterKeyHint='done'
         maxLength={40}
-        placeholder={hasRange ? t('fill.number.range', { min, max }) : undefined}
+        placeholder={
+          hasRange
+            ? t('fill.number.range', { min: formatExact(min), max: formatExact(max) })
+            : undefined
+        }
         value={typing.text}
         error={error}
         onChangeText={typing.onChangeText}
@@ -52,7 +57,11 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
         }
       />
       {error && typing.problem?.code === 'ambiguousNumber' && (
-        <Readings values={Object.values(typing.problem.params)} show={String} onChoose={choose} />
+        <Readings
+          values={Object.values(typing.problem.params)}
+          show={formatExact}
+          onChoose={choose}
+        />
       )}
       {specialValues?.map((special) => (
         <OptionButton

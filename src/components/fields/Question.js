@@ -108,7 +108,7 @@ const Question = ({ field, value, error, actions, ...extra }) => {
           />
         </>
       ) : (
-        <Card>
+        <Card style={styles.note}>
           <Text variant='strong'>{label}</Text>
           <Hint text={hint} />
         </Card>
@@ -131,6 +131,7 @@ const styles = StyleSheet.create({
     // A browser can then move it without painting it again. The padding keeps focus rings whole.
     contain: 'content',
   },
+  note: { marginTop: space.sm },
   wrong: { borderLeftColor: colors.error },
   top: { flexDirection: 'row', alignItems: 'flex-end' },
   words: { flex: 1, gap: 2, paddingTop: space.lg, paddingBottom: space.sm },
