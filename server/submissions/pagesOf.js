@@ -6,7 +6,7 @@ const OLDEST_FIRST = { by: BY_CAPTURE, direction: 'asc' };
 
 /**
  * All that a query on `submissions` finds, a page at a time, letting other requests in between.
- * The database reads each page while the caller works on the one before.
+ * The database reads each page while the caller works on the one before, which is then emptied.
  */
 export async function* pagesOf(query, limit) {
   const withPlace = query.select(Object.keys(BY_CAPTURE));
@@ -21,5 +21,7 @@ export async function* pagesOf(query, limit) {
       await nextTurn();
     }
     yield items;
+    // The pg driver's array outlives its use, and would carry every row into V8's old generation.
+    items.length = 0;
   }
 }
