@@ -42,7 +42,7 @@ export const up = async (db) => {
     .execute();
   // Every filter has an index in list order, and the map reads nothing but an index.
   const order = ['capturedMs', 'seq'];
-  await addIndex(db, 'submissions', ['submittedBy', ...order]);
+  await addIndex(db, 'submissions', ['submittedBy', ...order, 'status']);
   // SQLite merges several projects' indexes to list them together, and PostgreSQL cannot.
   if (isPostgres(db)) await addIndex(db, 'submissions', order);
   for (const owner of ['projectId', 'formId']) {
