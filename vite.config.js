@@ -35,13 +35,19 @@ const DRAG_LIST_FIXES = {
   // A finished drag is cleared "after interactions". That is at once on a phone, but a browser
   // waits for an idle moment, which can come seconds later and clear the next drag instead.
   DraggableFlatList: [/[\w.]*InteractionManager\.runAfterInteractions\(/, 'queueMicrotask('],
+  // A browser works out how far a drag has scrolled before it notes where the drag began, and the
+  // list jumps. Keep that note up to date until a row is lifted.
+  animatedValueContext: [
+    /return activeIndexAnim\.value;/,
+    'return activeIndexAnim.value < 0 ? scrollOffset.value : -1;',
+  ],
 };
 
 const mendDragList = () => ({
   name: 'mend-drag-list',
   transform: {
     filter: {
-      id: /react-native-draggable-flatlist.*\/(CellRendererComponent|DraggableFlatList)\./,
+      id: /react-native-draggable-flatlist.*\/(CellRendererComponent|DraggableFlatList|animatedValueContext)\./,
     },
     handler(code, id) {
       const [faulty, mended] = DRAG_LIST_FIXES[path.parse(id).name];

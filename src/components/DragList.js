@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,8 +10,9 @@ const keyOf = ({ key }) => key;
 // A drop counts only once its spring has come to rest, which the default takes seconds to do.
 const QUICK_SPRING = { mass: 0.2, stiffness: 600, damping: 22, energyThreshold: 0.001 };
 
-// In a browser the library's scrolling at the edges runs away from the pointer.
-const AUTOSCROLL_SPEED = Platform.OS === 'web' ? 0 : 100;
+// A row must reach the edge to scroll the list, or lifting one that is near it would move it.
+const SCROLLING_EDGE = 4;
+const FEWEST_ROWS_ON_SCREEN = 4;
 
 /** The handle stays the same element, so that a memoised row is not redrawn for it. */
 const DragRow = ({ item, drag, isActive, renderRow }) => {
@@ -38,7 +39,7 @@ const DragRow = ({ item, drag, isActive, renderRow }) => {
  * and `onMove({ from, to })` gets the row's old and new index. Dragging needs a pointer, so offer
  * moves in a menu too. Import this only from screens that load on demand: its libraries are large.
  */
-const DragList = ({ items, renderRow, onMove, ...list }) => {
+const DragList = ({ items, renderRow, onMove, windowSize = 21, ...list }) => {
   // A drop may leave rows where they were. The library forgets a drag only when its keys change,
   // and a phone holds a row where the drag left it until its layout does, so a drop renews all keys.
   const [drops, setDrops] = useState(0);
@@ -49,8 +50,18 @@ const DragList = ({ items, renderRow, onMove, ...list }) => {
   // New rows end a drag with no `onDragEnd`, so a drag counts only for the rows that it began on.
   const [draggedIn, setDraggedIn] = useState(null);
 
+  // A lifted row is drawn from its old place, so the list must keep as many screens as it has gone.
+  const liftedFrom = useRef();
+  const [screensGone, setScreensGone] = useState(0);
+  const lift = (index) => {
+    liftedFrom.current = index;
+    setDraggedIn(data);
+  };
+  const pass = (index) =>
+    setScreensGone(Math.floor(Math.abs(index - liftedFrom.current) / FEWEST_ROWS_ON_SCREEN));
   const drop = ({ from, to }) => {
     setDraggedIn(null);
+    setScreensGone(0);
     if (from === to) return;
     setDrops(drops + 1);
     onMove({ from, to });
@@ -67,12 +78,14 @@ const DragList = ({ items, renderRow, onMove, ...list }) => {
         data={data}
         keyExtractor={keyOf}
         renderItem={renderItem}
-        onDragBegin={() => setDraggedIn(data)}
+        onDragBegin={lift}
+        onPlaceholderIndexChange={pass}
+        windowSize={Math.max(windowSize, 2 * screensGone + 1)}
         onDragEnd={drop}
         // Until a row is lifted, a swipe must be left to scroll the list.
         activationDistance={draggedIn === data ? 1 : 20}
         animationConfig={QUICK_SPRING}
-        autoscrollSpeed={AUTOSCROLL_SPEED}
+        autoscrollThreshold={SCROLLING_EDGE}
         keyboardShouldPersistTaps='handled'
         containerStyle={styles.fill}
         {...list}

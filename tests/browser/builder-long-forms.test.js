@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { journey } from '#journey';
-import { dragRow } from '../support/browser/dragging.js';
+import { eventually, journey } from '#journey';
+import { dragRow, isLifted } from '../support/browser/dragging.js';
 import { closeSettings, openBuilder, publish, textField } from '../support/building.js';
 
 const DESK = { width: 'desktop' };
@@ -39,6 +39,20 @@ journey(
     await saved(order, [32, 34, 35, 36, 33, 37, 38]);
     await drag(37, 34);
     await saved(order, [32, 37, 34, 35, 36, 33, 38]);
+
+    // Held at the edge, it takes the list to its end.
+    const { x, y } = await rowOf(36).boundingBox();
+    await mouse.move(x - 24, y + 32);
+    await mouse.down();
+    await app.page.waitForFunction(isLifted);
+    await mouse.move(x - 24, app.page.viewportSize().height, { steps: 20 });
+    await rowOf(60).waitFor();
+    await eventually(async () => {
+      const [last, held] = await Promise.all([60, 36].map((at) => rowOf(at).boundingBox()));
+      assert(last.y < held.y - 32);
+    });
+    await mouse.up();
+    await saved((form) => form.fields.at(-1).label, 'Q 36');
   },
   DESK,
 );
