@@ -71,7 +71,7 @@ const ComparisonEditor = ({ condition, scope, path, onChange }) => {
                   isTyping && number,
                 )
               }
-              style={styles.share}
+              style={[styles.share, item.type === 'date' && styles.date]}
             />
           )}
         </Inline>
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   question: { flex: 1 },
   rest: { alignItems: 'flex-start' },
   share: { flexGrow: 1, flexBasis: 150 },
+  date: { flexBasis: 190 },
 });
 
 export default ComparisonEditor;
