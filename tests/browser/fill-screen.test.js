@@ -23,11 +23,21 @@ journey(
     const { page } = app;
     const { keyboard } = page;
     await openForm(context, HOUSEHOLD_FORM);
+
+    // The second half of a double tap finds that the sheet has gone, and must answer nothing else.
+    await app.press('Search 8,000 options');
+    await app.press('Village 3');
+    await app.notSee('Village 4');
+    await page.getByRole('radio', { name: 'Yes' }).hover();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    assert.equal(await app.valueOf('Yes'), false);
+
     await app.press('Yes');
     await app.see('Draft saved');
     await assertAccessible(app);
 
-    await app.press('Next');
+    await page.getByRole('button', { name: 'Next' }).dblclick();
     await app.see('Income last month');
     await page.waitForFunction(() => document.activeElement.textContent.startsWith('Page 2'));
     await redrawnQuestions(page);

@@ -57,7 +57,12 @@ const Controls = memo(({ moves, pageIndex, pageCount, isSubmitting, submitError 
             style={styles.square}
           />
         )}
-        <Button {...main} onPress={isSummary ? moves.previous : moves.next} style={styles.wide} />
+        <Button
+          {...main}
+          step={pageIndex}
+          onPress={isSummary ? moves.previous : moves.next}
+          style={styles.wide}
+        />
       </Inline>
     </View>
   );
