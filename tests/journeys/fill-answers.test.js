@@ -89,7 +89,7 @@ journey('answers are read as people type them, and can be cleared', async ({ app
     { key: 'roof', label: 'roof', type: 'select', options: ['tin', 'straw'] },
     ...['built', 'mended'].map((key) => ({ key, label: key, type: 'date' })),
   ];
-  const { received } = await openForm({ app, server }, { fields });
+  const { received, fillPath } = await openForm({ app, server }, { fields });
 
   await app.type('litres', '١٢٫٥');
   await app.type('spare', '1e3');
@@ -127,4 +127,15 @@ journey('answers are read as people type them, and can be cleared', async ({ app
     fenced: false,
     built: '2025-03-01',
   });
+
+  await app.open('account');
+  await app.press('Français');
+  await app.see('Langue');
+  await app.open(fillPath);
+  await app.type('litres', '1,234');
+  await app.type('price', '1');
+  await app.press('1,234');
+  assert.equal(await app.valueOf('litres'), '1,234');
+  await app.press('Vérifier');
+  await app.see('2 réponses à corriger');
 });

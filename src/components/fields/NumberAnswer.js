@@ -11,7 +11,7 @@ import OptionButton from './OptionButton';
 
 const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
   const { min, max, integer, specialValues } = field;
-  const show = (number) => (specialValueOf(field, number) ? '' : String(number));
+  const show = (number) => (specialValueOf(field, number) ? '' : formatExact(number));
   const typing = useTypedValue({ value, onChange, read: readNumber, show, keepsTyping: true });
   const choose = (number) => {
     typing.replace(number);
