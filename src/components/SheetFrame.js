@@ -10,10 +10,14 @@ import IconButton from './IconButton';
 import Text from './Text';
 import ToastHost from './ToastHost';
 
+/** A tap beside a sheet that has only just opened is the rest of the one that opened it. */
+const DOUBLE_TAP_MS = 500;
+
 /** The look of a sheet: it rises from the bottom of a phone, and is a dialog on a wide screen. */
 const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, above }) => {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
+  const [openedAt] = useState(Date.now);
   // This sheet may be taking the place of another.
   const [isItsTurn, setIsItsTurn] = useState(!modalsTakeTurns());
   useEffect(() => afterModalCloses(() => setIsItsTurn(true)), []);
@@ -38,7 +42,7 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
           style={StyleSheet.absoluteFill}
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => Date.now() - openedAt > DOUBLE_TAP_MS && onClose()}
         />
         <View
           style={[

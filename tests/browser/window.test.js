@@ -30,6 +30,23 @@ journey('Back closes a sheet first, and asks before losing its text', async ({ a
   await eventually(async () => assert.equal(await app.page.title(), 'Forms · Fieldframe'));
 });
 
+journey(
+  'a double click leaves its sheet open, and a click beside it closes it',
+  async ({ app, server }) => {
+    const { admin, project } = await seedProject(server);
+    await app.signIn(admin);
+    await app.open(`projects/${project.id}/activities`);
+    await app.page.clock.setFixedTime(Date.now());
+    await app.page.getByRole('button', { name: 'Add task' }).dblclick();
+    assert.equal(await app.valueOf('Title'), '');
+
+    await app.page.clock.setFixedTime(Date.now() + 1000);
+    await app.page.mouse.click(5, 5);
+    await app.see('No tasks yet');
+  },
+  { width: 'desktop' },
+);
+
 journey('the page and the server’s refusals follow the language', async ({ app, server }) => {
   const { admin } = await seedProject(server);
   await app.open('register');
