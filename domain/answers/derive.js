@@ -2,7 +2,7 @@ import { knownAccuracy } from './accuracy.js';
 import { answerTo } from './values.js';
 
 const answersOfType = (type, { fields }, answers) =>
-  fields.flatMap((field) => (field.type === type && answerTo(answers, field.key)) || []);
+  fields.filter((field) => field.type === type).flatMap(({ key }) => answerTo(answers, key) || []);
 
 /** Where validated answers were collected: their first GPS point, or nulls when there is none. */
 export const locationOf = (form, answers) => {

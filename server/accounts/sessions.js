@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { announce } from '../db/commits.js';
 import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { ApiError } from '../errors.js';
@@ -9,7 +9,7 @@ const IDLE_SESSION_SECONDS = 180 * 86_400;
 export const newSecret = () => randomBytes(32).toString('base64url');
 
 /** Tokens are random and only their digests are stored, so there is no signing key to keep. */
-export const digestOf = (secret) => createHash('sha256').update(secret).digest('base64url');
+export const digestOf = (secret) => hash('sha256', secret, 'base64url');
 
 export const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
 
