@@ -1,7 +1,7 @@
 import { LOWEST_ROLE_FOR } from '../../domain/roles.js';
 
 export const PUBLIC = 'public';
-export const SIGNED_IN = 'signedIn';
+const SIGNED_IN = 'signedIn';
 
 // Every route's `config` is one of the three below.
 

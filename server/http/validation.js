@@ -17,7 +17,7 @@ const formats = { 'email-address': (text) => isEmail(normalEmail(text)) };
 const RULE_KEYWORDS = /^(pattern|minItems|(min|max)(Length|imum))$/;
 
 /** Words the first thing that a schema found wrong with one part of a request. */
-export const schemaRefusal = ([{ instancePath, keyword, params, message }], part) => {
+const schemaRefusal = ([{ instancePath, keyword, params, message }], part) => {
   const path = [...instancePath.split('/'), params.missingProperty].filter(Boolean).join('.');
   const sentence = `${path || part} ${WORDING[keyword]?.(params) ?? message}`;
   const fields = path ? { [path]: sentence } : undefined;

@@ -13,7 +13,7 @@ const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
 /** A code as people pass it on: in its link, in any case, or broken up by spaces and dashes. */
-export const readCode = (typed) =>
+const readCode = (typed) =>
   typed
     .replace(/^.*\/join\//s, '')
     .toUpperCase()
