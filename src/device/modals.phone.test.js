@@ -25,14 +25,14 @@ test('on iOS, nothing follows a sheet until it has closed', async () => {
       <ConfirmHost />
     </>,
   );
-  fireEvent.press(screen.getByLabelText('Menu'));
+  fireEvent.press(screen.getByLabelText('Menu'), { nativeEvent: {} });
   await letTimePass();
-  fireEvent.press(screen.getByText('Delete'));
+  fireEvent.press(screen.getByText('Delete'), { nativeEvent: {} });
   expect([openModals(), ask.mock.calls.length]).toEqual([0, 0]);
 
   await letTimePass();
   await letTimePass();
-  await act(async () => fireEvent.press(screen.getByText('Yes')));
+  await act(async () => fireEvent.press(screen.getByText('Yes'), { nativeEvent: {} }));
   expect([openModals(), answered.mock.calls.length]).toEqual([0, 0]);
   await letTimePass();
   expect(answered).toHaveBeenCalledWith(true);

@@ -1,20 +1,12 @@
 import assert from 'node:assert/strict';
-import axe from 'axe-core';
 import { journey } from '#journey';
 import { redrawnQuestions } from '../../bench/fill/redraws.js';
+import { accessibilityFaults } from '../support/browser/accessibility.js';
 import { openForm } from '../support/filling.js';
 import { HOUSEHOLD_FORM } from '../support/householdForm.js';
 
-const assertAccessible = async ({ page }) => {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa'] }),
-  );
-  assert.deepEqual(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    [],
-  );
-};
+const assertAccessible = async ({ page }) =>
+  assert.deepEqual(await accessibilityFaults(page, ['wcag2a', 'wcag2aa']), []);
 
 journey(
   'filling works by keyboard, and an answer redraws only what it affects',

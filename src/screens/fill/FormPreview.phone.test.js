@@ -11,7 +11,7 @@ test('answers outlast edits to the form, except one that changes a type', () => 
   expect(screen.getByDisplayValue('millet')).toBeTruthy();
 
   screen.rerender(previewOf({ ...crop, type: 'multiselect', options: ['rice'] }));
-  fireEvent.press(screen.getByText('Review answers'));
+  fireEvent.press(screen.getByText('Review answers'), { nativeEvent: {} });
   expect(screen.getByText('No answer')).toBeTruthy();
 });
 

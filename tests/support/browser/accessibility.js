@@ -1,12 +1,24 @@
 import axe from 'axe-core';
+// eslint-disable-next-line import-x/no-useless-path-segments -- Node does not import folders
+import { opacities } from '../../../src/themes/index.js';
 
-/** The serious and critical faults that axe-core finds in what the page now shows. */
-export const accessibilityFaults = async (page) => {
+/** Runs in the page. A control stays faint for a moment after it is pressed. */
+const isAtRest = (faint) =>
+  [...document.querySelectorAll('[tabindex]')].every(
+    (node) => Number(getComputedStyle(node).opacity) !== faint,
+  );
+
+/**
+ * The serious and critical faults that axe-core finds in what the page now shows or, given a list of
+ * `standards`, every fault against those.
+ */
+export const accessibilityFaults = async (page, standards) => {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  await page.waitForFunction(isAtRest, opacities.pressed);
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'], runOnly });
     return violations
-      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .filter(({ impact }) => runOnly || ['serious', 'critical'].includes(impact))
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  });
+  }, standards);
 };
