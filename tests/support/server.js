@@ -11,10 +11,10 @@ const CLI = resolve('server/cli.js');
 const running = new Set();
 process.once('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
-/** Runs one statement on the PostgreSQL server that DATABASE_URL names. */
-export const administer = async (statement) => {
+/** Runs one statement on a PostgreSQL database, by default the one that DATABASE_URL names. */
+export const administer = async (statement, url = process.env.DATABASE_URL) => {
   const { default: pg } = await import('pg');
-  const client = new pg.Client(process.env.DATABASE_URL);
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 };
