@@ -15,6 +15,5 @@
     <noscript>Fieldframe needs JavaScript.</noscript>
     <div id="root"></div>
     <script type="module" src="/index.web.js"></script>
-    <script type="module" src="/src/device/serviceWorker.web.js"></script>
   </body>
 </html>

@@ -2,6 +2,9 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import './index.css';
+import { keepAppOffline } from './src/device/serviceWorker.web';
 
 AppRegistry.registerComponent(name, () => App);
-AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+keepAppOffline().then(() =>
+  AppRegistry.runApplication(name, { rootTag: document.getElementById('root') }),
+);

@@ -1,30 +1,41 @@
 const BASE = import.meta.env.BASE_URL;
 const OPEN_TAB = 'open-tab';
+const LONGEST_TAKEOVER_MS = 3000;
 
-const isOnlyTab = async () =>
-  (await navigator.locks.query()).held.filter(({ name }) => name === OPEN_TAB).length === 1;
-
-/**
- * Keeps the app's files on the device. A new release downloads in the background and takes over at
- * the next page load, but not while another tab may still need the old release's files.
- */
-const keepAppOffline = async () => {
-  const { serviceWorker } = navigator;
-  await new Promise((held) => {
+const announceTab = () =>
+  new Promise((held) => {
     navigator.locks.request(OPEN_TAB, { mode: 'shared' }, () => {
       held();
       return new Promise(() => {});
     });
   });
-  const waiting = (await serviceWorker.getRegistration(BASE))?.waiting;
-  if (waiting && (await isOnlyTab())) {
-    serviceWorker.addEventListener('controllerchange', () => window.location.reload());
-    waiting.postMessage({ type: 'SKIP_WAITING' });
-  }
-  const registration = await serviceWorker.register(`${BASE}sw.js`);
-  await registration.update();
+
+const isOnlyTab = async () =>
+  (await navigator.locks.query()).held.filter(({ name }) => name === OPEN_TAB).length === 1;
+
+/** A downloaded release takes over, but not while another tab may need the old one's files. */
+const changeRelease = async () => {
+  const { serviceWorker } = navigator;
+  const [registration] = await Promise.all([serviceWorker.getRegistration(BASE), announceTab()]);
+  if (!registration?.waiting || !(await isOnlyTab())) return;
+  serviceWorker.addEventListener('controllerchange', () => window.location.reload());
+  registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  await new Promise((resolve) => {
+    setTimeout(resolve, LONGEST_TAKEOVER_MS);
+  });
 };
 
-// Browsers offer service workers over HTTPS and on localhost only. A failure, such as having no
-// network, leaves the stored release in place until the next load.
-if (import.meta.env.PROD && navigator.serviceWorker) keepAppOffline().catch(() => {});
+const downloadRelease = async () =>
+  (await navigator.serviceWorker.register(`${BASE}sw.js`)).update();
+
+/**
+ * Keeps the app's files on the device, and resolves when the app may start. It must not start during
+ * a takeover: any request wakes the old worker, and Chromium then changes over in mid-work.
+ */
+export const keepAppOffline = async () => {
+  // Browsers offer service workers over HTTPS and on localhost only.
+  if (!import.meta.env.PROD || !navigator.serviceWorker) return;
+  // A failure, such as having no network, leaves the stored release in place until the next load.
+  await changeRelease().catch(() => {});
+  downloadRelease().catch(() => {});
+};
