@@ -14,7 +14,8 @@ const inJest = (file) => /^tests\/(journeys|phone)\/|\.phone\.test\.js$/.test(fi
 const inChromium = (file) => /^tests\/(journeys|browser)\//.test(file);
 
 const cores = availableParallelism();
-const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${cores}`];
+// These tests often wait for a server, so one more than there are cores keeps all cores busy.
+const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${cores + 1}`];
 const CHROMIUM = ['--test-reporter=spec', 'tests/support/browser/runFiles.js'];
 const JEST = [
   // Each start of the app makes much short-lived garbage.
