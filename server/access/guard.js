@@ -1,11 +1,10 @@
 import { can } from '../../domain/roles.js';
-import { findTokenHolder } from '../accounts/sessions.js';
 import { ApiError, forbidden } from '../errors.js';
 import { PUBLIC } from './permissions.js';
 
 const authenticate = async (request) => {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-  const holder = await findTokenHolder(request.server.db, token);
+  const holder = await request.server.findTokenHolder(token);
   if (!holder) throw new ApiError(401, 'not_signed_in', 'Sign in to continue');
   request.userId = holder.userId;
   request.sessionId = holder.sessionId;

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { announce } from '../db/commits.js';
-import { findRow, insertRows, now, updateRow } from '../db/rows.js';
+import { compiledForLists, findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { ApiError } from '../errors.js';
 import { describeUser } from './users.js';
 
@@ -50,9 +51,22 @@ export const endSession = async (trx, sessionId) => {
   announce(trx, 'session:ended', { sessionId });
 };
 
-/** `{ userId, sessionId, expiresAt }` for a live access token, and undefined for anything else. */
-export const findTokenHolder = async (db, token) => {
-  if (typeof token !== 'string') return undefined;
-  const holder = await findRow(db, 'accessTokens', digestOf(token));
-  return holder && holder.expiresAt > now() ? holder : undefined;
+const findTokens = compiledForLists((db, ids) =>
+  db.selectFrom('accessTokens').selectAll().where('id', 'in', ids),
+);
+
+/**
+ * Makes a function that gives `{ id, userId, sessionId }` for a live access token, and undefined
+ * for anything else. Requests that arrive together share a query. No answer is kept, so a session
+ * ends at once in every server process.
+ */
+export const createTokenCheck = (db) => {
+  const findLive = async (ids) => {
+    const rows = await findTokens(db, ids);
+    const time = now();
+    const live = new Map(rows.filter((row) => row.expiresAt > time).map((row) => [row.id, row]));
+    return ids.map((id) => live.get(id));
+  };
+  const holders = new DataLoader(findLive, { cache: false, batchScheduleFn: setImmediate });
+  return (token) => (typeof token === 'string' ? holders.load(digestOf(token)) : undefined);
 };

@@ -1,5 +1,4 @@
 import { Server } from 'socket.io';
-import { findTokenHolder } from '../accounts/sessions.js';
 import { deliver } from './delivery.js';
 
 const GATHER_MS = 50;
@@ -28,9 +27,9 @@ const inBatches = (send) => {
   };
 };
 
-const admit = (db) => async (socket, next) => {
+const admit = (findTokenHolder) => async (socket, next) => {
   try {
-    const holder = await findTokenHolder(db, socket.handshake.auth.token);
+    const holder = await findTokenHolder(socket.handshake.auth.token);
     if (!holder) return next(new Error('not_signed_in'));
     socket.data = { tokenId: holder.id, rooms: [holder.userId, holder.sessionId] };
     return next();
@@ -46,7 +45,7 @@ export const serveLiveUpdates = async (app) => {
     maxHttpBufferSize: MAX_INCOMING_BYTES,
     adapter: await adapterFor(app),
   });
-  io.use(admit(app.db));
+  io.use(admit(app.findTokenHolder));
   io.on('connection', (socket) => socket.join(socket.data.rooms));
 
   let delivering = Promise.resolve();
