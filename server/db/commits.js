@@ -27,8 +27,25 @@ const attemptApart = async (trx, work) => {
   return outcome;
 };
 
+const inOneTransaction =
+  ({ writer, excludeOtherWriters }) =>
+  (jobs) =>
+    writer.transaction().execute(async (trx) => {
+      if (jobs.some((job) => job.exclusive)) await excludeOtherWriters(trx);
+      if (jobs.length === 1) return [await attempt(trx, jobs[0].work)];
+      const outcomes = [];
+      for (const { work } of jobs) outcomes.push(await attemptApart(trx, work));
+      return outcomes;
+    });
+
+/** Each statement commits itself, which saves the round trips of `begin` and `commit`. */
+const withoutTransaction =
+  ({ writer }) =>
+  (jobs) =>
+    Promise.all(jobs.map(async ({ work }) => ({ value: await work(writer), announced: [] })));
+
 /** A line of writes. Those that arrive while a commit is under way share the next. */
-const createLine = ({ writer, excludeOtherWriters }, events) => {
+const createLine = (runTogether, events) => {
   let waiting = [];
   let draining = null;
   let arrivals = 0;
@@ -48,15 +65,6 @@ const createLine = ({ writer, excludeOtherWriters }, events) => {
     expected = Math.floor(arrivals * SHARE_EXPECTED_BACK);
     arrivals = 0;
   };
-
-  const runTogether = (jobs) =>
-    writer.transaction().execute(async (trx) => {
-      if (jobs.some((job) => job.exclusive)) await excludeOtherWriters(trx);
-      if (jobs.length === 1) return [await attempt(trx, jobs[0].work)];
-      const outcomes = [];
-      for (const { work } of jobs) outcomes.push(await attemptApart(trx, work));
-      return outcomes;
-    });
 
   const drain = async () => {
     do {
@@ -111,7 +119,7 @@ const gatherIn = (line, work) => {
 
 /** The two ways to write. Each resolves only once its commit is on disk. */
 export const createCommits = (connection, events) => {
-  const common = createLine(connection, events);
+  const common = createLine(inOneTransaction(connection), events);
   const lines = new Set([common]);
   return {
     /**
@@ -125,10 +133,12 @@ export const createCommits = (connection, events) => {
 
     /**
      * Turns `work(trx, items) → results` into a write of one item, gathering those that arrive
-     * together. Other writes may run meanwhile, so `work` must rely on constraints alone.
+     * together. Other writes may run meanwhile, so `work` must rely on constraints alone. Work that
+     * announces nothing and does no harm if half done may say that it need not be `atomic`.
      */
-    gather: (work) => {
-      const line = connection.writesInParallel ? createLine(connection, events) : common;
+    gather: (work, { atomic = true } = {}) => {
+      const run = (atomic ? inOneTransaction : withoutTransaction)(connection);
+      const line = connection.writesInParallel ? createLine(run, events) : common;
       lines.add(line);
       return gatherIn(line, work);
     },

@@ -1,8 +1,15 @@
+import { hash } from 'node:crypto';
 import { CompiledQuery } from 'kysely';
 import { LruMap } from 'toad-cache';
 import { isPostgres } from './dialect.js';
 
 const KEPT_SHAPES = 100;
+const KEPT_NAMES = 1000;
+
+const names = new LruMap(KEPT_NAMES);
+
+/** A name for the SQL of a query that was compiled once, and undefined for any other. */
+export const nameOfCompiled = (sql) => names.get(sql);
 
 /** Stands in a query for the value that each run finds at this place in its inputs. */
 class Slot {
@@ -43,6 +50,7 @@ export const compiledOnce = (build) => {
     if (!queries.get(shape)) {
       const { sql, parameters } = build(db, ...slotsFor(inputs)).compile();
       queries.set(shape, { query: CompiledQuery.raw(sql), slots: parameters });
+      names.set(sql, hash('sha256', sql, 'base64url'));
     }
     const { query, slots } = queries.get(shape);
     const parameters = slots.map((slot) => (slot instanceof Slot ? slot.valueIn(inputs) : slot));

@@ -23,20 +23,29 @@ export const oldestFirst = (table) => ({
   direction: 'asc',
 });
 
-/** One page of a query, as `{ items, next }`. It costs the same at any depth, given an index. */
-export const readPage = async (query, { cursor, limit = MAX_PAGE_SIZE }, { by, direction }) => {
+/** A query in order, from after a cursor if there is one. It costs the same at any depth, given an index. */
+export const sortedAfter = (query, cursor, { by, direction }) => {
   const columns = Object.keys(by);
-  let page = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);
-  if (cursor) {
-    const last = sql.join(readCursor(cursor, Object.values(by)));
-    const place = sql.join(columns.map((column) => sql.ref(column)));
-    page = page.where(sql`(${place})`, direction === 'asc' ? '>' : '<', sql`(${last})`);
-  }
-  const items = await page.limit(limit + 1).execute();
+  const sorted = columns.reduce((partly, column) => partly.orderBy(column, direction), query);
+  if (!cursor) return sorted;
+  const last = sql.join(readCursor(cursor, Object.values(by)));
+  const place = sql.join(columns.map((column) => sql.ref(column)));
+  return sorted.where(sql`(${place})`, direction === 'asc' ? '>' : '<', sql`(${last})`);
+};
+
+export const cursorAt = (row, { by }) => {
+  const values = Object.keys(by).map((column) => row[column.split('.').at(-1)]);
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+};
+
+/** One page of a query, as `{ items, next }`. */
+export const readPage = async (query, { cursor, limit = MAX_PAGE_SIZE }, order) => {
+  const items = await sortedAfter(query, cursor, order)
+    .limit(limit + 1)
+    .execute();
   if (items.length <= limit) return { items, next: null };
   items.pop();
-  const values = columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
-  return { items, next: Buffer.from(JSON.stringify(values)).toString('base64url') };
+  return { items, next: cursorAt(items.at(-1), order) };
 };
 
 /**

@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LruMap } from 'toad-cache';
+import { digestHere } from './digests.js';
 import { openScanner } from './sqliteScanner.js';
 import { bindable, rowMakerFor } from './sqliteValues.js';
 
@@ -74,6 +75,7 @@ export const openSqlite = (file) => {
   return {
     reader,
     scanner: scanning?.db ?? reader,
+    digest: scanning?.digest ?? digestHere(reader),
     writer: kyselyOn(writing, guardFiles(file)),
     excludeOtherWriters: () => {},
     close: async () => {

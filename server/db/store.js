@@ -27,9 +27,9 @@ const connect = async ({ databaseUrl, sqliteFile }) =>
     : (await import('./sqlite.js')).openSqlite(sqliteFile);
 
 /**
- * Opens and migrates the database. `db` reads, and `scanner` makes long reads while other requests
- * go on; `write` and `gather` commit; `events` emits what writes announce; `pool` and
- * `openListener` are there on PostgreSQL only.
+ * Opens and migrates the database. `db` reads, and `scanner` and `digest` make long reads while
+ * other requests go on; `write` and `gather` commit; `events` emits what writes announce; `pool`
+ * and `openListener` are there on PostgreSQL only.
  */
 export const openStore = async (settings) => {
   let connection;
@@ -47,6 +47,6 @@ export const openStore = async (settings) => {
     await idle();
     await connection.close();
   };
-  const { reader, scanner, pool, openListener } = connection;
-  return { db: reader, scanner, pool, openListener, write, gather, events, close };
+  const { reader, scanner, digest, pool, openListener } = connection;
+  return { db: reader, scanner, digest, pool, openListener, write, gather, events, close };
 };

@@ -7,8 +7,9 @@ import { readSettings } from '../settings.js';
 import { announce } from './commits.js';
 import { compiledOnce } from './compiled.js';
 import { isPostgres } from './dialect.js';
+import { recipeOf } from './digests.js';
 import { asOutage } from './outages.js';
-import { insertRows, now } from './rows.js';
+import { findRow, insertRows, now } from './rows.js';
 import { openStore } from './store.js';
 
 const storeFor = async (t) => {
@@ -82,6 +83,36 @@ test('a query that is compiled once takes new values, and lists of any length', 
     [await found('ab', 'a'), await found('ac', 'b'), await found('abc', 'c'), builds],
     ['b', 'ac', 'ab', 2],
   );
+});
+
+test('PostgreSQL keeps such a query, with a plan that outlasts a small table', async (t) => {
+  const store = await storeFor(t);
+  if (!isPostgres(store.db)) return t.skip('needs DATABASE_URL');
+  await store.write(async (trx) => {
+    await addUser(trx, 'a');
+    await sql`analyze users`.execute(trx);
+    await findRow(trx, 'users', 'a');
+    const { rows } = await sql`select name from pg_prepared_statements`.execute(trx);
+    assert.equal(rows.length, 1);
+    const plan = await sql`explain execute ${sql.id(rows[0].name)}('a')`.execute(trx);
+    assert.match(plan.rows[0]['QUERY PLAN'], /^Index Scan/);
+  });
+  return undefined;
+});
+
+test('a digest tells where its rows end, and fails if its query or recipe does', async (t) => {
+  const store = await storeFor(t);
+  for (const id of 'ab') await store.write((trx) => addUser(trx, id));
+  const joiner = 'export default (rows, { glue }) => rows.map(({ id }) => id).join(glue)';
+  const recipeWith = (given) => recipeOf(`data:text/javascript,${joiner}`, given);
+  const users = store.db.selectFrom('users').select('id').orderBy('id');
+  const ends = [];
+  const digest = (query, given) => store.digest(query, recipeWith(given), (end) => ends.push(end));
+  const glued = await Promise.all(['+', '-', '/'].map((glue) => digest(users, { glue })));
+  assert.deepEqual(glued, ['a+b', 'a-b', 'a/b']);
+  assert.deepEqual(ends, Array(3).fill({ count: 2, last: { id: 'b' } }));
+  await assert.rejects(digest(users, null), /glue/);
+  await assert.rejects(digest(users.select('nothing'), {}), /nothing/);
 });
 
 test('a long scan holds up no read or write, and a failed one spoils no other', async (t) => {

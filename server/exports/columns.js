@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
-import { csvCell } from '../http/csv.js';
+import { POINT_PARTS } from './lines.js';
 
 // No key can hold a slash or be "meta", so these names and the parts below collide with none.
 const META_COLUMNS = ['mocked', 'clockFlagged', 'formName', 'submittedByName', 'rejectReason'];
-const POINT_PARTS = ['lat', 'lng', 'accuracyM'];
 
 const partsOf = ({ type, options }) => {
   if (type === 'gps') return POINT_PARTS;
@@ -26,20 +25,6 @@ const questionsOf = (versions) => {
   }));
 };
 
-// Lines are joined as text, cell by cell, which is faster than going through arrays.
-
-/** The cells of one question, each after a comma. A point is written as WKT, which GIS tools read. */
-const answerCells = (answer, { parts, blanks }) => {
-  if (typeof answer !== 'object') return `,${csvCell(answer)}${blanks}`;
-  if (Array.isArray(answer)) {
-    const ticks = (cells, option) => cells + (answer.includes(option) ? ',1' : ',0');
-    return parts.reduce(ticks, `,${csvCell(answer.join('; '))}`);
-  }
-  const coordinates = (cells, part) =>
-    `${cells},${POINT_PARTS.includes(part) ? (answer[part] ?? '') : ''}`;
-  return parts.reduce(coordinates, `,POINT (${answer.lng} ${answer.lat})`);
-};
-
 const LEADING = EXPORT_COLUMNS.filter((name) => !POINT_PARTS.includes(name));
 
 /**
@@ -48,17 +33,12 @@ const LEADING = EXPORT_COLUMNS.filter((name) => !POINT_PARTS.includes(name));
  */
 export const READ_FOR_A_LINE = [
   sql`concat_ws(',', ${sql.join(LEADING.map(sql.ref))})`.as('leading'),
+  sql`(select name from users where users.id = ${sql.ref('submittedBy')})`.as('author'),
   ...POINT_PARTS,
-  ...['answers', 'formId', 'submittedBy', 'mocked', 'clockFlagged', 'rejectReason'],
+  ...['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'],
 ];
 
-const fixedCells = (row) =>
-  `${row.leading},${row.lat ?? ''},${row.lng ?? ''},${row.accuracyM ?? ''}`;
-
-const metaCells = (row, formCell, authorCell) =>
-  `,${row.mocked},${row.clockFlagged},${formCell},${authorCell},${csvCell(row.rejectReason)}\r\n`;
-
-/** The `names` of an export's columns, and `lineOf(row, formCell, authorCell)`, given the names as cells. */
+/** The `names` of an export's columns, and the `questions` that fill them. */
 export const columnsFor = (versions) => {
   const questions = questionsOf(versions);
   const names = [
@@ -66,11 +46,5 @@ export const columnsFor = (versions) => {
     ...questions.flatMap(({ key, parts }) => [key, ...parts.map((part) => `${key}/${part}`)]),
     ...META_COLUMNS.map((name) => `meta/${name}`),
   ];
-  const lineOf = (row, formCell, authorCell) => {
-    const answers = JSON.parse(row.answers);
-    let line = fixedCells(row);
-    for (const question of questions) line += answerCells(answers[question.key], question);
-    return line + metaCells(row, formCell, authorCell);
-  };
-  return { names, lineOf };
+  return { names, questions };
 };

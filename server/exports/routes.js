@@ -18,7 +18,7 @@ export default async (app) => {
       response: { 200: is.fileOf('text/csv') },
     },
     handler: async ({ userId, query }, reply) => {
-      const { columns, chunks } = await exportSubmissions(app.store.scanner, userId, query);
+      const { columns, chunks } = await exportSubmissions(app.store, userId, query);
       return sendCsv(reply, 'submissions.csv', columns, chunks);
     },
   });

@@ -13,7 +13,7 @@ import { maySeeUpload, recordUploads, urlOfUpload } from './queries.js';
 export default async (app) => {
   await acceptFiles(app);
   const { db, settings } = app;
-  const recordUpload = app.store.gather(recordUploads);
+  const recordUpload = app.store.gather(recordUploads, { atomic: false });
   const saver = createThread(new URL('./savingThread.js', import.meta.url));
   app.addHook('onClose', saver.close);
 
@@ -32,8 +32,8 @@ export default async (app) => {
         throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
       }
       // Handed over, not copied, which halves the garbage here. A small buffer shares its memory.
-      const own = bytes.length < Buffer.poolSize ? [] : [bytes.buffer];
-      const id = await saver.call([settings.photosDir, userId, bytes], own);
+      const transferList = bytes.length < Buffer.poolSize ? [] : [bytes.buffer];
+      const id = await saver.call([settings.photosDir, userId, bytes], { transferList });
       await recordUpload({ id, userId, contentType, uploadedAt: now() });
       reply.code(201);
       return { url: urlOfUpload(id) };
