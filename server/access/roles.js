@@ -50,6 +50,9 @@ export const accessToOrg = (db, userId, orgId) =>
     .where('orgs.id', '=', orgId)
     .executeTakeFirst();
 
-/** A query with a row for each project and each row of `memberships` that opens it. */
-export const projectAccess = (db) =>
-  db.selectFrom('projects').innerJoin('memberships', (join) => join.on(opensProject));
+/**
+ * A query with a row for each project and each `wanted` row of `memberships` that opens it. A
+ * project with none has one row, of nulls.
+ */
+export const projectsWithMembers = (db, wanted) =>
+  db.selectFrom('projects').leftJoin('memberships', (join) => join.on(opensProject).on(wanted));

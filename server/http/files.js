@@ -15,7 +15,9 @@ export const readUploadedFile = async (request, maxBytes) => {
   const missing = () => malformed('Send the file as multipart/form-data, in a part named "file"');
   if (!request.isMultipart()) throw missing();
   try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
+    const limits = { fileSize: maxBytes, files: 1, fields: 10 };
+    // The file is wanted whole, so its streams need not pause and resume at every chunk.
+    const part = await request.file({ limits, highWaterMark: maxBytes, fileHwm: maxBytes });
     if (part) return { bytes: await part.toBuffer(), filename: part.filename };
   } catch (error) {
     if (error.code !== 'FST_REQ_FILE_TOO_LARGE') throw malformed(`Bad upload: ${error.message}`);

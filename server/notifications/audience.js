@@ -1,25 +1,18 @@
-import { projectAccess } from '../access/roles.js';
+import { projectsWithMembers } from '../access/roles.js';
 import { compiledOnce } from '../db/compiled.js';
 
-const findProjects = compiledOnce((db, projectIds) =>
-  db
-    .selectFrom('projects')
-    .leftJoin('ruleLists', 'ruleLists.projectId', 'projects.id')
-    .select(['id', 'name', 'startDate', 'timeZone', 'rules'])
-    .where('id', 'in', projectIds),
-);
-
 const findPeople = compiledOnce((db, projectIds, concernedIds) =>
-  projectAccess(db)
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['projects.id as projectId', 'memberships.userId', 'role', 'users.name'])
-    .where('projects.id', 'in', projectIds)
-    .where((eb) =>
-      eb.or([
-        eb('role', '!=', 'field'),
-        ...(concernedIds.length > 0 ? [eb('memberships.userId', 'in', concernedIds)] : []),
-      ]),
-    ),
+  projectsWithMembers(db, (eb) =>
+    eb.or([
+      eb('role', '!=', 'field'),
+      ...(concernedIds.length > 0 ? [eb('memberships.userId', 'in', concernedIds)] : []),
+    ]),
+  )
+    .leftJoin('ruleLists', 'ruleLists.projectId', 'projects.id')
+    .leftJoin('users', 'users.id', 'memberships.userId')
+    .select(['projects.id', 'projects.name', 'startDate', 'timeZone', 'rules'])
+    .select(['memberships.userId', 'role', 'users.name as userName'])
+    .where('projects.id', 'in', projectIds),
 );
 
 /**
@@ -28,11 +21,13 @@ const findPeople = compiledOnce((db, projectIds, concernedIds) =>
  */
 export const readAudiences = async (db, projectIds, concernedIds) => {
   const audiences = new Map();
-  for (const row of await findProjects(db, projectIds)) {
-    audiences.set(row.id, { ...row, rules: JSON.parse(row.rules ?? '[]'), people: [] });
-  }
-  for (const person of await findPeople(db, projectIds, concernedIds)) {
-    audiences.get(person.projectId).people.push(person);
+  for (const row of await findPeople(db, projectIds, concernedIds)) {
+    const { id, name, startDate, timeZone, rules, userId, role, userName } = row;
+    if (!audiences.has(id)) {
+      const project = { id, name, startDate, timeZone, rules: JSON.parse(rules ?? '[]') };
+      audiences.set(id, { ...project, people: [] });
+    }
+    if (userId) audiences.get(id).people.push({ userId, role, name: userName });
   }
   return audiences;
 };

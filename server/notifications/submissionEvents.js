@@ -47,8 +47,7 @@ const readDetails = async (trx, submissions) => {
   });
 };
 
-const notify = async (trx, submissions, audiences) => {
-  const detailsOf = await readDetails(trx, submissions);
+const notify = async (trx, submissions, audiences, detailsOf) => {
   const items = submissions.flatMap((submission) => {
     const project = audiences.get(submission.projectId);
     const trigger = TRIGGER_FOR[submission.status];
@@ -75,14 +74,30 @@ const statusChangeOf = ({ id, projectId, formId, status, submittedBy }, { people
 export const readAudiencesOf = (trx, submissions) =>
   readAudiences(trx, distinct(submissions, 'projectId'), distinct(submissions, 'submittedBy'));
 
-/**
- * Tells people of rows of `submissions` that have arrived or been reviewed. Who may hear is settled
- * in the same transaction as the change, here unless the caller has read that already.
- */
-export const tellOfSubmissions = async (trx, submissions, knownAudiences) => {
-  const audiences = knownAudiences ?? (await readAudiencesOf(trx, submissions));
-  const notable = submissions.filter(({ status }) => TRIGGER_FOR[status]);
-  if (notable.length > 0) await notify(trx, notable, audiences);
+const announceChanges = (trx, submissions, audiences) => {
   const changes = submissions.map((row) => statusChangeOf(row, audiences.get(row.projectId)));
   announce(trx, 'submissions:changed', changes);
+};
+
+/**
+ * Tells people of rows of `submissions` that have been reviewed or corrected. Who may hear is
+ * settled in the same transaction as the change.
+ */
+export const tellOfSubmissions = async (trx, submissions) => {
+  const audiences = await readAudiencesOf(trx, submissions);
+  const notable = submissions.filter(({ status }) => TRIGGER_FOR[status]);
+  if (notable.length > 0) await notify(trx, notable, audiences, await readDetails(trx, notable));
+  announceChanges(trx, submissions, audiences);
+};
+
+/** The same for new rows, given as a map to their forms' names, whose `audiences` hold their authors. */
+export const tellOfArrivals = async (trx, formNames, audiences) => {
+  const submissions = [...formNames.keys()];
+  const detailsOf = (row) => ({
+    form: formNames.get(row),
+    submitter: audiences.get(row.projectId).people.find(({ userId }) => userId === row.submittedBy)
+      .name,
+  });
+  await notify(trx, submissions, audiences, detailsOf);
+  announceChanges(trx, submissions, audiences);
 };

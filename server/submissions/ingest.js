@@ -4,7 +4,7 @@ import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { compiledForLists, distinct, findRow, inChunks, insertingNew, now } from '../db/rows.js';
 import { breaksRule, conflict, forbidden, malformed, notFound } from '../errors.js';
-import { readAudiencesOf, tellOfSubmissions } from '../notifications/submissionEvents.js';
+import { readAudiencesOf, tellOfArrivals } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { claimPhotos, examineAnswers, refuseStrangePhotos } from './answers.js';
 import { isWrongClock } from './clock.js';
@@ -43,7 +43,7 @@ const examine = async (db, findVersion, userId, record) => {
     ...AWAITING_REVIEW,
     ...content.columns,
   };
-  return { row, content };
+  return { row, content, formName: version.name };
 };
 
 const rowsOf = (arrivals) => arrivals.map(({ row }) => row);
@@ -122,7 +122,7 @@ const storeTogether = async (trx, arrivals) => {
     trx,
     fresh.map(({ row, content }) => ({ id: row.id, photoUrls: content.photoUrls })),
   );
-  await tellOfSubmissions(trx, rowsOf(fresh), projects);
+  await tellOfArrivals(trx, new Map(fresh.map(({ row, formName }) => [row, formName])), projects);
 };
 
 /**
