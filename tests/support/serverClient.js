@@ -10,7 +10,7 @@ export const fileForm = (bytes, filename = 'photo.jpg') => ({
     Buffer.from(
       `--${BOUNDARY}\r\nContent-Disposition: form-data; name="file"; filename="${filename}"\r\n\r\n`,
     ),
-    Buffer.from(bytes),
+    Buffer.isBuffer(bytes) ? bytes : Buffer.from(bytes),
     Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
   ]),
 });
