@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../themes';
 import Text from './Text';
+import { inFlow } from './webLayout';
 
 /** The outline of an input, with its label on the border and its error or hint below. */
 const InputFrame = ({ label, error, hint, focused, style, children }) => (
-  <View style={[label && styles.roomForLabel, style]}>
+  <View style={[inFlow, label && styles.roomForLabel, style]}>
     <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
       {children}
       {label ? (

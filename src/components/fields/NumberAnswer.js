@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { specialValueOf } from '../../../domain/answers/values';
 import { readNumber } from '../../../domain/typed/readNumber';
 import useTypedValue from '../../hooks/useTypedValue';
@@ -19,8 +20,9 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
   };
 
   // Many phones' number pads have no minus key.
-  const mayChangeSign =
+  const hasSign =
     Number.isFinite(value) && value !== 0 && (min ?? -1) < 0 && !specialValueOf(field, value);
+  const mayChangeSign = useDeferredValue(hasSign) && hasSign;
   const hasRange = Number.isFinite(min) && Number.isFinite(max);
 
   return (

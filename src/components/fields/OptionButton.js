@@ -4,6 +4,7 @@ import { colors, sizes, space } from '../../themes';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import { inFlow } from '../webLayout';
 
 const ICONS = {
   checkbox: ['check-box-outline-blank', 'check-box'],
@@ -20,7 +21,7 @@ const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }
       if (Keyboard.isVisible()) Keyboard.dismiss();
       onChoose(value);
     }}
-    style={[styles.option, checked && styles.checked, style]}
+    style={[inFlow, styles.option, checked && styles.checked, style]}
   >
     <Icon name={ICONS[role][checked ? 1 : 0]} color={checked ? colors.page : colors.muted} />
     <Text variant='strong' color={checked ? 'page' : 'ink'} style={styles.label}>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBlank } from '../../../domain/answers/values';
 import { t } from '../../i18n';
@@ -64,7 +64,7 @@ const Heading = memo(({ field, actions, isAnswered, atStake }) => {
           <Touchable
             label={t('fill.clearAnswer', { label })}
             onPress={clear}
-            style={styles.clearButton}
+            style={[inFlow, styles.clearButton]}
           >
             <Text variant='small' color='muted' numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t('common.clear')}
@@ -83,6 +83,8 @@ const Heading = memo(({ field, actions, isAnswered, atStake }) => {
 const Question = ({ field, value, error, actions, ...extra }) => {
   const { key, label, hint, type, required } = field;
   const Input = INPUTS[type];
+  // Clear can wait until the answer has been shown.
+  const wasAnswered = useDeferredValue(!isBlank(value));
   const name = required ? `${label} (${t('fill.required')})` : label;
 
   return (
@@ -97,7 +99,7 @@ const Question = ({ field, value, error, actions, ...extra }) => {
         <>
           <Heading
             {...{ field, actions }}
-            isAnswered={!isBlank(value)}
+            isAnswered={wasAnswered && !isBlank(value)}
             atStake={BEFORE_CLEARING[type] && value}
           />
           <Input

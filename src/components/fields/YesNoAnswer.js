@@ -3,6 +3,7 @@ import useLastingActions from '../../hooks/useLastingActions';
 import { t } from '../../i18n';
 import { space } from '../../themes';
 import Stack from '../Stack';
+import { inFlow } from '../webLayout';
 import OptionButton from './OptionButton';
 import ProblemLine from './ProblemLine';
 
@@ -15,7 +16,7 @@ const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => {
   });
   return (
     <Stack gap='xs'>
-      <View role='radiogroup' aria-label={name} style={styles.pair}>
+      <View role='radiogroup' aria-label={name} style={[inFlow, styles.pair]}>
         {[true, false].map((answer) => (
           <OptionButton
             key={String(answer)}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { colors, sizes, space, tones, widths } from '../../../themes';
+import { usePartOf } from './useFilling';
 
 const Shortcut = ({ tone, icon, text, onPress }) => {
   const { color, tint } = tones[tone];
@@ -68,9 +69,28 @@ const Controls = memo(({ moves, pageIndex, pageCount, isSubmitting, submitError 
   );
 });
 
+const percentOf = ({ progress: { answered, total } }) =>
+  Math.round((100 * answered) / Math.max(total, 1));
+
+/** The bar moves once the answer has been shown. */
+const Progress = ({ filling }) => {
+  const percent = useDeferredValue(usePartOf(filling, percentOf));
+  return useMemo(
+    () => <ProgressBar label={t('fill.progress')} percent={percent} style={styles.progress} />,
+    [percent],
+  );
+};
+
+/** Problems on this page speak for themselves, until the user has been to the summary. */
+const countToFix = ({ page, toFix, hasSeenSummary }) =>
+  page && toFix.some((field) => hasSeenSummary || !page.fields.includes(field)) ? toFix.length : 0;
+
 /** The way on and back, always under the thumb. The summary's `pageIndex` is `pageCount`. */
-const FillFooter = ({ percent, toFixCount, hasSeenSummary, ...controls }) => {
-  const { moves, pageIndex, pageCount } = controls;
+const FillFooter = ({ filling, moves, ...submitting }) => {
+  const pageIndex = usePartOf(filling, ({ position }) => position);
+  const pageCount = usePartOf(filling, ({ pages }) => pages.length);
+  const hasSeenSummary = usePartOf(filling, (view) => view.hasSeenSummary);
+  const toFixCount = usePartOf(filling, countToFix);
   return (
     <View>
       {toFixCount > 0 && (
@@ -89,8 +109,8 @@ const FillFooter = ({ percent, toFixCount, hasSeenSummary, ...controls }) => {
           onPress={moves.summary}
         />
       )}
-      <ProgressBar label={t('fill.progress')} percent={percent} style={styles.progress} />
-      <Controls {...controls} />
+      <Progress filling={filling} />
+      <Controls {...{ moves, pageIndex, pageCount, ...submitting }} />
     </View>
   );
 };

@@ -8,6 +8,7 @@ import { space } from '../../../themes';
 import { SUMMARY } from './fillState';
 import { pageTitle } from './pageTitle';
 import ProblemList from './ProblemList';
+import { usePartOf } from './useFilling';
 
 const iconOf = ({ answered, total }, isCurrent) => {
   if (isCurrent) return 'arrow-forward';
@@ -15,8 +16,8 @@ const iconOf = ({ answered, total }, isCurrent) => {
 };
 
 /** The way to any problem met so far, any page, or the summary. */
-const JumpSheet = ({ filling, toFix, onGo, onClose }) => {
-  const { pages, values, problems } = filling;
+const JumpSheet = ({ filling, onGo, onClose }) => {
+  const { pages, position, values, problems, toFix } = usePartOf(filling);
   const go = (place) => {
     onClose();
     onGo(place);
@@ -27,7 +28,7 @@ const JumpSheet = ({ filling, toFix, onGo, onClose }) => {
     const count = page.fields.filter((field) => toFix.includes(field)).length;
     return (
       <Row
-        icon={iconOf(progress, page === filling.page)}
+        icon={iconOf(progress, index === position)}
         title={pageTitle(page) || t('fill.page', { number: index + 1 })}
         subtitle={progress.total > 0 ? t('fill.answeredOf', progress) : undefined}
         onPress={() => go(page.fields[0].key)}

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { progressOf } from '../../../../domain/answers/overview';
 import { answerTo } from '../../../../domain/answers/values';
 import Answer from '../../../components/answers/Answer';
 import { answerRows } from '../../../components/answers/answerRows';
@@ -13,11 +12,15 @@ import Touchable from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { colors, space, widths } from '../../../themes';
 import ProblemList from './ProblemList';
+import { usePartOf } from './useFilling';
 
 /** Every answer, as it will be sent, below whatever still blocks Submit. */
-const SummaryPage = ({ form, filling, errorOf, notices, onGo }) => {
-  const { fields, shownKeys, answers, values, problems, faulty } = filling;
-  const rows = useMemo(() => answerRows(form, shownKeys), [form, shownKeys]);
+const SummaryPage = ({ form, filling, notices, onGo }) => {
+  const { fields, answers, values, progress, problems, faulty, errorOf } = usePartOf(filling);
+  const rows = useMemo(
+    () => answerRows(form, new Set(fields.map(({ key }) => key))),
+    [form, fields],
+  );
 
   const renderRow = ({ item: { key, title, field } }) =>
     field ? (
@@ -47,7 +50,7 @@ const SummaryPage = ({ form, filling, errorOf, notices, onGo }) => {
               {t('fill.checkAnswers')}
             </Text>
             <Text variant='small' color='muted'>
-              {`${t('fill.answeredOf', progressOf(fields, values))}. ${t('fill.tapToChange')}`}
+              {`${t('fill.answeredOf', progress)}. ${t('fill.tapToChange')}`}
             </Text>
           </View>
           {faulty.length > 0 && <ProblemList fields={faulty} problems={problems} onGo={onGo} />}

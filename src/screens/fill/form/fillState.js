@@ -1,3 +1,5 @@
+import { answerTo } from '../../../../domain/answers/values';
+
 /** The place after the last page. Every other place is a question's key, which cannot hold a "#". */
 export const SUMMARY = '#summary';
 
@@ -18,20 +20,18 @@ export const startFilling = ({ answers = {}, place }) => ({
 const STEPS = {
   /** `change` gives the new answer from the old one. Null is no answer. */
   answer: (state, { key, change }) => {
-    const answers = new Map(Object.entries(state.answers));
-    const value = change(answers.get(key));
+    const value = change(answerTo(state.answers, key));
+    const answers = { ...state.answers, [key]: value };
     // A tap on a choice does not take the focus from a phone's text box, yet the user has left it.
     const left = withKeys(
       state.left,
       state.editing && state.editing !== key ? [state.editing] : [],
     );
     if (value === null) {
-      answers.delete(key);
+      delete answers[key];
       left.delete(key);
-    } else {
-      answers.set(key, value);
     }
-    return { ...state, answers: Object.fromEntries(answers), left, place: key, editing: key };
+    return { ...state, answers, left, place: key, editing: key };
   },
 
   leave: (state, { key }) =>

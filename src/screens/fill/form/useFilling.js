@@ -1,38 +1,44 @@
-import { useMemo, useReducer } from 'react';
-import { pagesOf } from '../../../../domain/answers/pages';
-import { assessAnswers } from '../../../../domain/answers/validateAnswers';
-import { fillReducer, startFilling, SUMMARY } from './fillState';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { createSignal } from '../../../services/signal';
+import { fillReducer, startFilling } from './fillState';
+import { viewOfFilling } from './viewOfFilling';
 
-/** The page that holds a place. If conditions have emptied it, the next one that shows. */
-const pageAt = (place, allPages, pages) => {
-  const wanted = allPages.findIndex(({ fields }) => fields.some(({ key }) => key === place));
-  return pages.find(({ index }) => index >= wanted) ?? pages.at(-1);
+const createStore = (start) => {
+  const changed = createSignal();
+  let state = startFilling(start);
+  return {
+    subscribe: changed.subscribe,
+    state: () => state,
+    dispatch: (step) => {
+      const before = state;
+      state = fillReducer(state, step);
+      if (state !== before) changed.emit();
+    },
+  };
 };
 
-/** A form being filled: its state, the `pages` that show, the current `page`, and its `problems`. */
-const useFilling = ({ form, start, today }) => {
-  const [state, dispatch] = useReducer(fillReducer, start, startFilling);
-  const { answers, visit } = state;
-  const allPages = useMemo(() => pagesOf(form), [form]);
-
-  const assessment = useMemo(() => {
-    const { shown, values, problems } = assessAnswers(form, answers, { capturedAt: today });
-    const shownKeys = new Set(shown.map(({ key }) => key));
-    const pages = allPages
-      .map((page, index) => ({
-        ...page,
-        index,
-        fields: page.fields.filter(({ key }) => shownKeys.has(key)),
-      }))
-      .filter(({ fields }) => fields.length > 0);
-    const fields = shown.map(({ field }) => field);
-    const faulty = fields.filter(({ key }) => problems.has(key));
-    return { fields, shownKeys, values, problems, faulty, pages };
-  }, [form, allPages, answers, today]);
-
-  const page =
-    visit.place === SUMMARY ? undefined : pageAt(visit.place, allPages, assessment.pages);
-  return { ...state, ...assessment, page, dispatch };
+const withView = (store, viewOf) => {
+  let state;
+  let view;
+  const current = () => {
+    if (state !== store.state()) {
+      state = store.state();
+      view = viewOf(state);
+    }
+    return view;
+  };
+  return { subscribe: store.subscribe, dispatch: store.dispatch, current };
 };
 
-export default useFilling;
+/**
+ * A form being filled: `dispatch(step)` changes it, and `current()` gives its view. It lives outside
+ * React's state, so that an answer draws only the parts that follow it with `usePartOf`.
+ */
+export const useFilling = (form, start) => {
+  const [store] = useState(() => createStore(start));
+  return useMemo(() => withView(store, viewOfFilling(form, start)), [store, form, start]);
+};
+
+/** What `pick` takes from the view, or all of it. `pick` must not make a new object. */
+export const usePartOf = (filling, pick = (view) => view) =>
+  useSyncExternalStore(filling.subscribe, () => pick(filling.current()));
