@@ -39,6 +39,7 @@ export const createThread = (moduleUrl, options) => {
 
   const call = (inputs, { transferList, onNews } = {}) =>
     new Promise((resolve, reject) => {
+      if (isClosing) throw new Error(`The thread of ${moduleUrl} is closed`);
       if (!worker) start();
       lastId += 1;
       worker.postMessage({ id: lastId, inputs }, transferList);
@@ -48,8 +49,8 @@ export const createThread = (moduleUrl, options) => {
 
   // Asked to end, not terminated: native code that is cut short can crash the process.
   const close = async () => {
-    if (!worker) return;
     isClosing = true;
+    if (!worker) return;
     worker.ref();
     worker.postMessage({ isLast: true });
     await new Promise((resolve) => {
