@@ -66,4 +66,5 @@ test('replies carry security headers, which admit Google only with a maps key', 
   const config = await person.send('GET', '/config');
   assert.equal(config.body.googleMapsApiKey, 'test-key');
   assert.match(config.headers['content-security-policy'], /script-src [^;]*googleapis\.com/);
+  assert.match(config.headers['content-security-policy'], /style-src [^;.]*;.*font-src [^;.]*;/);
 });

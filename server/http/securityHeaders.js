@@ -19,15 +19,14 @@ const OWN_SOURCES = {
   'form-action': [SELF],
 };
 
-// What the Maps JavaScript API's content security policy guide asks for.
+// What the Maps JavaScript API's content security policy guide asks for, less Google Fonts, which
+// is another hosted service. The map's controls fall back on the device's fonts.
 const GOOGLE = ['googleapis', 'gstatic', 'google', 'ggpht', 'googleusercontent'].map(
   (domain) => `https://*.${domain}.com`,
 );
 const MAP_SOURCES = {
   'script-src': [...GOOGLE, "'unsafe-eval'", 'blob:'],
-  'style-src': ['https://fonts.googleapis.com'],
   'img-src': GOOGLE,
-  'font-src': ['https://fonts.gstatic.com'],
   'connect-src': GOOGLE,
   'worker-src': ['blob:'],
   'frame-src': ['https://*.google.com'],
