@@ -15,6 +15,8 @@ const openTasks = async (app, server) => {
   await app.see('nothing is kept');
   await app.open(`projects/${server.projectId}/activities`);
   await app.see(TASK);
+  // The task may be the device's copy. A read still under way would be the first thing to fail.
+  await app.page?.waitForLoadState('networkidle');
 };
 
 journey(
