@@ -9,6 +9,15 @@ export class ApiError extends Error {
     this.details = details;
   }
 
+  /** Plain data, which keeps its properties on the way to another thread as an error would not. */
+  pack() {
+    return [this.status, this.code, this.message, this.details];
+  }
+
+  static unpack(packed) {
+    return new ApiError(...packed);
+  }
+
   toJSON() {
     return { code: this.code, message: this.message, ...this.details };
   }

@@ -1,30 +1,35 @@
 import { parentPort, Worker } from 'node:worker_threads';
+import { ApiError } from './errors.js';
+
+// Room for a few calls' garbage. Unlimited, each thread would take 48 MB for it.
+const resourceLimits = { maxYoungGenerationSizeMb: 12 };
 
 /**
  * Runs a module that uses `answerCalls` in a thread, from `start()` or the first `call` until
  * `close()`. A call's `inputs` are copied, but for the buffers in its `transferList`, and its
  * `onNews` hears what the work says before its result. A thread that dies fails its calls, and the
- * next call starts another. `options` are those of Node's Worker.
+ * next call starts another. The module finds `workerData` as in any Worker.
  */
-export const createThread = (moduleUrl, options) => {
+export const createThread = (moduleUrl, workerData) => {
   // A Map's outgrown tables would keep finished calls, and their results, until a full collection.
   const calls = [];
   let lastId = 0;
   let isClosing = false;
   let worker;
 
-  const settle = ({ id, news, result, error, code }) => {
+  const settle = ({ id, news, result, refusal, error, code }) => {
     const index = calls.findIndex((call) => call.id === id);
     const { resolve, reject, onNews } = calls[index];
     if (news) return onNews(news);
     calls.splice(index, 1);
     if (calls.length === 0 && !isClosing) worker.unref();
+    if (refusal) return reject(ApiError.unpack(refusal));
     return error ? reject(Object.assign(error, { code })) : resolve(result);
   };
 
   const start = () => {
     let fault = new Error(`The thread of ${moduleUrl} has ended`);
-    worker = new Worker(moduleUrl, options)
+    worker = new Worker(moduleUrl, { workerData, resourceLimits })
       .on('message', settle)
       .on('error', (error) => {
         fault = error;
@@ -61,17 +66,35 @@ export const createThread = (moduleUrl, options) => {
   return { start, call, close, isBusy: () => calls.length > 0 };
 };
 
-/**
- * The thread's side, which calls `work(...inputs, sendNews)`. A copied error would lose its `code`,
- * so that travels beside it.
- */
+/** Shares calls among `count` such threads. Each starts only when a call finds the last one busy. */
+export const createThreads = (count, moduleUrl, workerData) => {
+  const threads = Array.from({ length: count }, () => createThread(moduleUrl, workerData));
+  let turn = 0;
+  return {
+    start: threads[0].start,
+    call: (inputs, options) => {
+      if (threads[turn].isBusy()) turn = (turn + 1) % count;
+      return threads[turn].call(inputs, options);
+    },
+    close: () => Promise.all(threads.map((thread) => thread.close())),
+  };
+};
+
+/** A copied error would lose its `code`, so that travels beside it. */
+const packFailure = (failure) => {
+  if (failure instanceof ApiError) return { refusal: failure.pack() };
+  const { message, stack, code } = failure;
+  return { error: Object.assign(new Error(message), { stack }), code };
+};
+
+/** The thread's side, which calls `work(...inputs, sendNews)`. */
 export const answerCalls = (work) =>
   parentPort.on('message', async ({ id, inputs, isLast }) => {
     const sendNews = (news) => parentPort.postMessage({ id, news });
     try {
       if (isLast) parentPort.close();
       else parentPort.postMessage({ id, result: await work(...inputs, sendNews) });
-    } catch ({ message, stack, code }) {
-      parentPort.postMessage({ id, error: Object.assign(new Error(message), { stack }), code });
+    } catch (failure) {
+      parentPort.postMessage({ id, ...packFailure(failure) });
     }
   });

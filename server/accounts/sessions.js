@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
-import { announce } from '../db/commits.js';
+import { announce } from '../db/transactions.js';
 import { compiledForLists, findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { ApiError } from '../errors.js';
 import { describeUser } from './users.js';

@@ -1,85 +1,40 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { inOneTransaction, withoutTransaction, workOf } from './transactions.js';
 
 const MAX_GATHER_MS = 8;
-const SHARE_EXPECTED_BACK = 0.8;
-
-const announcements = new WeakMap();
-
-/** Has `store.events` emit this once the write is committed, and never if it is rolled back. */
-export const announce = (trx, name, payload) => announcements.get(trx).push([name, payload]);
-
-const attempt = async (trx, work) => {
-  const announced = [];
-  announcements.set(trx, announced);
-  return { value: await work(trx), announced };
-};
-
-/** Runs one of several writes that share a transaction, so that its failure undoes only itself. */
-const attemptApart = async (trx, work) => {
-  await sql`savepoint one_write`.execute(trx);
-  const outcome = await attempt(trx, work).catch(async (error) => {
-    // If this fails too, the transaction is gone, and the first error says why.
-    await sql`rollback to one_write`.execute(trx).catch(() => Promise.reject(error));
-    return { error };
-  });
-  await sql`release one_write`.execute(trx);
-  return outcome;
-};
-
-const inOneTransaction =
-  ({ writer, excludeOtherWriters }) =>
-  (jobs) =>
-    writer.transaction().execute(async (trx) => {
-      if (jobs.some((job) => job.exclusive)) await excludeOtherWriters(trx);
-      if (jobs.length === 1) return [await attempt(trx, jobs[0].work)];
-      const outcomes = [];
-      for (const { work } of jobs) outcomes.push(await attemptApart(trx, work));
-      return outcomes;
-    });
-
-/** Each statement commits itself, which saves the round trips of `begin` and `commit`. */
-const withoutTransaction =
-  ({ writer }) =>
-  (jobs) =>
-    Promise.all(jobs.map(async ({ work }) => ({ value: await work(writer), announced: [] })));
 
 /** A line of writes. Those that arrive while a commit is under way share the next. */
 const createLine = (runTogether, events) => {
   let waiting = [];
   let draining = null;
   let arrivals = 0;
-  let expected = 0;
 
-  /**
-   * A commit costs much the same whatever it holds, so it waits while writes keep arriving. After
-   * a crowded commit it also waits through a lull, since those clients are about to write again.
-   */
+  /** A commit costs much the same whatever it holds, so it waits while writes keep arriving. */
   const letWritesArrive = async () => {
     const deadline = performance.now() + MAX_GATHER_MS;
     let seen;
     do {
       seen = arrivals;
       await nextTurn();
-    } while ((arrivals > seen || arrivals < expected) && performance.now() < deadline);
-    expected = Math.floor(arrivals * SHARE_EXPECTED_BACK);
-    arrivals = 0;
+    } while (arrivals > seen && performance.now() < deadline);
   };
 
   const drain = async () => {
-    do {
-      await letWritesArrive();
+    await letWritesArrive();
+    while (waiting.length > 0) {
       const jobs = waiting;
       waiting = [];
       const outcomes = await runTogether(jobs).catch((error) => jobs.map(() => ({ error })));
       jobs.forEach(({ resolve }, index) => resolve(outcomes[index]));
-    } while (waiting.length > 0);
+      // Gathered items leave at once, so that they are stored while these replies go out.
+      if (waiting.some((job) => job.exclusive)) await letWritesArrive();
+    }
     draining = null;
   };
 
-  const enqueue = async (work, exclusive) => {
+  const enqueue = async (job) => {
     const { value, error, announced } = await new Promise((resolve) => {
-      waiting.push({ work, exclusive, resolve });
+      waiting.push({ ...job, resolve });
       draining ??= drain();
     });
     if (error) throw error;
@@ -94,19 +49,19 @@ const createLine = (runTogether, events) => {
   return { enqueue, countArrival, idle: () => draining };
 };
 
-const gatherIn = (line, work) => {
+const gatherIn = (line, moduleUrl) => {
   let open = null;
   const start = () => {
     const group = { items: [] };
     const seal = () => {
       if (open === group) open = null;
     };
-    group.results = line
-      .enqueue((trx) => {
-        seal();
-        return work(trx, group.items);
-      }, false)
-      .finally(seal);
+    const takeOrder = () => {
+      seal();
+      return { moduleUrl, items: group.items };
+    };
+    const work = (trx) => workOf(takeOrder())(trx);
+    group.results = line.enqueue({ work, takeOrder }).finally(seal);
     return group;
   };
   return async (item) => {
@@ -119,7 +74,13 @@ const gatherIn = (line, work) => {
 
 /** The two ways to write. Each resolves only once its commit is on disk. */
 export const createCommits = (connection, events) => {
-  const common = createLine(inOneTransaction(connection), events);
+  const common = createLine(
+    (jobs) =>
+      connection.carryOut && !jobs.some((job) => job.exclusive)
+        ? connection.carryOut(jobs.map((job) => job.takeOrder()))
+        : inOneTransaction(connection)(jobs),
+    events,
+  );
   const lines = new Set([common]);
   return {
     /**
@@ -128,19 +89,20 @@ export const createCommits = (connection, events) => {
      */
     write: (work) => {
       common.countArrival();
-      return common.enqueue(work, true);
+      return common.enqueue({ work, exclusive: true });
     },
 
     /**
-     * Turns `work(trx, items) → results` into a write of one item, gathering those that arrive
-     * together. Other writes may run meanwhile, so `work` must rely on constraints alone. Work that
+     * Turns a module's default export, `(trx, items) → results`, into a write of one item, gathering
+     * those that arrive together. It may run in another thread, so items, results and announcements
+     * are plain data. Other writes may run meanwhile, so it must rely on constraints alone. Work that
      * announces nothing and does no harm if half done may say that it need not be `atomic`.
      */
-    gather: (work, { atomic = true } = {}) => {
+    gather: (moduleUrl, { atomic = true } = {}) => {
       const run = (atomic ? inOneTransaction : withoutTransaction)(connection);
       const line = connection.writesInParallel ? createLine(run, events) : common;
       lines.add(line);
-      return gatherIn(line, work);
+      return gatherIn(line, moduleUrl.href);
     },
 
     idle: () => Promise.all([...lines].map((line) => line.idle())),

@@ -1,18 +1,12 @@
 import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
-import { LruMap } from 'toad-cache';
+import { createThread } from '../threads.js';
 import { digestHere } from './digests.js';
+import { connectToWrite, kyselyOn } from './sqliteConnections.js';
 import { openScanner } from './sqliteScanner.js';
-import { bindable, rowMakerFor } from './sqliteValues.js';
+import { carryOut } from './transactions.js';
 
-const KEPT_STATEMENTS = 500;
-
-const adapt = (statement) => {
-  if (!statement.reader) return { run: (values) => statement.run(bindable(values)) };
-  const toRow = rowMakerFor(statement.raw().columns());
-  return { reader: true, all: (values) => statement.all(bindable(values)).map(toRow) };
-};
+const CROWD = 4;
 
 /** SQLite goes on committing to a file that was deleted or replaced, where nobody will find it. */
 const guardFiles = (file) => {
@@ -25,61 +19,45 @@ const guardFiles = (file) => {
   };
 };
 
-/** The connection as Kysely uses it, with each statement compiled once. */
-const forKysely = (connection, beforeTransaction) => {
-  const statements = new LruMap(KEPT_STATEMENTS);
+/**
+ * Carries out orders in a thread of their own, so that requests are read and answered while a
+ * commit waits for the disk. A server that has never had a crowd of them spares itself the thread.
+ */
+const openOrderWriter = (file, writer, guard) => {
+  const thread = createThread(new URL('./sqliteWriterThread.js', import.meta.url), file);
+  let hasHadCrowd = false;
   return {
-    get inTransaction() {
-      return connection.inTransaction;
+    carryOut: async (orders) => {
+      hasHadCrowd ||= orders.flatMap(({ items }) => items).length >= CROWD;
+      if (!hasHadCrowd) return carryOut(writer, orders);
+      guard();
+      return thread.call([orders]);
     },
-    close: () => connection.close(),
-    prepare: (sql) => {
-      if (sql === 'begin') beforeTransaction?.();
-      let statement = statements.get(sql);
-      if (!statement) {
-        // A plain "begin" fails, without waiting, if another process writes before it does.
-        statement = adapt(connection.prepare(sql === 'begin' ? 'begin immediate' : sql));
-        statements.set(sql, statement);
-      }
-      return statement;
-    },
+    close: thread.close,
   };
-};
-
-const kyselyOn = (connection, beforeTransaction) => {
-  const dialect = new SqliteDialect({ database: forKysely(connection, beforeTransaction) });
-  // SQLite can roll back a half-made migration, though Kysely assumes that it cannot.
-  dialect.createAdapter = () =>
-    Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
-  return new Kysely({ dialect });
 };
 
 /** Opens the embedded database. Readers have their own connection, and see only what is committed. */
 export const openSqlite = (file) => {
-  const writing = new Database(file);
-  writing.pragma('journal_mode = WAL');
-  writing.pragma('synchronous = FULL');
-  writing.pragma('fullfsync = ON');
-  writing.pragma('foreign_keys = ON');
-  // Each statement keeps the pages that it changes in case it fails, and need not put them on disk.
-  writing.pragma('temp_store = MEMORY');
-  // Most commits rewrite the same few pages, so a longer log has fewer to copy back per commit.
-  writing.pragma('wal_autocheckpoint = 10000');
-  // The first read makes the log file.
-  writing.pragma('schema_version');
+  const writing = connectToWrite(file);
+  const guard = guardFiles(file);
+  const writer = kyselyOn(writing, guard);
   const reading = writing.memory ? writing : new Database(file, { readonly: true });
   // Every commit empties the reader's cache, so a large one would only hold memory.
   reading.pragma('cache_size = -4000');
   const reader = kyselyOn(reading);
+  // Other threads cannot reach a database in memory.
   const scanning = writing.memory ? undefined : openScanner(file);
+  const ordering = writing.memory ? undefined : openOrderWriter(file, writer, guard);
   return {
     reader,
     scanner: scanning?.db ?? reader,
     digest: scanning?.digest ?? digestHere(reader),
-    writer: kyselyOn(writing, guardFiles(file)),
+    writer,
+    carryOut: ordering?.carryOut,
     excludeOtherWriters: () => {},
     close: async () => {
-      await scanning?.close();
+      await Promise.all([scanning?.close(), ordering?.close()]);
       reading.close();
       writing.close();
     },

@@ -1,27 +1,40 @@
-import multipart from '@fastify/multipart';
-import { malformed, tooLarge } from '../errors.js';
+import { finished } from 'node:stream/promises';
+import { malformed } from '../errors.js';
+import { fileIn, fileTooLarge, noFile } from './multipart.js';
 
-/** Lets these routes take files. Its hooks would slow every other route. */
-export const acceptFiles = (routes) => routes.register(multipart);
+const MULTIPART = 'multipart/form-data';
+// Room for the boundaries, the part's headers and any small fields that a client adds.
+const ENVELOPE_BYTES = 100_000;
+
+/** Lets these routes take files. The body stays unread until the caller has been authorised. */
+export const acceptFiles = (routes) =>
+  routes.addContentTypeParser(MULTIPART, (request, payload, done) => done(null));
 
 /** What a route that takes a file puts in its schema. */
 export const takesFile = {
-  consumes: ['multipart/form-data'],
+  consumes: [MULTIPART],
   description: 'The body is multipart, with the file in a part named `file`.',
 };
 
+/** Reads a multipart body without parsing it, in the form that `fileIn` takes. */
+export const receiveUpload = ({ raw, headers }, maxBytes) =>
+  new Promise((resolve, reject) => {
+    const contentType = headers['content-type'];
+    if (!contentType?.toLowerCase().startsWith(MULTIPART)) throw noFile();
+    const chunks = [];
+    let room = maxBytes + ENVELOPE_BYTES;
+    // The excess is read and dropped, since many clients see no reply until they have sent it all.
+    raw.on('data', (chunk) => {
+      room -= chunk.length;
+      if (room >= 0) chunks.push(chunk);
+      else if (chunks.splice(0).length > 0) reject(fileTooLarge(maxBytes));
+    });
+    finished(raw).then(
+      () => resolve({ contentType, chunks, maxBytes }),
+      () => reject(malformed('The upload was cut short')),
+    );
+  });
+
 /** The one file in a multipart request, as `{ bytes, filename }`. */
-export const readUploadedFile = async (request, maxBytes) => {
-  const missing = () => malformed('Send the file as multipart/form-data, in a part named "file"');
-  if (!request.isMultipart()) throw missing();
-  try {
-    const limits = { fileSize: maxBytes, files: 1, fields: 10 };
-    // The file is wanted whole, so its streams need not pause and resume at every chunk.
-    const part = await request.file({ limits, highWaterMark: maxBytes, fileHwm: maxBytes });
-    if (part) return { bytes: await part.toBuffer(), filename: part.filename };
-  } catch (error) {
-    if (error.code !== 'FST_REQ_FILE_TOO_LARGE') throw malformed(`Bad upload: ${error.message}`);
-    throw tooLarge(`A file can have at most ${maxBytes.toLocaleString('en')} bytes`);
-  }
-  throw missing();
-};
+export const readUploadedFile = async (request, maxBytes) =>
+  fileIn(await receiveUpload(request, maxBytes));

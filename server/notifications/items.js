@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { todayOf } from '../../domain/calendar.js';
 import { fillTemplate } from '../../domain/notifications/templates.js';
 import wording from '../../domain/notifications/wording.js';
-import { announce } from '../db/commits.js';
+import { announce } from '../db/transactions.js';
 import { insertingNew, now } from '../db/rows.js';
 
 const LINKS = {

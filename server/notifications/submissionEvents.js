@@ -1,7 +1,7 @@
 import { recipientsOf } from '../../domain/notifications/recipients.js';
 import { activeRules } from '../../domain/notifications/rules.js';
 import { can } from '../../domain/roles.js';
-import { announce } from '../db/commits.js';
+import { announce } from '../db/transactions.js';
 import { compiledOnce } from '../db/compiled.js';
 import { distinct } from '../db/rows.js';
 import { readAudiences } from './audience.js';

@@ -5,7 +5,7 @@ import { insertingNew } from '../db/rows.js';
 import { ApiError, hasProblems } from '../errors.js';
 import { idOfUpload } from '../uploads/queries.js';
 
-/** Validates answers against their version: `{ answers, photoUrls, columns }`, or `{ refusal }`. */
+/** Validates answers against their version: `{ photoUrls, columns }`, or `{ refusal }`. */
 export const examineAnswers = (version, given, capturedAt) => {
   const { answers, problems } = validateAnswers(version, given, { capturedAt });
   if (Object.keys(problems).length > 0) {
@@ -21,13 +21,14 @@ export const examineAnswers = (version, given, capturedAt) => {
     photoUrls: JSON.stringify(photoUrls),
     answers: JSON.stringify(answers),
   };
-  return { answers, photoUrls, columns };
+  return { photoUrls, columns };
 };
 
 /** The refusal for photos that are not the author's own uploads, if there are any. */
-export const refuseStrangePhotos = ({ answers, photoUrls }, userId, uploaders) => {
-  const urls = photoUrls.filter((url) => uploaders.get(url) !== userId);
+export const refuseStrangePhotos = ({ answers: json, submittedBy }, photoUrls, uploaders) => {
+  const urls = photoUrls.filter((url) => uploaders.get(url) !== submittedBy);
   if (urls.length === 0) return undefined;
+  const answers = JSON.parse(json);
   const message = 'A photo has not been uploaded by you. Upload it again.';
   const holdsOne = (key) =>
     Array.isArray(answers[key]) && urls.some((url) => answers[key].includes(url));

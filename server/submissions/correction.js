@@ -9,23 +9,23 @@ import { AWAITING_REVIEW } from './review.js';
 export const correctSubmission = async (trx, userId, id, version, given) => {
   const stored = await findRow(trx, 'submissions', id);
   if (stored.submittedBy !== userId) throw forbidden();
-  const content = examineAnswers(version, given, stored.capturedAt);
+  const { columns, photoUrls, refusal } = examineAnswers(version, given, stored.capturedAt);
   if (stored.status !== 'rejected') {
-    if (stored.revision > 0 && content.columns?.answers === stored.answers) return;
+    if (stored.revision > 0 && columns?.answers === stored.answers) return;
     throw conflict('not_rejected', 'Only a rejected submission can be corrected');
   }
-  const refusal =
-    content.refusal ??
-    refuseStrangePhotos(content, userId, await findUploaders(trx, content.photoUrls));
   if (refusal) throw refusal;
+  const uploaders = await findUploaders(trx, photoUrls);
+  const strangePhotos = refuseStrangePhotos({ ...stored, ...columns }, photoUrls, uploaders);
+  if (strangePhotos) throw strangePhotos;
 
   const { answers, rejectReason, reviewedBy, reviewedAt } = stored;
   const earlier = { answers, rejectReason, reviewedBy, reviewedAt, replacedAt: now() };
   await insertRows(trx, 'earlierAnswers', [
     { submissionId: id, position: stored.revision, ...earlier },
   ]);
-  const changes = { ...content.columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
+  const changes = { ...columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
   await updateRow(trx, 'submissions', id, changes);
-  await claimPhotos(trx, [{ id, photoUrls: content.photoUrls }]);
+  await claimPhotos(trx, [{ id, photoUrls }]);
   await tellOfSubmissions(trx, [{ ...stored, ...changes }]);
 };

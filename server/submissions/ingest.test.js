@@ -13,7 +13,11 @@ import {
   uploadPhoto,
 } from '../../tests/support/serverSeed.js';
 import { idsOf, readAll, refused, serverForFile } from '../../tests/support/serverTest.js';
+import { openStore } from '../db/store.js';
+import { createVersionCache } from '../forms/versions.js';
+import { readSettings } from '../settings.js';
 import { isWrongClock } from './clock.js';
+import { createIngest } from './ingest.js';
 
 const server = await serverForFile();
 const team = await seedTeam(server);
@@ -74,6 +78,32 @@ test('copies that arrive together make one row, and other content under its id i
   await refused(post({ ...record, answers: { village: 'Elsewhere' } }), 409, 'id_taken');
   await refused(post(record, officer), 409, 'id_taken');
   assert.deepEqual(await storedIds(form), [record.id]);
+});
+
+test('records that arrive in a crowd are each judged as they would be alone', async (t) => {
+  const store = await openStore(readSettings(server.env));
+  t.after(store.close);
+  const ingest = createIngest(store, createVersionCache(store.db));
+  const form = await publishForm(team);
+  const first = recordFor(form, { village: 'Kibera', photos: [await uploadPhoto(field)] });
+  const records = [
+    first,
+    first,
+    { ...first, answers: { village: 'Elsewhere' } },
+    recordFor(form, { households: 150 }),
+    recordFor(form, { village: 'Kibera', photos: [await uploadPhoto(officer)] }),
+    recordFor(await publishForm(await seedProject(server))),
+  ];
+  const outcomes = (await Promise.all(records.map((record) => ingest(field.id, [record])))).flat();
+  assert.deepEqual(
+    outcomes.map(({ status, refusal }) => status ?? refusal.status),
+    [201, 200, 409, 422, 422, 403],
+  );
+  for (let index = 2; index < records.length; index += 1) {
+    const { body } = await post(records[index]);
+    assert.equal(JSON.stringify(outcomes[index].refusal), JSON.stringify(body.error));
+  }
+  assert.deepEqual(await storedIds(form), [first.id]);
 });
 
 test('a record keeps a task of its own project, and loses nothing but any other', async () => {

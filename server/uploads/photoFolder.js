@@ -23,7 +23,7 @@ export const photoIdOf = (userId, bytes) =>
 /** Photos are spread over 256 folders, which keeps each quick to list and to back up. */
 export const photoPath = (photosDir, id) => join(photosDir, id.slice(0, 2), id);
 
-// A server saves photos in a thread of their own, so only the waits for the disk need Node's pool.
+// A server saves photos in threads of their own, so only the waits for the disk need Node's pool.
 const flush = promisify(fsync);
 
 const withOpen = async (path, flags, work) => {

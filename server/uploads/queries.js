@@ -5,19 +5,6 @@ export const urlOfUpload = (id) => `/uploads/${id}`;
 
 export const idOfUpload = (url) => /^\/uploads\/([0-9a-f]{64})$/.exec(url)?.[1];
 
-const upsertUploads = compiledForLists((trx, uploads) =>
-  trx
-    .insertInto('uploads')
-    .values(uploads)
-    .onConflict((clash) => clash.column('id').doUpdateSet({ uploadedAt: uploads[0].uploadedAt })),
-);
-
-/** Records uploads whose files are on disk. Sending one again renews its date. */
-export const recordUploads = async (trx, uploads) => {
-  await upsertUploads(trx, [...new Map(uploads.map((upload) => [upload.id, upload])).values()]);
-  return uploads;
-};
-
 const findUploads = compiledForLists((db, ids) =>
   db.selectFrom('uploads').select(['id', 'userId']).where('id', 'in', ids),
 );

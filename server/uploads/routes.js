@@ -2,19 +2,23 @@ import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { signedIn } from '../access/permissions.js';
 import { findRow, now } from '../db/rows.js';
-import { breaksRule, forbidden, notFound } from '../errors.js';
-import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
+import { forbidden, notFound } from '../errors.js';
+import { acceptFiles, receiveUpload, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
-import { createThread } from '../threads.js';
-import { imageTypeOf } from './imageType.js';
+import { createThreads } from '../threads.js';
 import { photoPath } from './photoFolder.js';
-import { maySeeUpload, recordUploads, urlOfUpload } from './queries.js';
+import { maySeeUpload, urlOfUpload } from './queries.js';
+
+// A single one would be the slowest step when many phones send at once.
+const SAVING_THREADS = 2;
 
 export default async (app) => {
-  await acceptFiles(app);
+  acceptFiles(app);
   const { db, settings } = app;
-  const recordUpload = app.store.gather(recordUploads, { atomic: false });
-  const saver = createThread(new URL('./savingThread.js', import.meta.url));
+  const recordUpload = app.store.gather(new URL('./recording.js', import.meta.url), {
+    atomic: false,
+  });
+  const saver = createThreads(SAVING_THREADS, new URL('./savingThread.js', import.meta.url));
   app.addHook('onClose', saver.close);
 
   app.post('/uploads', {
@@ -26,14 +30,14 @@ export default async (app) => {
     },
     handler: async (request, reply) => {
       const { userId } = request;
-      const { bytes } = await readUploadedFile(request, MAX_PHOTO_BYTES);
-      const contentType = imageTypeOf(bytes);
-      if (!contentType) {
-        throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
-      }
-      // Handed over, not copied, which halves the garbage here. A small buffer shares its memory.
-      const transferList = bytes.length < Buffer.poolSize ? [] : [bytes.buffer];
-      const id = await saver.call([settings.photosDir, userId, bytes], { transferList });
+      const upload = await receiveUpload(request, MAX_PHOTO_BYTES);
+      // Handed over, so that they are the other thread's garbage. A pooled chunk has to be copied.
+      const transferList = upload.chunks
+        .filter((chunk) => chunk.length === chunk.buffer.byteLength)
+        .map((chunk) => chunk.buffer);
+      const { id, contentType } = await saver.call([settings.photosDir, userId, upload], {
+        transferList,
+      });
       await recordUpload({ id, userId, contentType, uploadedAt: now() });
       reply.code(201);
       return { url: urlOfUpload(id) };

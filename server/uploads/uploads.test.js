@@ -46,15 +46,14 @@ test('what is not one whole image within the limit is refused, and leaves no fil
   ]) {
     await refused(field.sendFile('/uploads', bytes), 422, 'not_an_image');
   }
-  const { message } = await refused(
-    field.sendFile('/uploads', makeJpeg(1_000_001)),
-    413,
-    'too_large',
-  );
-  assert.match(message, /1,000,000/);
+  for (const bytes of [makeJpeg(1_000_001), Buffer.alloc(20_000_000)]) {
+    const { message } = await refused(field.sendFile('/uploads', bytes), 413, 'too_large');
+    assert.match(message, /1,000,000/);
+  }
   await refused(field.send('POST', '/uploads', { file: 'a.jpg' }), 400, 'malformed');
   const { body, headers } = fileForm(jpeg);
   await refused(field.send('POST', '/uploads', body.subarray(0, 300), headers), 400, 'malformed');
+  await refused(field.send('POST', '/uploads', undefined, headers), 400, 'malformed');
   assert.deepEqual(storedFiles(), before);
 });
 

@@ -44,7 +44,7 @@ const run = (job, input) =>
   });
 
 export default async (app) => {
-  await acceptFiles(app);
+  acceptFiles(app);
   app.post('/forms/import/languages', {
     config: importer,
     schema: {

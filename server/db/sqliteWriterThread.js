@@ -1,0 +1,8 @@
+import { workerData as file } from 'node:worker_threads';
+import { answerCalls } from '../threads.js';
+import { connectToWrite, kyselyOn } from './sqliteConnections.js';
+import { carryOut } from './transactions.js';
+
+const writer = kyselyOn(connectToWrite(file, { fileMustExist: true }));
+
+answerCalls((orders) => carryOut(writer, orders));

@@ -1,0 +1,19 @@
+import { insertRows, now } from '../../server/db/rows.js';
+import { openStore } from '../../server/db/store.js';
+import { readSettings } from '../../server/settings.js';
+import { createStorage } from './server.js';
+import { idsOf } from './serverTest.js';
+
+/** The database layer alone, on empty storage that lasts as long as one test. */
+export const storeFor = async (t) => {
+  const storage = await createStorage();
+  const store = await openStore(readSettings(storage.env));
+  t.after(() => store.close().then(storage.remove));
+  return { ...store, dataDir: storage.env.DATA_DIR };
+};
+
+export const addUser = (trx, id, name = id) =>
+  insertRows(trx, 'users', [{ id, name, email: id, createdAt: now() }]);
+
+export const usersIn = async ({ db }) =>
+  idsOf(await db.selectFrom('users').select('id').orderBy('id').execute());
