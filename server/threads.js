@@ -1,4 +1,4 @@
-import { parentPort, Worker } from 'node:worker_threads';
+import { isMainThread, parentPort, Worker } from 'node:worker_threads';
 import { ApiError } from './errors.js';
 
 // Room for a few calls' garbage. Unlimited, each thread would take 48 MB for it.
@@ -79,6 +79,17 @@ export const createThreads = (count, moduleUrl, workerData) => {
     close: () => Promise.all(threads.map((thread) => thread.close())),
   };
 };
+
+/** Node remembers a failed import, so a thread that suffers one ends, and the next starts afresh. */
+export const importOrEndThread = (moduleUrl) =>
+  import(moduleUrl).catch((error) => {
+    if (isMainThread) throw error;
+    return new Promise(() => {
+      queueMicrotask(() => {
+        throw error;
+      });
+    });
+  });
 
 /** A copied error would lose its `code`, so that travels beside it. */
 const packFailure = (failure) => {

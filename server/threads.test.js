@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+import { folderForTest } from '../tests/support/operator.js';
 import { createThread } from './threads.js';
 
 const SOURCE = `
-  import { answerCalls } from '${new URL('./threads.js', import.meta.url)}';
-  answerCalls((value) => (value === 'crash' ? process.exit() : value * 2));
+  import { answerCalls, importOrEndThread } from '${new URL('./threads.js', import.meta.url)}';
+  answerCalls(async (value, moduleUrl) => {
+    if (typeof moduleUrl === 'string') await importOrEndThread(moduleUrl);
+    return value === 'crash' ? process.exit() : value * 2;
+  });
 `;
 const DOUBLER = new URL(`data:text/javascript,${encodeURIComponent(SOURCE)}`);
 
@@ -15,6 +22,16 @@ test('a thread that dies fails its calls, and the next call starts another', asy
   const calls = [thread.call(['crash']), thread.call([3])];
   await Promise.all(calls.map((call) => assert.rejects(call, /has ended/)));
   assert.equal(await thread.call([4]), 8);
+});
+
+test('a module that could not be loaded once is loaded the next time', async (t) => {
+  const thread = createThread(DOUBLER);
+  t.after(thread.close);
+  const file = join(await folderForTest(t), 'work.mjs');
+  await writeFile(file, 'throw new Error("not now")');
+  await assert.rejects(thread.call([1, pathToFileURL(file).href]), /not now/);
+  await writeFile(file, '');
+  assert.equal(await thread.call([1, pathToFileURL(file).href]), 2);
 });
 
 test('a closed thread never starts again, which would keep the process from ending', async () => {

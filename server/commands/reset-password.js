@@ -4,12 +4,14 @@ import { createResetLink } from '../passwords/resets.js';
 
 // Longer than a mailed link, since the operator has to pass it on.
 const VALID_HOURS = 24;
+// A busy server leaves SQLite's write lock free only for moments.
+const LOCK_WAIT_MS = 60_000;
 
 export const summary = "Print a link that sets a person's password";
 export const parameters = ['EMAIL'];
 
 export const run = async (settings, email) => {
-  const store = await openStore(settings);
+  const store = await openStore({ ...settings, lockWaitMs: LOCK_WAIT_MS });
   try {
     const user = await findPasswordAccount(store.db, email);
     if (!user) throw new Error(`Nobody signs in with a password as ${email}`);

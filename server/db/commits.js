@@ -98,7 +98,9 @@ export const createCommits = (connection, events) => {
      * are plain data. Other writes may run meanwhile, so it must rely on constraints alone. Work that
      * announces nothing and does no harm if half done may say that it need not be `atomic`.
      */
-    gather: (moduleUrl, { atomic = true } = {}) => {
+    gather: async (moduleUrl, { atomic = true } = {}) => {
+      // Loaded now, so that a failure stops the start instead of every write.
+      await import(moduleUrl);
       const run = (atomic ? inOneTransaction : withoutTransaction)(connection);
       const line = connection.writesInParallel ? createLine(run, events) : common;
       lines.add(line);

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LruMap } from 'toad-cache';
+import { importOrEndThread } from '../threads.js';
 
 // A digest is what a recipe makes of a query's rows, in whichever thread the database puts them.
 
@@ -15,7 +16,7 @@ export const recipeOf = (moduleUrl, given) => JSON.stringify({ moduleUrl, given 
 export const follow = async (recipe, rows) => {
   if (!recipes.get(recipe)) recipes.set(recipe, JSON.parse(recipe));
   const { moduleUrl, given } = recipes.get(recipe);
-  return (await import(moduleUrl)).default(rows, given);
+  return (await importOrEndThread(moduleUrl)).default(rows, given);
 };
 
 /** What a caller needs of the rows in order to ask for the next ones. */

@@ -24,7 +24,7 @@ const setUp = async (t) => {
   const store = await storeFor(t);
   const heard = [];
   store.events.on('added', (id) => heard.push(id));
-  const add = store.gather(ADDING);
+  const add = await store.gather(ADDING);
   return { store, heard, add, addAll: (ids) => Promise.all([...ids].map(add)) };
 };
 

@@ -7,6 +7,7 @@ import { openScanner } from './sqliteScanner.js';
 import { carryOut } from './transactions.js';
 
 const CROWD = 4;
+const LOCK_WAIT_MS = 5000;
 
 /** SQLite goes on committing to a file that was deleted or replaced, where nobody will find it. */
 const guardFiles = (file) => {
@@ -38,8 +39,8 @@ const openOrderWriter = (file, writer, guard) => {
 };
 
 /** Opens the embedded database. Readers have their own connection, and see only what is committed. */
-export const openSqlite = (file) => {
-  const writing = connectToWrite(file);
+export const openSqlite = (file, lockWaitMs = LOCK_WAIT_MS) => {
+  const writing = connectToWrite(file, { timeout: lockWaitMs });
   const guard = guardFiles(file);
   const writer = kyselyOn(writing, guard);
   const reading = writing.memory ? writing : new Database(file, { readonly: true });

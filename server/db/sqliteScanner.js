@@ -1,9 +1,12 @@
+import { statSync } from 'node:fs';
 import { DummyDriver, Kysely, SqliteDialect } from 'kysely';
 import { createThreads } from '../threads.js';
 import { bindable, rowMakerFor } from './sqliteValues.js';
 
 // One reads an export's next page while the other makes its lines. A third would mostly wait.
 const THREADS = 2;
+// A scan of less is so quick that it can wait for its thread to start.
+const LARGE_BYTES = 10_000_000;
 
 /**
  * A reader whose queries and digests run in other threads, since SQLite holds up the one that it
@@ -15,7 +18,7 @@ export const openScanner = (file) => {
     new URL('./sqliteScannerThread.js', import.meta.url),
     file,
   );
-  threads.start();
+  if (statSync(file).size > LARGE_BYTES) threads.start();
 
   const ask = ({ sql, parameters }, recipe, onNews) =>
     threads.call([sql, bindable(parameters), recipe], { onNews });

@@ -3,6 +3,9 @@ import { answerCalls } from '../threads.js';
 import { connectToWrite, kyselyOn } from './sqliteConnections.js';
 import { carryOut } from './transactions.js';
 
-const writer = kyselyOn(connectToWrite(file, { fileMustExist: true }));
+let writer;
 
-answerCalls((orders) => carryOut(writer, orders));
+answerCalls((orders) => {
+  writer ??= kyselyOn(connectToWrite(file, { fileMustExist: true }));
+  return carryOut(writer, orders);
+});

@@ -21,10 +21,10 @@ const migrate = async (db) => {
   if (error) throw error;
 };
 
-const connect = async ({ databaseUrl, sqliteFile }) =>
+const connect = async ({ databaseUrl, sqliteFile, lockWaitMs }) =>
   databaseUrl
     ? (await import('./postgres.js')).openPostgres(databaseUrl)
-    : (await import('./sqlite.js')).openSqlite(sqliteFile);
+    : (await import('./sqlite.js')).openSqlite(sqliteFile, lockWaitMs);
 
 /**
  * Opens and migrates the database. `db` reads, and `scanner` and `digest` make long reads while

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { importOrEndThread } from '../threads.js';
 
 const announcements = new WeakMap();
 
@@ -45,7 +46,7 @@ export const withoutTransaction =
 export const workOf =
   ({ moduleUrl, items }) =>
   async (trx) =>
-    (await import(moduleUrl)).default(trx, items);
+    (await importOrEndThread(moduleUrl)).default(trx, items);
 
 /** Carries out all of these orders, or none. */
 export const carryOut = (writer, orders) =>

@@ -5,6 +5,8 @@ import { fileIn, fileTooLarge, noFile } from './multipart.js';
 const MULTIPART = 'multipart/form-data';
 // Room for the boundaries, the part's headers and any small fields that a client adds.
 const ENVELOPE_BYTES = 100_000;
+// Handing chunks to a thread takes time by the square of their number.
+const MAX_CHUNKS = 1000;
 
 /** Lets these routes take files. The body stays unread until the caller has been authorised. */
 export const acceptFiles = (routes) =>
@@ -28,6 +30,7 @@ export const receiveUpload = ({ raw, headers }, maxBytes) =>
       room -= chunk.length;
       if (room >= 0) chunks.push(chunk);
       else if (chunks.splice(0).length > 0) reject(fileTooLarge(maxBytes));
+      if (chunks.length > MAX_CHUNKS) chunks.push(Buffer.concat(chunks.splice(0)));
     });
     finished(raw).then(
       () => resolve({ contentType, chunks, maxBytes }),

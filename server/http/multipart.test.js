@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { receiveUpload } from './files.js';
 import { fileIn } from './multipart.js';
 
 const contentType = 'Multipart/Form-Data; boundary="edge"';
@@ -26,6 +28,15 @@ test('the file comes out whole, wherever the network cuts the body', async () =>
     assert.equal(bytes.toString('latin1'), content);
   });
   await fc.assert(property, { seed: 5, numRuns: 500 });
+});
+
+test('a body that comes a byte at a time is kept in few chunks', async () => {
+  const content = 'abcdefg'.repeat(1000);
+  const body = `${part('name="file"; filename="a.jpg"', content)}${END}`;
+  const raw = Readable.from([...body].map((letter) => Buffer.from(letter)));
+  const upload = await receiveUpload({ raw, headers: { 'content-type': contentType } }, 10_000);
+  assert.ok(upload.chunks.length <= 1000);
+  assert.equal(String((await fileIn(upload)).bytes), content);
 });
 
 test('a file is taken whatever the encoding of its name', async () => {

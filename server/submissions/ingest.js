@@ -48,8 +48,8 @@ const unpacked = (outcome) =>
  * Makes `ingest(userId, records)`, which stores records in order and gives each one's outcome:
  * `{ status, row }` or `{ refusal }`. Calls that arrive together share their statements.
  */
-export const createIngest = ({ db, gather }, findVersion) => {
-  const store = gather(new URL('./storing.js', import.meta.url));
+export const createIngest = async ({ db, gather }, findVersion) => {
+  const store = await gather(new URL('./storing.js', import.meta.url));
   return async (userId, records) => {
     const examined = [];
     for (const record of records) examined.push(await examine(db, findVersion, userId, record));

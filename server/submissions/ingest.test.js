@@ -83,7 +83,7 @@ test('copies that arrive together make one row, and other content under its id i
 test('records that arrive in a crowd are each judged as they would be alone', async (t) => {
   const store = await openStore(readSettings(server.env));
   t.after(store.close);
-  const ingest = createIngest(store, createVersionCache(store.db));
+  const ingest = await createIngest(store, createVersionCache(store.db));
   const form = await publishForm(team);
   const first = recordFor(form, { village: 'Kibera', photos: [await uploadPhoto(field)] });
   const records = [

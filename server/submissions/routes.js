@@ -29,7 +29,7 @@ const aboutOne = (summary, more) => ({
 
 export default async (app) => {
   const findVersion = createVersionCache(app.db);
-  const ingest = createIngest(app.store, findVersion);
+  const ingest = await createIngest(app.store, findVersion);
   const checkRecord = app.validatorCompiler({ schema: newSubmission, httpPart: 'body' });
 
   app.post('/submissions', {

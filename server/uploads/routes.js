@@ -15,7 +15,7 @@ const SAVING_THREADS = 2;
 export default async (app) => {
   acceptFiles(app);
   const { db, settings } = app;
-  const recordUpload = app.store.gather(new URL('./recording.js', import.meta.url), {
+  const recordUpload = await app.store.gather(new URL('./recording.js', import.meta.url), {
     atomic: false,
   });
   const saver = createThreads(SAVING_THREADS, new URL('./savingThread.js', import.meta.url));
