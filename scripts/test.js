@@ -13,15 +13,15 @@ const files = filesUnder('domain', 'server', 'src', 'tests')
 const inJest = (file) => /^tests\/(journeys|phone)\/|\.phone\.test\.js$/.test(file);
 const inChromium = (file) => /^tests\/(journeys|browser)\//.test(file);
 
-const cores = availableParallelism();
 // These tests often wait for a server, so one more than there are cores keeps all cores busy.
-const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${cores + 1}`];
+const workers = availableParallelism() + 1;
+const NODE_TEST = ['--test', '--test-reporter=spec', `--test-concurrency=${workers}`];
 const CHROMIUM = ['--test-reporter=spec', 'tests/support/browser/runFiles.js'];
 const JEST = [
   // Each start of the app makes much short-lived garbage.
   '--max-semi-space-size=64',
   'node_modules/jest/bin/jest.js',
-  `--maxWorkers=${cores}`,
+  `--maxWorkers=${workers}`,
   '--runTestsByPath',
 ];
 

@@ -80,8 +80,7 @@ journey(
         });
         assert.match(focused, name);
       });
-    await app.signIn(team.officer);
-    await app.open(`projects/${team.project.id}/forms`);
+    await app.signIn(team.officer, `projects/${team.project.id}/forms`);
 
     await press('Review', { role: 'tab' });
     await app.see('Dunga');

@@ -8,8 +8,7 @@ const openMap = async (app, server, inPage = () => {}) => {
   await submit(team.admin, await publishForm(team), { village: 'Eldoret', place });
   await app.page.addInitScript(installGoogleMapsStandIn);
   await app.page.addInitScript(inPage);
-  await app.signIn(team.admin);
-  await app.open(`projects/${team.project.id}/map`);
+  await app.signIn(team.admin, `projects/${team.project.id}/map`);
 };
 
 const seeList = async (app) => {

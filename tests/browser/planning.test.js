@@ -26,8 +26,7 @@ journey(
       order: 9,
     };
     await team.admin.put(url, { revision: 1, nodes: [goal, outcome, output, second] });
-    await app.signIn(team.manager);
-    await app.open(url.slice(1));
+    await app.signIn(team.manager, url.slice(1));
     await app.see(second.narrative);
 
     const { page } = app;
@@ -88,8 +87,7 @@ journey(
     }
     await addTask(team, field, { dueDate: '2025-02-01', status: 'done' });
     await addTask(team, field, { dueDate: '2025-09-01' });
-    await app.signIn(officer);
-    await app.open(`projects/${project.id}/reports`);
+    await app.signIn(officer, `projects/${project.id}/reports`);
     await app.see('32, from 3 approved submissions');
     await app.see('Off track');
     await app.see('1 of 2 done · 1 overdue');
@@ -126,8 +124,7 @@ journey(
 journey('with no indicators, the export starts on a form', async ({ app, server }) => {
   const team = await seedProject(server);
   const form = await publishForm(team);
-  await app.signIn(team.admin);
-  await app.open(`projects/${team.project.id}/reports`);
+  await app.signIn(team.admin, `projects/${team.project.id}/reports`);
   await app.see('No indicators yet');
   await app.press('Export CSV');
   await app.see(`Submissions: ${form.name}`);

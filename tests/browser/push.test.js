@@ -8,8 +8,7 @@ journey(
   async ({ app, server }) => {
     const team = await seedTeam(server);
     const form = await publishForm(team);
-    await app.signIn(team.officer);
-    await app.open('inbox');
+    await app.signIn(team.officer, 'inbox');
 
     const page = await app.page.context().newPage();
     await page.addInitScript(() => {
@@ -37,8 +36,7 @@ const openInboxUndecided = async ({ app, server }, answer) => {
   const team = await seedTeam(server);
   const form = await publishForm(team);
   await app.answerPushPrompt(answer);
-  await app.signIn(team.officer);
-  await app.open('inbox');
+  await app.signIn(team.officer, 'inbox');
   await app.see('This device can alert you');
   return () => submit(team.field, form);
 };

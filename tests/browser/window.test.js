@@ -11,8 +11,7 @@ const pressBack = async ({ page }) => {
 
 journey('Back closes a sheet first, and asks before losing its text', async ({ app, server }) => {
   const { admin, project } = await seedProject(server);
-  await app.signIn(admin);
-  await app.open(`projects/${project.id}/forms`);
+  await app.signIn(admin, `projects/${project.id}/forms`);
   await app.press('Activities');
   await app.press('Add task');
   await app.type('Title', 'Visit the wells');
@@ -34,8 +33,7 @@ journey(
   'a double click leaves its sheet open, and a click beside it closes it',
   async ({ app, server }) => {
     const { admin, project } = await seedProject(server);
-    await app.signIn(admin);
-    await app.open(`projects/${project.id}/activities`);
+    await app.signIn(admin, `projects/${project.id}/activities`);
     await app.page.clock.setFixedTime(Date.now());
     await app.page.getByRole('button', { name: 'Add task' }).dblclick();
     assert.equal(await app.valueOf('Title'), '');

@@ -108,8 +108,7 @@ journey(
   'an admin sees which invitations were emailed',
   async ({ app, server, mailbox }) => {
     const { admin, org } = await seedProject(server);
-    await app.signIn(admin);
-    await app.open(`organisations/${org.id}/members`);
+    await app.signIn(admin, `organisations/${org.id}/members`);
     await app.press('Invite people');
     await app.type('Email addresses', 'one@example.org, unknown@example.org');
     await app.press('Invite');

@@ -155,8 +155,7 @@ journey(
     const old = await publishForm(team, { name: 'Last year' });
     await admin.post(`/forms/${old.id}/retire`);
 
-    await app.signIn(team.field);
-    await app.open(`projects/${project.id}/forms`);
+    await app.signIn(team.field, `projects/${project.id}/forms`);
     await app.see('Well visit');
     for (const hidden of ['Unfinished', 'Last year', 'New form', 'Review'])
       await app.notSee(hidden);

@@ -12,8 +12,7 @@ journey(
       await app.press('Save');
       await app.notSee('Narrative');
     };
-    await app.signIn(manager);
-    await app.open(`projects/${project.id}/logframe`);
+    await app.signIn(manager, `projects/${project.id}/logframe`);
     await app.see('No log frame yet');
     await app.press('Add goal');
     await app.press('Save');

@@ -5,8 +5,7 @@ import { seedTeam } from '../support/serverSeed.js';
 journey('check 4: indicator formula', async ({ app, server }) => {
   const team = await seedTeam(server);
   await seedLogframe(team);
-  await app.signIn(team.manager);
-  await app.open(`projects/${team.project.id}/logframe`);
+  await app.signIn(team.manager, `projects/${team.project.id}/logframe`);
 
   await app.press('Add indicator to Goal');
   await app.type('Name', 'Water points in use');

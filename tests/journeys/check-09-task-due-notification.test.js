@@ -13,8 +13,7 @@ journey(
     const inDays = (days) => addDays(todayOf(project), days);
     const pushed = async () => (await app.pushes()).map(({ body }) => body);
 
-    await app.signIn(manager);
-    await app.open(`projects/${project.id}/rules`);
+    await app.signIn(manager, `projects/${project.id}/rules`);
     await app.press('Add rule');
     await app.choose('Trigger', 'Task due');
     await app.type('Days before the due date', '2');
@@ -27,8 +26,7 @@ journey(
 
     await app.open('account');
     await app.press('Sign out');
-    await app.signIn(field);
-    await app.open('inbox');
+    await app.signIn(field, 'inbox');
     await app.see('No notifications yet');
 
     await addTask(team, field, { title: 'Next week', dueDate: inDays(3) });

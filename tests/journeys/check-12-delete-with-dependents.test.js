@@ -10,8 +10,7 @@ journey('check 12: delete with dependents', async ({ app, server }) => {
   const names = ['Wells repaired', 'Pumps replaced'];
   await saveIndicators(team, ...names.map((name) => indicatorOn(output, { name })));
   await addTask(team, team.field, { nodeId: output.id });
-  await app.signIn(manager);
-  await app.open(`projects/${project.id}/activities`);
+  await app.signIn(manager, `projects/${project.id}/activities`);
   await app.see(`Output 1.1 · ${output.narrative}`);
 
   await app.press('Log frame');

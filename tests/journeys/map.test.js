@@ -19,8 +19,7 @@ const openMap = async (app, server) => {
     decision: 'reject',
     reason: 'No',
   });
-  await app.signIn(team.officer);
-  await app.open(`projects/${team.project.id}/map`);
+  await app.signIn(team.officer, `projects/${team.project.id}/map`);
 };
 
 journey(

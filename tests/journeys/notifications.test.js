@@ -20,8 +20,7 @@ const lastPushIs = (app, wanted) =>
 journey('a rejection updates the open list, and its push leads to it', async ({ app, server }) => {
   const { officer, field, form, project } = await seed(server);
   const submission = await submit(field, form);
-  await app.signIn(field);
-  await app.open(`projects/${project.id}/mine`);
+  await app.signIn(field, `projects/${project.id}/mine`);
   await app.see('Submitted');
 
   await reject(officer, submission, 'Use <b>ink</b> &amp; paper');
@@ -41,8 +40,7 @@ journey(
   '200 records make one system notification and few requests',
   async ({ app, server }) => {
     const { officer, field, form } = await seed(server);
-    await app.signIn(officer);
-    await app.open('inbox');
+    await app.signIn(officer, 'inbox');
     await app.see('No notifications yet');
     await submit(field, form);
     await app.see('1 unread');
@@ -102,8 +100,7 @@ journey(
     const { officer, field, form } = team;
     await setRules(team, { trigger: 'submission_rejected', template: 'Rudia {form}: {reason}' });
     await app.deny('notifications');
-    await app.signIn(officer);
-    await app.open('account');
+    await app.signIn(officer, 'account');
     await app.press('Français');
     await app.see('Se déconnecter');
     await app.open('inbox');
@@ -121,8 +118,7 @@ journey(
 journey('live updates go on after the token expires', async ({ app, server }) => {
   const { officer, field, form } = await seed(server);
   await server.restart({ TOKEN_SECONDS: '2' });
-  await app.signIn(officer);
-  await app.open('inbox');
+  await app.signIn(officer, 'inbox');
   await submit(field, form);
   await app.see('1 unread');
   // A token that is issued now outlives the socket's.
@@ -137,8 +133,7 @@ journey('live updates go on after the token expires', async ({ app, server }) =>
 journey('a manager corrects, switches off and deletes a rule', async ({ app, server }) => {
   const { manager, project } = await seedTeam(server);
   const stored = async () => (await manager.get(`/rules?projectId=${project.id}`)).rules;
-  await app.signIn(manager);
-  await app.open(`projects/${project.id}/rules`);
+  await app.signIn(manager, `projects/${project.id}/rules`);
   await app.see('No rules yet');
   await app.press('Add rule');
   await app.choose('Trigger', 'Indicator below threshold');

@@ -20,8 +20,7 @@ journey('a manager plans a task, filters the list and edits it', async ({ app, s
   const { team, manager, officer, field, path, activity } = await setUp(server);
   const form = await publishForm(team);
   await addTask(team, officer, { title: 'Write the report' });
-  await app.signIn(manager);
-  await app.open(`${path}/activities`);
+  await app.signIn(manager, `${path}/activities`);
 
   await app.press('Add task');
   await app.press('Save');
@@ -61,8 +60,7 @@ journey('a form filled from a task names that task', async ({ app, server }) => 
   const { team, field, path } = await setUp(server);
   const form = await publishForm(team, { fields: [VISIT_FIELDS[0]] });
   const task = await addTask(team, field, { title: 'Visit Kibera', formId: form.id });
-  await app.signIn(field);
-  await app.open(`${path}/activities`);
+  await app.signIn(field, `${path}/activities`);
   await app.press('Fill: Visit Kibera');
   await app.type('Village', 'Kibera');
   await reviewAndSubmit(app);
@@ -93,8 +91,7 @@ journey('tasks come down at sign-in, and move while offline', async ({ app, serv
 
 journey('a node, its indicator and a value made offline all arrive', async ({ app, server }) => {
   const { manager, path } = await setUp(server);
-  await app.signIn(manager);
-  await app.open(`${path}/reports`);
+  await app.signIn(manager, `${path}/reports`);
   await app.see('No indicators yet');
   await app.press('Log frame');
   await app.see('Outcome 1');
@@ -146,8 +143,7 @@ journey(
       await app.see(`${choice.replace('my', 'your')}?`);
       await app.press(choice);
     };
-    await app.signIn(manager);
-    await app.open(`${path}/logframe`);
+    await app.signIn(manager, `${path}/logframe`);
 
     await renameWhileAnotherIsAdded('Boreholes', 'Pumps');
     await app.screenshot('logframe-conflict');

@@ -32,8 +32,7 @@ journey('a portfolio is renamed offline, archived and restored', async ({ app, s
 
 journey('a project’s status, time zone and sites are edited', async ({ app, server }) => {
   const { admin, project } = await seedProject(server);
-  await app.signIn(admin);
-  await app.open(`projects/${project.id}/settings`);
+  await app.signIn(admin, `projects/${project.id}/settings`);
   await app.choose('Status', 'Active');
   await app.type('Time zone', 'Nairobi time');
   await app.press('Save');
@@ -57,7 +56,6 @@ journey('a project’s status, time zone and sites are edited', async ({ app, se
 
 journey('another organisation’s project says that there is no access', async ({ app, server }) => {
   const { project } = await seedProject(server);
-  await app.signIn(await signUp(server));
-  await app.open(`projects/${project.id}/forms`);
+  await app.signIn(await signUp(server), `projects/${project.id}/forms`);
   await app.see("You don't have access to this project");
 });

@@ -28,8 +28,7 @@ const seedRecords = async (server) => {
 
 journey('an officer rejects one record and approves the rest at once', async ({ app, server }) => {
   const { officer, project, statuses } = await seedRecords(server);
-  await app.signIn(officer);
-  await app.open(`projects/${project.id}/review`);
+  await app.signIn(officer, `projects/${project.id}/review`);
   await app.see('Mock location');
   await app.screenshot('review');
   await app.press(/^Obunga/);
@@ -49,8 +48,7 @@ journey('an officer rejects one record and approves the rest at once', async ({ 
 
 journey('offline decisions are sent later, unless the answers changed', async ({ app, server }) => {
   const { officer, manager, field, project, records, statuses } = await seedRecords(server);
-  await app.signIn(officer);
-  await app.open(`projects/${project.id}/review`);
+  await app.signIn(officer, `projects/${project.id}/review`);
   await app.see('Dunga');
   await app.goOffline();
   await app.press(/^Dunga/);
@@ -86,8 +84,7 @@ journey('offline decisions are sent later, unless the answers changed', async ({
 
 journey('approving several leaves out only the one that changed', async ({ app, server }) => {
   const { officer, manager, project, records, statuses } = await seedRecords(server);
-  await app.signIn(officer);
-  await app.open(`projects/${project.id}/review`);
+  await app.signIn(officer, `projects/${project.id}/review`);
   await app.press('Select all 3 shown');
   await app.goOffline();
   await app.press('Approve 3 submissions');
@@ -105,8 +102,7 @@ journey('approving several leaves out only the one that changed', async ({ app, 
 
 journey('with no maps key, the map lists its points and sites', async ({ app, server }) => {
   const { admin, project, records } = await seedRecords(server);
-  await app.signIn(admin);
-  await app.open(`projects/${project.id}/map`);
+  await app.signIn(admin, `projects/${project.id}/map`);
   await app.see(/GOOGLE_MAPS_API_KEY/);
   await app.see('Field office');
   await app.see(/-0\.20000, 34\.76170/);

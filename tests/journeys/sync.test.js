@@ -73,8 +73,7 @@ journey(
     await app.see('Password');
 
     await app.goOnline();
-    await app.signIn(colleague);
-    await app.open(`${trip.projectPath}/mine`);
+    await app.signIn(colleague, `${trip.projectPath}/mine`);
     await app.see(/Nothing here yet/);
     await app.see('Sync: Everything is sent');
     assert.deepEqual(await trip.stored(), []);

@@ -77,8 +77,7 @@ journey('a manager adds and removes project members', async ({ app, server }) =>
   const team = await seedTeam(server);
   const outsider = await addPerson({ ...team, project: null }, 'field', 'Test monitor');
   const memberIds = async () => (await team.admin.get(`/projects/${team.project.id}`)).memberIds;
-  await app.signIn(team.manager);
-  await app.open(`projects/${team.project.id}/team`);
+  await app.signIn(team.manager, `projects/${team.project.id}/team`);
   await app.press('Add members');
   await app.press('Test monitor');
   await app.screenshot('add-members');
@@ -97,8 +96,7 @@ journey('a manager adds and removes project members', async ({ app, server }) =>
 
 journey('an admin changes a role and removes a member', async ({ app, server }) => {
   const { admin, org, field, officer, project } = await seedTeam(server);
-  await app.signIn(admin);
-  await app.open(`organisations/${org.id}/members`);
+  await app.signIn(admin, `organisations/${org.id}/members`);
   await app.press('Actions for Test field');
   await app.screenshot('member-menu');
   await app.press('Change role to Manager');
@@ -116,8 +114,7 @@ journey('an admin changes a role and removes a member', async ({ app, server }) 
 
 journey('inviting a list names the address that is already a member', async ({ app, server }) => {
   const { admin, org } = await seedProject(server);
-  await app.signIn(admin);
-  await app.open(`organisations/${org.id}/members`);
+  await app.signIn(admin, `organisations/${org.id}/members`);
   await app.press('Invite people');
   await app.type('Email addresses', `new@example.org, ${admin.email}`);
   await app.press('Invite');

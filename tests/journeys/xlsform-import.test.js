@@ -29,8 +29,7 @@ journey(
       return file;
     };
     const forms = async () => (await admin.get(`/forms?projectId=${project.id}`)).items;
-    await app.signIn(admin);
-    await app.open(`projects/${project.id}/forms`);
+    await app.signIn(admin, `projects/${project.id}/forms`);
     await app.press('New form');
     await app.screenshot('xlsform-new');
     await app.press('Import an XLSForm');

@@ -11,8 +11,7 @@ journey('the indicator CSV goes to the share sheet, byte for byte', async ({ app
   const { goal } = await seedLogframe(team);
   const [{ id }] = await saveIndicators(team, indicatorOn(goal, { name: 'Ménages desservis' }));
   await admin.post(`/indicators/${id}/values`, { periodStart: project.startDate, value: 12.5 });
-  await app.signIn(admin);
-  await app.open(`projects/${project.id}/reports`);
+  await app.signIn(admin, `projects/${project.id}/reports`);
   await app.press('Export CSV');
   await app.press('Export');
 

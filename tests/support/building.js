@@ -17,8 +17,7 @@ export const openBuilder = async ({ app, server }, { published, ...details } = {
   const draft = await admin.post('/forms', content);
   const form = published ? await admin.post(`/forms/${draft.id}/publish`) : draft;
   const formsPath = `projects/${project.id}/forms`;
-  await app.signIn(admin);
-  await app.open(`${formsPath}/${form.id}/edit`);
+  await app.signIn(admin, `${formsPath}/${form.id}/edit`);
   await app.see('Saved');
 
   const stored = () => admin.get(`/forms/${form.id}`);

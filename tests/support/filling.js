@@ -12,8 +12,7 @@ export const openForm = async ({ app, server }, details) => {
   const form = await publishForm(team, details);
   const projectPath = `projects/${team.project.id}`;
   const fillPath = `${projectPath}/forms/${form.id}/fill`;
-  await app.signIn(field);
-  await app.open(fillPath);
+  await app.signIn(field, fillPath);
   await app.see(form.name);
 
   const stored = async () => (await field.get(`/submissions?formId=${form.id}`)).items;

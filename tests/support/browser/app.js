@@ -36,7 +36,7 @@ export const driveApp = async (page, url) => {
     open: (path = '') => leave(() => page.goto(new URL(path, `${url}/app/`).href)),
     restart: () => leave(() => page.reload()),
     back: () => page.goBack(),
-    signIn: (person) => signIn(app, person),
+    signIn: (person, path) => signIn(app, person, path),
   };
   for (const control of controls) Object.assign(app, await control.default({ app, page, url }));
   return app;

@@ -92,7 +92,7 @@ export const driveApp = () => {
       if (top.node.type === 'Modal') await current.fire(top.node, 'requestClose');
       else current.emit('hardwareBackPress');
     },
-    signIn: (person) => signIn(app, person),
+    signIn: (person, path) => signIn(app, person, path),
     screenshot: async () => {},
   };
   controls.forEach((control) => Object.assign(app, control({ app, running })));
