@@ -34,6 +34,25 @@ test('a module that could not be loaded once is loaded the next time', async (t)
   assert.equal(await thread.call([1, pathToFileURL(file).href]), 2);
 });
 
+test('a thread ends after an idle minute, unless it is kept ready', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const threads = [createThread(DOUBLER), createThread(DOUBLER)];
+  t.after(() => Promise.all(threads.map((thread) => thread.close())));
+  threads[1].keepReady();
+  const callAll = () => Promise.all(threads.map((thread) => thread.call([1])));
+  const runningAfter = (ms) => {
+    t.mock.timers.tick(ms);
+    return threads.map((thread) => thread.isRunning());
+  };
+  await callAll();
+  const underWay = callAll();
+  assert.deepEqual(runningAfter(60_000), [true, true]);
+  await underWay;
+  assert.deepEqual(runningAfter(59_999), [true, true]);
+  assert.deepEqual(runningAfter(1), [false, true]);
+  assert.deepEqual(await callAll(), [2, 2]);
+});
+
 test('a closed thread never starts again, which would keep the process from ending', async () => {
   const [used, unused] = [createThread(DOUBLER), createThread(DOUBLER)];
   await used.call([1]);

@@ -22,15 +22,14 @@ const guardFiles = (file) => {
 
 /**
  * Carries out orders in a thread of their own, so that requests are read and answered while a
- * commit waits for the disk. A server that has never had a crowd of them spares itself the thread.
+ * commit waits for the disk. Only a crowd is worth starting the thread for.
  */
 const openOrderWriter = (file, writer, guard) => {
   const thread = createThread(new URL('./sqliteWriterThread.js', import.meta.url), file);
-  let hasHadCrowd = false;
   return {
     carryOut: async (orders) => {
-      hasHadCrowd ||= orders.flatMap(({ items }) => items).length >= CROWD;
-      if (!hasHadCrowd) return carryOut(writer, orders);
+      const isCrowd = orders.flatMap(({ items }) => items).length >= CROWD;
+      if (!isCrowd && !thread.isRunning()) return carryOut(writer, orders);
       guard();
       return thread.call([orders]);
     },

@@ -18,7 +18,7 @@ export const openScanner = (file) => {
     new URL('./sqliteScannerThread.js', import.meta.url),
     file,
   );
-  if (statSync(file).size > LARGE_BYTES) threads.start();
+  if (statSync(file).size > LARGE_BYTES) threads.keepReady();
 
   const ask = ({ sql, parameters }, recipe, onNews) =>
     threads.call([sql, bindable(parameters), recipe], { onNews });
