@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import fs from 'node:fs/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { FileMigrationProvider, Migrator } from 'kysely';
 import { packagePath } from '../package.js';
@@ -44,6 +45,8 @@ export const openStore = async (settings) => {
   const events = new EventEmitter();
   const { write, gather, idle } = createCommits(connection, events);
   const close = async () => {
+    // A request whose client has gone may still be a turn away from its queries.
+    await nextTurn();
     await idle();
     await connection.close();
   };
