@@ -6,6 +6,7 @@ import { ApiError } from '../errors.js';
 import { describeUser } from './users.js';
 
 const IDLE_SESSION_SECONDS = 180 * 86_400;
+const GATHER_TOKENS_MS = 2;
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 
@@ -61,12 +62,19 @@ const findTokens = compiledForLists((db, ids) =>
  * ends at once in every server process.
  */
 export const createTokenCheck = (db) => {
+  let underWay = 0;
   const findLive = async (ids) => {
-    const rows = await findTokens(db, ids);
+    underWay += 1;
+    const rows = await findTokens(db, ids).finally(() => {
+      underWay -= 1;
+    });
     const time = now();
     const live = new Map(rows.filter((row) => row.expiresAt > time).map((row) => [row.id, row]));
     return ids.map((id) => live.get(id));
   };
-  const holders = new DataLoader(findLive, { cache: false, batchScheduleFn: setImmediate });
+  // While the database is busy with one query, the next waits a moment for more tokens.
+  const batchScheduleFn = (ask) =>
+    underWay > 0 ? setTimeout(ask, GATHER_TOKENS_MS) : setImmediate(ask);
+  const holders = new DataLoader(findLive, { cache: false, batchScheduleFn });
   return (token) => (typeof token === 'string' ? holders.load(digestOf(token)) : undefined);
 };

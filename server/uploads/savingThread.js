@@ -7,7 +7,7 @@ import { photoIdOf, savePhoto } from './photoFolder.js';
 // Unwrapping, hashing and writing a photo take longer than all the rest of its request.
 
 answerCalls(async (photosDir, userId, upload) => {
-  const { bytes } = await fileIn(upload);
+  const { bytes } = fileIn(upload);
   const contentType = imageTypeOf(bytes);
   if (!contentType) {
     throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
