@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { EXPORT_COLUMNS } from '../../domain/forms/keys.js';
-import { POINT_PARTS } from './lines.js';
+import { POINT_PARTS, versionIdOf } from './lines.js';
 
 // No key can hold a slash or be "meta", so these names and the parts below collide with none.
 const META_COLUMNS = ['mocked', 'clockFlagged', 'formName', 'submittedByName', 'rejectReason'];
@@ -10,19 +10,28 @@ const partsOf = ({ type, options }) => {
   return type === 'multiselect' ? options : [];
 };
 
+/** For each version that lacks some of the parts, a digit per part: 1 if it has it, and 0 if not. */
+const offersOf = (parts, uses) =>
+  Object.fromEntries(
+    uses
+      .filter(({ has }) => has.size > 0 && has.size < parts.length)
+      .map(({ versionId, has }) => [versionId, parts.map((part) => +has.has(part)).join('')]),
+  );
+
 /** Each key that any of the versions asks, in order of first use, with its parts in all of them. */
 const questionsOf = (versions) => {
-  const questions = new Map();
-  for (const field of versions.flatMap(({ fields }) => fields)) {
-    if (field.type !== 'note') {
-      questions.set(field.key, new Set([...(questions.get(field.key) ?? []), ...partsOf(field)]));
+  const usesByKey = new Map();
+  for (const { formId, version, fields } of versions) {
+    const versionId = versionIdOf(formId, version);
+    for (const field of fields.filter(({ type }) => type !== 'note')) {
+      if (!usesByKey.has(field.key)) usesByKey.set(field.key, []);
+      usesByKey.get(field.key).push({ versionId, has: new Set(partsOf(field)) });
     }
   }
-  return [...questions].map(([key, parts]) => ({
-    key,
-    parts: [...parts],
-    blanks: ','.repeat(parts.size),
-  }));
+  return [...usesByKey].map(([key, uses]) => {
+    const parts = [...new Set(uses.flatMap(({ has }) => [...has]))];
+    return { key, parts, blanks: ','.repeat(parts.length), offers: offersOf(parts, uses) };
+  });
 };
 
 const LEADING = EXPORT_COLUMNS.filter((name) => !POINT_PARTS.includes(name));
@@ -35,7 +44,7 @@ export const READ_FOR_A_LINE = [
   sql`concat_ws(',', ${sql.join(LEADING.map(sql.ref))})`.as('leading'),
   sql`(select name from users where users.id = ${sql.ref('submittedBy')})`.as('author'),
   ...POINT_PARTS,
-  ...['answers', 'formId', 'mocked', 'clockFlagged', 'rejectReason'],
+  ...['answers', 'formId', 'formVersion', 'mocked', 'clockFlagged', 'rejectReason'],
 ];
 
 /** The `names` of an export's columns, and the `questions` that fill them. */

@@ -64,23 +64,27 @@ test('a row has the fixed columns, then the answers, then the flags', async () =
   );
 });
 
-test('columns cover every published version, and what was not answered is blank', async () => {
+test('columns cover every published version, and what was not answered or offered is blank', async () => {
   const choice = { key: 'mocked', label: 'Crops', type: 'multiselect' };
   const gone = { key: 'gone', label: 'Gone', type: 'number' };
-  const first = await publishForm(team, { fields: [gone, { ...choice, options: ['maize'] }] });
+  const first = await publishForm(team, {
+    fields: [gone, { ...choice, options: ['maize', 'beans'] }],
+  });
   const fields = [
-    { ...choice, options: ['rice'] },
+    { ...choice, options: ['rice', 'beans'] },
     { key: 'tip', label: 'Tip', type: 'note' },
   ];
   await manager.put(`/forms/${first.id}/draft`, { revision: first.revision, name: 'x', fields });
   const second = await manager.post(`/forms/${first.id}/publish`);
   await submit(field, first, { gone: -3 });
+  await submit(field, first, { mocked: ['beans'] });
   await submit(field, second, { mocked: ['rice'] });
   const rows = (await exportOf(first)).map((row) => Object.entries(row).slice(9, -5));
-  const names = ['gone', 'mocked', 'mocked/maize', 'mocked/rice'];
+  const names = ['gone', 'mocked', 'mocked/maize', 'mocked/beans', 'mocked/rice'];
   const expected = [
-    ['-3', '', '', ''],
-    ['', 'rice', '0', '1'],
+    ['-3', '', '', '', ''],
+    ['', 'beans', '0', '1', ''],
+    ['', 'rice', '', '0', '1'],
   ];
   assert.deepEqual(
     rows,

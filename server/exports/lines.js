@@ -2,13 +2,19 @@ import { csvCell } from '../http/csv.js';
 
 export const POINT_PARTS = ['lat', 'lng', 'accuracyM'];
 
+export const versionIdOf = (formId, version) => `${formId} ${version}`;
+
 // Lines are joined as text, cell by cell, which is faster than going through arrays.
 
 /** The cells of one question, each after a comma. A point is written as WKT, which GIS tools read. */
-const answerCells = (answer, { parts, blanks }) => {
+const answerCells = (answer, { parts, blanks, offers }, row) => {
   if (typeof answer !== 'object') return `,${csvCell(answer)}${blanks}`;
   if (Array.isArray(answer)) {
-    const ticks = (cells, option) => cells + (answer.includes(option) ? ',1' : ',0');
+    // A 0 for an option that was never offered would be counted as a "no".
+    const offered = offers[versionIdOf(row.formId, row.formVersion)];
+    const unticked = (index) => (offered?.[index] === '0' ? ',' : ',0');
+    const ticks = (cells, option, index) =>
+      cells + (answer.includes(option) ? ',1' : unticked(index));
     return parts.reduce(ticks, `,${csvCell(answer.join('; '))}`);
   }
   const point = {
@@ -32,7 +38,7 @@ export default (rows, { questions, formCells, lastSeq }) => {
     if (row.seq > lastSeq) return '';
     const answers = JSON.parse(row.answers);
     let line = fixedCells(row);
-    for (const question of questions) line += answerCells(answers[question.key], question);
+    for (const question of questions) line += answerCells(answers[question.key], question, row);
     return line + metaCells(row, formCells[row.formId]);
   };
   return rows.map(lineOf).join('');

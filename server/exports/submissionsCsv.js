@@ -15,7 +15,7 @@ const readVersions = async (db, projectIds, formId) => {
   const rows = await db
     .selectFrom('formVersions')
     .innerJoin('forms', 'forms.id', 'formVersions.formId')
-    .select(['formId', 'name', 'fields', 'sections'])
+    .select(['formId', 'version', 'name', 'fields', 'sections'])
     .where('projectId', 'in', projectIds)
     .where('publishedAt', 'is not', null)
     .where((eb) => eb.and({ formId }))
