@@ -1,15 +1,10 @@
-import BigNumber from 'bignumber.js';
 import { readNumber } from '../../../domain/typed/readNumber';
 import { answerProblemText } from '../../i18n/answerProblemText';
+import { numberToEdit } from '../../i18n/numberToEdit';
 
-/** The named numbers of a record as text to edit, never in exponent form. */
+/** The named numbers of a record as text to edit. */
 export const numbersAsText = (record, keys) =>
-  Object.fromEntries(
-    keys.map((key) => [
-      key,
-      typeof record[key] === 'number' ? BigNumber(record[key]).toFixed() : '',
-    ]),
-  );
+  Object.fromEntries(keys.map((key) => [key, numberToEdit(record[key]) ?? '']));
 
 /** Reads the named inputs as `numbers`, with `messages` for those that are not numbers. */
 export const readNumbers = (values, keys) => {

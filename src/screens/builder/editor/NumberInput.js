@@ -3,6 +3,7 @@ import { readNumber } from '../../../../domain/typed/readNumber';
 import TextField from '../../../components/TextField';
 import useTypedValue from '../../../hooks/useTypedValue';
 import { answerProblemText } from '../../../i18n/answerProblemText';
+import { numberToEdit } from '../../../i18n/numberToEdit';
 
 /**
  * A number as people type it. Text that is not one reaches `onChange` as it stands, so that it
@@ -14,7 +15,7 @@ const NumberInput = ({ value, onChange, ...field }) => {
     value,
     onChange: (next) => onChange(next ?? undefined),
     read: readNumber,
-    show: String,
+    show: numberToEdit,
     keepsTyping: true,
   });
   return (
