@@ -39,9 +39,11 @@ export const formatDateTime = (instant, timeZone) =>
 export const formatNumber = (value, maximumFractionDigits = 2) =>
   formatWith(Intl.NumberFormat, { maximumFractionDigits }, value);
 
+export const withDecimalMark = (digits) => digits.replace('.', t('common.decimalMark'));
+
 /** A number with all its digits, never grouped: a year or a phone number is not a quantity. */
 export const formatExact = (value) =>
-  typeof value === 'number' ? String(value).replace('.', t('common.decimalMark')) : value;
+  typeof value === 'number' ? withDecimalMark(String(value)) : value;
 
 export const formatPercent = (percent) => t('common.percent', { value: formatNumber(percent, 0) });
 
