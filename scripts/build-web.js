@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { compressAssets } from './compress-assets.js';
 import { filesUnder, inProject, remakeWhenChanged, ROOT } from './project.js';
 
 const ROOT_FILES = [
@@ -8,6 +9,7 @@ const ROOT_FILES = [
   'index.html',
   'index.web.js',
   'package-lock.json',
+  'scripts/compress-assets.js',
   'scripts/trim-icons.js',
   'vite.config.js',
 ];
@@ -30,6 +32,7 @@ export const buildWeb = () =>
       console.log('Building the web app…');
       const { build } = await import('vite');
       await build({ root: ROOT, logLevel: 'warn' });
+      await compressAssets();
     },
   });
 

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { clientFor } from '../../tests/support/serverClient.js';
@@ -57,9 +58,20 @@ test('the API and the web app are compressed on request, and carry security head
         'accept-encoding': encoding,
       });
       assert.ok(unpack(bytes).equals(plain.bytes));
-      assert.match(headers.vary, /accept-encoding/i);
+      assert.equal(headers.vary, 'accept-encoding');
       assert.match(headers['strict-transport-security'], /^max-age=\d+$/);
       assert.equal(headers['x-content-type-options'], 'nosniff');
     }
   }
+});
+
+test('a browser gets the small copy of a script that the build made', async () => {
+  const nobody = clientFor(direct);
+  const [path, file] = /\/app\/(assets\/[^"]+\.js)/.exec(await nobody.get('/app/'));
+  const { headers, bytes } = await nobody.send('GET', path, undefined, {
+    'accept-encoding': 'gzip, deflate, br, zstd',
+  });
+  assert.ok(bytes.equals(await readFile(`dist/${file}.br`)));
+  assert.match(headers['content-type'], /javascript/);
+  assert.match(headers['cache-control'], /immutable/);
 });

@@ -18,13 +18,16 @@ const sendWebApp = (request, reply) => {
   const file = extname(path) ? path : 'index.html';
   if (!isBuilt(file)) throw notFound(file === path ? 'file' : 'page: the web app is not built');
   const caching = file.startsWith('assets/') ? 'public, max-age=31536000, immutable' : 'no-cache';
-  return reply.header('cache-control', caching).sendFile(file, WEB_APP);
+  return reply
+    .headers({ 'cache-control': caching, vary: 'accept-encoding' })
+    .sendFile(file, WEB_APP);
 };
 
 export default async (app) => {
   await app.register(serveFiles, {
     serve: false,
     cacheControl: false,
+    preCompressed: true,
   });
   app.get('/', page, (request, reply) => reply.redirect('/app/'));
   app.get('/app', page, (request, reply) => reply.redirect('/app/'));
