@@ -109,16 +109,20 @@ journey(
   { start: withReleases },
 );
 
-journey('the browser finds nothing against installing the app', async ({ app }) => {
-  await app.open();
-  await app.see('Password');
-  const session = await app.page.context().newCDPSession(app.page);
-  const { errors, data } = await session.send('Page.getAppManifest');
-  assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
-  const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
-  // A test's browser profile is a private one.
-  assert.deepEqual(
-    installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
-    [],
-  );
-});
+journey(
+  'the browser finds nothing against installing the app',
+  async ({ app }) => {
+    await app.open();
+    await app.see('Password');
+    const session = await app.page.context().newCDPSession(app.page);
+    const { errors, data } = await session.send('Page.getAppManifest');
+    assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
+    const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+    // A test's browser profile is a private one.
+    assert.deepEqual(
+      installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
+      [],
+    );
+  },
+  { storesAppAtOnce: true },
+);

@@ -164,5 +164,5 @@ journey(
     await app.notSee('Not loaded');
     await app.screenshot('main-job-submission');
   },
-  { width: 'both' },
+  { width: 'both', storesAppAtOnce: true },
 );

@@ -9,6 +9,12 @@ const announce = ({ flag, isOff }) => {
   window.dispatchEvent(new Event(isOff ? 'offline' : 'online'));
 };
 
+/** Asking for `ready` starts a worker that the journey has put off. */
+const isStored = () => {
+  const { serviceWorker } = navigator;
+  return !serviceWorker || (serviceWorker.ready && Boolean(serviceWorker.controller));
+};
+
 export default async ({ page }) => {
   await page.addInitScript(reportFromFlag, FLAG);
   const setOffline = async (isOff) => {
@@ -22,9 +28,7 @@ export default async ({ page }) => {
   return {
     /** Like a user, this leaves the network only once the app has had time to store itself. */
     goOffline: async () => {
-      await page.waitForFunction(
-        () => !navigator.serviceWorker || navigator.serviceWorker.controller,
-      );
+      await page.waitForFunction(isStored);
       await setOffline(true);
     },
     goOnline: () => setOffline(false),
