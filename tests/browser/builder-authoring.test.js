@@ -112,6 +112,24 @@ journey(
   DESK,
 );
 
+/** Runs in the page. A slow computer handles a waiting key as soon as it has drawn the builder. */
+const addQuestionOnceDrawn = () =>
+  new MutationObserver((_, observer) => {
+    if (!document.querySelector('[aria-label=Undo]')) return;
+    observer.disconnect();
+    document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', ctrlKey: true }));
+  }).observe(document, { childList: true, subtree: true });
+
+journey(
+  'a shortcut works, and is saved, from the moment that the builder shows',
+  async ({ app, server }) => {
+    await app.page.addInitScript(addQuestionOnceDrawn);
+    const { saved } = await openBuilder({ app, server });
+    await saved(({ fields }) => fields.length, 1);
+  },
+  DESK,
+);
+
 journey(
   'questions and options are written without leaving the keyboard',
   async ({ app, server }) => {

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { isQuestion } from '../../../../domain/forms/editing/items';
 import { FIELD_TYPES } from '../../../../domain/forms/fieldTypes';
 import { onShortcut } from '../../../device/desk';
@@ -30,7 +30,13 @@ const actionsFor = (editor) => {
 };
 
 /** Listens for the builder's keys while its screen is in front. */
-const useShortcuts = (editor) =>
-  useFocusEffect(useCallback(() => onShortcut(actionsFor(editor)), [editor]));
+const useShortcuts = (editor) => {
+  const isInFront = useIsFocused();
+  // A key can come between the first paint and an ordinary effect.
+  useLayoutEffect(
+    () => (isInFront ? onShortcut(actionsFor(editor)) : undefined),
+    [editor, isInFront],
+  );
+};
 
 export default useShortcuts;
