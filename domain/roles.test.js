@@ -15,3 +15,8 @@ test('an unknown role or action is never allowed', () => {
   assert.deepEqual(allowedTo('toString'), []);
   for (const action of Object.keys(LOWEST_ROLE_FOR)) assert.equal(can(undefined, action), false);
 });
+
+test('a viewer reads the plan and the reports, and nothing else', () => {
+  const actions = Object.keys(LOWEST_ROLE_FOR).filter((action) => can('viewer', action));
+  assert.deepEqual(actions, ['viewPlan', 'viewReports']);
+});
