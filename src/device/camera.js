@@ -32,9 +32,11 @@ const attach = async (uri) => {
 
 /**
  * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
- * 'denied', 'unavailable', 'unreadable' or 'notSaved'.
+ * 'denied', 'unavailable', 'unreadable' or 'notSaved'. Android may kill the app behind the camera,
+ * so it opens only once the promise `draftSaved` has given true.
  */
-export const takePhoto = async () => {
+export const takePhoto = async ({ draftSaved = true } = {}) => {
+  if (!(await draftSaved)) return { failure: 'notSaved' };
   // The picker does not ask for the permission, and reports its lack as just any error.
   if ((await cameraAccess({ ask: true })) !== 'granted') return { failure: 'denied' };
 

@@ -1,6 +1,15 @@
 import { chooseFile } from './chooseFile.web';
-import { cameraAccess } from './permissions';
 import { storePhoto } from './storePhoto';
+
+// Asked for ahead, since there is no time to ask within a tap. The browser keeps its state current.
+// Some browsers cannot be asked about the camera.
+let permission;
+navigator.permissions?.query({ name: 'camera' }).then(
+  (status) => {
+    permission = status;
+  },
+  () => {},
+);
 
 /** Phones open their camera for this input, and computers their file dialog. */
 const chooseImage = () => chooseFile({ accept: 'image/*', capture: 'environment' });
@@ -27,9 +36,12 @@ const encode = async (picture, { side, quality }) => {
 /**
  * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
  * 'denied', 'unreadable' or 'notSaved'.
+ *
+ * Call this within the user's tap, with no `await` before it: WebKit opens a file input at no
+ * other time. So, unlike a phone, a browser saves the draft while the camera opens.
  */
 export const takePhoto = async () => {
-  if ((await cameraAccess()) === 'denied') return { failure: 'denied' };
+  if (permission?.state === 'denied') return { failure: 'denied' };
   const file = await chooseImage();
   if (!file) return {};
 
