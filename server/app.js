@@ -3,7 +3,7 @@ import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { guardRoutes } from './access/guard.js';
-import { createTokenCheck } from './accounts/sessions.js';
+import { findTokenHolder } from './accounts/sessions.js';
 import { openStore } from './db/store.js';
 import { replyWithError } from './http/errorReplies.js';
 import { rememberWrites } from './http/idempotency.js';
@@ -50,7 +50,7 @@ export const buildServer = async (settings, logStream = process.stderr) => {
   app.decorate('settings', settings);
   app.decorate('store', store);
   app.decorate('db', store.db);
-  app.decorate('findTokenHolder', createTokenCheck(store.db));
+  app.decorate('findTokenHolder', (token) => findTokenHolder(store.db, token));
   app.decorate('mailer', await createMailer(app));
   app.addHook('preClose', async () => {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();

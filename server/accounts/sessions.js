@@ -1,12 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
-import DataLoader from 'dataloader';
 import { announce } from '../db/transactions.js';
-import { compiledForLists, findRow, insertRows, now, updateRow } from '../db/rows.js';
+import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { ApiError } from '../errors.js';
 import { describeUser } from './users.js';
 
 const IDLE_SESSION_SECONDS = 180 * 86_400;
-const GATHER_TOKENS_MS = 2;
 
 export const newSecret = () => randomBytes(32).toString('base64url');
 
@@ -52,29 +50,11 @@ export const endSession = async (trx, sessionId) => {
   announce(trx, 'session:ended', { sessionId });
 };
 
-const findTokens = compiledForLists((db, ids) =>
-  db.selectFrom('accessTokens').selectAll().where('id', 'in', ids),
-);
-
 /**
- * Makes a function that gives `{ id, userId, sessionId }` for a live access token, and undefined
- * for anything else. Requests that arrive together share a query. No answer is kept, so a session
- * ends at once in every server process.
+ * `{ id, userId, sessionId }` for a live access token, and undefined for anything else. Nothing is
+ * cached, so a session ends at once in every server process.
  */
-export const createTokenCheck = (db) => {
-  let underWay = 0;
-  const findLive = async (ids) => {
-    underWay += 1;
-    const rows = await findTokens(db, ids).finally(() => {
-      underWay -= 1;
-    });
-    const time = now();
-    const live = new Map(rows.filter((row) => row.expiresAt > time).map((row) => [row.id, row]));
-    return ids.map((id) => live.get(id));
-  };
-  // While the database is busy with one query, the next waits a moment for more tokens.
-  const batchScheduleFn = (ask) =>
-    underWay > 0 ? setTimeout(ask, GATHER_TOKENS_MS) : setImmediate(ask);
-  const holders = new DataLoader(findLive, { cache: false, batchScheduleFn });
-  return (token) => (typeof token === 'string' ? holders.load(digestOf(token)) : undefined);
+export const findTokenHolder = async (db, token) => {
+  const row = typeof token === 'string' && (await findRow(db, 'accessTokens', digestOf(token)));
+  return row && row.expiresAt > now() ? row : undefined;
 };

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
-import { compiledOnce } from './compiled.js';
 
 // Both databases limit a statement's parameters: SQLite to 32,766 and PostgreSQL to 65,535.
-const ROWS_PER_STATEMENT = 1000;
-// Fewer, because each number of rows is a statement to keep.
-const ROWS_PER_KEPT_STATEMENT = 100;
+const VALUES_PER_LIST = 1000;
+const ROWS_PER_INSERT = 100;
 
 export const now = () => new Date().toISOString();
 
-/** Splits rows into runs that each fit in one statement. */
-export const inChunks = (rows, size = ROWS_PER_STATEMENT) =>
+/** Splits a list into chunks that each fit in one statement. */
+export const inChunks = (rows, size = VALUES_PER_LIST) =>
   Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
     rows.slice(index * size, (index + 1) * size),
   );
@@ -18,51 +16,44 @@ export const inChunks = (rows, size = ROWS_PER_STATEMENT) =>
 /** The different values that rows have in a column. */
 export const distinct = (rows, column) => [...new Set(rows.map((row) => row[column]))];
 
-/** `compiledOnce` for `build(db, list)`, which then takes a list of any length, none included. */
-export const compiledForLists = (build) => {
-  const run = compiledOnce(build);
-  return async (db, list) => {
-    const rows = [];
-    for (const chunk of inChunks(list, ROWS_PER_KEPT_STATEMENT))
-      rows.push(...(await run(db, chunk)));
-    return rows;
-  };
-};
+export const findRow = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
-const lookups = {};
-
-export const findRow = async (db, table, id) => {
-  lookups[table] ??= compiledOnce((from, key) =>
-    from.selectFrom(table).selectAll().where('id', '=', key),
-  );
-  return (await lookups[table](db, id))[0];
-};
-
-/** Makes `insert(trx, rows)`, which stores in order those whose `key` columns are new, and gives them. */
-export const insertingNew = (table, key) => {
-  const insert = compiledForLists((trx, rows) =>
-    trx
-      .insertInto(table)
-      .values(rows)
-      .onConflict((clash) => clash.columns(key).doNothing())
-      .returning(key),
-  );
-  const keyOf = (row) => key.map((column) => row[column]).join(' ');
-  return async (trx, rows) => {
-    const stored = new Set((await insert(trx, rows)).map(keyOf));
-    // Of two copies in one call, the first was stored.
-    return rows.filter((row) => stored.delete(keyOf(row)));
-  };
+/** The rows that have these ids, as a map by id. There may be any number of ids, or none. */
+export const findRows = async (db, table, ids, columns) => {
+  const found = new Map();
+  for (const chunk of inChunks(ids)) {
+    const query = db.selectFrom(table).select(['id', ...columns]);
+    for (const row of await query.where('id', 'in', chunk).execute()) found.set(row.id, row);
+  }
+  return found;
 };
 
 /** Inserts any number of rows, none included. */
 export const insertRows = async (trx, table, rows) => {
-  for (const chunk of inChunks(rows)) await trx.insertInto(table).values(chunk).execute();
+  for (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
+    await trx.insertInto(table).values(chunk).execute();
+  }
+};
+
+/** Inserts, in order, the rows whose `key` columns are not stored yet, and gives those rows. */
+export const insertNewRows = async (trx, table, key, rows) => {
+  const keyOf = (row) => key.map((column) => row[column]).join(' ');
+  const inserted = new Set();
+  for (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
+    const insert = trx
+      .insertInto(table)
+      .values(chunk)
+      .onConflict((clash) => clash.columns(key).doNothing());
+    for (const row of await insert.returning(key).execute()) inserted.add(keyOf(row));
+  }
+  // Of two copies in one call, only the first was inserted.
+  return rows.filter((row) => inserted.delete(keyOf(row)));
 };
 
 /** Inserts rows, or updates those whose `key` columns are already stored, but never their id. */
 export const upsertRows = async (trx, table, key, rows) => {
-  for (const chunk of inChunks(rows)) {
+  for (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
     const columns = Object.keys(chunk[0]).filter((name) => name !== 'id' && !key.includes(name));
     const incoming = (eb) =>
       Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));

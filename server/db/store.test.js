@@ -9,7 +9,7 @@ import { compiledOnce } from './compiled.js';
 import { isPostgres } from './dialect.js';
 import { recipeOf } from './digests.js';
 import { asOutage } from './outages.js';
-import { findRow, insertRows, now } from './rows.js';
+import { insertRows, now } from './rows.js';
 import { openStore } from './store.js';
 import { announce } from './transactions.js';
 
@@ -61,21 +61,6 @@ test('a query that is compiled once takes new values, and lists of any length', 
     [await found('ab', 'a'), await found('ac', 'b'), await found('abc', 'c'), builds],
     ['b', 'ac', 'ab', 2],
   );
-});
-
-test('PostgreSQL keeps such a query, with a plan that outlasts a small table', async (t) => {
-  const store = await storeFor(t);
-  if (!isPostgres(store.db)) return t.skip('needs DATABASE_URL');
-  await store.write(async (trx) => {
-    await addUser(trx, 'a');
-    await sql`analyze users`.execute(trx);
-    await findRow(trx, 'users', 'a');
-    const { rows } = await sql`select name from pg_prepared_statements`.execute(trx);
-    assert.equal(rows.length, 1);
-    const plan = await sql`explain execute ${sql.id(rows[0].name)}('a')`.execute(trx);
-    assert.match(plan.rows[0]['QUERY PLAN'], /^Index Scan/);
-  });
-  return undefined;
 });
 
 test('a digest tells where its rows end, and fails if its query or recipe does', async (t) => {

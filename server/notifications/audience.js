@@ -1,7 +1,6 @@
 import { projectsWithMembers } from '../access/roles.js';
-import { compiledOnce } from '../db/compiled.js';
 
-const findPeople = compiledOnce((db, projectIds, concernedIds) =>
+const findPeople = (db, projectIds, concernedIds) =>
   projectsWithMembers(db, (eb) =>
     eb.or([
       eb('role', '!=', 'field'),
@@ -12,8 +11,8 @@ const findPeople = compiledOnce((db, projectIds, concernedIds) =>
     .leftJoin('users', 'users.id', 'memberships.userId')
     .select(['projects.id', 'projects.name', 'startDate', 'timeZone', 'rules'])
     .select(['memberships.userId', 'role', 'users.name as userName'])
-    .where('projects.id', 'in', projectIds),
-);
+    .where('projects.id', 'in', projectIds)
+    .execute();
 
 /**
  * For each of these projects, by id: its `name`, `startDate`, `timeZone` and `rules`, and the

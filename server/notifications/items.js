@@ -3,7 +3,7 @@ import { todayOf } from '../../domain/calendar.js';
 import { fillTemplate } from '../../domain/notifications/templates.js';
 import wording from '../../domain/notifications/wording.js';
 import { announce } from '../db/transactions.js';
-import { insertingNew, now } from '../db/rows.js';
+import { insertNewRows, now } from '../db/rows.js';
 
 const LINKS = {
   task_due: ({ projectId }) => `/app/projects/${projectId}/activities`,
@@ -45,13 +45,11 @@ export const itemsFor = (project, recipients, event) => {
   }));
 };
 
-const insertNewItems = insertingNew('notifications', ['id']);
-
 /** Stores the rows that are not repeats, sends them on once committed, and gives them. */
 export const storeItems = async (trx, items) => {
   const createdAt = now();
   for (const item of items) item.createdAt = createdAt;
-  const fresh = await insertNewItems(trx, items);
+  const fresh = await insertNewRows(trx, 'notifications', ['id'], items);
   if (fresh.length > 0) announce(trx, 'notifications:stored', fresh);
   return fresh;
 };

@@ -1,4 +1,5 @@
-import { insertingNew } from '../db/rows.js';
+import { insertNewRows } from '../db/rows.js';
 
 /** Records each `{ entityId, occasion }` as told of, and gives those that had not been. */
-export const spendOccasions = insertingNew('spentOccasions', ['entityId', 'occasion']);
+export const spendOccasions = (trx, occasions) =>
+  insertNewRows(trx, 'spentOccasions', ['entityId', 'occasion'], occasions);

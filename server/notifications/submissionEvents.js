@@ -2,7 +2,6 @@ import { recipientsOf } from '../../domain/notifications/recipients.js';
 import { activeRules } from '../../domain/notifications/rules.js';
 import { can } from '../../domain/roles.js';
 import { announce } from '../db/transactions.js';
-import { compiledOnce } from '../db/compiled.js';
 import { distinct } from '../db/rows.js';
 import { readAudiences } from './audience.js';
 import { itemsFor, storeItems } from './items.js';
@@ -16,7 +15,7 @@ const shorten = (text) => {
   return `${characters.slice(0, MAX_REASON_SHOWN).join('')}…`;
 };
 
-const findNames = compiledOnce((db, formIds, versions, userIds) =>
+const findNames = (db, formIds, versions, userIds) =>
   db
     .selectFrom('formVersions')
     .select(['formId as id', 'version', 'name'])
@@ -27,8 +26,8 @@ const findNames = compiledOnce((db, formIds, versions, userIds) =>
         .selectFrom('users')
         .select(['id', eb.lit(0).as('version'), 'name'])
         .where('id', 'in', userIds),
-    ),
-);
+    )
+    .execute();
 
 /** Makes a function that gives a submission's placeholder values. */
 const readDetails = async (trx, submissions) => {
@@ -47,7 +46,8 @@ const readDetails = async (trx, submissions) => {
   });
 };
 
-const notify = async (trx, submissions, audiences, detailsOf) => {
+const notify = async (trx, submissions, audiences) => {
+  const detailsOf = await readDetails(trx, submissions);
   const items = submissions.flatMap((submission) => {
     const project = audiences.get(submission.projectId);
     const trigger = TRIGGER_FOR[submission.status];
@@ -70,34 +70,18 @@ const statusChangeOf = ({ id, projectId, formId, status, submittedBy }, { people
     .map(({ userId }) => userId),
 });
 
-/** The audiences of these submissions' projects, with their authors. */
-export const readAudiencesOf = (trx, submissions) =>
-  readAudiences(trx, distinct(submissions, 'projectId'), distinct(submissions, 'submittedBy'));
-
-const announceChanges = (trx, submissions, audiences) => {
+/**
+ * Tells people of rows of `submissions` that have arrived, or been reviewed or corrected. Who may
+ * hear is settled in the same transaction as the change.
+ */
+export const notifyOfSubmissions = async (trx, submissions) => {
+  const audiences = await readAudiences(
+    trx,
+    distinct(submissions, 'projectId'),
+    distinct(submissions, 'submittedBy'),
+  );
+  const notable = submissions.filter(({ status }) => TRIGGER_FOR[status]);
+  if (notable.length > 0) await notify(trx, notable, audiences);
   const changes = submissions.map((row) => statusChangeOf(row, audiences.get(row.projectId)));
   announce(trx, 'submissions:changed', changes);
-};
-
-/**
- * Tells people of rows of `submissions` that have been reviewed or corrected. Who may hear is
- * settled in the same transaction as the change.
- */
-export const tellOfSubmissions = async (trx, submissions) => {
-  const audiences = await readAudiencesOf(trx, submissions);
-  const notable = submissions.filter(({ status }) => TRIGGER_FOR[status]);
-  if (notable.length > 0) await notify(trx, notable, audiences, await readDetails(trx, notable));
-  announceChanges(trx, submissions, audiences);
-};
-
-/** The same for new rows, given as a map to their forms' names, whose `audiences` hold their authors. */
-export const tellOfArrivals = async (trx, formNames, audiences) => {
-  const submissions = [...formNames.keys()];
-  const detailsOf = (row) => ({
-    form: formNames.get(row),
-    submitter: audiences.get(row.projectId).people.find(({ userId }) => userId === row.submittedBy)
-      .name,
-  });
-  await notify(trx, submissions, audiences, detailsOf);
-  announceChanges(trx, submissions, audiences);
 };

@@ -1,7 +1,7 @@
 import { hasMockedPoint, locationOf, photosOf } from '../../domain/answers/derive.js';
 import messages from '../../domain/answers/messages.js';
 import { validateAnswers } from '../../domain/answers/validateAnswers.js';
-import { insertingNew } from '../db/rows.js';
+import { insertNewRows } from '../db/rows.js';
 import { ApiError, hasProblems } from '../errors.js';
 import { idOfUpload } from '../uploads/queries.js';
 
@@ -40,12 +40,12 @@ export const refuseStrangePhotos = ({ answers: json, submittedBy }, photoUrls, u
   return new ApiError(422, 'unknown_upload', message, { fields, urls });
 };
 
-const insertNewClaims = insertingNew('submissionPhotos', ['uploadId', 'submissionId']);
-
 /** Ties uploads to the submissions that show them, which keeps them and lets reviewers see them. */
 export const claimPhotos = (trx, submissions) =>
-  insertNewClaims(
+  insertNewRows(
     trx,
+    'submissionPhotos',
+    ['uploadId', 'submissionId'],
     submissions.flatMap(({ id, photoUrls }) =>
       photoUrls.map((url) => ({ submissionId: id, uploadId: idOfUpload(url) })),
     ),

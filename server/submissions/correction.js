@@ -1,6 +1,6 @@
 import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { conflict, forbidden } from '../errors.js';
-import { tellOfSubmissions } from '../notifications/submissionEvents.js';
+import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { claimPhotos, examineAnswers, refuseStrangePhotos } from './answers.js';
 import { AWAITING_REVIEW } from './review.js';
@@ -27,5 +27,5 @@ export const correctSubmission = async (trx, userId, id, version, given) => {
   const changes = { ...columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
   await updateRow(trx, 'submissions', id, changes);
   await claimPhotos(trx, [{ id, photoUrls }]);
-  await tellOfSubmissions(trx, [{ ...stored, ...changes }]);
+  await notifyOfSubmissions(trx, [{ ...stored, ...changes }]);
 };

@@ -3,7 +3,7 @@ import { accessToProject } from '../access/roles.js';
 import { distinct, now } from '../db/rows.js';
 import { breaksRule, conflict, forbidden, notFound } from '../errors.js';
 import { followReviews } from '../indicators/counting.js';
-import { tellOfSubmissions } from '../notifications/submissionEvents.js';
+import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 
 const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
 
@@ -61,7 +61,7 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
     .map((row) => ({ ...row, ...review, previousStatus: row.status }));
   if (moved.length > 0) {
     await followReviews(trx, moved);
-    await tellOfSubmissions(trx, moved);
+    await notifyOfSubmissions(trx, moved);
   }
   return rows.map(({ id }) => ({ id, status }));
 };

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { can } from '../../domain/roles.js';
-import { compiledForLists, distinct, findRow, inChunks, insertingNew, now } from '../db/rows.js';
+import { distinct, findRow, findRows, inChunks, insertNewRows, now } from '../db/rows.js';
 import { conflict, forbidden } from '../errors.js';
-import { readAudiencesOf, tellOfArrivals } from '../notifications/submissionEvents.js';
+import { readAudiences } from '../notifications/audience.js';
+import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { claimPhotos, refuseStrangePhotos } from './answers.js';
 import { isWrongClock } from './clock.js';
@@ -33,18 +34,13 @@ const admit = async (trx, arrivals, projects) => {
   return arrivals.filter(({ outcome }) => !outcome);
 };
 
-const findTasks = compiledForLists((db, ids) =>
-  db.selectFrom('tasks').select(['id', 'projectId']).where('id', 'in', ids),
-);
-
 /** A task may be deleted while its record waits on a phone, so a wrong one costs only the link. */
 const unlinkStrangeTasks = async (trx, rows) => {
-  const tasks = await findTasks(trx, distinct(rows, 'taskId').filter(Boolean));
-  const projectIds = new Map(tasks.map(({ id, projectId }) => [id, projectId]));
-  for (const row of rows) if (projectIds.get(row.taskId) !== row.projectId) row.taskId = null;
+  const tasks = await findRows(trx, 'tasks', distinct(rows, 'taskId').filter(Boolean), [
+    'projectId',
+  ]);
+  for (const row of rows) if (tasks.get(row.taskId)?.projectId !== row.projectId) row.taskId = null;
 };
-
-const insertNewRows = insertingNew('submissions', ['id']);
 
 const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'capturedMs'];
 
@@ -69,10 +65,14 @@ const judgeRepeat = async (trx, row) => {
 
 /** Other server processes may be storing records at the same time. */
 const storeTogether = async (trx, arrivals) => {
-  const projects = await readAudiencesOf(trx, rowsOf(arrivals));
+  const projects = await readAudiences(
+    trx,
+    distinct(rowsOf(arrivals), 'projectId'),
+    distinct(rowsOf(arrivals), 'submittedBy'),
+  );
   const admitted = await admit(trx, arrivals, projects);
   await unlinkStrangeTasks(trx, rowsOf(admitted));
-  const inserted = new Set(await insertNewRows(trx, rowsOf(admitted)));
+  const inserted = new Set(await insertNewRows(trx, 'submissions', ['id'], rowsOf(admitted)));
   for (const arrival of admitted) {
     const { row } = arrival;
     arrival.outcome = inserted.has(row) ? { status: 201, row } : await judgeRepeat(trx, row);
@@ -83,7 +83,7 @@ const storeTogether = async (trx, arrivals) => {
     trx,
     fresh.map(({ row, photoUrls }) => ({ id: row.id, photoUrls })),
   );
-  await tellOfArrivals(trx, new Map(fresh.map(({ row, formName }) => [row, formName])), projects);
+  await notifyOfSubmissions(trx, rowsOf(fresh));
 };
 
 /** Stores each call's arrivals, and gives their outcomes. Refusals come and go packed. */

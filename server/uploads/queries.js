@@ -1,21 +1,15 @@
 import { rolesThatCan, visibleProjects } from '../access/roles.js';
-import { compiledForLists } from '../db/rows.js';
+import { findRows } from '../db/rows.js';
 
 export const urlOfUpload = (id) => `/uploads/${id}`;
 
 export const idOfUpload = (url) => /^\/uploads\/([0-9a-f]{64})$/.exec(url)?.[1];
 
-const findUploads = compiledForLists((db, ids) =>
-  db.selectFrom('uploads').select(['id', 'userId']).where('id', 'in', ids),
-);
-
 /** Who uploaded each of these urls, as a map. Unknown ones are left out. */
 export const findUploaders = async (db, urls) => {
-  const uploads = await findUploads(
-    db,
-    urls.flatMap((url) => idOfUpload(url) ?? []),
-  );
-  return new Map(uploads.map(({ id, userId }) => [urlOfUpload(id), userId]));
+  const ids = urls.flatMap((url) => idOfUpload(url) ?? []);
+  const uploads = await findRows(db, 'uploads', ids, ['userId']);
+  return new Map([...uploads.values()].map(({ id, userId }) => [urlOfUpload(id), userId]));
 };
 
 /** A photo is for whoever may see a submission that holds it, and until one does, its uploader. */
