@@ -1,5 +1,6 @@
 import { foldForSearch } from './foldForSearch.js';
 import { isCalendarDate } from './isCalendarDate.js';
+import { plainText } from './plainText.js';
 
 const MONTH_NAMES = [
   ['january', 'janvier'],
@@ -15,6 +16,8 @@ const MONTH_NAMES = [
   ['november', 'novembre'],
   ['december', 'decembre'],
 ];
+
+const LIKELY_YEARS = { min: 1850, max: 2150 };
 
 const refusal = (code, params = {}) => ({ problem: { code, params } });
 
@@ -60,15 +63,35 @@ const datesInDigits = (text) =>
     existingDates(pattern.exec(text)?.slice(1) ?? []),
   );
 
-/** Reads a date as people type it: `{ value: "YYYY-MM-DD" }`, undefined when blank, or `{ problem }`. */
-export const readDate = (typed) => {
+/** A year such as 1026 is a slip of the finger, unless a bound on that side judges it. */
+const hasLikelyYear = (date, { min, max }) =>
+  (Boolean(min) || date >= `${LIKELY_YEARS.min}`) &&
+  (Boolean(max) || date < `${LIKELY_YEARS.max + 1}`);
+
+const isWithin = (date, { min, max }) => (min ?? date) <= date && date <= (max ?? date);
+
+/**
+ * Reads a date as people type it: `{ value: "YYYY-MM-DD" }`, undefined when blank, or `{ problem }`.
+ * Where day and month could be swapped and only one reading lies within `bounds`, that one is meant.
+ */
+export const readDate = (typed, bounds = {}) => {
   const text = foldForSearch(typed);
   if (typed.trim() === '') return { value: undefined };
 
   const parts = split(text);
-  const [first, second] = isDigits(text) ? datesInDigits(text) : existingDates(parts);
+  const dates = isDigits(text) ? datesInDigits(text) : existingDates(parts);
+  const allowed = dates.filter((date) => isWithin(date, bounds));
+  const [first, second] = allowed.length === 1 ? allowed : dates;
+  if (first && !hasLikelyYear(first, bounds)) return refusal('unlikelyYear', LIKELY_YEARS);
   if (second) return refusal('ambiguousDate', { first, second });
   if (first) return { value: first };
   const hasShortYear = parts.length === 3 && /^\d\d$/.test(parts[2]) && parts[0].length !== 4;
   return refusal(hasShortYear ? 'shortYear' : 'notADate');
+};
+
+/** Reads a year alone, as the date of its first day. */
+export const readYear = (typed, bounds) => {
+  const text = plainText(typed);
+  if (text === '') return { value: undefined };
+  return /^[1-9]\d{3}$/.test(text) ? readDate(`${text}-01-01`, bounds) : refusal('shortYear');
 };

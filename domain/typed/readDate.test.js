@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { isCalendarDate } from './isCalendarDate.js';
-import { readDate } from './readDate.js';
+import { readDate, readYear } from './readDate.js';
 
 test('the usual spellings give one date', () => {
   [
@@ -31,6 +31,21 @@ test('day and month that could be swapped ask which is meant, day first', () => 
     code: 'ambiguousDate',
     params: { first: '2025-03-01', second: '2025-01-03' },
   });
+});
+
+test('nothing is asked where only one reading lies within the bounds', () => {
+  assert.deepEqual(readDate('05/01/2027', { max: '2027-01-07' }), { value: '2027-01-05' });
+  assert.equal(readDate('05/01/2027', { max: '2027-06-01' }).problem.code, 'ambiguousDate');
+});
+
+test('a year that is centuries out is refused, unless the bounds allow it', () => {
+  ['25/3/1026', '1026-03-25', '1/3/2926'].forEach((typed) =>
+    assert.equal(readDate(typed).problem.code, 'unlikelyYear', typed),
+  );
+  assert.equal(readYear('1026').problem.code, 'unlikelyYear');
+  assert.deepEqual(readYear('1026', { min: '1000-01-01' }), { value: '1026-01-01' });
+  assert.deepEqual(readYear('١٩٨٤'), { value: '1984-01-01' });
+  assert.equal(readYear('84').problem.code, 'shortYear');
 });
 
 test('a short year and days that do not exist are refused', () => {

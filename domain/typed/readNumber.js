@@ -4,10 +4,11 @@ import { plainText } from './plainText.js';
 const MAX_DIGITS = 15;
 
 /**
- * "1,234" is a thousand in English and a fraction in French. A dot is doubted only before a final
- * zero, as in "1.500": that is how prices are grouped, and not how fractions are typed.
+ * What may be thousands or a fraction, by the decimal mark of the user's language. Where that is a
+ * dot, a dot is doubted only before a final zero, as in "1.500": that is how prices are grouped, and
+ * not how fractions are typed.
  */
-const AMBIGUOUS = /^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/;
+const AMBIGUOUS = { '.': /^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/, ',': /^[1-9]\d{0,2}[,.]\d{3}$/ };
 const UNGROUPED = /^(\d*)(?:[.,٫](\d*))?$/;
 /** Groups of three, or of two before the last three as in South Asia. */
 const GROUPED = /^([1-9]\d{0,2}([ ,.'٬])(?:(?:\d{3}\2)*|(?:\d\d\2)+)\d{3})(?:(?!\2)[.,٫](\d*))?$/;
@@ -23,7 +24,7 @@ const splitAtDecimalMark = (text) => {
 };
 
 /** Reads a number as people type it: `{ value }`, undefined when blank, or `{ problem }`. */
-export const readNumber = (typed) => {
+export const readNumber = (typed, { decimalMark = '.' } = {}) => {
   const text = plainText(typed)
     .replace(/[،，]/g, ',')
     .replace(/[．。]/g, '.')
@@ -33,7 +34,7 @@ export const readNumber = (typed) => {
 
   const sign = text.startsWith('-') ? -1 : 1;
   const unsigned = text.replace(/^[-+] ?/, '');
-  if (AMBIGUOUS.test(unsigned)) {
+  if (AMBIGUOUS[decimalMark].test(unsigned)) {
     return refusal('ambiguousNumber', {
       whole: sign * Number(unsigned.replace(/\D/, '')),
       decimal: sign * Number(unsigned.replace(',', '.')),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { plainDigits } from './plainDigits.js';
 import { readNumber } from './readNumber.js';
 
 const assertReads = (value, ...spellings) =>
@@ -28,6 +29,8 @@ test('a mark that may be grouping or decimal asks which is meant', () => {
   assert.deepEqual(readNumber('1,234'), asks(1234, 1.234));
   assert.deepEqual(readNumber('-12,000'), asks(-12000, -12));
   assert.deepEqual(readNumber('1.500'), asks(1500, 1.5));
+  assert.deepEqual(readNumber('12.375', { decimalMark: ',' }), asks(12375, 12.375));
+  assert.deepEqual(readNumber('12.37', { decimalMark: ',' }), { value: 12.37 });
 });
 
 test('anything else is not a number', () => {
@@ -44,6 +47,11 @@ test('anything else is not a number', () => {
     'Infinity',
     '1,234,5',
   ].forEach((typed) => assert.equal(readNumber(typed).problem.code, 'notANumber', typed));
+});
+
+test('very small and very large numbers are written in digits that can be edited', () => {
+  assert.deepEqual([5e-7, -1.5e21].map(plainDigits), ['0.0000005', '-1500000000000000000000']);
+  assertReads(5e-7, plainDigits(5e-7));
 });
 
 test('blank is no answer, not zero', () => assertReads(undefined, '', '  ', '\u200b'));

@@ -30,11 +30,11 @@ const useRowsInViewFirst = (found) => {
 };
 
 /**
- * Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first.
+ * Picks one of many `{ value, label, hint }` options, found by typing. Enter takes the first match.
  * With `multiple`, `value` is a list, `onChange` gets each option tapped, and the sheet stays open.
  */
 const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => {
-  const { query, setQuery, found } = useSearch(options, labelOf, { picker: true });
+  const { query, setQuery, found, searching } = useSearch(options, labelOf, { picker: true });
   const list = useRef();
   const rows = useRowsInViewFirst(found);
   const { choose } = useLastingActions({
@@ -57,7 +57,7 @@ const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => 
           setQuery(text);
           list.current.scrollToOffset({ offset: 0, animated: false });
         }}
-        onSubmitEditing={() => found.length > 0 && choose(found[0])}
+        onSubmitEditing={() => searching && found.length > 0 && choose(found[0])}
         autoFocus
         style={styles.search}
       />

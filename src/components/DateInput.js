@@ -19,7 +19,8 @@ const show = (value) => (isCalendarDate(value) ? formatDate(value) : value);
  */
 const DateInput = ({ value, onChange, onLeave, min, max, keepsTyping, error, style, ...field }) => {
   const [focused, setFocused] = useState(false);
-  const typing = useTypedValue({ value, onChange, read: readDate, show, keepsTyping });
+  const read = (text) => readDate(text, { min, max });
+  const typing = useTypedValue({ value, onChange, read, show, keepsTyping });
   const isAmbiguous = typing.problem?.code === 'ambiguousDate';
   const problem = isAmbiguous || !focused ? typing.problem : undefined;
   const choose = (date) => {

@@ -9,13 +9,14 @@ const useTypedValue = ({ value, onChange, read, show, keepsTyping }) => {
   const [typed, setTyped] = useState(null);
   const meaningOf = (text) => {
     const reading = read(text);
-    return reading.problem && keepsTyping ? text : (reading.value ?? null);
+    // The space keeps refused typing, such as "1026-03-25", from passing for a stored value.
+    return reading.problem && keepsTyping ? `${text.trim()} ` : (reading.value ?? null);
   };
 
   const current = value === '' ? null : (value ?? null);
   const isTyping = typed !== null && meaningOf(typed) === current;
   let text = typed;
-  if (!isTyping) text = current === null ? '' : show(current);
+  if (!isTyping) text = current === null ? '' : String(show(current)).trim();
   const { problem } = isTyping || keepsTyping ? read(text) : {};
 
   return {

@@ -1,4 +1,5 @@
 import { zoneIfKnown } from '../../domain/calendar';
+import { plainDigits } from '../../domain/typed/plainDigits';
 import { currentLanguage, t } from '.';
 
 // Day before month, with the month in letters, reads the same in every country.
@@ -43,7 +44,7 @@ export const withDecimalMark = (digits) => digits.replace('.', t('common.decimal
 
 /** A number with all its digits, never grouped: a year or a phone number is not a quantity. */
 export const formatExact = (value) =>
-  typeof value === 'number' ? withDecimalMark(String(value)) : value;
+  typeof value === 'number' ? withDecimalMark(plainDigits(value)) : value;
 
 export const formatPercent = (percent) => t('common.percent', { value: formatNumber(percent, 0) });
 
