@@ -1,7 +1,7 @@
-import { countsTheSame } from '../../domain/indicators/definition';
-import { byPeriod } from '../../domain/indicators/periodValues';
-import { startingAs } from './logframe';
-import { eachChange } from './previews';
+import { countsTheSame } from '../../domain/indicators/definition.js';
+import { byPeriod } from '../../domain/indicators/periodValues.js';
+import { startingAs } from './logframe.js';
+import { eachChange } from './previews.js';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/indicators`;
 
