@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import DatePicker from 'react-native-date-picker';
-import { deviceDate } from '../../domain/answers/deviceTime';
+import { deviceDate, deviceTimestamp } from '../../domain/answers/deviceTime';
 import { currentLanguage, t } from '../i18n';
 import IconButton from './IconButton';
 
@@ -12,16 +12,22 @@ const noonOn = (date) => {
   return new Date(year, month - 1, day, 12);
 };
 
-/** Opens the phone's date picker. All dates are "YYYY-MM-DD"; cancelling changes nothing. */
-const CalendarButton = ({ label, value, min, max, onPick }) => {
+const todayAt = (time) => new Date(time ? `${deviceDate()}T${time}:00` : Date.now());
+
+/**
+ * Opens the phone's picker for a date ("YYYY-MM-DD") or, with `mode='time'`, a time ("HH:MM").
+ * Cancelling changes nothing.
+ */
+const CalendarButton = ({ mode = 'date', label, value, min, max, onPick }) => {
   const [open, setOpen] = useState(false);
   // The middle of these three is the date nearest to the wanted one that lies within the bounds.
   const [, start] = [min ?? '0', value ?? deviceDate(), max ?? '9999'].sort();
+  const isTime = mode === 'time';
   return (
     <>
       <IconButton
-        icon='calendar-month'
-        label={t('fill.date.calendarFor', { label })}
+        icon={isTime ? 'schedule' : 'calendar-month'}
+        label={t(isTime ? 'fill.date.clockFor' : 'fill.date.calendarFor', { label })}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -32,11 +38,11 @@ const CalendarButton = ({ label, value, min, max, onPick }) => {
         <DatePicker
           modal
           open
-          mode='date'
+          mode={mode}
           theme='light'
           title={label}
           locale={currentLanguage() === 'en' ? 'en-GB' : currentLanguage()}
-          date={noonOn(start)}
+          date={isTime ? todayAt(value) : noonOn(start)}
           minimumDate={noonOn(min)}
           maximumDate={noonOn(max)}
           confirmText={t('common.done')}
@@ -44,7 +50,7 @@ const CalendarButton = ({ label, value, min, max, onPick }) => {
           onCancel={() => setOpen(false)}
           onConfirm={(instant) => {
             setOpen(false);
-            onPick(deviceDate(instant));
+            onPick(isTime ? deviceTimestamp(instant).slice(11, 16) : deviceDate(instant));
           }}
         />
       )}

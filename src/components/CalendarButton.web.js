@@ -3,14 +3,18 @@ import { View } from 'react-native';
 import { t } from '../i18n';
 import IconButton from './IconButton';
 
-/** Opens the browser's date picker. All dates are "YYYY-MM-DD"; cancelling changes nothing. */
-const CalendarButton = ({ label, value, min, max, onPick }) => {
+/**
+ * Opens the browser's picker for a date ("YYYY-MM-DD") or, with `mode='time'`, a time ("HH:MM").
+ * Cancelling changes nothing.
+ */
+const CalendarButton = ({ mode = 'date', label, value, min, max, onPick }) => {
   const input = useRef();
+  const isTime = mode === 'time';
   return (
     <View>
       <input
         ref={input}
-        type='date'
+        type={mode}
         aria-hidden
         tabIndex={-1}
         value={value ?? ''}
@@ -20,8 +24,8 @@ const CalendarButton = ({ label, value, min, max, onPick }) => {
         style={anchorStyle}
       />
       <IconButton
-        icon='calendar-month'
-        label={t('fill.date.calendarFor', { label })}
+        icon={isTime ? 'schedule' : 'calendar-month'}
+        label={t(isTime ? 'fill.date.clockFor' : 'fill.date.calendarFor', { label })}
         onPress={() => {
           // Safari on iOS opens its picker on focus alone.
           input.current.focus();

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import useIsWide from '../hooks/useIsWide';
 import { colors, space } from '../themes';
 import Avatar from './Avatar';
+import { alignStart } from './Direction';
 import Inline from './Inline';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -26,11 +27,11 @@ const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children,
         {!leading && avatar !== false && <Avatar name={avatar} icon={icon} />}
         <View style={[styles.words, wide && styles.columns]}>
           <View style={wide && styles.firstColumn}>
-            <Text variant='strong' numberOfLines={3} style={styles.text}>
+            <Text variant='strong' numberOfLines={3} style={alignStart}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant='small' color='muted' numberOfLines={3} style={styles.text}>
+              <Text variant='small' color='muted' numberOfLines={3} style={alignStart}>
                 {subtitle}
               </Text>
             ) : null}
@@ -64,13 +65,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  afterControl: { paddingLeft: 0 },
+  afterControl: { paddingStart: 0 },
   words: { flex: 1, gap: space.xs },
-  text: { textAlign: 'left' },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   firstColumn: { flex: 3 },
   lastColumn: { flex: 2, justifyContent: 'flex-end' },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.sm },
 });
 
 export default Row;

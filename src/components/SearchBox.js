@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { t } from '../i18n';
 import { colors, sizes, space, type } from '../themes';
+import { useIsRightToLeft } from './Direction';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -16,7 +17,7 @@ const SearchBox = ({ label = t('common.search'), value, onChangeText, style, ...
       enterKeyHint='search'
       value={value}
       onChangeText={onChangeText}
-      style={styles.input}
+      style={[styles.input, useIsRightToLeft() && styles.fromRight]}
       {...input}
     />
     {value ? (
@@ -34,7 +35,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.page,
   },
-  icon: { marginLeft: space.md, marginRight: space.xs },
+  icon: { marginStart: space.md, marginEnd: space.xs },
+  fromRight: { textAlign: 'right' },
   input: {
     flex: 1,
     minWidth: 0,

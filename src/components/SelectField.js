@@ -73,7 +73,7 @@ const SelectField = ({ label, hideLabel, options, value, onChange, placeholder, 
 };
 
 const styles = StyleSheet.create({
-  shown: { flex: 1, paddingLeft: space.md, marginVertical: space.sm },
+  shown: { flex: 1, paddingStart: space.md, marginVertical: space.sm },
   arrow: { marginHorizontal: space.xs },
 });
 

@@ -6,6 +6,7 @@ import { afterModalCloses, modalsTakeTurns } from '../device/modals';
 import useIsWide from '../hooks/useIsWide';
 import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
+import Direction from './Direction';
 import IconButton from './IconButton';
 import Text from './Text';
 import ToastHost from './ToastHost';
@@ -44,7 +45,7 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => Date.now() - openedAt > DOUBLE_TAP_MS && onClose()}
         />
-        <View
+        <Direction
           style={[
             styles.panel,
             wide && styles.dialog,
@@ -66,7 +67,7 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
             children
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Direction>
       </KeyboardAvoidingView>
       <ToastHost />
       {above}
@@ -91,7 +92,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: sizes.corner,
   },
   tall: { height: 720 },
-  top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingStart: space.lg },
   title: { flex: 1, paddingVertical: space.sm },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },

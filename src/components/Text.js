@@ -1,11 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { colors, type } from '../themes';
+import { alignStart, useIsRightToLeft } from './Direction';
 import { inFlow } from './webLayout';
 
 /** Text in one of the theme's `type` variants and `colors`. */
 const Text = ({ variant = 'body', color = 'ink', style, ...rest }) => (
-  <NativeText style={[inFlow, variants[variant], inks[color], style]} {...rest} />
+  <NativeText
+    style={[inFlow, variants[variant], inks[color], useIsRightToLeft() && alignStart, style]}
+    {...rest}
+  />
 );
 
 // A browser gets these as classes, where it would parse a plain object anew for every element.

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { t } from '../i18n';
 import { colors, sizes, space, type } from '../themes';
+import { useIsRightToLeft } from './Direction';
 import IconButton from './IconButton';
 import InputFrame from './InputFrame';
 
@@ -13,6 +14,7 @@ import InputFrame from './InputFrame';
 const TextField = ({ label, hideLabel, error, hint, secret, grows, trailing, style, ...input }) => {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const side = useIsRightToLeft() && styles.fromRight;
   return (
     <InputFrame {...{ error, hint, focused, style }} label={hideLabel ? undefined : label}>
       <TextInput
@@ -31,7 +33,7 @@ const TextField = ({ label, hideLabel, error, hint, secret, grows, trailing, sty
           setFocused(false);
           input.onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.lines, grows && styles.growing]}
+        style={[styles.input, side, input.multiline && styles.lines, grows && styles.growing]}
       />
       {secret && (
         <IconButton
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
   },
   // Phones grow a multi-line input by themselves; browsers need `fieldSizing`.
   growing: { maxHeight: 200, paddingVertical: 15, fieldSizing: 'content' },
+  fromRight: { textAlign: 'right' },
   lines: { minHeight: 92, textAlignVertical: 'top' },
 });
 

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const preferences = createSlice({
   name: 'preferences',
-  initialState: { language: null, orgId: null },
+  initialState: { language: null, orgId: null, formLanguages: null },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

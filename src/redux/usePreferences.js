@@ -8,6 +8,7 @@ const usePreferences = () => {
   const setters = useMemo(
     () => ({
       setLanguage: (language) => dispatch(preferencesChanged({ language })),
+      setFormLanguages: (formLanguages) => dispatch(preferencesChanged({ formLanguages })),
       setOrgId: (orgId) => dispatch(preferencesChanged({ orgId })),
     }),
     [dispatch],

@@ -56,7 +56,12 @@ export default {
     searchAmong: 'Search %{total} options',
   },
 
-  date: { placeholder: 'Day, month, year', calendarFor: 'Calendar: %{label}', today: 'Today' },
+  date: {
+    placeholder: 'Day, month, year',
+    calendarFor: 'Calendar: %{label}',
+    clockFor: 'Clock: %{label}',
+    today: 'Today',
+  },
 
   gps: {
     get: 'Get location',
