@@ -15,6 +15,7 @@ import { serveLiveUpdates } from './live/sockets.js';
 import { notFound } from './errors.js';
 import { createMailer } from './mail/mailer.js';
 import { packagePath } from './package.js';
+import { openThreads } from './threads/pool.js';
 import { clearRegularly } from './upkeep/clearing.js';
 
 const IDLE_CONNECTION_MS = 120_000;
@@ -32,7 +33,7 @@ const prepareDataFolder = async ({ dataDir, photosDir }) => {
 
 /**
  * The whole server, migrated but not yet listening. Routes read through `app.db` and write through
- * `request.write`; `app.store` has the rest of the database layer.
+ * `request.write`. `app.threads` runs long reads, and `app.store` has the rest of the database layer.
  */
 export const buildServer = async (settings, logStream = process.stderr) => {
   await prepareDataFolder(settings);
@@ -50,18 +51,22 @@ export const buildServer = async (settings, logStream = process.stderr) => {
   app.decorate('settings', settings);
   app.decorate('store', store);
   app.decorate('db', store.db);
+  app.decorate('threads', openThreads(settings, store.db));
   app.decorate('findTokenHolder', (token) => findTokenHolder(store.db, token));
   app.decorate('mailer', await createMailer(app));
   app.addHook('preClose', async () => {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   });
-  app.addHook('onClose', store.close);
+  app.addHook('onClose', async () => {
+    await app.threads.close();
+    await store.close();
+  });
 
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(notFound('route'), request, reply));
   logRequests(app);
   checkInput(app);
-  setSecurityHeaders(app);
+  await setSecurityHeaders(app);
   guardRoutes(app);
   rememberWrites(app);
   await app.register(compress, { encodings: ['br', 'gzip'], zlibOptions: { level: 4 } });

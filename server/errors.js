@@ -9,15 +9,6 @@ export class ApiError extends Error {
     this.details = details;
   }
 
-  /** Plain data, which keeps its properties on the way to another thread as an error would not. */
-  pack() {
-    return [this.status, this.code, this.message, this.details];
-  }
-
-  static unpack(packed) {
-    return new ApiError(...packed);
-  }
-
   toJSON() {
     return { code: this.code, message: this.message, ...this.details };
   }
@@ -27,6 +18,16 @@ export const malformed = (message, fields) => new ApiError(400, 'malformed', mes
 
 export const forbidden = () =>
   new ApiError(403, 'forbidden', "You don't have access to this project");
+
+/** A refusal for someone who does have access to the project. `reason` names its cause. */
+export const notAllowed = (reason, message) => new ApiError(403, 'forbidden', message, { reason });
+
+/** The refusal for a caller whose `role` in a project, if they have one, does not allow an action. */
+export const refusalFor = (role) =>
+  role ? notAllowed('role_too_low', 'Your role does not allow this') : forbidden();
+
+export const notYourRecord = () =>
+  notAllowed('not_your_record', 'This record belongs to someone else');
 
 export const notFound = (thing = 'record') => new ApiError(404, 'not_found', `No such ${thing}`);
 

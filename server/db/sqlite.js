@@ -1,16 +1,67 @@
 import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { createThread } from '../threads.js';
-import { digestHere } from './digests.js';
-import { connectToWrite, kyselyOn } from './sqliteConnections.js';
-import { openScanner } from './sqliteScanner.js';
-import { carryOut } from './transactions.js';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LruMap } from 'toad-cache';
 
-const CROWD = 4;
 const LOCK_WAIT_MS = 5000;
+const KEPT_STATEMENTS = 500;
+
+/** SQLite has only 0 and 1. This makes its `boolean` columns behave as PostgreSQL's do. */
+const withBooleans = (statement) => {
+  const bind = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
+  if (!statement.reader) return { run: (values) => statement.run(bind(values)) };
+  const flags = statement.columns().filter(({ type }) => type === 'boolean');
+  const all = (values) => {
+    const rows = statement.all(bind(values));
+    for (const { name } of flags) {
+      for (const row of rows) if (row[name] !== null) row[name] = row[name] === 1;
+    }
+    return rows;
+  };
+  return { reader: true, all };
+};
+
+const kyselyOn = (connection) => {
+  // Every commit empties a reader's cache, and a larger one made no write faster.
+  connection.pragma('cache_size = -4000');
+  const statements = new LruMap(KEPT_STATEMENTS);
+  const database = {
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    close: () => connection.close(),
+    prepare: (text) => {
+      // A plain "begin" fails, without waiting, if another process writes before it does.
+      const sql = text === 'begin' ? 'begin immediate' : text;
+      if (!statements.get(sql)) statements.set(sql, withBooleans(connection.prepare(sql)));
+      return statements.get(sql);
+    },
+  };
+  const dialect = new SqliteDialect({ database });
+  // SQLite can roll back a half-made migration, though Kysely assumes that it cannot.
+  dialect.createAdapter = () =>
+    Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
+  return new Kysely({ dialect });
+};
+
+/** A connection whose every commit is on disk before it returns. */
+const connectToWrite = (file, timeout) => {
+  const writing = new Database(file, { timeout });
+  writing.pragma('journal_mode = WAL');
+  writing.pragma('synchronous = FULL');
+  writing.pragma('fullfsync = ON');
+  writing.pragma('foreign_keys = ON');
+  // Each statement keeps the pages that it changes in case it fails, and need not put them on disk.
+  writing.pragma('temp_store = MEMORY');
+  // Most commits rewrite the same few pages, so a longer log has fewer to copy back per commit.
+  writing.pragma('wal_autocheckpoint = 10000');
+  // The first read makes the log file.
+  writing.pragma('schema_version');
+  return writing;
+};
 
 /** SQLite goes on committing to a file that was deleted or replaced, where nobody will find it. */
-const guardFiles = (file) => {
+const watchFiles = (file) => {
   const identityOf = (path) => statSync(path, { bigint: true, throwIfNoEntry: false })?.ino;
   const opened = [file, `${file}-wal`].map((path) => [path, identityOf(path)]);
   return () => {
@@ -20,44 +71,19 @@ const guardFiles = (file) => {
   };
 };
 
-/**
- * Carries out orders in a thread of their own, so that requests are read and answered while a
- * commit waits for the disk. Only a crowd is worth starting the thread for.
- */
-const openOrderWriter = (file, writer, guard) => {
-  const thread = createThread(new URL('./sqliteWriterThread.js', import.meta.url), file);
-  return {
-    carryOut: async (orders) => {
-      const isCrowd = orders.flatMap(({ items }) => items).length >= CROWD;
-      if (!isCrowd && !thread.isRunning()) return carryOut(writer, orders);
-      guard();
-      return thread.call([orders]);
-    },
-    close: thread.close,
-  };
-};
+const connectToRead = (file) => new Database(file, { readonly: true });
+
+export const openReader = ({ sqliteFile }) => kyselyOn(connectToRead(sqliteFile));
 
 /** Opens the embedded database. Readers have their own connection, and see only what is committed. */
-export const openSqlite = (file, lockWaitMs = LOCK_WAIT_MS) => {
-  const writing = connectToWrite(file, { timeout: lockWaitMs });
-  const guard = guardFiles(file);
-  const writer = kyselyOn(writing, guard);
-  const reading = writing.memory ? writing : new Database(file, { readonly: true });
-  // Every commit empties the reader's cache, so a large one would only hold memory.
-  reading.pragma('cache_size = -4000');
-  const reader = kyselyOn(reading);
-  // Other threads cannot reach a database in memory.
-  const scanning = writing.memory ? undefined : openScanner(file);
-  const ordering = writing.memory ? undefined : openOrderWriter(file, writer, guard);
+export const open = ({ sqliteFile, lockWaitMs = LOCK_WAIT_MS }) => {
+  const writing = connectToWrite(sqliteFile, lockWaitMs);
+  const reading = writing.memory ? writing : connectToRead(sqliteFile);
   return {
-    reader,
-    scanner: scanning?.db ?? reader,
-    digest: scanning?.digest ?? digestHere(reader),
-    writer,
-    carryOut: ordering?.carryOut,
-    excludeOtherWriters: () => {},
-    close: async () => {
-      await Promise.all([scanning?.close(), ordering?.close()]);
+    reader: kyselyOn(reading),
+    writer: kyselyOn(writing),
+    beginWriting: watchFiles(sqliteFile),
+    close: () => {
       reading.close();
       writing.close();
     },

@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { FileMigrationProvider, Migrator } from 'kysely';
 import { packagePath } from '../package.js';
-import { createCommits } from './commits.js';
+import { createWriteQueue } from './transactions.js';
 
 const migrate = async (db) => {
   const provider = new FileMigrationProvider({
@@ -22,20 +22,27 @@ const migrate = async (db) => {
   if (error) throw error;
 };
 
-const connect = async ({ databaseUrl, sqliteFile, lockWaitMs }) =>
-  databaseUrl
-    ? (await import('./postgres.js')).openPostgres(databaseUrl)
-    : (await import('./sqlite.js')).openSqlite(sqliteFile, lockWaitMs);
+const driverFor = ({ databaseUrl }) =>
+  databaseUrl ? import('./postgres.js') : import('./sqlite.js');
+
+/** Another thread's connection to a database that `openStore` has opened. */
+export const openReader = async (settings) => (await driverFor(settings)).openReader(settings);
 
 /**
- * Opens and migrates the database. `db` reads, and `scanner` and `digest` make long reads while
- * other requests go on; `write` and `gather` commit; `events` emits what writes announce; `pool`
- * and `openListener` are there on PostgreSQL only.
+ * @typedef {object} Store
+ * @property {import('kysely').Kysely} db Reads what is committed.
+ * @property {(work: (trx: object) => Promise) => Promise} write See `createWriteQueue`.
+ * @property {EventEmitter} events Emits what writes announce, after their commit.
+ * @property {import('pg').Pool} [pool] On PostgreSQL only, as is `openListener`.
+ * @property {() => Promise} [openListener] Opens a connection for LISTEN.
+ * @property {() => Promise} close Waits for the writes under way.
  */
+
+/** Opens and migrates the database, and gives a `Store`. */
 export const openStore = async (settings) => {
   let connection;
   try {
-    connection = await connect(settings);
+    connection = (await driverFor(settings)).open(settings);
     await migrate(connection.writer);
   } catch (cause) {
     await connection?.close();
@@ -43,13 +50,13 @@ export const openStore = async (settings) => {
     throw new Error(`Cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
   }
   const events = new EventEmitter();
-  const { write, gather, idle } = createCommits(connection, events);
+  const { write, idle } = createWriteQueue(connection, events);
   const close = async () => {
     // A request whose client has gone may still be a turn away from its queries.
     await nextTurn();
     await idle();
     await connection.close();
   };
-  const { reader, scanner, digest, pool, openListener } = connection;
-  return { db: reader, scanner, digest, pool, openListener, write, gather, events, close };
+  const { reader, pool, openListener } = connection;
+  return { db: reader, write, events, pool, openListener, close };
 };

@@ -1,21 +1,24 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { importOrEndThread } from '../threads.js';
 
-const announcements = new WeakMap();
+// Every write of the server goes through one queue. Writes that wait together share a transaction,
+// because syncing to disk costs much the same whatever a commit holds.
+
+const eventsOf = new WeakMap();
 
 /** Has `store.events` emit this once the write is committed, and never if it is rolled back. */
-export const announce = (trx, name, payload) => announcements.get(trx).push([name, payload]);
+export const announce = (trx, name, payload) => eventsOf.get(trx).push([name, payload]);
 
-const attempt = async (trx, work) => {
-  const announced = [];
-  announcements.set(trx, announced);
-  return { value: await work(trx), announced };
+const runWrite = async (trx, work) => {
+  const events = [];
+  eventsOf.set(trx, events);
+  return { value: await work(trx), events };
 };
 
 /** Runs one of several writes that share a transaction, so that its failure undoes only itself. */
-const attemptApart = async (trx, work) => {
+const runInSavepoint = async (trx, work) => {
   await sql`savepoint one_write`.execute(trx);
-  const outcome = await attempt(trx, work).catch(async (error) => {
+  const outcome = await runWrite(trx, work).catch(async (error) => {
     // If this fails too, the transaction is gone, and the first error says why.
     await sql`rollback to one_write`.execute(trx).catch(() => Promise.reject(error));
     return { error };
@@ -24,34 +27,70 @@ const attemptApart = async (trx, work) => {
   return outcome;
 };
 
-/** Runs jobs `{ work, exclusive }` in one transaction, and gives `{ value, announced }` or `{ error }` of each. */
-export const inOneTransaction =
-  ({ writer, excludeOtherWriters }) =>
-  (jobs) =>
-    writer.transaction().execute(async (trx) => {
-      if (jobs.some((job) => job.exclusive)) await excludeOtherWriters(trx);
-      if (jobs.length === 1) return [await attempt(trx, jobs[0].work)];
-      const outcomes = [];
-      for (const { work } of jobs) outcomes.push(await attemptApart(trx, work));
-      return outcomes;
-    });
-
-/** Each statement commits itself, which saves the round trips of `begin` and `commit`. */
-export const withoutTransaction =
-  ({ writer }) =>
-  (jobs) =>
-    Promise.all(jobs.map(async ({ work }) => ({ value: await work(writer), announced: [] })));
-
-/** An order names a module and its items. Being plain data, it can go to another thread. */
-export const workOf =
-  ({ moduleUrl, items }) =>
-  async (trx) =>
-    (await importOrEndThread(moduleUrl)).default(trx, items);
-
-/** Carries out all of these orders, or none. */
-export const carryOut = (writer, orders) =>
+const commitTogether = ({ writer, beginWriting }, writes) =>
   writer.transaction().execute(async (trx) => {
+    await beginWriting(trx);
+    if (writes.length === 1) return [await runWrite(trx, writes[0].work)];
     const outcomes = [];
-    for (const order of orders) outcomes.push(await attempt(trx, workOf(order)));
+    for (const { work } of writes) outcomes.push(await runInSavepoint(trx, work));
     return outcomes;
   });
+
+/**
+ * Makes `write(work)`, which runs `work(trx)` atomically and resolves once its commit is on disk.
+ * Writes run one after another, across all server processes, so a rule that reads and then writes
+ * needs no lock of its own.
+ */
+export const createWriteQueue = (connection, emitter) => {
+  const waiting = [];
+  let draining;
+
+  const drain = async () => {
+    while (waiting.length > 0) {
+      // Lets the requests that have already arrived join this commit.
+      await nextTurn();
+      const writes = waiting.splice(0);
+      const outcomes = await commitTogether(connection, writes).catch((error) =>
+        writes.map(() => ({ error })),
+      );
+      writes.forEach(({ resolve }, index) => resolve(outcomes[index]));
+    }
+    draining = undefined;
+  };
+
+  const write = async (work) => {
+    const { value, error, events } = await new Promise((resolve) => {
+      waiting.push({ work, resolve });
+      draining ??= drain();
+    });
+    if (error) throw error;
+    for (const [name, payload] of events) emitter.emit(name, payload);
+    return value;
+  };
+
+  return { write, idle: () => draining };
+};
+
+/**
+ * Turns `work(trx, items)`, which gives a result for each item, into a write of one item. Items that
+ * wait for the same commit go to `work` as one list, and so share its statements.
+ */
+export const writeInBatches = (write, work) => {
+  let open;
+  const startBatch = () => {
+    const items = [];
+    const close = () => {
+      if (open?.items === items) open = undefined;
+    };
+    const results = write((trx) => {
+      close();
+      return work(trx, items);
+    }).finally(close);
+    return { items, results };
+  };
+  return async (item) => {
+    open ??= startBatch();
+    const index = open.items.push(item) - 1;
+    return (await open.results)[index];
+  };
+};

@@ -8,7 +8,7 @@ import { exportSubmissions } from './submissionsCsv.js';
 export default async (app) => {
   app.get('/submissions.csv', {
     config: needs(
-      'viewReports',
+      'viewAllSubmissions',
       ifGiven(inProject('query.projectId')),
       ifGiven(inProjectOf('forms', 'query.formId')),
     ),
@@ -18,8 +18,8 @@ export default async (app) => {
       response: { 200: is.fileOf('text/csv') },
     },
     handler: async ({ userId, query }, reply) => {
-      const { columns, chunks } = await exportSubmissions(app.store, userId, query);
-      return sendCsv(reply, 'submissions.csv', columns, chunks);
+      const { headings, chunks } = await exportSubmissions(app, userId, query);
+      return sendCsv(reply, 'submissions.csv', headings, chunks);
     },
   });
 };

@@ -1,21 +1,19 @@
 import { can } from '../../domain/roles.js';
-import { recipeOf } from '../db/digests.js';
+import { inChunks } from '../db/rows.js';
 import { contentOf } from '../forms/versions.js';
-import { csvCell } from '../http/csv.js';
-import { matchingIn, projectsToSearch } from '../submissions/filters.js';
-import { digestsOf } from '../submissions/pagesOf.js';
-import { columnsFor, READ_FOR_A_LINE } from './columns.js';
+import { csvLines } from '../http/csv.js';
+import { projectsToSearch } from '../submissions/filters.js';
+import { cellsOf, headingsOf, questionsOf } from './columns.js';
 
-// Small enough that other requests hardly wait, and that a chunk is collected while still young.
-const CELLS_PER_CHUNK = 8000;
-const LINES = new URL('./lines.js', import.meta.url);
+// Small enough that the jobs of several people take turns.
+const CELLS_PER_PAGE = 30_000;
 
 const readVersions = async (db, projectIds, formId) => {
   if (projectIds.length === 0) return [];
   const rows = await db
     .selectFrom('formVersions')
     .innerJoin('forms', 'forms.id', 'formVersions.formId')
-    .select(['formId', 'version', 'name', 'fields', 'sections'])
+    .selectAll('formVersions')
     .where('projectId', 'in', projectIds)
     .where('publishedAt', 'is not', null)
     .where((eb) => eb.and({ formId }))
@@ -25,30 +23,35 @@ const readVersions = async (db, projectIds, formId) => {
   return rows.map((row) => ({ ...row, ...contentOf(row) }));
 };
 
-/** The `columns` and the `chunks` of lines for the submissions that a user may export. */
-export const exportSubmissions = async ({ scanner: db, digest }, userId, filters) => {
-  const visible = await projectsToSearch(db, userId, filters);
-  const projects = visible.filter(({ role }) => can(role, 'viewReports'));
-  // Later records stay out, since they may use a version whose columns the header lacks.
-  const { lastSeq } = await db
+/** A thread's job: the CSV lines of the submissions with these keys, in that order. */
+export const csvLinesOf = async (db, keys, { questions, formNames }) => {
+  const rows = await db
     .selectFrom('submissions')
-    .select((eb) => eb.fn.max('seq').as('lastSeq'))
-    .executeTakeFirst();
+    .innerJoin('users', 'users.id', 'submittedBy')
+    .select(['seq', 'submissions.id', 'formId', 'formVersion', 'status', 'submittedBy'])
+    .select(['capturedAt', 'syncedAt', 'lat', 'lng', 'accuracyM', 'answers', 'mocked'])
+    .select(['clockFlagged', 'rejectReason', 'users.name as submittedByName'])
+    .where('seq', 'in', keys)
+    .execute();
+  for (const row of rows) row.formName = formNames[row.formId];
+  const byKey = new Map(rows.map((row) => [row.seq, row]));
+  return csvLines(keys.map((key) => cellsOf(byKey.get(key), questions)));
+};
+
+/** The `headings` and the `chunks` of lines for the submissions that a user may export. */
+export const exportSubmissions = async ({ db, threads }, userId, filters) => {
+  const visible = await projectsToSearch(db, userId, filters);
+  const projects = visible.filter(({ role }) => can(role, 'viewAllSubmissions'));
+  // The records are listed first, so that none of them uses a version that the headings lack.
+  const keys = await threads.run('listSubmissionKeys', userId, projects, filters);
   const versions = await readVersions(
     db,
     projects.map(({ id }) => id),
     filters.formId,
   );
-  const { names, questions } = columnsFor(versions);
-  const formCells = Object.fromEntries(versions.map(({ formId, name }) => [formId, csvCell(name)]));
-  const recipe = recipeOf(LINES, { questions, formCells, lastSeq });
-  const limit = Math.ceil(CELLS_PER_CHUNK / names.length);
-
-  async function* chunks() {
-    for (const project of projects) {
-      const query = matchingIn(db, userId, [project], filters).select(READ_FOR_A_LINE);
-      yield* digestsOf(query, limit, (page, onEnd) => digest(page, recipe, onEnd));
-    }
-  }
-  return { columns: names, chunks: chunks() };
+  const questions = questionsOf(versions);
+  const headings = headingsOf(questions);
+  const formNames = Object.fromEntries(versions.map(({ formId, name }) => [formId, name]));
+  const pages = inChunks(keys, Math.ceil(CELLS_PER_PAGE / headings.length));
+  return { headings, chunks: threads.runOnPages('csvLinesOf', pages, { questions, formNames }) };
 };

@@ -1,33 +1,30 @@
 import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
+import { plainDigits } from '../../domain/typed/plainDigits.js';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
 // Spreadsheets run a cell that starts with one of these, even after spaces or in full-width form.
 const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-// Spreadsheets in many countries also split on semicolons.
-const NEEDS_QUOTES = /[",;\t\r\n]/;
-const PLAIN = /^\w[^",;\t\r\n]*$/;
+const SIGNED_NUMBER = /^[+-]\d+(\.\d+)?$/;
 
-/**
- * V8 caches the text of numbers in long-lived memory, so coordinates and sums of money would pile up
- * there through a whole export. JSON gives the same text without the cache.
- */
-const numberCell = (value) =>
-  Number.isInteger(value) && Math.abs(value) < 1000 ? value : JSON.stringify(value);
+const withoutFormula = (text) =>
+  FORMULA.test(text) && !SIGNED_NUMBER.test(text) ? `'${text}` : text;
 
-/** One CSV cell. Nothing is blank, a number stays a number, and text can never run as a formula. */
-export const csvCell = (value) => {
-  if (typeof value === 'number') return numberCell(value);
-  if (typeof value !== 'string') return value ?? '';
-  if (PLAIN.test(value)) return value;
-  const text = FORMULA.test(value) ? `'${value}` : value;
-  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+const FORMAT = {
+  record_delimiter: 'windows',
+  // Spreadsheets in many countries also split on semicolons.
+  quoted_match: /[;\t\r\n]/,
+  cast: { string: withoutFormula, number: plainDigits, boolean: String },
 };
 
-export const csvLine = (values) => `${values.map(csvCell).join(',')}\r\n`;
+/** CSV lines for arrays of values. A number stays a number, and text can never run as a formula. */
+export const csvLines = (rows) => stringify(rows, FORMAT);
 
-async function* withHeader(columns, chunks) {
-  yield BYTE_ORDER_MARK + csvLine(columns);
+export const csvLine = (values) => csvLines([values]);
+
+async function* withHeader(headings, chunks) {
+  yield BYTE_ORDER_MARK + csvLine(headings);
   yield* chunks;
 }
 
@@ -35,8 +32,8 @@ async function* withHeader(columns, chunks) {
  * Streams a CSV download, asking `chunks` for more lines only as the client takes them. A failure
  * midway cuts the connection, so that a part is never taken for the whole.
  */
-export const sendCsv = (reply, fileName, columns, chunks) =>
+export const sendCsv = (reply, fileName, headings, chunks) =>
   reply
     .type('text/csv; charset=utf-8')
     .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(withHeader(columns, chunks), { highWaterMark: 1 }));
+    .send(Readable.from(withHeader(headings, chunks), { highWaterMark: 1 }));

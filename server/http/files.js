@@ -1,43 +1,33 @@
-import { finished } from 'node:stream/promises';
-import { malformed } from '../errors.js';
-import { fileIn, fileTooLarge, noFile } from './multipart.js';
-
-const MULTIPART = 'multipart/form-data';
-// Room for the boundaries, the part's headers and any small fields that a client adds.
-const ENVELOPE_BYTES = 100_000;
-// Handing chunks to a thread takes time by the square of their number.
-const MAX_CHUNKS = 1000;
+import multipart from '@fastify/multipart';
+import { malformed, tooLarge } from '../errors.js';
 
 /** Lets these routes take files. The body stays unread until the caller has been authorised. */
 export const acceptFiles = (routes) =>
-  routes.addContentTypeParser(MULTIPART, (request, payload, done) => done(null));
+  routes.register(multipart, { limits: { parts: 100, fieldSize: 1000 } });
 
 /** What a route that takes a file puts in its schema. */
 export const takesFile = {
-  consumes: [MULTIPART],
+  consumes: ['multipart/form-data'],
   description: 'The body is multipart, with the file in a part named `file`.',
 };
 
-/** Reads a multipart body without parsing it, in the form that `fileIn` takes. */
-export const receiveUpload = ({ raw, headers }, maxBytes) =>
-  new Promise((resolve, reject) => {
-    const contentType = headers['content-type'];
-    if (!contentType?.toLowerCase().startsWith(MULTIPART)) throw noFile();
-    const chunks = [];
-    let room = maxBytes + ENVELOPE_BYTES;
-    // The excess is read and dropped, since many clients see no reply until they have sent it all.
-    raw.on('data', (chunk) => {
-      room -= chunk.length;
-      if (room >= 0) chunks.push(chunk);
-      else if (chunks.splice(0).length > 0) reject(fileTooLarge(maxBytes));
-      if (chunks.length > MAX_CHUNKS) chunks.push(Buffer.concat(chunks.splice(0)));
-    });
-    finished(raw).then(
-      () => resolve({ contentType, chunks, maxBytes }),
-      () => reject(malformed('The upload was cut short')),
-    );
-  });
+/** The whole body is read, since many clients see no reply until they have sent it all. */
+const readFirstFile = async (request, fileSize) => {
+  let first;
+  for await (const part of request.files({ limits: { fileSize } })) {
+    if (first) part.file.resume();
+    else first = { bytes: await part.toBuffer(), filename: part.filename };
+  }
+  return first;
+};
 
 /** The one file in a multipart request, as `{ bytes, filename }`. */
-export const readUploadedFile = async (request, maxBytes) =>
-  fileIn(await receiveUpload(request, maxBytes));
+export const readUploadedFile = async (request, maxBytes) => {
+  const refuse = ({ code, message }) => {
+    if (code !== 'FST_REQ_FILE_TOO_LARGE') throw malformed(`Bad upload: ${message}`);
+    throw tooLarge(`A file can have at most ${maxBytes.toLocaleString('en')} bytes`);
+  };
+  const file = request.isMultipart() && (await readFirstFile(request, maxBytes).catch(refuse));
+  if (!file) throw malformed('Send the file as multipart/form-data, in a part named "file"');
+  return file;
+};

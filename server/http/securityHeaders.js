@@ -1,5 +1,4 @@
-import { OutgoingMessage } from 'node:http';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
 
 const SELF = "'self'";
 
@@ -33,24 +32,20 @@ const MAP_SOURCES = {
 };
 
 /** Sets the security headers. Pages may load from this server alone, and Google Maps given a key. */
-export const setSecurityHeaders = (app) => {
+export const setSecurityHeaders = async (app) => {
   const extra = app.settings.googleMapsApiKey ? MAP_SOURCES : {};
   const directives = Object.fromEntries(
     Object.entries(OWN_SOURCES).map(([name, own]) => [name, [...own, ...(extra[name] ?? [])]]),
   );
-  const setHeaders = helmet({
+  await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives },
     strictTransportSecurity: { includeSubDomains: false },
     // Google checks a restricted key against the page's origin.
     referrerPolicy: { policy: 'strict-origin' },
   });
-  // They are the same for every reply, so helmet runs once.
-  const model = new OutgoingMessage();
-  setHeaders({}, model, () => {});
   // Unless a route says otherwise: a phone's or a shared browser's HTTP cache must keep no data.
-  const headers = { ...model.getHeaders(), 'cache-control': 'no-store' };
   app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(headers);
+    reply.header('cache-control', 'no-store');
     done();
   });
 };

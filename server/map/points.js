@@ -9,7 +9,8 @@ const GRID = 30;
 
 const DETAILS = ['id', 'status', 'capturedAt', 'accuracyM'];
 
-const readBox = (text) => {
+/** Reads the `bbox` of a request. */
+export const readBox = (text) => {
   const edges = text.split(',').map((part) => (part.trim() === '' ? NaN : Number(part)));
   const [west, south, east, north] = edges;
   if (edges.length !== 4 || !edges.every((edge) => Math.abs(edge) <= 360) || south > north) {
@@ -82,8 +83,7 @@ const clusterOf = ({ count, x, y, west, south, east, north }) => ({
 });
 
 /** A project's points as GeoJSON. Past the limit, those that share a grid cell become a cluster. */
-export const readMap = async (db, userId, { bbox, ...filters }) => {
-  const box = bbox === undefined ? undefined : readBox(bbox);
+export const readMap = async (db, userId, { box, ...filters }) => {
   const projects = await projectsToSearch(db, userId, filters);
   const collection = (features) => ({ type: 'FeatureCollection', features });
   if (projects.length === 0) return collection([]);

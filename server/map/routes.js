@@ -2,7 +2,7 @@ import { needs } from '../access/permissions.js';
 import { inProject } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
 import { filters } from '../submissions/schemas.js';
-import { readMap } from './points.js';
+import { readBox } from './points.js';
 
 export default async (app) => {
   app.get('/projects/:id/map', {
@@ -13,7 +13,11 @@ export default async (app) => {
       querystring: is.object({}, { bbox: is.text, ...filters }),
       response: { 200: is.record({ type: is.text, features: is.listOf(is.anyObject) }) },
     },
-    handler: ({ userId, params, query }) =>
-      readMap(app.store.scanner, userId, { ...query, projectId: params.id }),
+    handler: ({ userId, params, query: { bbox, ...query } }) =>
+      app.threads.run('readMap', userId, {
+        ...query,
+        projectId: params.id,
+        box: bbox && readBox(bbox),
+      }),
   });
 };

@@ -46,9 +46,10 @@ export const matchingIn = (db, userId, projects, filters) => {
   const { formId, onMap, status = onMap && SHOWN_ON_MAP, from, to } = filters;
   const [{ timeZone }] = projects;
   const ownOnly = isOwnOnly(projects[0], filters);
-  const column = (name) => (ownOnly ? unindexed(name) : `submissions.${name}`);
+  const column = (name) => (ownOnly || filters.withIds ? unindexed(name) : `submissions.${name}`);
   const [owner, ids] = formId ? ['formId', [formId]] : ['projectId', projects.map(({ id }) => id)];
   const conditions = (eb) => [
+    filters.withIds && eb('submissions.id', 'in', filters.withIds.split(',')),
     ownOnly && eb('submittedBy', '=', userId),
     eb(column(owner), 'in', ids),
     status && eb(column('status'), 'in', [status].flat()),
@@ -57,4 +58,14 @@ export const matchingIn = (db, userId, projects, filters) => {
     to && eb('capturedMs', '<', dayBounds(to, timeZone).end),
   ];
   return db.selectFrom('submissions').where((eb) => eb.and(conditions(eb).filter(Boolean)));
+};
+
+/** The `seq` of each submission that the filters keep: project by project, the earliest captured first. */
+export const listSubmissionKeys = async (db, userId, projects, filters) => {
+  const lists = [];
+  for (const project of projects) {
+    const query = matchingIn(db, userId, [project], filters).select('seq');
+    lists.push(await query.orderBy('capturedMs').orderBy('seq').execute());
+  }
+  return lists.flat().map(({ seq }) => seq);
 };

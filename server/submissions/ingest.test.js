@@ -13,11 +13,7 @@ import {
   uploadPhoto,
 } from '../../tests/support/serverSeed.js';
 import { idsOf, readAll, refused, serverForFile } from '../../tests/support/serverTest.js';
-import { openStore } from '../db/store.js';
-import { createVersionCache } from '../forms/versions.js';
-import { readSettings } from '../settings.js';
 import { isWrongClock } from './clock.js';
-import { createIngest } from './ingest.js';
 
 const server = await serverForFile();
 const team = await seedTeam(server);
@@ -80,10 +76,7 @@ test('copies that arrive together make one row, and other content under its id i
   assert.deepEqual(await storedIds(form), [record.id]);
 });
 
-test('records that arrive in a crowd are each judged as they would be alone', async (t) => {
-  const store = await openStore(readSettings(server.env));
-  t.after(store.close);
-  const ingest = await createIngest(store, createVersionCache(store.db));
+test('records that are stored together are each judged as they would be alone', async () => {
   const form = await publishForm(team);
   const first = recordFor(form, { village: 'Kibera', photos: [await uploadPhoto(field)] });
   const records = [
@@ -94,14 +87,14 @@ test('records that arrive in a crowd are each judged as they would be alone', as
     recordFor(form, { village: 'Kibera', photos: [await uploadPhoto(officer)] }),
     recordFor(await publishForm(await seedProject(server))),
   ];
-  const outcomes = (await Promise.all(records.map((record) => ingest(field.id, [record])))).flat();
+  const { items } = await field.post('/submissions/batch', { items: records });
   assert.deepEqual(
-    outcomes.map(({ status, refusal }) => status ?? refusal.status),
+    items.map(({ status }) => status),
     [201, 200, 409, 422, 422, 403],
   );
   for (let index = 2; index < records.length; index += 1) {
     const { body } = await post(records[index]);
-    assert.equal(JSON.stringify(outcomes[index].refusal), JSON.stringify(body.error));
+    assert.deepEqual(items[index].error, body.error);
   }
   assert.deepEqual(await storedIds(form), [first.id]);
 });

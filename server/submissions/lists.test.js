@@ -46,6 +46,7 @@ test('any filters, at any page size, give the visible records, latest first', as
       from: day,
       to: day,
       mine: fc.boolean(),
+      withIds: fc.subarray(idsOf(records), { minLength: 1 }),
       limit: fc.integer({ min: 3, max: 20 }),
     },
     { requiredKeys: ['limit'] },
@@ -54,9 +55,10 @@ test('any filters, at any page size, give the visible records, latest first', as
     fc.constantFrom(admin, officer, field),
     anyFilters,
     async (person, filters) => {
-      const { from = '0', to = '9', mine, limit, ...equal } = filters;
+      const { from = '0', to = '9', mine, withIds, limit, ...equal } = filters;
       const expected = records
         .filter((record) => Object.keys(equal).every((name) => record[name] === equal[name]))
+        .filter(({ id }) => !withIds || withIds.includes(id))
         .filter(({ submittedBy }) => !(mine || person === field) || submittedBy === person.id)
         .filter(({ projectId }) => person !== officer || projectId === near.project.id)
         .filter(({ projectId, capturedAt }) => {

@@ -1,7 +1,7 @@
 import { can } from '../../domain/roles.js';
 import { readMergedPage } from '../db/paging.js';
-import { forbidden } from '../errors.js';
-import { submissionJson } from './describe.js';
+import { notYourRecord } from '../errors.js';
+import { describeSubmission } from './describe.js';
 import { BY_CAPTURE, groupAlike, matchingIn, projectsToSearch } from './filters.js';
 
 const PAGE_SIZE = 250;
@@ -23,13 +23,13 @@ export const withNames = (query) =>
       .as('formName'),
   ]);
 
-/** One page of the list, as JSON. */
+/** One page of the list. */
 export const listSubmissions = async (db, userId, { cursor, limit = PAGE_SIZE, ...filters }) => {
   const groups = groupAlike(await projectsToSearch(db, userId, filters), filters);
   const runs = groups.map((projects) => matchingIn(db, userId, projects, filters));
   const rows = withNames(db.selectFrom('submissions').selectAll());
   const { items, next } = await readMergedPage(runs, rows, { cursor, limit }, NEWEST_FIRST);
-  return `{"items":[${items.map(submissionJson)}],"next":${JSON.stringify(next)}}`;
+  return { items: items.map(describeSubmission), next };
 };
 
 /** One submission with its `history` of rejected answers, oldest first, if the caller may see it. */
@@ -37,7 +37,7 @@ export const readSubmission = async (db, { userId, access }, id) => {
   const row = await withNames(db.selectFrom('submissions').selectAll())
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  if (row.submittedBy !== userId && !can(access.role, 'viewAllSubmissions')) throw forbidden();
+  if (row.submittedBy !== userId && !can(access.role, 'viewAllSubmissions')) throw notYourRecord();
   const earlier = await db
     .selectFrom('earlierAnswers')
     .select(['answers', 'rejectReason', 'reviewedBy', 'reviewedAt', 'replacedAt'])
@@ -46,5 +46,5 @@ export const readSubmission = async (db, { userId, access }, id) => {
     .orderBy('position')
     .execute();
   const history = earlier.map((entry) => ({ ...entry, answers: JSON.parse(entry.answers) }));
-  return { ...JSON.parse(submissionJson(row)), history };
+  return { ...describeSubmission(row), history };
 };

@@ -1,13 +1,10 @@
+import { STATUS_AFTER } from '../../domain/reviews.js';
 import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { distinct, now } from '../db/rows.js';
-import { breaksRule, conflict, forbidden, notFound } from '../errors.js';
+import { breaksRule, conflict, notFound, refusalFor } from '../errors.js';
 import { followReviews } from '../indicators/counting.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
-
-const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
-
-export const DECISIONS = Object.keys(STATUS_AFTER);
 
 export const AWAITING_REVIEW = {
   status: 'submitted',
@@ -19,7 +16,8 @@ export const AWAITING_REVIEW = {
 const findReviewable = async (trx, userId, ids) => {
   const rows = await trx.selectFrom('submissions').selectAll().where('id', 'in', ids).execute();
   for (const projectId of distinct(rows, 'projectId')) {
-    if (!can((await accessToProject(trx, userId, projectId)).role, 'review')) throw forbidden();
+    const { role } = await accessToProject(trx, userId, projectId);
+    if (!can(role, 'review')) throw refusalFor(role);
   }
   if (rows.length < new Set(ids).size) throw notFound('submission');
   return rows;

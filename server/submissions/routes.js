@@ -1,24 +1,34 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_BATCH_RECORDS, MAX_PAGE_SIZE, MAX_TEXT_LENGTH } from '../../domain/limits.js';
+import { STATUS_AFTER } from '../../domain/reviews.js';
 import { needs } from '../access/permissions.js';
 import { ifGiven, inProject, inProjectOf, perRecord } from '../access/scopes.js';
 import { findRow } from '../db/rows.js';
+import { writeInBatches } from '../db/transactions.js';
+import { ApiError } from '../errors.js';
 import { createVersionCache } from '../forms/versions.js';
 import * as is from '../http/schemas.js';
+import { checkRecord } from './checking.js';
 import { correctSubmission } from './correction.js';
-import { submissionJson } from './describe.js';
-import { createIngest } from './ingest.js';
+import { describeSubmission } from './describe.js';
 import { listSubmissions, readSubmission } from './reading.js';
-import { DECISIONS, reviewSubmissions } from './review.js';
+import { reviewSubmissions } from './review.js';
 import { filters, newSubmission, status, submission } from './schemas.js';
+import { storeRecords } from './storing.js';
 
 const MAX_RECORD_BYTES = 5_000_000;
 const MAX_BATCH_BYTES = 25_000_000;
 
-const decision = is.oneOf(DECISIONS);
+const decision = is.oneOf(Object.keys(STATUS_AFTER));
 const reason = is.orNull({ ...is.text, maxLength: MAX_TEXT_LENGTH });
 const seen = is.listOf(is.object({ id: is.id, revision: is.count, status }), {
   maxItems: MAX_PAGE_SIZE,
 });
+const withIds = {
+  ...is.text,
+  pattern: '^[^,]+(,[^,]+){0,249}$',
+  description: 'Up to 250, with commas',
+};
 const itsProject = inProjectOf('submissions');
 const aboutOne = (summary, more) => ({
   summary,
@@ -29,8 +39,18 @@ const aboutOne = (summary, more) => ({
 
 export default async (app) => {
   const findVersion = createVersionCache(app.db);
-  const ingest = await createIngest(app.store, findVersion);
-  const checkRecord = app.validatorCompiler({ schema: newSubmission, httpPart: 'body' });
+  const storeRecord = writeInBatches(app.store.write, storeRecords);
+  const checkShape = app.validatorCompiler({ schema: newSubmission, httpPart: 'body' });
+
+  /** A batch's record, checked as a single one is, but a refusal is given back as `{ error }`. */
+  const checkItem = async (userId, item) => {
+    const shape = checkShape(item);
+    if (shape.error) return shape;
+    return checkRecord(app.db, findVersion, userId, item).catch((error) => {
+      if (error instanceof ApiError) return { error };
+      throw error;
+    });
+  };
 
   app.post('/submissions', {
     config: needs('submit', perRecord),
@@ -41,10 +61,10 @@ export default async (app) => {
       response: is.createdOrRepeated(submission),
     },
     handler: async ({ userId, body }, reply) => {
-      const [outcome] = await ingest(userId, [body]);
-      if (outcome.refusal) throw outcome.refusal;
-      reply.code(outcome.status).type('application/json');
-      return submissionJson(outcome.row);
+      const outcome = await storeRecord(await checkRecord(app.db, findVersion, userId, body));
+      if (outcome.error) throw outcome.error;
+      reply.code(outcome.status);
+      return describeSubmission(outcome.row);
     },
   });
 
@@ -61,18 +81,19 @@ export default async (app) => {
       },
     },
     handler: async ({ userId, body: { items } }) => {
-      const misshapen = items.map((item) => checkRecord(item).error);
-      const outcomes = await ingest(
-        userId,
-        items.filter((_, index) => !misshapen[index]),
+      const checked = [];
+      for (const item of items) {
+        checked.push(await checkItem(userId, item));
+        // A hundred long interviews would otherwise hold up other requests.
+        await nextTurn();
+      }
+      const outcomes = await Promise.all(
+        checked.map((record) => (record.error ? record : storeRecord(record))),
       );
       return {
-        items: items.map(({ id }, index) => {
-          const outcome = misshapen[index] ? { refusal: misshapen[index] } : outcomes.shift();
-          return outcome.refusal
-            ? { id, status: outcome.refusal.status, error: outcome.refusal }
-            : { id: outcome.row.id, status: outcome.status };
-        }),
+        items: outcomes.map(({ row, error, ...outcome }, index) =>
+          error ? { id: items[index].id, status: error.status, error } : { id: row.id, ...outcome },
+        ),
       };
     },
   });
@@ -85,13 +106,10 @@ export default async (app) => {
     ),
     schema: {
       summary: 'List submissions, the latest captured first',
-      querystring: is.listQuery({ projectId: is.id, onMap: is.flag, ...filters }),
+      querystring: is.listQuery({ projectId: is.id, onMap: is.flag, withIds, ...filters }),
       response: { 200: is.pageOf(submission) },
     },
-    handler: ({ userId, query }, reply) => {
-      reply.type('application/json');
-      return listSubmissions(app.db, userId, query);
-    },
+    handler: ({ userId, query }) => listSubmissions(app.db, userId, query),
   });
 
   app.get('/submissions/:id', {

@@ -1,51 +1,34 @@
 import { isDeepStrictEqual } from 'node:util';
-import { can } from '../../domain/roles.js';
 import { distinct, findRow, findRows, inChunks, insertNewRows, now } from '../db/rows.js';
-import { conflict, forbidden } from '../errors.js';
-import { readAudiences } from '../notifications/audience.js';
+import { conflict } from '../errors.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
-import { claimPhotos, refuseStrangePhotos } from './answers.js';
 import { isWrongClock } from './clock.js';
-
-const rowsOf = (arrivals) => arrivals.map(({ row }) => row);
-
-const maySubmit = (userId, { people }) =>
-  people.some((person) => person.userId === userId && can(person.role, 'submit'));
-
-/** Completes the rows of the arrivals that may be stored, and gives the rest their `outcome`. */
-const admit = async (trx, arrivals, projects) => {
-  const uploaders = await findUploaders(
-    trx,
-    arrivals.flatMap(({ photoUrls }) => photoUrls ?? []),
-  );
-  const syncedAt = now();
-  const receivedMs = Date.parse(syncedAt);
-  for (const arrival of arrivals) {
-    const { row, photoUrls } = arrival;
-    const project = projects.get(row.projectId);
-    const refusal = maySubmit(row.submittedBy, project)
-      ? (arrival.refusal ?? refuseStrangePhotos(row, photoUrls, uploaders)?.pack())
-      : forbidden().pack();
-    if (refusal) arrival.outcome = { refusal };
-    row.syncedAt = syncedAt;
-    row.clockFlagged = isWrongClock(row.capturedMs, receivedMs, project);
-  }
-  return arrivals.filter(({ outcome }) => !outcome);
-};
-
-/** A task may be deleted while its record waits on a phone, so a wrong one costs only the link. */
-const unlinkStrangeTasks = async (trx, rows) => {
-  const tasks = await findRows(trx, 'tasks', distinct(rows, 'taskId').filter(Boolean), [
-    'projectId',
-  ]);
-  for (const row of rows) if (tasks.get(row.taskId)?.projectId !== row.projectId) row.taskId = null;
-};
+import { claimPhotos, unownedPhotosError } from './photos.js';
 
 const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'capturedMs'];
 
-/** A late copy is still a repeat after the record has been corrected. */
-const judgeRepeat = async (trx, row) => {
+const rowsOf = (records) => records.map(({ row }) => row);
+
+/** Fills in the columns that depend on the time of receipt, the project and the task. */
+const completeRows = async (trx, rows) => {
+  const projectIds = distinct(rows, 'projectId');
+  const projects = await findRows(trx, 'projects', projectIds, ['startDate', 'timeZone']);
+  const tasks = await findRows(trx, 'tasks', distinct(rows, 'taskId').filter(Boolean), [
+    'projectId',
+  ]);
+  const syncedAt = now();
+  for (const row of rows) {
+    const project = projects.get(row.projectId);
+    row.syncedAt = syncedAt;
+    row.clockFlagged = isWrongClock(row.capturedMs, Date.parse(syncedAt), project);
+    // A task may be deleted while its record waits on a phone, so a wrong one costs only the link.
+    if (tasks.get(row.taskId)?.projectId !== project.id) row.taskId = null;
+  }
+};
+
+/** The outcome for an id that is already stored. A late copy is a repeat even after a correction. */
+const compareWithStored = async (trx, row) => {
   const stored = await findRow(trx, 'submissions', row.id);
   const earlier = await trx
     .selectFrom('earlierAnswers')
@@ -60,34 +43,32 @@ const judgeRepeat = async (trx, row) => {
     SAME_IN_A_REPEAT.every((column) => stored[column] === row[column]) &&
     [stored, ...earlier].some(({ answers }) => isDeepStrictEqual(JSON.parse(answers), given));
   if (isRepeat) return { status: 200, row: stored };
-  return { refusal: conflict('id_taken', 'A different submission has this id').pack() };
+  return { error: conflict('id_taken', 'A different submission has this id') };
 };
 
-/** Other server processes may be storing records at the same time. */
-const storeTogether = async (trx, arrivals) => {
-  const projects = await readAudiences(
+/** Stores checked records in order. Gives `{ status, row }` for each, or `{ error }` if refused. */
+export const storeRecords = async (trx, records) => {
+  const uploaders = await findUploaders(
     trx,
-    distinct(rowsOf(arrivals), 'projectId'),
-    distinct(rowsOf(arrivals), 'submittedBy'),
+    records.flatMap(({ photos }) => photos),
   );
-  const admitted = await admit(trx, arrivals, projects);
-  await unlinkStrangeTasks(trx, rowsOf(admitted));
-  const inserted = new Set(await insertNewRows(trx, 'submissions', ['id'], rowsOf(admitted)));
-  for (const arrival of admitted) {
-    const { row } = arrival;
-    arrival.outcome = inserted.has(row) ? { status: 201, row } : await judgeRepeat(trx, row);
-  }
-  const fresh = admitted.filter(({ row }) => inserted.has(row));
-  if (fresh.length === 0) return;
+  const errors = records.map(({ row, photos }) =>
+    unownedPhotosError(photos, row.submittedBy, uploaders),
+  );
+  const accepted = records.filter((_, index) => !errors[index]);
+  await completeRows(trx, rowsOf(accepted));
+  const inserted = new Set(await insertNewRows(trx, 'submissions', ['id'], rowsOf(accepted)));
   await claimPhotos(
     trx,
-    fresh.map(({ row, photoUrls }) => ({ id: row.id, photoUrls })),
+    accepted.filter(({ row }) => inserted.has(row)),
   );
-  await notifyOfSubmissions(trx, rowsOf(fresh));
-};
+  for (const rows of inChunks([...inserted])) await notifyOfSubmissions(trx, rows);
 
-/** Stores each call's arrivals, and gives their outcomes. Refusals come and go packed. */
-export default async (trx, calls) => {
-  for (const arrivals of inChunks(calls.flat())) await storeTogether(trx, arrivals);
-  return calls.map((arrivals) => arrivals.map(({ outcome }) => outcome));
+  const outcomes = [];
+  for (const [index, { row }] of records.entries()) {
+    if (errors[index]) outcomes.push({ error: errors[index] });
+    else if (inserted.has(row)) outcomes.push({ status: 201, row });
+    else outcomes.push(await compareWithStored(trx, row));
+  }
+  return outcomes;
 };

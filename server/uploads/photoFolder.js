@@ -1,16 +1,7 @@
 import { createHash } from 'node:crypto';
-import {
-  closeSync,
-  constants,
-  fsync,
-  mkdirSync,
-  openSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { constants, rmSync, statSync } from 'node:fs';
+import { mkdir, open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { promisify } from 'node:util';
 
 // eslint-disable-next-line no-bitwise -- open(2) takes its flags as bits
 const WITHOUT_TRUNCATING = constants.O_WRONLY | constants.O_CREAT;
@@ -23,17 +14,12 @@ export const photoIdOf = (userId, bytes) =>
 /** Photos are spread over 256 folders, which keeps each quick to list and to back up. */
 export const photoPath = (photosDir, id) => join(photosDir, id.slice(0, 2), id);
 
-// A server saves photos in threads of their own, so only the waits for the disk need Node's pool.
-const flush = promisify(fsync);
-
 const withOpen = async (path, flags, work) => {
-  const file = openSync(path, flags);
-  try {
-    await work(file);
-  } finally {
-    closeSync(file);
-  }
+  const file = await open(path, flags);
+  await work(file).finally(() => file.close());
 };
+
+const flush = (file) => file.sync();
 
 export const syncFile = (path) => withOpen(path, 'r+', flush);
 
@@ -48,10 +34,10 @@ export const syncFolder = async (path) => {
  */
 export const savePhoto = async (photosDir, id, bytes) => {
   const path = photoPath(photosDir, id);
-  if (mkdirSync(dirname(path), { recursive: true })) await syncFolder(photosDir);
-  await withOpen(path, WITHOUT_TRUNCATING, (file) => {
-    writeFileSync(file, bytes);
-    return Promise.all([flush(file), syncFolder(dirname(path))]);
+  if (await mkdir(dirname(path), { recursive: true })) await syncFolder(photosDir);
+  await withOpen(path, WITHOUT_TRUNCATING, async (file) => {
+    await file.writeFile(bytes);
+    await Promise.all([flush(file), syncFolder(dirname(path))]);
   });
 };
 

@@ -5,12 +5,21 @@ export const urlOfUpload = (id) => `/uploads/${id}`;
 
 export const idOfUpload = (url) => /^\/uploads\/([0-9a-f]{64})$/.exec(url)?.[1];
 
-/** Who uploaded each of these urls, as a map. Unknown ones are left out. */
-export const findUploaders = async (db, urls) => {
-  const ids = urls.flatMap((url) => idOfUpload(url) ?? []);
+/** Who uploaded each of these photos, as a map by url. Unknown ones are left out. */
+export const findUploaders = async (db, photos) => {
+  const ids = photos.flatMap(({ url }) => idOfUpload(url) ?? []);
   const uploads = await findRows(db, 'uploads', ids, ['userId']);
   return new Map([...uploads.values()].map(({ id, userId }) => [urlOfUpload(id), userId]));
 };
+
+/** Whether the user may submit records in some organisation, and so has a use for photos. */
+export const mayUpload = (db, userId) =>
+  db
+    .selectFrom('memberships')
+    .select('id')
+    .where((eb) => eb.and({ userId, status: 'active' }))
+    .where('role', 'in', rolesThatCan('submit'))
+    .executeTakeFirst();
 
 /** A photo is for whoever may see a submission that holds it, and until one does, its uploader. */
 export const maySeeUpload = async (db, userId, upload) => {

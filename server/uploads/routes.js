@@ -1,25 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { signedIn } from '../access/permissions.js';
-import { findRow, now } from '../db/rows.js';
-import { forbidden, notFound } from '../errors.js';
-import { acceptFiles, receiveUpload, takesFile } from '../http/files.js';
+import { findRow, now, upsertRows } from '../db/rows.js';
+import { breaksRule, forbidden, notFound } from '../errors.js';
+import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
-import { createThreads } from '../threads.js';
-import { photoPath } from './photoFolder.js';
-import { maySeeUpload, urlOfUpload } from './queries.js';
-
-// A single one would be the slowest step when many phones send at once.
-const SAVING_THREADS = 2;
+import { imageTypeOf } from './imageType.js';
+import { photoIdOf, photoPath, savePhoto } from './photoFolder.js';
+import { maySeeUpload, mayUpload, urlOfUpload } from './queries.js';
 
 export default async (app) => {
   acceptFiles(app);
   const { db, settings } = app;
-  const recordUpload = await app.store.gather(new URL('./recording.js', import.meta.url), {
-    atomic: false,
-  });
-  const saver = createThreads(SAVING_THREADS, new URL('./savingThread.js', import.meta.url));
-  app.addHook('onClose', saver.close);
 
   app.post('/uploads', {
     config: signedIn,
@@ -30,15 +22,17 @@ export default async (app) => {
     },
     handler: async (request, reply) => {
       const { userId } = request;
-      const upload = await receiveUpload(request, MAX_PHOTO_BYTES);
-      // Handed over, so that they are the other thread's garbage. A pooled chunk has to be copied.
-      const transferList = upload.chunks
-        .filter((chunk) => chunk.length === chunk.buffer.byteLength)
-        .map((chunk) => chunk.buffer);
-      const { id, contentType } = await saver.call([settings.photosDir, userId, upload], {
-        transferList,
-      });
-      await recordUpload({ id, userId, contentType, uploadedAt: now() });
+      const { bytes } = await readUploadedFile(request, MAX_PHOTO_BYTES);
+      if (!(await mayUpload(db, userId))) throw forbidden();
+      const contentType = imageTypeOf(bytes);
+      if (!contentType) {
+        throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
+      }
+      const id = photoIdOf(userId, bytes);
+      await savePhoto(settings.photosDir, id, bytes);
+      // Sending a photo again renews its date.
+      const upload = { id, userId, contentType, uploadedAt: now() };
+      await app.store.write((trx) => upsertRows(trx, 'uploads', ['id'], [upload]));
       reply.code(201);
       return { url: urlOfUpload(id) };
     },

@@ -10,6 +10,7 @@ import {
   publishForm,
   recordFor,
   seedTeam,
+  signUp,
   submit,
   uploadPhoto,
 } from '../../tests/support/serverSeed.js';
@@ -86,6 +87,16 @@ test('a photo is seen by its author, and by reviewers once it is submitted', asy
   assert.deepEqual(await statuses(), [200, 200, 403, 403]);
   await team.admin.patch(`/memberships/${author.membershipId}`, { status: 'removed' });
   assert.deepEqual(await statuses(), [403, 200, 403, 403]);
+});
+
+test('only someone who may submit in some organisation can upload', async () => {
+  const before = storedFiles();
+  const removed = await addPerson(team, 'field');
+  await team.admin.patch(`/memberships/${removed.membershipId}`, { status: 'removed' });
+  for (const person of [await signUp(server), removed]) {
+    await refused(person.sendFile('/uploads', makeJpeg()), 403, 'forbidden');
+  }
+  assert.deepEqual(storedFiles(), before);
 });
 
 test("a submission may use only its author's uploads", async () => {

@@ -1,6 +1,5 @@
+import { STATUS_AFTER } from '../../domain/reviews.js';
 import { eachChange } from './previews.js';
-
-const STATUS_AFTER = { approve: 'approved', reject: 'rejected' };
 
 /** A submission as it will be once the server has this decision, unless it has changed since. */
 export const afterReview = (record, { seen, decision, reason = null, unsent }) => {

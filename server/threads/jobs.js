@@ -1,0 +1,9 @@
+import { csvLinesOf } from '../exports/submissionsCsv.js';
+import { readMap } from '../map/points.js';
+import { listSubmissionKeys } from '../submissions/filters.js';
+
+/**
+ * The long reads that `app.threads` runs by name. Each is a function `(db, ...args)` that only
+ * reads, and whose arguments and result are plain data.
+ */
+export default { csvLinesOf, listSubmissionKeys, readMap };
