@@ -1,0 +1,24 @@
+import { can } from '../roles.js';
+
+/**
+ * The kinds of change that a device hears of. Each names the action that a role needs to hear of
+ * other people's rows. Everyone hears of their own.
+ */
+const ACTION_FOR_TOPIC = {
+  orgs: 'viewPlan',
+  members: 'viewPlan',
+  portfolios: 'viewPlan',
+  projects: 'viewPlan',
+  logframe: 'viewPlan',
+  indicators: 'viewPlan',
+  forms: 'viewProject',
+  tasks: 'viewAllTasks',
+  submissions: 'viewAllSubmissions',
+  rules: 'editRules',
+  notifications: null,
+};
+
+export const TOPICS = Object.keys(ACTION_FOR_TOPIC);
+
+/** Whether a role hears of every change to a topic in its projects. */
+export const hearsAllOf = (role, topic) => can(role, ACTION_FOR_TOPIC[topic]);
