@@ -33,16 +33,19 @@ const attach = async (uri) => {
 /**
  * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
  * 'denied', 'unavailable', 'unreadable' or 'notSaved'. Android may kill the app behind the camera,
- * so it opens only once the promise `draftSaved` has given true.
+ * so it opens only once the promise `draftSaved` has given true. `onTaken` is called when
+ * there is a picture, before the slow work of compressing it.
  */
-export const takePhoto = async ({ draftSaved = true } = {}) => {
+export const takePhoto = async ({ draftSaved = true, onTaken } = {}) => {
   if (!(await draftSaved)) return { failure: 'notSaved' };
   // The picker does not ask for the permission, and reports its lack as just any error.
   if ((await cameraAccess({ ask: true })) !== 'granted') return { failure: 'denied' };
 
   const { didCancel, errorCode, assets } = await launchCamera({ mediaType: 'photo' });
   if (didCancel) return {};
-  return errorCode ? { failure: 'unavailable' } : attach(assets[0].uri);
+  if (errorCode) return { failure: 'unavailable' };
+  onTaken?.();
+  return attach(assets[0].uri);
 };
 
 /** Stores the photo that was taken after `openedAt`, when Android killed the app meanwhile. */

@@ -35,15 +35,16 @@ const encode = async (picture, { side, quality }) => {
 
 /**
  * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
- * 'denied', 'unreadable' or 'notSaved'.
+ * 'denied', 'unreadable' or 'notSaved'. `onTaken` is called before the picture is compressed.
  *
  * Call this within the user's tap, with no `await` before it: WebKit opens a file input at no
  * other time. So, unlike a phone, a browser saves the draft while the camera opens.
  */
-export const takePhoto = async () => {
+export const takePhoto = async ({ onTaken } = {}) => {
   if (permission?.state === 'denied') return { failure: 'denied' };
   const file = await chooseImage();
   if (!file) return {};
+  onTaken?.();
 
   const picture = await createImageBitmap(file).catch(() => null);
   if (!picture) return { failure: 'unreadable' };
