@@ -22,6 +22,7 @@ export const LOWEST_ROLE_FOR = {
   createProject: 'manager',
   editProject: 'manager',
   editProjectTeam: 'manager',
+  manageCollectors: 'manager',
   editLogframe: 'manager',
   editIndicators: 'manager',
   editTasks: 'manager',

@@ -38,11 +38,11 @@ test('what stops the server from starting is said in one line', () => {
 });
 
 test('by default the server is local, and keeps its data outside the package', () => {
-  const { host, port, openSignup, dataDir } = readSettings({});
-  assert.deepEqual([host, port, openSignup], ['127.0.0.1', 4000, true]);
+  const { host, port, isLocalOnly, openSignup, dataDir } = readSettings({});
+  assert.deepEqual([host, port, isLocalOnly, openSignup], ['127.0.0.1', 4000, true, false]);
   assert.ok(!dataDir.startsWith(packagePath('')));
-  assert.equal(readSettings({ TRUST_PROXY: 'true' }).openSignup, false);
-  assert.equal(readSettings({ HOST: '0.0.0.0' }).openSignup, false);
+  assert.equal(readSettings({ TRUST_PROXY: 'true' }).isLocalOnly, false);
+  assert.equal(readSettings({ HOST: '0.0.0.0' }).isLocalOnly, false);
   assert.equal(readSettings({ HOST: '0.0.0.0', OPEN_SIGNUP: ' True ' }).openSignup, true);
 });
 

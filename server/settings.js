@@ -2,7 +2,11 @@ import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
-const LOOPBACK = /^(localhost|::1|127(\.\d+){3})$/i;
+// These sign each tenant's tokens under that tenant's own issuer, so no token would ever match.
+const SHARED_ENTRA_ISSUER = /^https:\/\/login\.microsoftonline\.\w+\/(common|organizations)\b/i;
+
+/** Whether a host's name or address means this machine. */
+export const isLoopback = (host) => /^(localhost|::1|\[::1\]|127(\.\d+){3})$/i.test(host);
 
 const userDataFolder = (env) => {
   if (process.platform === 'win32') return env.LOCALAPPDATA ?? join(homedir(), 'AppData', 'Local');
@@ -43,7 +47,18 @@ const readersOf = (env) => {
 
 const readMail = ({ text, url }) => {
   const smtpUrl = url('SMTP_URL', ['smtp', 'smtps']);
-  return smtpUrl && { smtpUrl, from: text('MAIL_FROM') };
+  if (!smtpUrl) return undefined;
+  if (!URL.canParse(smtpUrl)) {
+    throw new Error(
+      'SMTP_URL must be an address. Percent-encode special characters in its password',
+    );
+  }
+  const address = new URL(smtpUrl);
+  // Mail carries links that open accounts, so it leaves this machine only under TLS.
+  if (!isLoopback(address.hostname) && !address.searchParams.has('requireTLS')) {
+    address.searchParams.set('requireTLS', 'true');
+  }
+  return { smtpUrl: address.href, from: text('MAIL_FROM') };
 };
 
 const readOidc = ({ text, url }) => {
@@ -51,8 +66,12 @@ const readOidc = ({ text, url }) => {
   const clientId = text('OIDC_CLIENT_ID');
   if (!issuer && !clientId) return undefined;
   if (!issuer || !clientId) throw new Error('Set both OIDC_ISSUER and OIDC_CLIENT_ID, or neither');
-  if (issuer.startsWith('http:') && !LOOPBACK.test(new URL(issuer).hostname)) {
+  if (issuer.startsWith('http:') && !isLoopback(new URL(issuer).hostname)) {
     throw new Error('OIDC_ISSUER must start with https:// unless it is on this machine');
+  }
+  if (SHARED_ENTRA_ISSUER.test(issuer)) {
+    const own = 'https://login.microsoftonline.com/TENANT_ID/v2.0';
+    throw new Error(`OIDC_ISSUER must be your tenant's own, such as ${own}`);
   }
   return { issuer, clientId, clientSecret: text('OIDC_CLIENT_SECRET'), name: text('OIDC_NAME') };
 };
@@ -64,7 +83,7 @@ export const readSettings = (env = process.env) => {
   const publicUrl = url('PUBLIC_URL', ['https', 'http'])?.replace(/\/+$/, '');
   const mail = readMail({ text, url });
   const oidc = readOidc({ text, url });
-  if ((mail || oidc) && !publicUrl && !LOOPBACK.test(host)) {
+  if ((mail || oidc) && !publicUrl && !isLoopback(host)) {
     throw new Error('Mail and single sign-on need PUBLIC_URL, for their links to this server');
   }
   const trustProxy = flag('TRUST_PROXY');
@@ -78,7 +97,8 @@ export const readSettings = (env = process.env) => {
     sqliteFile: join(dataDir, 'fieldframe.db'),
     photosDir: join(dataDir, 'photos'),
     databaseUrl: url('DATABASE_URL', ['postgres', 'postgresql']),
-    openSignup: flag('OPEN_SIGNUP') || (LOOPBACK.test(host) && !publicUrl && !trustProxy),
+    openSignup: flag('OPEN_SIGNUP'),
+    isLocalOnly: isLoopback(host) && !publicUrl && !trustProxy,
     tokenSeconds: whole('TOKEN_SECONDS', 1, 86_400, 900),
     scryptCost: whole('SCRYPT_COST', 8, 17, 14),
     googleMapsApiKey: text('GOOGLE_MAPS_API_KEY'),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import AjvCompiler from '@fastify/ajv-compiler';
-import { LOWEST_ROLE_FOR, ROLES } from '../../domain/roles.js';
+import { LOWEST_ROLE_FOR, ROLES, STAFF_ROLES } from '../../domain/roles.js';
 import {
   addTask,
   indicatorOn,
@@ -11,6 +11,7 @@ import {
 } from '../../tests/support/planSeed.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import {
+  addCollectors,
   addPerson,
   publishForm,
   seedProject,
@@ -32,6 +33,8 @@ const submission = await submit(field, form, { village: 'Kibera', photos: [photo
 const task = await addTask(team, field);
 const [indicator] = await saveIndicators(team, indicatorOn((await seedLogframe(team)).output));
 
+const [collector] = await addCollectors(team, 'Test collector');
+
 const ID_UNDER = {
   orgs: org.id,
   memberships: field.membershipId,
@@ -50,6 +53,8 @@ const NAMED = {
   projectId: project.id,
   formId: form.id,
   ids: [submission.id],
+  userId: collector.userId,
+  userIds: [collector.userId],
 };
 const FORMATS = { uuid: randomUUID(), date: '2026-01-01', 'date-time': '2026-01-01T00:00:00Z' };
 
@@ -158,18 +163,21 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /^(POST|PATCH) \/(portfolios|memberships|orgs\/\{id\}\/invites)/],
-  ['officer', /review$|\.csv$|\/members$|\/report$| \/indicators\//],
+  ['officer', /review$|\.csv$|\/(members|team)$|\/report$| \/indicators\//],
   ['manager', / \/rules|import|^DELETE |^(POST|PUT|PATCH) \/(projects|forms)/],
   ['field', /^GET |^(POST|PUT) \/submissions|^PATCH \/tasks/],
 ];
+const FOR_VIEWERS =
+  /^GET \/(portfolios|projects(\/\{id\}(\/(logframe|indicators(.csv)?|report(.docx)?|tracking.xlsx|closings))?)?|indicators\/\{id\}\/values)$/;
 const allows = (role, { route }) => {
+  if (role === 'viewer') return FOR_VIEWERS.test(route);
   const [lowest] =
     LOWEST_ROLE.find(([, pattern]) => pattern.test(route)) ?? assert.fail(`Who may ${route}?`);
   // Only its author corrects a record, whatever the role.
   if (route === 'PUT /submissions/{id}') return role === 'field';
   // The task is the field user's, and only managers change another person's.
   if (route === 'PATCH /tasks/{id}') return role !== 'officer';
-  return ROLES.indexOf(role) >= ROLES.indexOf(lowest);
+  return STAFF_ROLES.indexOf(role) >= STAFF_ROLES.indexOf(lowest);
 };
 
 test('each role is refused the routes above it', async () => {
@@ -192,7 +200,7 @@ test('what can be read fits the schema that describes it', async () => {
 // This comes last, since the calls that it makes may change or delete the records.
 test('each role gets past the guard on its own routes, and none fails', async () => {
   const isAdmitted = (status) => status < 500 && status !== 401 && status !== 403;
-  for (const role of ROLES) {
+  for (const role of STAFF_ROLES) {
     const own = guarded.filter((call) => allows(role, call));
     assert.deepEqual(await surprises(team[role], own, isAdmitted), [], role);
   }

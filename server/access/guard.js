@@ -1,5 +1,5 @@
 import { can } from '../../domain/roles.js';
-import { ApiError, forbidden } from '../errors.js';
+import { ApiError, refusalFor } from '../errors.js';
 import { PUBLIC } from './permissions.js';
 
 const authenticate = async (request) => {
@@ -15,7 +15,7 @@ const authorise = async (request) => {
   for (const scope of scopes) {
     const access = await scope.find(request.server.db, request);
     if (access) {
-      if (!can(access.role, permission)) throw forbidden();
+      if (!can(access.role, permission)) throw refusalFor(access.role);
       request.access = access;
     }
   }

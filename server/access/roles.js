@@ -1,4 +1,4 @@
-import { can, ROLES } from '../../domain/roles.js';
+import { can, ROLES, STAFF_ROLES } from '../../domain/roles.js';
 
 export const rolesThatCan = (action) => ROLES.filter((role) => can(role, action));
 
@@ -23,9 +23,15 @@ const opensProject = (eb) =>
 
 const heldBy = (userId) => (join) => join.on('memberships.userId', '=', userId).on(opensProject);
 
-/** A query on the projects that a user may see, joined to their row of `memberships`. */
-export const visibleProjects = (db, userId) =>
-  db.selectFrom('projects').innerJoin('memberships', heldBy(userId));
+/**
+ * A query on the projects in which a user may do `action`, joined to their row of `memberships`.
+ * By default that leaves out those where they are only a viewer.
+ */
+export const visibleProjects = (db, userId, action = 'viewProject') =>
+  db
+    .selectFrom('projects')
+    .innerJoin('memberships', heldBy(userId))
+    .where('memberships.role', 'in', rolesThatCan(action));
 
 /** `{ orgId, projectId, timeZone, role }`, with a null role for an outsider; undefined if unknown. */
 export const accessToProject = (db, userId, projectId) =>
@@ -51,8 +57,12 @@ export const accessToOrg = (db, userId, orgId) =>
     .executeTakeFirst();
 
 /**
- * A query with a row for each project and each `wanted` row of `memberships` that opens it. A
- * project with none has one row, of nulls.
+ * A query with a row for each project and each `wanted` row of `memberships` that opens it, viewers
+ * aside. A project with none has one row, of nulls.
  */
 export const projectsWithMembers = (db, wanted) =>
-  db.selectFrom('projects').leftJoin('memberships', (join) => join.on(opensProject).on(wanted));
+  db
+    .selectFrom('projects')
+    .leftJoin('memberships', (join) =>
+      join.on(opensProject).on('memberships.role', 'in', STAFF_ROLES).on(wanted),
+    );

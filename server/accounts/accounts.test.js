@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { eventually } from '../../tests/support/journey/eventually.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import { PASSWORD, signUp } from '../../tests/support/serverSeed.js';
-import { refused, serverForFile, serverForTest } from '../../tests/support/serverTest.js';
+import { refused, serverForFile } from '../../tests/support/serverTest.js';
 
 const server = await serverForFile({ LOG_LEVEL: 'debug' });
 const nobody = clientFor(server);
@@ -81,24 +81,4 @@ test('an access token expires, and a refresh replaces it', async () => {
   await eventually(() => refused(person.send('GET', '/orgs'), 401, 'not_signed_in'));
   const { token } = await nobody.post('/auth/refresh', { refreshToken: person.refreshToken });
   await clientFor(server, token).get('/orgs');
-});
-
-test('on a public server, only the first account needs no invitation', async (t) => {
-  const hosted = await serverForTest(t, { PUBLIC_URL: 'https://me.example.org/' });
-  const visitor = clientFor(hosted);
-  const register = (email, inviteCode) =>
-    visitor.send('POST', '/auth/register', { name: 'Test', email, password: PASSWORD, inviteCode });
-  assert.equal((await visitor.get('/config')).signup, 'open');
-  const race = await Promise.all([register('a@example.org'), register('b@example.org')]);
-  assert.deepEqual(race.map(({ status }) => status).sort(), [201, 403]);
-  assert.equal((await visitor.get('/config')).signup, 'invitation');
-
-  const admin = clientFor(hosted, race.find(({ status }) => status === 201).body.token);
-  const org = await admin.post('/orgs', { name: 'Hosted' });
-  const invites = [{ email: 'c@example.org', role: 'field' }];
-  const [{ code, link }] = (await admin.post(`/orgs/${org.id}/invites`, { invites })).items;
-  assert.equal(link, `https://me.example.org/app/join/${code}`);
-  await refused(register('c@example.org'), 403, 'invitation_needed');
-  await refused(register('c@example.org', 'WRONG'), 422, 'invalid_invitation');
-  assert.equal((await register('c@example.org', code)).status, 201);
 });

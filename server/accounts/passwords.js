@@ -1,6 +1,8 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
+export const MAX_WRONG_PASSWORDS = 10;
+
 const KEY_BYTES = 32;
 
 // With the default cost of 2^14, these are one of OWASP's equally strong scrypt settings, and the

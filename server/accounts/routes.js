@@ -2,15 +2,16 @@ import { normalEmail } from '../../domain/emails.js';
 import { anyone } from '../access/permissions.js';
 import { ApiError } from '../errors.js';
 import { anyObject, emailAddress, name, object, orNull } from '../http/schemas.js';
-import { hashPassword, isRightPassword } from './passwords.js';
+import { hashPassword, isRightPassword, MAX_WRONG_PASSWORDS } from './passwords.js';
 import { newPassword, secret, session } from './schemas.js';
 import { digestOf, endSession, refreshSession, startSession } from './sessions.js';
+import { createAccount } from './signup.js';
 import { createThrottle } from './throttle.js';
-import { createAccount, findPasswordAccount } from './users.js';
+import { findPasswordAccount } from './users.js';
 
 export default async (app) => {
   const { db, settings } = app;
-  const throttled = createThrottle();
+  const throttled = createThrottle(app.store, { name: 'login', maxFailures: MAX_WRONG_PASSWORDS });
 
   app.post('/auth/register', {
     config: anyone,
@@ -27,7 +28,7 @@ export default async (app) => {
       const passwordHash = await hashPassword(password, settings);
       reply.code(201);
       return request.write(async (trx) => {
-        const userId = await createAccount(trx, settings, { ...person, passwordHash });
+        const userId = await createAccount(trx, request, { ...person, passwordHash });
         return startSession(trx, settings, userId);
       });
     },
@@ -42,11 +43,13 @@ export default async (app) => {
     },
     handler: async (request, reply) => {
       const { email, password } = request.body;
-      const user = await throttled(`${request.ip} ${normalEmail(email)}`, reply, async () => {
-        const account = await findPasswordAccount(db, email);
-        return (await isRightPassword(password, account?.passwordHash, settings)) && account;
-      });
-      if (!user) throw new ApiError(401, 'wrong_credentials', 'Wrong email address or password');
+      const user = await findPasswordAccount(db, email);
+      // Failures count against one password, so a reset starts the count afresh.
+      const key = [request.ip, normalEmail(email), user?.passwordHash];
+      const check = () => isRightPassword(password, user?.passwordHash, settings);
+      if (!(await throttled(key, reply, check))) {
+        throw new ApiError(401, 'wrong_credentials', 'Wrong email address or password');
+      }
       return request.write((trx) => startSession(trx, settings, user.id));
     },
   });

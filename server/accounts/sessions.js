@@ -50,6 +50,14 @@ export const endSession = async (trx, sessionId) => {
   announce(trx, 'session:ended', { sessionId });
 };
 
+/** Ends all of a user's sessions but `keep`. */
+export const endSessionsOf = async (trx, userId, keep) => {
+  const sessions = trx.selectFrom('sessions').select('id').where('userId', '=', userId);
+  for (const { id } of await sessions.execute()) {
+    if (id !== keep) await endSession(trx, id);
+  }
+};
+
 /**
  * `{ id, userId, sessionId }` for a live access token, and undefined for anything else. Nothing is
  * cached, so a session ends at once in every server process.

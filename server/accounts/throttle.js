@@ -1,35 +1,54 @@
-import { LruMap } from 'toad-cache';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../errors.js';
+import { digestOf } from './sessions.js';
 
-const MAX_FAILURES = 10;
-const WINDOW_MS = 15 * 60_000;
-const TRACKED_KEYS = 50_000;
+const WINDOW_SECONDS = 15 * 60;
+
+/** Several processes share PostgreSQL, so the count is kept there. SQLite has only one. */
+const createLimiter = ({ pool }, limits) =>
+  pool
+    ? new RateLimiterPostgres({
+        ...limits,
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'failedAttempts',
+        tableCreated: true,
+      })
+    : new RateLimiterMemory(limits);
+
+const tooManyAttempts = ({ msBeforeNext }, reply) => {
+  const seconds = Math.ceil(msBeforeNext / 1000);
+  reply.header('retry-after', seconds);
+  const message = `Too many failed attempts. Try again in ${Math.ceil(seconds / 60)} min.`;
+  return new ApiError(429, 'too_many_attempts', message);
+};
 
 /**
- * Makes `attempt(key, reply, check)`, which gives what `check()` does, counting anything falsy as
- * a failure. Attempts on one key take turns, so that guesses sent together are all counted.
+ * Makes `attempt(keyParts, reply, check)`, which gives what `check()` does, counting anything falsy
+ * as a failure. An attempt is counted before it is checked, so guesses sent together cannot outrun
+ * the count. Attempts on one key take turns, so right ones sent together do not use it up.
  */
-export const createThrottle = () => {
-  const tallies = new LruMap(TRACKED_KEYS);
+export const createThrottle = (store, { name, maxFailures }) => {
+  const limits = { keyPrefix: name, points: maxFailures, duration: WINDOW_SECONDS };
+  const limiter = createLimiter(store, limits);
+  const turns = new Map();
 
-  const attempt = async (tally, reply, check) => {
-    tally.failedAt = tally.failedAt.filter((time) => time > Date.now() - WINDOW_MS);
-    if (tally.failedAt.length >= MAX_FAILURES) {
-      const seconds = Math.ceil((tally.failedAt[0] + WINDOW_MS - Date.now()) / 1000);
-      reply.header('retry-after', seconds);
-      const message = `Too many failed attempts. Try again in ${Math.ceil(seconds / 60)} min.`;
-      throw new ApiError(429, 'too_many_attempts', message);
-    }
+  const attempt = async (key, reply, check) => {
+    await limiter.consume(key).catch((refusal) => {
+      throw refusal instanceof RateLimiterRes ? tooManyAttempts(refusal, reply) : refusal;
+    });
     const result = await check();
-    tally.failedAt = result ? [] : [...tally.failedAt, Date.now()];
+    if (result) await limiter.reward(key);
     return result;
   };
 
-  return (key, reply, check) => {
-    const tally = tallies.get(key) ?? { failedAt: [], turn: Promise.resolve() };
-    tallies.set(key, tally);
-    const result = tally.turn.then(() => attempt(tally, reply, check));
-    tally.turn = result.catch(() => {});
+  return (keyParts, reply, check) => {
+    const key = digestOf(JSON.stringify(keyParts));
+    const result = Promise.resolve(turns.get(key)).then(() => attempt(key, reply, check));
+    const turn = Promise.allSettled([result]).then(() => {
+      if (turns.get(key) === turn) turns.delete(key);
+    });
+    turns.set(key, turn);
     return result;
   };
 };

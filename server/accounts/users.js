@@ -1,14 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { normalEmail } from '../../domain/emails.js';
-import { insertRows, now } from '../db/rows.js';
 import { ApiError } from '../errors.js';
-import { acceptInvitation } from '../orgs/invitations.js';
 
-export const describeUser = ({ id, name, email, passwordHash }) => ({
-  id,
-  name,
-  email,
-  hasPassword: Boolean(passwordHash),
+/** What a collector's rows of `users` and `memberships` hold in place of an address. */
+export const NO_EMAIL = '';
+
+/** A collector's account has no address and no password. It signs in with a manager's code. */
+export const isCollector = ({ email }) => email === NO_EMAIL;
+
+/** How a person's address stands in any reply. */
+export const describeEmail = (person) =>
+  isCollector(person) ? { email: null, isCollector: true } : { email: person.email };
+
+export const describeUser = (user) => ({
+  id: user.id,
+  name: user.name,
+  ...describeEmail(user),
+  hasPassword: Boolean(user.passwordHash),
 });
 
 export const findPasswordAccount = (db, email) =>
@@ -19,24 +26,9 @@ export const findPasswordAccount = (db, email) =>
     .where('passwordHash', 'is not', null)
     .executeTakeFirst();
 
-/** 'open', or 'invitation' once a server that others can reach has its first account. */
-export const signupMode = async (db, settings) => {
-  if (settings.openSignup) return 'open';
-  const anyone = await db.selectFrom('users').select('id').limit(1).executeTakeFirst();
-  return anyone ? 'invitation' : 'open';
-};
-
-/** Makes an account if the sign-up rules allow it, accepts its invitation, and gives its id. */
-export const createAccount = async (trx, settings, { inviteCode, name, email, ...credentials }) => {
-  if (!inviteCode && (await signupMode(trx, settings)) !== 'open') {
-    throw new ApiError(403, 'invitation_needed', 'You need an invitation to join this server');
-  }
-  if (credentials.passwordHash && (await findPasswordAccount(trx, email))) {
-    const message = 'An account with this email address already exists';
-    throw new ApiError(409, 'email_taken', message, { fields: { email: message } });
-  }
-  const user = { id: randomUUID(), name: name.trim(), email: normalEmail(email) };
-  await insertRows(trx, 'users', [{ ...user, ...credentials, createdAt: now() }]);
-  if (inviteCode) await acceptInvitation(trx, user.id, inviteCode);
-  return user.id;
+/** Its managers can sign in as a collector, so the account must open nothing outside their reach. */
+export const requireOwnAccount = (user) => {
+  if (!isCollector(user)) return;
+  const message = "A collector's account cannot create or join another organisation";
+  throw new ApiError(403, 'collector_account', message);
 };

@@ -1,9 +1,7 @@
 import { findPasswordAccount } from '../accounts/users.js';
 import { openStore } from '../db/store.js';
-import { createResetLink } from '../passwords/resets.js';
+import { createResetLink, PASSED_ON_HOURS } from '../passwords/resets.js';
 
-// Longer than a mailed link, since the operator has to pass it on.
-const VALID_HOURS = 24;
 // A busy server leaves SQLite's write lock free only for moments.
 const LOCK_WAIT_MS = 60_000;
 
@@ -16,10 +14,10 @@ export const run = async (settings, email) => {
     const user = await findPasswordAccount(store.db, email);
     if (!user) throw new Error(`Nobody signs in with a password as ${email}`);
     const origin = settings.publicUrl ?? `http://localhost:${settings.port}`;
-    const wanted = { userId: user.id, origin, validSeconds: VALID_HOURS * 3600 };
+    const wanted = { userId: user.id, origin, validSeconds: PASSED_ON_HOURS * 3600 };
     const link = await store.write((trx) => createResetLink(trx, wanted));
     process.stdout.write(
-      `Give this link to ${user.email}. It works once, for ${VALID_HOURS} hours.\n${link}\n`,
+      `Give this link to ${user.email}. It works once, for ${PASSED_ON_HOURS} hours.\n${link}\n`,
     );
   } finally {
     await store.close();

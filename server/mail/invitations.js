@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { findRow } from '../db/rows.js';
 import { trustedOriginOf } from '../http/replies.js';
+import { invitationLink } from '../orgs/invitations.js';
 import { composeMail } from './wording.js';
 
 const REPLY_WITHIN_MS = 5000;
@@ -18,7 +19,7 @@ export const mailInvitations = async ({ server: app, userId, params, body }, inv
 
   const mail = async (invitation) => {
     const { email, code, expiresAt } = invitation;
-    const link = `${origin}/app/join/${code}`;
+    const link = invitationLink(origin, code);
     const details = { inviter, org, origin, link, code, lastDay: expiresAt.slice(0, 10) };
     const message = { to: email, ...composeMail('invitation', details, body.language) };
     return { ...invitation, emailed: await Promise.race([app.mailer.send(message), tooSlow]) };

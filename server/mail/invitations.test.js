@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { startMailbox } from '../../tests/support/mailbox.js';
 import { signUp } from '../../tests/support/serverSeed.js';
 import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
+import { readSettings } from '../settings.js';
 
 const mailbox = await startMailbox();
 const server = await serverForFile({ ...mailbox.env, MAIL_FROM: 'M&E <data@example.org>' });
@@ -63,4 +64,16 @@ test('with the mail server down the invitation stands, and the log holds no secr
   assert(await joins(own, code));
   assert.match(own.log, /mail not sent/);
   assert.doesNotMatch(own.log, new RegExp(`${code}|ss(%20| )word`));
+});
+
+test('mail to another machine requires TLS, unless the operator turns that off', async (t) => {
+  const queryOf = (SMTP_URL) => new URL(readSettings({ SMTP_URL }).mail.smtpUrl).search;
+  assert.equal(queryOf('smtp://mail.example.org?requireTLS=false'), '?requireTLS=false');
+  assert.equal(queryOf('smtp://localhost:25'), '');
+
+  // The mailbox offers no TLS. It is given the options that another machine would get.
+  const SMTP_URL = mailbox.env.SMTP_URL + queryOf('smtp://mail.example.org:587');
+  const on = await serverForTest(t, { SMTP_URL });
+  assert.equal((await invite(['seven@example.org'], { on }))[0].emailed, false);
+  assert.deepEqual(mailbox.messagesTo('seven@example.org'), []);
 });

@@ -1,27 +1,30 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { readCode } from '../../domain/codes.js';
 import { normalEmail } from '../../domain/emails.js';
+import { randomCode } from '../accounts/codes.js';
+import { NO_EMAIL, requireOwnAccount } from '../accounts/users.js';
 import { findRow, insertRows, now, updateRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 
 const VALID_MS = 14 * 86_400_000;
 
-// Crockford's base 32 has no letters that pass for digits, so a code can be read out or retyped.
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const CODE_LENGTH = 16;
+export const invitationLink = (origin, code) => `${origin}/app/join/${code}`;
 
-const newCode = () =>
-  Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+const findMembership = (db, where) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where((eb) => eb.and(where))
+    .executeTakeFirst();
 
-/** A code as people pass it on: in its link, in any case, or broken up by spaces and dashes. */
-const readCode = (typed) =>
-  typed
-    .replace(/^.*\/join\//s, '')
-    .toUpperCase()
-    .replace(/[^0-9A-Z]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+const requireCollector = async (trx, orgId, userId, index) => {
+  if (await findMembership(trx, { orgId, userId, email: NO_EMAIL, status: 'active' })) return;
+  const message = 'This is not a collector of the organisation';
+  throw breaksRule('not_a_collector', message, `invites.${index}.collectorId`);
+};
 
-const invite = async (trx, orgId, { email, role }, index) => {
+const invite = async (trx, orgId, { email, role, collectorId }, index) => {
+  if (collectorId) await requireCollector(trx, orgId, collectorId, index);
   const earlier = await trx
     .selectFrom('memberships')
     .select(['id', 'status'])
@@ -33,7 +36,7 @@ const invite = async (trx, orgId, { email, role }, index) => {
     throw breaksRule('already_member', `${email} is already a member`, `invites.${index}.email`);
   }
   const codeExpiresAt = new Date(Date.now() + VALID_MS).toISOString();
-  const offer = { role, code: newCode(), codeExpiresAt };
+  const offer = { role, collectorId, code: randomCode(), codeExpiresAt };
   const id = earlier?.id ?? randomUUID();
   if (earlier) await updateRow(trx, 'memberships', id, offer);
   else {
@@ -46,34 +49,35 @@ const invite = async (trx, orgId, { email, role }, index) => {
 /** Invites people, and gives their memberships' ids. Inviting someone again replaces their code. */
 export const createInvitations = async (trx, orgId, invites) => {
   const ids = [];
-  for (const [index, { email, role }] of invites.entries()) {
-    ids.push(await invite(trx, orgId, { email: normalEmail(email), role }, index));
+  for (const [index, given] of invites.entries()) {
+    ids.push(await invite(trx, orgId, { ...given, email: normalEmail(given.email) }, index));
   }
   return [...new Set(ids)];
 };
 
-const findMembership = (trx, where) =>
-  trx
-    .selectFrom('memberships')
-    .selectAll()
-    .where((eb) => eb.and(where))
-    .executeTakeFirst();
-
-/** Makes whoever holds a code a member, and gives the membership's id. Only they may repeat it. */
-export const acceptInvitation = async (trx, userId, typedCode) => {
-  const offer = await findMembership(trx, { code: readCode(typedCode) });
-  if (offer?.status === 'active' && offer.userId === userId) return offer.id;
-  if (offer?.status !== 'invited' || offer.codeExpiresAt < now()) {
+/** The row of `memberships` that a code would open. It refuses a code that opens none. */
+export const findOpenInvitation = async (db, typedCode) => {
+  const offer = await findMembership(db, { code: readCode(typedCode), status: 'invited' });
+  if (!offer || offer.codeExpiresAt < now()) {
     const message = 'This invitation is unknown, used or expired. Ask for a new one.';
     throw breaksRule('invalid_invitation', message, 'inviteCode');
   }
+  return offer;
+};
+
+/** Makes whoever holds a code a member, and gives the membership's id. Only they may repeat it. */
+export const acceptInvitation = async (trx, userId, typedCode) => {
+  const user = await findRow(trx, 'users', userId);
+  requireOwnAccount(user);
+  const own = await findMembership(trx, { code: readCode(typedCode), userId, status: 'active' });
+  if (own) return own.id;
+  const offer = await findOpenInvitation(trx, typedCode);
   const earlier = await findMembership(trx, { orgId: offer.orgId, userId });
   if (earlier?.status === 'active') {
     // The code stays unused: an admin who opens a link to check it must not spend it.
     throw breaksRule('already_member', 'You are already a member', 'inviteCode');
   }
   if (earlier) await trx.deleteFrom('memberships').where('id', '=', earlier.id).execute();
-  const { email } = await findRow(trx, 'users', userId);
-  await updateRow(trx, 'memberships', offer.id, { userId, email, status: 'active' });
+  await updateRow(trx, 'memberships', offer.id, { userId, email: user.email, status: 'active' });
   return offer.id;
 };

@@ -1,6 +1,8 @@
+import { describeEmail, isCollector } from '../accounts/users.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, updateRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
+import { invitationLink } from './invitations.js';
 
 const memberships = (db) =>
   db
@@ -10,10 +12,15 @@ const memberships = (db) =>
     .select('users.name');
 
 /** A pending invitation shows its code and link only when given the `origin` for that link. */
-const describe = ({ code, codeExpiresAt, ...membership }, origin) =>
-  origin && membership.status === 'invited'
-    ? { ...membership, code, link: `${origin}/app/join/${code}`, expiresAt: codeExpiresAt }
-    : membership;
+const describe = ({ code, codeExpiresAt, collectorId, ...membership }, origin) => {
+  const isPending = membership.status === 'invited';
+  return {
+    ...membership,
+    ...describeEmail(membership),
+    ...(isPending && { expiresAt: codeExpiresAt }),
+    ...(isPending && origin && { code, link: invitationLink(origin, code) }),
+  };
+};
 
 /** The memberships with these ids, in their order. */
 export const readMemberships = async (db, ids, origin) => {
@@ -53,6 +60,10 @@ export const changeMembership = async (trx, id, { role, status }) => {
   const allowed = [undefined, membership.status, 'removed', userId && 'active'];
   if (!allowed.includes(status)) {
     throw breaksRule('needs_invitation', 'Only an invitation can do that', 'status');
+  }
+  if (role && role !== 'field' && isCollector(membership)) {
+    const message = 'A collector needs a password or single sign-on before taking another role';
+    throw breaksRule('collector_role', message, 'role');
   }
   await updateRow(trx, 'memberships', id, { role, status });
   await requireAnAdmin(trx, membership.orgId);

@@ -1,25 +1,28 @@
 import { can } from '../../domain/roles.js';
-import { needs, signedIn } from '../access/permissions.js';
+import { anyone, needs, signedIn } from '../access/permissions.js';
 import { inOrg, inOrgOf } from '../access/scopes.js';
-import { secret } from '../accounts/schemas.js';
+import { address, secret } from '../accounts/schemas.js';
+import { isSetupCode } from '../accounts/signup.js';
+import { findRow } from '../db/rows.js';
 import { creating, originOf } from '../http/replies.js';
 import * as is from '../http/schemas.js';
 import { mailInvitations } from '../mail/invitations.js';
 import { language } from '../mail/wording.js';
-import { acceptInvitation, createInvitations } from './invitations.js';
+import { acceptInvitation, createInvitations, findOpenInvitation } from './invitations.js';
 import { changeMembership, listMemberships, readMemberships } from './memberships.js';
 import { createOrg, listOrgs, readOrg } from './queries.js';
 
 const MAX_INVITES = 500;
 
 const status = is.oneOf(['invited', 'active', 'removed']);
+const invite = is.object({ email: is.emailAddress, role: is.role }, { collectorId: is.id });
 const org = is.record({ id: is.id, name: is.text, role: is.role, createdAt: is.timestamp });
 const membership = is.record({
   id: is.id,
   orgId: is.id,
   userId: is.orNull(is.id),
   name: is.orNull(is.text),
-  email: is.text,
+  ...address,
   role: is.role,
   status,
   code: is.text,
@@ -32,8 +35,8 @@ export default async (app) => {
   app.get('/orgs', {
     config: signedIn,
     schema: {
-      summary: "List the caller's organisations",
-      querystring: is.listQuery(),
+      summary: "List the caller's organisations, or those that removed them",
+      querystring: is.listQuery({ status: is.oneOf(['active', 'removed']) }),
       response: { 200: is.pageOf(org) },
     },
     handler: ({ userId, query }) => listOrgs(app.db, userId, query),
@@ -56,7 +59,7 @@ export default async (app) => {
       params: is.byId,
       body: is.object(
         {
-          invites: is.listOf(is.object({ email: is.emailAddress, role: is.role }), {
+          invites: is.listOf(invite, {
             minItems: 1,
             maxItems: MAX_INVITES,
           }),
@@ -72,6 +75,22 @@ export default async (app) => {
         return { items: await readMemberships(trx, ids, originOf(request)) };
       });
       return { items: await mailInvitations(request, items) };
+    },
+  });
+
+  app.post('/auth/invitation', {
+    config: anyone,
+    schema: {
+      summary: 'Say what an invitation code offers, without using it up',
+      body: is.object({ code: secret }),
+      response: {
+        200: is.record({ orgName: is.text, role: is.role, email: is.text, isSetup: is.flag }),
+      },
+    },
+    handler: async ({ body }) => {
+      if (await isSetupCode(app.db, body.code)) return { isSetup: true };
+      const { orgId, role, email } = await findOpenInvitation(app.db, body.code);
+      return { orgName: (await findRow(app.db, 'orgs', orgId)).name, role, email };
     },
   });
 

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { after, test } from 'node:test';
 import { startMailbox } from '../../tests/support/mailbox.js';
+import { ON_POSTGRES } from '../../tests/support/operator.js';
 import { clientFor } from '../../tests/support/serverClient.js';
-import { signUp } from '../../tests/support/serverSeed.js';
-import { serverForFile } from '../../tests/support/serverTest.js';
+import { addPerson, seedProject, signUp } from '../../tests/support/serverSeed.js';
+import { refused, serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 import { openStore } from '../db/store.js';
 import { readSettings } from '../settings.js';
 import { createResetLink } from './resets.js';
@@ -97,4 +98,45 @@ test('changing a password needs the current one, and keeps only this session', a
 
   await Promise.all(Array.from({ length: 10 }, () => change('a guess')));
   assert.equal(await change(NEW_PASSWORD), 429);
+});
+
+const guess = (on, { email }, password = 'a wrong guess') =>
+  statusOf(clientFor(on), 'POST', '/auth/login', { email, password });
+
+test('after ten wrong passwords, a reset lets its owner in at once', async () => {
+  const person = await signUp(server);
+  for (let tries = 0; tries < 10; tries += 1) await guess(server, person);
+  assert.equal(await guess(server, person, person.password), 429);
+  assert.equal(await reset(await askForLink(person)), 200);
+  assert.ok(await signsIn(person, NEW_PASSWORD));
+});
+
+test('two processes keep one count of wrong passwords', ON_POSTGRES, async (t) => {
+  const both = [server, await serverForTest(t, server.env)];
+  const person = await signUp(server);
+  const statuses = await Promise.all(
+    Array.from({ length: 16 }, (_, n) => guess(both[n % 2], person)),
+  );
+  assert.deepEqual(statuses.sort(), [...Array(10).fill(401), ...Array(6).fill(429)]);
+});
+
+test("an admin's reset link opens only an account that is in no other organisation", async () => {
+  const [ours, theirs] = [await seedProject(server), await seedProject(server)];
+  const linkFor = ({ membershipId }) =>
+    ours.admin.send('POST', `/memberships/${membershipId}/reset-link`);
+  const [forgetful, shared] = [await addPerson(ours, 'field'), await addPerson(ours, 'field')];
+  assert.equal(await reset((await linkFor(forgetful)).body.link), 200);
+  assert.ok(await signsIn(forgetful, NEW_PASSWORD));
+
+  const madeBefore = (await linkFor(shared)).body.link;
+  const invites = [{ email: shared.email, role: 'manager' }];
+  const [offer] = (await theirs.admin.post(`/orgs/${theirs.org.id}/invites`, { invites })).items;
+  await shared.post('/invites/accept', offer);
+  await refused(linkFor(shared), 403, 'shared_account');
+  assert.equal(await reset(madeBefore), 422);
+  await theirs.admin.patch(`/memberships/${offer.id}`, { status: 'removed' });
+  await refused(linkFor(shared), 403, 'shared_account');
+
+  await ours.admin.patch(`/memberships/${forgetful.membershipId}`, { status: 'removed' });
+  await refused(linkFor(forgetful), 422, 'no_password');
 });

@@ -1,14 +1,21 @@
-import { anyone, signedIn } from '../access/permissions.js';
-import { hashPassword, isRightPassword } from '../accounts/passwords.js';
+import { anyone, needs, signedIn } from '../access/permissions.js';
+import { inOrgOf } from '../access/scopes.js';
+import { hashPassword, isRightPassword, MAX_WRONG_PASSWORDS } from '../accounts/passwords.js';
 import { newPassword, secret } from '../accounts/schemas.js';
 import { createThrottle } from '../accounts/throttle.js';
 import { findPasswordAccount } from '../accounts/users.js';
 import { findRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
-import { trustedOriginOf } from '../http/replies.js';
-import { anyObject, emailAddress, object, record, text } from '../http/schemas.js';
+import { originOf, trustedOriginOf } from '../http/replies.js';
+import { anyObject, byId, emailAddress, object, record, text } from '../http/schemas.js';
 import { composeMail, language } from '../mail/wording.js';
-import { countLiveResets, createResetLink, ownerOfReset, replacePassword } from './resets.js';
+import {
+  countLiveResets,
+  createMemberResetLink,
+  createResetLink,
+  ownerOfReset,
+  replacePassword,
+} from './resets.js';
 
 const MAILED_LINK_SECONDS = 3600;
 // So that nobody can flood an inbox by asking again and again.
@@ -30,7 +37,7 @@ const mailResetLink = async (app, { email, language: chosen }) => {
 
 export default async (app) => {
   const { db, settings } = app;
-  const throttled = createThrottle();
+  const throttled = createThrottle(app.store, { name: 'change', maxFailures: MAX_WRONG_PASSWORDS });
 
   app.post('/auth/password/forgot', {
     config: anyone,
@@ -41,10 +48,7 @@ export default async (app) => {
     },
     handler: async (request) => {
       if (!app.mailer) {
-        throw breaksRule(
-          'no_mail',
-          'This server sends no email. Ask its operator for a reset link.',
-        );
+        throw breaksRule('no_mail', 'This server sends no email. Ask your admin for a reset link.');
       }
       // Not awaited, so that neither the reply nor its timing shows who has an account.
       mailResetLink(app, request.body).catch(({ stack }) =>
@@ -52,6 +56,21 @@ export default async (app) => {
       );
       return {};
     },
+  });
+
+  app.post('/memberships/:id/reset-link', {
+    config: needs('manageMembers', inOrgOf('memberships')),
+    schema: {
+      summary: "Make a link that sets a member's password",
+      params: byId,
+      response: { 200: record({ link: text }) },
+    },
+    // Not request.write, which would keep the link beside an Idempotency-Key.
+    handler: async (request) => ({
+      link: await app.store.write((trx) =>
+        createMemberResetLink(trx, request.params.id, originOf(request)),
+      ),
+    }),
   });
 
   app.post('/auth/password/reset', {
@@ -83,7 +102,7 @@ export default async (app) => {
     },
     handler: async ({ userId, sessionId, body }, reply) => {
       const user = await findRow(db, 'users', userId);
-      const isRight = await throttled(userId, reply, () =>
+      const isRight = await throttled([userId, user.passwordHash], reply, () =>
         isRightPassword(body.currentPassword, user.passwordHash, settings),
       );
       if (!isRight) {

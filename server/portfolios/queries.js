@@ -1,23 +1,30 @@
 import { percentOnTrack } from '../../domain/indicators/progress.js';
-import { visibleProjects } from '../access/roles.js';
+import { rolesThatCan, visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { insertOnce, now, updateRow } from '../db/rows.js';
 import { forbidden } from '../errors.js';
 import { readProgress } from '../indicators/reading.js';
 
+/** Whoever may create projects needs every portfolio. Others see those that hold one of theirs. */
 const portfoliosOf = (db, userId) =>
   db
     .selectFrom('portfolios')
     .innerJoin('memberships', 'memberships.orgId', 'portfolios.orgId')
     .selectAll('portfolios')
     .where('memberships.userId', '=', userId)
-    .where('memberships.status', '=', 'active');
+    .where('memberships.status', '=', 'active')
+    .where((eb) =>
+      eb.or([
+        eb('memberships.role', 'in', rolesThatCan('createProject')),
+        eb('portfolios.id', 'in', visibleProjects(db, userId, 'viewPlan').select('portfolioId')),
+      ]),
+    );
 
 /** Adds each portfolio's figures, which cover only the projects that the user may see. */
 const withFigures = async (db, userId, portfolios) => {
   if (portfolios.length === 0) return [];
   const projectsOf = new Map(portfolios.map(({ id }) => [id, []]));
-  const projects = await visibleProjects(db, userId)
+  const projects = await visibleProjects(db, userId, 'viewPlan')
     .select(['projects.id', 'portfolioId', 'startDate', 'endDate', 'timeZone'])
     .where('portfolioId', 'in', [...projectsOf.keys()])
     .execute();

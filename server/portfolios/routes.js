@@ -16,7 +16,7 @@ const portfolio = is.record({
 
 export default async (app) => {
   app.get('/portfolios', {
-    config: needs('viewProject', ifGiven(inOrg('query.orgId'))),
+    config: needs('viewPlan', ifGiven(inOrg('query.orgId'))),
     schema: {
       summary: 'List portfolios, archived ones included',
       querystring: is.listQuery({ orgId: is.id }),

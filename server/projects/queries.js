@@ -3,6 +3,7 @@ import messages from '../../domain/projects/messages.js';
 import { meanPercent } from '../../domain/indicators/progress.js';
 import { can } from '../../domain/roles.js';
 import { accessToOrg, accessToProject, visibleProjects } from '../access/roles.js';
+import { describeEmail } from '../accounts/users.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { breaksRule, forbidden, hasProblems } from '../errors.js';
@@ -16,7 +17,7 @@ const describe = async (db, rows) => {
   if (rows.length === 0) return [];
   const teams = new Map(rows.map(({ id }) => [id, []]));
   for (const { projectId, ...member } of await readProjectMembers(db, [...teams.keys()])) {
-    teams.get(projectId).push(member);
+    teams.get(projectId).push({ ...member, ...describeEmail(member) });
   }
   const progress = await readProgress(db, rows);
   return rows.map((row) => ({
@@ -29,7 +30,7 @@ const describe = async (db, rows) => {
 };
 
 export const listProjects = async (db, userId, { orgId, portfolioId, ...paging }) => {
-  const query = visibleProjects(db, userId)
+  const query = visibleProjects(db, userId, 'viewPlan')
     .selectAll('projects')
     .select('memberships.role')
     .where((eb) => eb.and({ 'projects.orgId': orgId, portfolioId }));

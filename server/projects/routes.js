@@ -1,6 +1,7 @@
 import { PROJECT_STATUSES } from '../../domain/projects/findProjectProblems.js';
 import { needs } from '../access/permissions.js';
 import { ifGiven, inOrg, inOrgOf, inProject } from '../access/scopes.js';
+import { address } from '../accounts/schemas.js';
 import { changing, creating } from '../http/replies.js';
 import * as is from '../http/schemas.js';
 import { changeProject, createProject, listProjects, readProject } from './queries.js';
@@ -21,7 +22,7 @@ const project = is.record({
   orgId: is.id,
   ...essentials,
   ...extras,
-  members: is.listOf(is.record({ id: is.id, name: is.text, email: is.text, role: is.role })),
+  members: is.listOf(is.record({ id: is.id, name: is.text, ...address, role: is.role })),
   role: is.role,
   progress: is.number,
 });
@@ -29,7 +30,7 @@ const project = is.record({
 export default async (app) => {
   app.get('/projects', {
     config: needs(
-      'viewProject',
+      'viewPlan',
       ifGiven(inOrg('query.orgId')),
       ifGiven(inOrgOf('portfolios', 'query.portfolioId')),
     ),
@@ -52,7 +53,7 @@ export default async (app) => {
   });
 
   app.get('/projects/:id', {
-    config: needs('viewProject', inProject()),
+    config: needs('viewPlan', inProject()),
     schema: { summary: 'Read a project', params: is.byId, response: { 200: project } },
     handler: ({ userId, params }) => readProject(app.db, userId, params.id),
   });

@@ -2,9 +2,9 @@ import { extname, join } from 'node:path';
 import { existsSync } from 'node:fs';
 import serveFiles from '@fastify/static';
 import { anyone } from '../access/permissions.js';
-import { signupMode } from '../accounts/users.js';
+import { signupMode } from '../accounts/signup.js';
 import { notFound } from '../errors.js';
-import { anyObject, oneOf, orNull, record, text } from '../http/schemas.js';
+import { anyObject, flag, oneOf, orNull, record, text } from '../http/schemas.js';
 import { packagePath, version } from '../package.js';
 
 const WEB_APP = packagePath('dist');
@@ -49,15 +49,17 @@ export default async (app) => {
       response: {
         200: record({
           version: text,
-          signup: oneOf(['open', 'invitation']),
+          signup: oneOf(['open', 'setup', 'invitation']),
+          mail: flag,
           googleMapsApiKey: orNull(text),
           sso: orNull(anyObject),
         }),
       },
     },
-    handler: async () => ({
+    handler: async (request) => ({
       version,
-      signup: await signupMode(app.db, app.settings),
+      signup: await signupMode(app.db, request),
+      mail: Boolean(app.mailer),
       googleMapsApiKey: app.settings.googleMapsApiKey ?? null,
       sso: app.settings.oidc ? { name: app.settings.oidc.name ?? null } : null,
     }),

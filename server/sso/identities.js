@@ -1,6 +1,6 @@
 import { isEmail } from '../../domain/emails.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
-import { createAccount } from '../accounts/users.js';
+import { createAccount } from '../accounts/signup.js';
 import { insertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 import { acceptInvitation } from '../orgs/invitations.js';
@@ -20,7 +20,8 @@ const describePerson = (claims) => {
  * The id of the user behind verified claims, made on their first sign-in. An identity is its issuer
  * and subject: a matching email address never leads to somebody else's account.
  */
-export const userOfIdentity = async (trx, settings, claims, inviteCode) => {
+export const userOfIdentity = async (trx, request, claims) => {
+  const { inviteCode } = request.body;
   const identity = { issuer: claims.iss, subject: claims.sub };
   const known = await trx
     .selectFrom('identities')
@@ -29,7 +30,7 @@ export const userOfIdentity = async (trx, settings, claims, inviteCode) => {
     .executeTakeFirst();
 
   if (!known) {
-    const userId = await createAccount(trx, settings, { ...describePerson(claims), inviteCode });
+    const userId = await createAccount(trx, request, { ...describePerson(claims), inviteCode });
     await insertRows(trx, 'identities', [{ ...identity, userId }]);
     return userId;
   }

@@ -51,9 +51,10 @@ export const connectProvider = ({ issuer, clientId, clientSecret }, redirectUri,
   return {
     /**
      * The provider's sign-in address, and the secrets that the app keeps until it returns. They are
-     * made here because the phone's JavaScript engine has no secure random source.
+     * made here because the phone's JavaScript engine has no secure random source. With `askAgain`,
+     * the provider asks who is there even if the browser still has a session with it.
      */
-    start: async (statePrefix) => {
+    start: async (statePrefix, { askAgain }) => {
       const { config } = await discovered();
       const state = `${statePrefix}${openid.randomState()}`;
       const nonce = openid.randomNonce();
@@ -65,6 +66,7 @@ export const connectProvider = ({ issuer, clientId, clientSecret }, redirectUri,
         code_challenge_method: 'S256',
         state,
         nonce,
+        ...(askAgain && { prompt: 'login' }),
       });
       return { url: href, state, nonce, verifier };
     },

@@ -3,7 +3,7 @@ import { secret, session } from '../accounts/schemas.js';
 import { startSession } from '../accounts/sessions.js';
 import { breaksRule } from '../errors.js';
 import { trustedOriginOf } from '../http/replies.js';
-import { object, oneOf, orNull, record, text } from '../http/schemas.js';
+import { flag, object, oneOf, orNull, record, text } from '../http/schemas.js';
 import { userOfIdentity } from './identities.js';
 
 const CALLBACK = '/auth/sso/callback';
@@ -37,10 +37,10 @@ export default async (app) => {
     config: anyone,
     schema: {
       summary: "Begin single sign-on: the provider's address, and secrets to keep until the return",
-      body: object({ returnTo: oneOf(['web', 'phone']) }),
+      body: object({ returnTo: oneOf(['web', 'phone']) }, { askAgain: flag }),
       response: { 200: record({ url: text, state: text, nonce: text, verifier: text }) },
     },
-    handler: async ({ body }) => provider().start(`${body.returnTo}-`),
+    handler: async ({ body }) => provider().start(`${body.returnTo}-`, body),
   });
 
   app.get(CALLBACK, {
@@ -77,7 +77,7 @@ export default async (app) => {
     handler: async (request) => {
       const claims = await provider().verify(request.body.idToken);
       return request.write(async (trx) => {
-        const userId = await userOfIdentity(trx, app.settings, claims, request.body.inviteCode);
+        const userId = await userOfIdentity(trx, request, claims);
         return startSession(trx, app.settings, userId);
       });
     },

@@ -104,9 +104,10 @@ test('the address may come from preferred_username, but must come', async () => 
 
 test('on a public server a new identity needs an invitation, and a known one does not', async (t) => {
   const own = await start((end) => t.after(end), {
-    env: { PUBLIC_URL: 'https://data.example.org' },
+    env: { PUBLIC_URL: 'https://data.example.org', OPEN_SIGNUP: 'true' },
   });
   const { admin, org } = await seedProject(own.server);
+  await own.server.restart({ OPEN_SIGNUP: 'false' });
   const invite = async (email) =>
     (await admin.post(`/orgs/${org.id}/invites`, { invites: [{ email, role: 'field' }] })).items[0];
   const idToken = await own.provider.sign('seven');
@@ -151,5 +152,12 @@ test('settings that could not work, or would be unsafe, are refused at the start
   assert.throws(() => readSettings({ ...both, OIDC_CLIENT_ID: '' }), /Set both/);
   assert.throws(() => readSettings({ ...both, OIDC_ISSUER: 'http://login.example.org' }), /https/);
   assert.throws(() => readSettings({ ...both, HOST: '0.0.0.0' }), /PUBLIC_URL/);
+  const entra = (tenant) => ({
+    ...both,
+    OIDC_ISSUER: `https://login.microsoftonline.com/${tenant}/v2.0`,
+  });
+  assert.throws(() => readSettings(entra('common')), /your tenant's own/);
+  assert.throws(() => readSettings(entra('organizations')), /your tenant's own/);
+  assert.ok(readSettings(entra('0b0e5a52-7d6f-4a0c-9a43-3f1c2d4e5f60')).oidc);
   assert.throws(() => readSettings({ SMTP_URL: 'smtp://localhost', HOST: '::' }), /PUBLIC_URL/);
 });

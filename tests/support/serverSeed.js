@@ -37,6 +37,16 @@ export const addPerson = async ({ server, admin, org, project }, role, name = `T
   return { ...person, membershipId: items[0].id };
 };
 
+/** Signs in with a collector's code: a client with the session's tokens and its user's details. */
+export const signInWithCode = async (server, code) => {
+  const session = await clientFor(server).post('/auth/code', { code });
+  return { ...clientFor(server, session.token), ...session, ...session.user };
+};
+
+/** Makes collector accounts on the project, and gives their cards: `{ userId, name, code, link }`. */
+export const addCollectors = async ({ admin, project }, ...names) =>
+  (await admin.post(`/projects/${project.id}/collectors`, { names })).items;
+
 /** An organisation with one project: `{ server, admin, org, portfolio, project }`. */
 export const seedProject = async (server, details) => {
   const admin = await signUp(server, { name: 'Test admin' });
