@@ -13,7 +13,7 @@ const BY_PERIOD = { by: { periodStart: 'string' }, direction: 'asc' };
 
 export default async (app) => {
   app.get('/projects/:id/indicators', {
-    config: needs('viewProject', inProject()),
+    config: needs('viewPlan', inProject()),
     schema: {
       summary: "Read a project's indicators, with their progress for those who may see reports",
       params: is.byId,
