@@ -46,6 +46,7 @@ const feature = (lng, lat, properties) => ({
 const readSingles = async (query) => {
   const rows = await withNames(query.select(['lat', 'lng', ...DETAILS]))
     .orderBy('capturedMs', 'desc')
+    .orderBy('seq', 'desc')
     .limit(MAX_FEATURES)
     .execute();
   return rows.map(({ lat, lng, reviewedByName, ...details }) => feature(lng, lat, details));
