@@ -3,6 +3,9 @@ import { upsertRows } from './rows.js';
 
 // A document is all of a project's rows in one table, read and saved whole under one revision.
 
+/** Room for the largest log frame, even when JSON spells each character in six bytes. */
+export const MAX_DOCUMENT_BYTES = 25_000_000;
+
 /** Read this before the rows: a save in between then makes the copy stale, which is the safe side. */
 export const readRevision = async (db, table, projectId) => {
   const row = await db
