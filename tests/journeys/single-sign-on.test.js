@@ -63,8 +63,8 @@ journey(
   'a server that needs an invitation asks for its code after single sign-on',
   async (given) => {
     const { app, server } = given;
-    await server.restart({ PUBLIC_URL: server.url });
     const { admin, org } = await seedProject(server);
+    await server.restart({ PUBLIC_URL: server.url });
     const invites = [{ email: 'three@example.org', role: 'admin' }];
     const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
 

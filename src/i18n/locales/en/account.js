@@ -20,4 +20,5 @@ export default {
   continueWith: 'Continue with %{name}',
   emailed: 'Sent by email',
   notEmailed: 'The email did not go out. Pass on this link yourself.',
+  usesCode: 'You sign in with a code. If you sign out, you will need a new one from your manager.',
 };

@@ -21,4 +21,18 @@ export default {
   joinTitle: 'Join an organisation',
   joinAs: 'You will join as %{name} (%{email}).',
   join: 'Join',
+  invitedAs: 'You are invited to %{orgName}, with the role %{role}.',
+  firstAccount: 'Create this server’s first account',
+  withCode: 'Sign in with a code',
+  withEmail: 'Sign in with email',
+  code: 'Sign-in code',
+  codeHint: 'It is on the card from your manager',
+  codeNeeded: 'Enter the code from your card',
+  codeMistyped: 'This code has a mistake. Check its 10 letters and digits against your card.',
+  hello: 'Welcome, %{name}',
+  cardFrom:
+    'This card signs you in to %{orgName}. It works once, so use it on the phone that you will work with.',
+  signInAs: 'Sign in as %{name}',
+  anotherCode: 'Type another code',
+  openInApp: 'Open in the phone app',
 };

@@ -44,7 +44,13 @@ export default {
   minutesAgo: { one: '1 minute ago', other: '%{count} minutes ago' },
   hoursAgo: { one: '1 hour ago', other: '%{count} hours ago' },
   daysAgo: { one: '1 day ago', other: '%{count} days ago' },
-  roles: { admin: 'Admin', manager: 'Manager', officer: 'M&E officer', field: 'Field staff' },
+  roles: {
+    admin: 'Admin',
+    manager: 'Manager',
+    officer: 'M&E officer',
+    field: 'Field staff',
+    viewer: 'Viewer',
+  },
   submissionStatus: {
     draft: 'Draft',
     queued: 'Queued',

@@ -1,9 +1,11 @@
 import account from './account';
 import auth from './auth';
 import builder from './builder';
+import collectors from './collectors';
 import common from './common';
 import errors from './errors';
 import fill from './fill';
+import home from './home';
 import logframe from './logframe';
 import map from './map';
 import notifications from './notifications';
@@ -20,9 +22,11 @@ export default {
   account,
   auth,
   builder,
+  collectors,
   common,
   errors,
   fill,
+  home,
   logframe,
   map,
   notifications,

@@ -12,6 +12,7 @@ export default {
     field: 'Fills forms and does their own tasks',
     officer: 'Also reviews submissions and reads reports',
     manager: 'Also plans projects and builds forms',
+    viewer: 'Reads the log frame and reports, and no records. For donors and partners',
     admin: 'Also manages members and portfolios',
   },
   anotherRole: 'Add people with another role',
@@ -38,4 +39,22 @@ export default {
   pendingInvitations: 'Invited to the organisation',
   manageMembers: 'Manage roles and invitations',
   sync: { membership: 'Membership of %{email}' },
+  expired: 'Invitation expired',
+  changeRole: 'Change role',
+  changeRoleTitle: 'Give %{name} the role %{role}?',
+  becomesAdmin: 'They will see every project, and can change or remove any member, including you.',
+  leavesAdmin:
+    'They will no longer manage members, and will see only the projects that they are on.',
+  youLeaveAdmin: 'You will no longer manage members. Only another admin can undo this.',
+  removeFromThisProject: 'Remove from this project',
+  makeResetLink: 'Make a password-reset link',
+  resetLink: 'Password-reset link',
+  passOnResetLink:
+    'Give this link only to %{name}. It works once, for 24 hours. Using it signs them out of their other devices.',
+  upgrade: 'Give an account with email',
+  upgradeHelp:
+    '%{name} gets an invitation to choose a password or use single sign-on. They keep their records and projects, and no longer sign in with codes.',
+  showRemoved: 'Show removed members',
+  removed: 'Removed',
+  bringBack: 'Bring back',
 };

@@ -21,4 +21,6 @@ export default {
   continueWith: 'Continuer avec %{name}',
   emailed: 'Envoyée par e-mail',
   notEmailed: 'L’e-mail n’est pas parti. Transmettez ce lien vous-même.',
+  usesCode:
+    'Vous vous connectez avec un code. Si vous vous déconnectez, il vous en faudra un nouveau de votre chef de projet.',
 };

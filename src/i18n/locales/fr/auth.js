@@ -21,4 +21,19 @@ export default {
   joinTitle: 'Rejoindre une organisation',
   joinAs: 'Vous la rejoindrez en tant que %{name} (%{email}).',
   join: 'Rejoindre',
+  invitedAs: '%{orgName} vous invite, avec le rôle %{role}.',
+  firstAccount: 'Créez le premier compte de ce serveur',
+  withCode: 'Se connecter avec un code',
+  withEmail: 'Se connecter par e-mail',
+  code: 'Code de connexion',
+  codeHint: 'Il figure sur la carte remise par votre chef de projet',
+  codeNeeded: 'Saisissez le code de votre carte',
+  codeMistyped:
+    'Ce code contient une erreur. Comparez ses 10 lettres et chiffres avec votre carte.',
+  hello: 'Bienvenue, %{name}',
+  cardFrom:
+    'Cette carte vous connecte à %{orgName}. Elle ne sert qu’une fois : utilisez-la sur le téléphone avec lequel vous travaillerez.',
+  signInAs: 'Se connecter en tant que %{name}',
+  anotherCode: 'Saisir un autre code',
+  openInApp: 'Ouvrir dans l’application mobile',
 };

@@ -49,6 +49,7 @@ export default {
     manager: 'Chef de projet',
     officer: 'Chargé de S&E',
     field: 'Agent de terrain',
+    viewer: 'Lecteur',
   },
   submissionStatus: {
     draft: 'Brouillon',

@@ -12,6 +12,8 @@ export default {
     field: 'Remplit les formulaires et réalise ses tâches',
     officer: 'Valide aussi les envois et consulte les rapports',
     manager: 'Planifie aussi les projets et crée les formulaires',
+    viewer:
+      'Consulte le cadre logique et les rapports, sans les envois. Pour les bailleurs et partenaires',
     admin: 'Gère aussi les membres et les portefeuilles',
   },
   anotherRole: 'Inviter avec un autre rôle',
@@ -41,4 +43,24 @@ export default {
   pendingInvitations: 'Invités dans l’organisation',
   manageMembers: 'Gérer les rôles et les invitations',
   sync: { membership: 'Adhésion de %{email}' },
+  expired: 'Invitation expirée',
+  changeRole: 'Changer le rôle',
+  changeRoleTitle: 'Donner à %{name} le rôle %{role} ?',
+  becomesAdmin:
+    'Cette personne verra tous les projets, et pourra modifier ou retirer tout membre, vous compris.',
+  leavesAdmin:
+    'Cette personne ne gérera plus les membres, et ne verra que les projets dont elle fait partie.',
+  youLeaveAdmin:
+    'Vous ne gérerez plus les membres. Seul un autre administrateur pourra annuler cela.',
+  removeFromThisProject: 'Retirer de ce projet',
+  makeResetLink: 'Créer un lien de réinitialisation',
+  resetLink: 'Lien de réinitialisation du mot de passe',
+  passOnResetLink:
+    'Ne donnez ce lien qu’à %{name}. Il sert une fois, pendant 24 heures. Son utilisation déconnecte ses autres appareils.',
+  upgrade: 'Donner un compte avec e-mail',
+  upgradeHelp:
+    '%{name} reçoit une invitation à choisir un mot de passe ou l’authentification unique. Ses envois et ses projets sont conservés, et les codes ne lui servent plus.',
+  showRemoved: 'Afficher les membres retirés',
+  removed: 'Retiré',
+  bringBack: 'Réintégrer',
 };

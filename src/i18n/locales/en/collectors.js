@@ -1,0 +1,43 @@
+export default {
+  collector: 'Collector',
+  title: 'Collectors',
+  about: 'Collectors need no email address or password. Each signs in by scanning a printed card.',
+  add: 'Add collectors',
+  names: 'Names',
+  namesHint: 'One on each line. You can paste a column from a spreadsheet.',
+  namesNeeded: 'Enter at least one name',
+  tooMany: 'Add at most %{max} collectors at a time',
+  tooLong: 'This is too long for one name: “%{start}…”',
+  repeated:
+    'Two people would share a name: %{names}. Add an initial or a village to tell their records apart.',
+  makeCards: 'Make cards',
+  counted: { one: '1 name', other: '%{count} names' },
+  signedInOf: 'Signed in: %{signedIn} of %{total}',
+  unusedCards: { one: 'Show 1 unused card', other: 'Show %{count} unused cards' },
+  renewExpired: { one: 'Replace 1 expired code', other: 'Replace %{count} expired codes' },
+  status: {
+    synced: 'Synced %{age}',
+    signedIn: 'Signed in',
+    waiting: 'Not signed in yet',
+    expired: 'Code expired',
+    signedOut: 'Signed out',
+  },
+  showCard: 'Show card',
+  newCode: 'New code',
+  replaceCode: 'Replace the code of %{name}?',
+  replaceCodeMessage: 'Their unused card will stop working.',
+  signOut: 'Sign out of all phones',
+  signOutTitle: 'Sign %{name} out of all phones?',
+  signOutMessage:
+    'Do this for a lost phone. They will need a new code. Unsent work stays on the phone, and is sent if they sign in there again.',
+  cards: { one: 'Sign-in card', other: '%{count} sign-in cards' },
+  handOut:
+    'Give each person their own card. Whoever uses a card first is signed in as that person.',
+  localAddress:
+    'These cards lead to %{address}, which phones cannot reach. Open Fieldframe at the address that your team uses, and print them from there.',
+  print: 'Print cards',
+  share: 'Share cards to print',
+  qrCode: 'QR code for %{name}',
+  scan: 'Scan with your phone’s camera, or open %{address} and type this code:',
+  until: 'Works once, until %{date}',
+};

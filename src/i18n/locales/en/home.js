@@ -1,0 +1,18 @@
+export default {
+  title: 'My work',
+  today: 'Collected today',
+  waiting: 'Waiting to send',
+  toCorrect: 'To correct',
+  forms: 'Forms to fill',
+  fill: 'Fill',
+  fillNamed: 'Fill %{name}',
+  searchForms: 'Search forms',
+  noForms: 'No forms yet. They appear here when your manager publishes them.',
+  rejected: 'Rejected records',
+  drafts: 'Drafts to finish',
+  tasks: 'Tasks due',
+  due: 'Due %{date}',
+  dueToday: 'Due today',
+  projects: 'My projects',
+  showAll: 'Show all %{total}',
+};

@@ -1,0 +1,18 @@
+export default {
+  title: 'Mon travail',
+  today: 'Collectés aujourd’hui',
+  waiting: 'En attente d’envoi',
+  toCorrect: 'À corriger',
+  forms: 'Formulaires à remplir',
+  fill: 'Remplir',
+  fillNamed: 'Remplir %{name}',
+  searchForms: 'Rechercher un formulaire',
+  noForms: 'Aucun formulaire. Ils apparaîtront ici quand votre chef de projet les publiera.',
+  rejected: 'Envois rejetés',
+  drafts: 'Brouillons à terminer',
+  tasks: 'Tâches à faire',
+  due: 'Pour le %{date}',
+  dueToday: 'Pour aujourd’hui',
+  projects: 'Mes projets',
+  showAll: 'Afficher les %{total}',
+};
