@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 import { readdir, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -86,6 +87,30 @@ test('backups share their photos, mend a cut one, and can each be restored', asy
   assert.match(await restore(), /Submissions: 3/);
   await rm(restored.DATA_DIR, { recursive: true });
   assert.match(await restore(first), /Submissions: 2/);
+});
+
+test('an interrupted backup leaves no unfinished file, and the next clears a killed one', async (t) => {
+  const { backups, backUp } = await setUp(t);
+  await backUp();
+  const unfinished = async () => (await readdir(backups)).filter((name) => /unfinished/.test(name));
+  const interruptWith = (signal) => {
+    const script = `
+      import { writeFileSync } from 'node:fs';
+      import { newSnapshotIn, writeDatabase } from '${new URL('./snapshots.js', import.meta.url)}';
+      await writeDatabase(newSnapshotIn(process.argv[1]), (file) => {
+        writeFileSync(file, 'half');
+        process.kill(process.pid, '${signal}');
+        return new Promise((resolve) => setTimeout(resolve, 60_000));
+      });`;
+    const args = ['--input-type=module', '-e', script, backups];
+    assert.equal(spawnSync(process.execPath, args).signal, signal);
+  };
+  interruptWith('SIGINT');
+  assert.deepEqual(await unfinished(), []);
+  interruptWith('SIGKILL');
+  assert.equal((await unfinished()).length, 1);
+  await backUp();
+  assert.deepEqual(await unfinished(), []);
 });
 
 test('a damaged photo is named and the rest is restored; an unclaimed one is asked for again', async (t) => {

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { readdir, rename, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
@@ -8,6 +8,8 @@ import { syncFile, syncFolder } from '../uploads/photoFolder.js';
 // they all share. These copies are never migrated, so their SQL relies on few columns.
 
 const SNAPSHOT = /^fieldframe-\d{4}-[\dT-]+Z\.db$/;
+const UNFINISHED = /^fieldframe.*\.db\.unfinished(-journal|-wal|-shm)?$/;
+const INTERRUPTIONS = ['SIGINT', 'SIGTERM'];
 const PHOTOS_AT_ONCE = 16;
 
 export const newSnapshotIn = (folder) =>
@@ -51,11 +53,36 @@ export const copyUploads = async (connection, copy) => {
   return failed.map((id) => ({ id, submission: claim.pluck().get(id) ?? null }));
 };
 
-/** A database gets its real name last, so that one which has the name is whole. */
-export const putInPlace = async (unfinished, file) => {
-  await syncFile(unfinished);
-  await rename(unfinished, file);
-  await syncFolder(dirname(file));
+const clearUnfinished = (folder) => {
+  for (const name of readdirSync(folder)) {
+    if (UNFINISHED.test(name)) rmSync(join(folder, name), { force: true });
+  }
+};
+
+/**
+ * Has `make(path)` write a database that gets its real name last, so that one which has the name is
+ * whole. A run that fails or is interrupted leaves nothing, and clears what a killed one left.
+ */
+export const writeDatabase = async (file, make) => {
+  const [folder, unfinished] = [dirname(file), `${file}.unfinished`];
+  const stop = (signal) => {
+    clearUnfinished(folder);
+    process.kill(process.pid, signal);
+  };
+  clearUnfinished(folder);
+  for (const signal of INTERRUPTIONS) process.once(signal, stop);
+  try {
+    const result = await make(unfinished);
+    await syncFile(unfinished);
+    await rename(unfinished, file);
+    await syncFolder(folder);
+    return result;
+  } catch (error) {
+    rmSync(unfinished, { force: true });
+    throw error;
+  } finally {
+    for (const signal of INTERRUPTIONS) process.off(signal, stop);
+  }
 };
 
 export const countSubmissions = (connection) =>

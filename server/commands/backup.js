@@ -1,4 +1,4 @@
-import { chmod, mkdir, rm, stat } from 'node:fs/promises';
+import { chmod, mkdir, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { refusePostgres, requireEmbeddedDatabase } from '../backup/embedded.js';
 import { copyPhoto, refuseLostPhotos, unlessMissing } from '../backup/photos.js';
@@ -7,8 +7,8 @@ import {
   countSubmissions,
   newSnapshotIn,
   photosBeside,
-  putInPlace,
   withDatabase,
+  writeDatabase,
 } from '../backup/snapshots.js';
 import { photoPath } from '../uploads/photoFolder.js';
 
@@ -30,21 +30,17 @@ export const run = async (settings, folder) => {
   requireEmbeddedDatabase(settings);
   if (resolve(folder) === settings.dataDir) throw new Error('Choose a folder other than DATA_DIR');
   const snapshot = newSnapshotIn(resolve(folder));
-  const unfinished = `${snapshot}.unfinished`;
   await mkdir(photosBeside(snapshot), { recursive: true, mode: 0o700 });
-  try {
+  const [submissions, uncopied] = await writeDatabase(snapshot, async (unfinished) => {
     await withDatabase(settings.sqliteFile, { readonly: true }, (live) =>
       live.prepare('vacuum into ?').run(unfinished),
     );
     await chmod(unfinished, 0o600);
-    const [submissions, uncopied] = await withDatabase(unfinished, {}, async (copy) => [
+    return withDatabase(unfinished, {}, async (copy) => [
       countSubmissions(copy),
       await copyUploads(copy, copyIfNew(settings.photosDir, photosBeside(snapshot))),
     ]);
-    await putInPlace(unfinished, snapshot);
-    process.stdout.write(`Backed up to ${snapshot}\nSubmissions: ${submissions}\n`);
-    refuseLostPhotos(uncopied, settings.photosDir);
-  } finally {
-    await rm(unfinished, { force: true });
-  }
+  });
+  process.stdout.write(`Backed up to ${snapshot}\nSubmissions: ${submissions}\n`);
+  refuseLostPhotos(uncopied, settings.photosDir);
 };

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rm } from 'node:fs/promises';
+import { copyFile, mkdir } from 'node:fs/promises';
 import { refusePostgres } from '../backup/embedded.js';
 import { copyPhoto, refuseLostPhotos } from '../backup/photos.js';
 import {
@@ -7,8 +7,8 @@ import {
   countSubmissions,
   findSnapshot,
   photosBeside,
-  putInPlace,
   withDatabase,
+  writeDatabase,
 } from '../backup/snapshots.js';
 
 export const summary = 'Fill a new DATA_DIR from a backup folder, or a .db file in one';
@@ -41,21 +41,17 @@ export const run = async (settings, path) => {
   }
   const snapshot = await findSnapshot(path);
   await requireSound(snapshot);
-  const unfinished = `${sqliteFile}.unfinished`;
   await mkdir(photosDir, { recursive: true, mode: 0o700 });
-  try {
+  const [submissions, uncopied] = await writeDatabase(sqliteFile, async (unfinished) => {
     await copyFile(snapshot, unfinished);
-    const [submissions, uncopied] = await withDatabase(unfinished, {}, async (copy) => {
+    return withDatabase(unfinished, {}, async (copy) => {
       const failed = await copyUploads(copy, (upload) =>
         copyPhoto(photosBeside(snapshot), photosDir, upload),
       );
       forgetUnclaimed(copy, failed);
       return [countSubmissions(copy), failed];
     });
-    await putInPlace(unfinished, sqliteFile);
-    process.stdout.write(`Restored ${snapshot} into ${dataDir}\nSubmissions: ${submissions}\n`);
-    refuseLostPhotos(uncopied, photosBeside(snapshot));
-  } finally {
-    await rm(unfinished, { force: true });
-  }
+  });
+  process.stdout.write(`Restored ${snapshot} into ${dataDir}\nSubmissions: ${submissions}\n`);
+  refuseLostPhotos(uncopied, photosBeside(snapshot));
 };

@@ -3,10 +3,11 @@ import { ApiError } from '../errors.js';
 const FULL = /^(SQLITE_FULL|ENOSPC|EDQUOT|EFBIG|53100)$/;
 
 // PostgreSQL's classes: 08 connection, 40 rolled back, 53 resources, 57 shut down, 58 system.
+// Its single codes: not ready, waited too long for a lock, read-only, idle too long, no database.
 const OUT_OF_REACH = [
   /^SQLITE_(IOERR|BUSY|CANTOPEN|READONLY)/,
   /^E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN|IO|ROFS|STALE|MFILE)$/,
-  /^((08|40|53|57|58)\w{3}|55000|25006|3D000)$/,
+  /^((08|40|53|57|58)\w{3}|55000|55P03|25006|25P03|3D000)$/,
 ];
 
 // The pg driver gives these no code.

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
+import { ON_POSTGRES } from '../../tests/support/operator.js';
 import { administer, createStorage } from '../../tests/support/server.js';
 import { addUser, storeFor, usersIn } from '../../tests/support/store.js';
 import { readSettings } from '../settings.js';
@@ -92,6 +93,26 @@ test('an outage is a 503 or 507, acknowledges only what is stored, and passes', 
   await store.write((trx) => addUser(trx, 'after'));
   assert.ok((await usersIn(store)).includes('after'));
 });
+
+test(
+  'a process that stops in mid-write holds up the others only for a while',
+  ON_POSTGRES,
+  async (t) => {
+    const { env, remove } = await createStorage();
+    const [paused, other] = [
+      await openStore(readSettings(env)),
+      await openStore(readSettings(env)),
+    ];
+    t.after(() => Promise.all([paused.close(), other.close()]).then(remove));
+    const interrupted = paused.write(async (trx) => {
+      await addUser(trx, 'interrupted');
+      await other.write((next) => addUser(next, 'meanwhile'));
+    });
+    await assert.rejects(interrupted, (error) => asOutage(error).status === 503);
+    await paused.write((trx) => addUser(trx, 'resumed'));
+    assert.deepEqual(await usersIn(other), ['meanwhile', 'resumed']);
+  },
+);
 
 test('a database that a later version has migrated is refused', async (t) => {
   const storage = await createStorage();

@@ -4,6 +4,28 @@ import { conflict, malformed } from '../errors.js';
 
 const HEADER = 'idempotency-key';
 const VALID_KEY = /^[\x20-\x7e]{1,200}$/;
+const LONG_VALUE = 200;
+
+/**
+ * The columns that hold a reply. A save's reply mostly echoes its request, which a repeat brings
+ * again, so the long properties that are `echoed` are stored by name alone.
+ */
+const storedReply = (result, body) => {
+  const isEchoed = (name) => {
+    const json = JSON.stringify(result[name]);
+    return json?.length > LONG_VALUE && json === JSON.stringify(body[name]);
+  };
+  const echoed = Object.keys(body ?? {}).filter(isEchoed);
+  if (echoed.length === 0) return { reply: JSON.stringify(result) };
+  const rest = Object.entries(result).filter(([name]) => !echoed.includes(name));
+  return { reply: JSON.stringify(Object.fromEntries(rest)), echoed: JSON.stringify(echoed) };
+};
+
+const restoredReply = ({ reply, echoed }, body) => {
+  if (!echoed) return reply;
+  const fromRequest = JSON.parse(echoed).map((name) => [name, body[name]]);
+  return JSON.stringify({ ...JSON.parse(reply), ...Object.fromEntries(fromRequest) });
+};
 
 const findEarlier = (db, { userId, key }) =>
   db
@@ -24,7 +46,7 @@ export const replayIfDone = async (request, reply) => {
     throw conflict('key_reused', 'This Idempotency-Key was used for a different request');
   }
   reply.code(earlier.status);
-  return earlier.reply;
+  return restoredReply(earlier, request.body);
 };
 
 /**
@@ -41,7 +63,7 @@ export const rememberWrites = (app) => {
     return app.store.write(async (trx) => {
       if (await findEarlier(trx, identity)) throw conflict('repeated', 'This was already done');
       const result = await work(trx);
-      const outcome = { status: reply.statusCode, reply: JSON.stringify(result ?? {}) };
+      const outcome = { status: reply.statusCode, ...storedReply(result ?? {}, this.body) };
       await insertRows(trx, 'rememberedWrites', [{ ...identity, ...outcome, createdAt: now() }]);
       return result;
     });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { contentsOf } from '../../tests/support/operator.js';
 import { publishForm, seedProject, signUp } from '../../tests/support/serverSeed.js';
 import { refused, serverForFile, serverForTest } from '../../tests/support/serverTest.js';
 import { clientFor } from '../../tests/support/serverClient.js';
@@ -66,4 +67,26 @@ test('a key belongs to one user and one request', async () => {
   const theirs = await (await signUp(server)).post('/orgs', { name: 'Same' }, key);
   assert.notEqual(theirs.id, mine.id);
   await refused(admin.send('POST', '/orgs', { name: 'Other' }, key), 409, 'key_reused');
+});
+
+test('saves of a long form leave little behind, and a late repeat still gets its whole reply', async () => {
+  const fields = Array.from({ length: 400 }, (_, n) => ({
+    key: `q${n}`,
+    label: `Question ${n}`,
+    type: 'text',
+  }));
+  let form = await admin.post('/forms', { projectId: project.id, name: 'Long', fields });
+  const saves = [];
+  for (let count = 381; count <= 400; count += 1) {
+    const body = { revision: form.revision, name: 'Long', fields: fields.slice(0, count) };
+    const call = [`/forms/${form.id}/draft`, body, newKey()];
+    form = await admin.put(...call);
+    saves.push({ call, reply: form });
+  }
+  assert.deepEqual(await admin.put(...saves[0].call), saves[0].reply);
+  const stored = (await contentsOf(server.env)).rememberedWrites.filter((row) =>
+    row.includes(form.id),
+  );
+  assert.equal(stored.length, 20);
+  assert.ok(stored.every((row) => row.length < 1500));
 });

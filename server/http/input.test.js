@@ -32,6 +32,22 @@ test('a bad body gets a clear refusal and stores nothing', async () => {
   assert.deepEqual((await person.get('/orgs')).items, []);
 });
 
+test('a body that is too deep or too wide is refused unparsed, whatever its texts hold', async () => {
+  const person = await signUp(server);
+  const post = (item) =>
+    person.send('POST', '/submissions/batch', Buffer.from(`{"items":[${item}]}`));
+  const keys = Array.from({ length: 100_000 }, (_, n) => `"k${n}":1`);
+  for (const [item, message] of [
+    [`{"answers":{${keys}}}`, /^.{0,60}\{"k0":1,"k1":1,.{0,80}$/],
+    ['['.repeat(100_000) + ']'.repeat(100_000), /over 100 levels/],
+    [`[${'{},'.repeat(1_000_000)}{}]`, /objects and lists/],
+  ]) {
+    assert.match((await refused(post(item), 413, 'too_large')).message, message);
+  }
+  const name = `\\"${'['.repeat(150)}\\`;
+  assert.equal((await person.post('/orgs', { name })).name, name);
+});
+
 test('a bad address gets the same shape of error', async () => {
   const person = await signUp(server);
   await refused(person.send('GET', '/nothing'), 404, 'not_found');

@@ -1,6 +1,7 @@
 import AjvCompiler from '@fastify/ajv-compiler';
 import { isEmail, normalEmail } from '../../domain/emails.js';
 import { ApiError, malformed } from '../errors.js';
+import { jsonParserFor } from './json.js';
 
 const WORDING = {
   required: () => 'is required',
@@ -28,22 +29,6 @@ const schemaRefusal = ([{ instancePath, keyword, params, message }], part) => {
   return malformed(sentence, fields);
 };
 
-// PostgreSQL cannot store a NUL or half a surrogate pair, and neither means anything to a reader.
-const UNSTORABLE = /\\u(0000|d[89a-f])/i;
-const storable = (_, value) =>
-  typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
-
-const parseJson = (app) => {
-  const parse = app.getDefaultJsonParser('error', 'ignore');
-  return (request, text, done) => {
-    if (text === '') return done(null, undefined);
-    return parse(request, text, (error, body) => {
-      if (error) return done(malformed('The body is not valid JSON, or has a key "__proto__"'));
-      return done(null, UNSTORABLE.test(text) ? JSON.parse(text, storable) : body);
-    });
-  };
-};
-
 /** Parses bodies and checks requests against their schemas. Only URLs have their types coerced. */
 export const checkInput = (app) => {
   const compilerWith = (coerceTypes) =>
@@ -59,7 +44,7 @@ export const checkInput = (app) => {
   });
   // Reply schemas describe, and do not filter: JSON.stringify is faster on free-form answers.
   app.setSerializerCompiler(() => JSON.stringify);
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, parseJson(app));
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, jsonParserFor(app));
   app.addHook('onRequest', ({ query, raw: { headers } }, reply, done) => {
     // Many HTTP clients give a type, often a form's, to a POST that has no body.
     if (headers['content-length'] === '0') delete headers['content-type'];

@@ -7,6 +7,8 @@ import * as is from '../http/schemas.js';
 import { changeProject, createProject, listProjects, readProject } from './queries.js';
 
 const MAX_SITES = 1000;
+// Room for that many sites with long names, when JSON spells each character in six bytes.
+const bodyLimit = 2_000_000;
 
 const site = is.object({ name: is.name, lat: is.number, lng: is.number }, { id: is.id });
 
@@ -44,6 +46,7 @@ export default async (app) => {
 
   app.post('/projects', {
     config: needs('createProject', inOrgOf('portfolios', 'body.portfolioId')),
+    bodyLimit,
     schema: {
       summary: 'Create a project',
       body: is.object(essentials, { id: is.id, ...extras }),
@@ -60,6 +63,7 @@ export default async (app) => {
 
   app.patch('/projects/:id', {
     config: needs('editProject', inProject()),
+    bodyLimit,
     schema: {
       summary: "Change a project's details, team or sites",
       params: is.byId,

@@ -1,0 +1,2 @@
+export const up = (db) =>
+  db.schema.alterTable('rememberedWrites').addColumn('echoed', 'text').execute();
