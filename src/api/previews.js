@@ -1,12 +1,18 @@
+/** Makes a read's `preview` that takes all changes by the named `writes` in one call. */
+export const allChanges = (writes, preview) => Object.assign(preview, { writes });
+
 /**
  * Makes a read's `preview` from one function per write name, each of the form
  * `(data, change, readArg) => data`. The server's copy may already hold a change, so applying one
  * twice must do no harm.
  */
-export const eachChange = (byWrite) => (data, changes, readArg) =>
-  changes.reduce(
-    (shown, { write, change }) => (byWrite[write] ? byWrite[write](shown, change, readArg) : shown),
-    data,
+export const eachChange = (byWrite) =>
+  allChanges(Object.keys(byWrite), (data, changes, readArg) =>
+    changes.reduce(
+      (shown, { write, change }) =>
+        byWrite[write] ? byWrite[write](shown, change, readArg) : shown,
+      data,
+    ),
   );
 
 /** The list with the row of the same id changed, if it has one. */
