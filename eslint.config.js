@@ -64,6 +64,8 @@ export default [
       // Styles stand at the foot of a component's file.
       'no-use-before-define': ['error', { variables: false }],
       'import-x/prefer-default-export': 'off',
+      // Node does not find a folder's index.js by itself.
+      'import-x/no-useless-path-segments': ['error', { noUselessIndex: false }],
       'import-x/extensions': ['error', 'ignorePackages'],
       // The app's libraries are development dependencies, so that the server installs without them.
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: true }],

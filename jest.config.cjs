@@ -4,6 +4,7 @@ const SUPPORT = '<rootDir>/tests/support/phone';
 const UNCOMPILED = [
   '@?react-native[^/]*',
   '@react-navigation',
+  '@noble',
   '@notifee',
   '@bam.tech',
   '@reduxjs',

@@ -1,6 +1,15 @@
-export const MAX_FIELDS = 2000;
-export const MAX_FORM_BYTES = 2_000_000;
+export const MAX_FIELDS = 5000;
+export const MAX_FORM_BYTES = 10_000_000;
 export const MAX_OPTIONS = 10_000;
+export const MAX_LIST_ROWS = 100_000;
+export const MAX_LANGUAGES = 20;
+export const MAX_SECTION_DEPTH = 20;
+export const MAX_REPEAT_DEPTH = 3;
+export const MAX_REPEAT_ROWS = 500;
+/** Questions in one record, counting each once for every row that asks it. */
+export const MAX_RECORD_QUESTIONS = 200_000;
+/** Rows and characters that formulas may read for one answer, or for one record on the server. */
+export const MAX_FORMULA_STEPS = 10_000_000;
 export const MAX_CONDITION_DEPTH = 10;
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_BATCH_RECORDS = 100;

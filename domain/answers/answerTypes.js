@@ -1,3 +1,4 @@
+import { daysOf, isTime } from '../formulas/dates.js';
 import { MAX_TEXT_LENGTH } from '../limits.js';
 import { isCalendarDate } from '../typed/isCalendarDate.js';
 import { readDate } from '../typed/readDate.js';
@@ -19,7 +20,7 @@ export const describeRange = (subject, { min, max }) => {
   return problem(`${subject}${min === max ? 'Exactly' : 'Between'}`, { min, max });
 };
 
-const rangeProblem = (subject, amount, { min, max }) =>
+export const rangeProblem = (subject, amount, { min, max }) =>
   (isSet(min) && amount < min) || (isSet(max) && amount > max)
     ? describeRange(subject, { min, max })
     : undefined;
@@ -29,6 +30,12 @@ export const dateBounds = ({ min, max }, today) => ({
   min: min === 'today' ? today : min,
   max: max === 'today' ? today : max,
 });
+
+/** A year or a month is stored as its first day, whichever of its days was sent. */
+const firstDayOf = (date, { precision }) => {
+  if (precision === 'year') return `${date.slice(0, 4)}-01-01`;
+  return precision === 'month' ? `${date.slice(0, 7)}-01` : date;
+};
 
 /** A draft keeps unreadable typing as the answer, so the reader can say what is wrong with it. */
 const typingProblem = (read, value) =>
@@ -50,7 +57,8 @@ const POINT_PARTS = ['lat', 'lng', 'accuracyM', 'lowAccuracyAccepted', 'mocked']
 
 /**
  * What each type of field takes. `fits` tells whether a value that is not blank has the right shape,
- * and `misfit` says why not. `tidy` gives the value to store, and `check` applies the field's settings.
+ * and `misfit` says why not. `tidy` gives the value to store, and `check` applies the field's
+ * settings, given `{ field, offers(choice), today() }`.
  */
 export const ANSWER_TYPES = {
   text: {
@@ -73,13 +81,13 @@ export const ANSWER_TYPES = {
   select: {
     fits: isText,
     misfit: () => problem('notAnOption'),
-    check: (option, { options }) => (options.has(option) ? undefined : problem('notAnOption')),
+    check: (option, { offers }) => (offers(option) ? undefined : problem('notAnOption')),
   },
   multiselect: {
     fits: isTextList,
     misfit: () => problem('notAnOption'),
-    check: (chosen, { field, options }) => {
-      if (new Set(chosen).size < chosen.length || !chosen.every((one) => options.has(one))) {
+    check: (chosen, { field, offers }) => {
+      if (new Set(chosen).size < chosen.length || !chosen.every(offers)) {
         return problem('notAnOption');
       }
       const exclusive = chosen.find((option) => field.exclusiveOptions?.includes(option));
@@ -93,7 +101,20 @@ export const ANSWER_TYPES = {
   date: {
     fits: isCalendarDate,
     misfit: (value) => typingProblem(readDate, value) ?? problem('notACalendarDate'),
-    check: (date, { field }, today) => rangeProblem('date', date, dateBounds(field, today)),
+    tidy: firstDayOf,
+    check: (date, { field, today }) => {
+      const { min, max } = dateBounds(field, today());
+      return rangeProblem('date', date, { min: min && firstDayOf(min, field), max });
+    },
+  },
+  time: {
+    fits: isTime,
+    misfit: () => problem('notATime'),
+  },
+  datetime: {
+    fits: (value) =>
+      isText(value) && /^.{10}T.+(Z|[-+]\d\d:\d\d)$/.test(value) && !Number.isNaN(daysOf(value)),
+    misfit: () => problem('notADateTime'),
   },
   yesno: {
     fits: (value) => typeof value === 'boolean',

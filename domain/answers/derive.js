@@ -1,8 +1,8 @@
 import { knownAccuracy } from './accuracy.js';
-import { answerTo } from './values.js';
+import { listAnswers } from './paths.js';
 
-const answersOfType = (type, { fields }, answers) =>
-  fields.filter((field) => field.type === type).flatMap(({ key }) => answerTo(answers, key) || []);
+const answersOfType = (type, form, answers) =>
+  listAnswers(form, answers, type).flatMap(({ value }) => value || []);
 
 /** Where validated answers were collected: their first GPS point, or nulls when there is none. */
 export const locationOf = (form, answers) => {

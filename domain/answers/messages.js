@@ -6,6 +6,19 @@ export default {
   unknownField: 'This version of the form has no such question.',
   takesNoAnswer: 'This is a note. It takes no answer.',
   checkFailed: '%{message}',
+  notAllowed: 'This answer is not allowed here.',
+  noteStops: 'The form cannot be submitted while this message shows. Check the earlier answers.',
+  formulaTooCostly:
+    'A formula here needs too much work. Shorten the answer, or ask the form’s author to simplify it.',
+  formulaTooLong: 'A pattern here is too long. Ask the form’s author to simplify it.',
+  formulaBadPattern: 'A pattern here cannot be read. Ask the form’s author to correct it.',
+
+  notRows: 'The answer must be a list of rows.',
+  rowsBetween: 'Rows needed: between %{min} and %{max}.',
+  rowsExactly: 'Rows needed: exactly %{min}.',
+  rowsAtLeast: 'Rows needed: at least %{min}.',
+  rowsAtMost: 'Rows allowed: at most %{max}.',
+  recordTooLarge: 'This record has too many rows. Split it into several.',
 
   notText: 'The answer must be text.',
   lengthBetween: 'Use %{min} to %{max} characters.',
@@ -31,6 +44,7 @@ export default {
   dateExactly: 'The date must be %{min}.',
   dateAtLeast: 'Choose %{min} or a later date.',
   dateAtMost: 'Choose %{max} or an earlier date.',
+  notADateTime: 'Enter both a date and a time.',
 
   notYesOrNo: 'Answer Yes or No.',
 

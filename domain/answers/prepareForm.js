@@ -7,7 +7,7 @@ const prepare = ({ fields, sections }) => {
   const questions = fields.map((field) => ({
     key: field.key,
     field,
-    type: ANSWER_TYPES[field.type],
+    type: ANSWER_TYPES[field.type] ?? ANSWER_TYPES.note,
     section: sectionsByKey.get(field.section),
     options: new Set(field.options),
   }));

@@ -10,7 +10,11 @@ const problemWithMissing = ({ key, field, type }, answers) => {
 };
 
 const problemWithValue = (question, scope, today) => {
-  const problem = question.type.check?.(scope.values.get(question.key), question, today);
+  const problem = question.type.check?.(scope.values.get(question.key), {
+    field: question.field,
+    offers: (option) => question.options.has(option),
+    today: () => today,
+  });
   if (problem) return problem;
   const check = failedCheck(question.field, scope);
   return check && { code: 'checkFailed', params: { message: check.message } };

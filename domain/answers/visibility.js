@@ -23,7 +23,8 @@ export const applyConditions = (form, answers) => {
 
     scope.shown.push(question);
     const value = answerTo(answers, key);
-    if (!isBlank(value) && type.fits(value)) scope.values.set(key, type.tidy?.(value) ?? value);
+    if (!isBlank(value) && type.fits(value))
+      scope.values.set(key, type.tidy?.(value, field) ?? value);
   });
   return scope;
 };

@@ -8,12 +8,18 @@ export const FIELD_TYPES = [
   'gps',
   'photo',
   'note',
+  'time',
+  'datetime',
+  'calculated',
 ];
+
+/** What a calculation can give. */
+export const RESULT_TYPES = ['number', 'text', 'date', 'yesno'];
 
 const EQUALITY = ['eq', 'ne', 'answered'];
 const ORDER = ['eq', 'ne', 'lt', 'lte', 'gt', 'gte', 'answered'];
 
-/** The comparisons that a condition may make on each type of field. */
+/** The comparisons that a condition may make on each type of field. A calculation's result type may narrow its own. */
 export const OPS_FOR_TYPE = {
   text: EQUALITY,
   number: ORDER,
@@ -21,12 +27,18 @@ export const OPS_FOR_TYPE = {
   multiselect: ['has', 'answered'],
   yesno: EQUALITY,
   date: ORDER,
+  time: ORDER,
+  datetime: ORDER,
+  calculated: ORDER,
   gps: ['answered'],
   photo: ['answered'],
   note: [],
 };
 
 export const OPS = [...ORDER, 'has'];
+
+/** What a condition may ask of a repeat's rows. The comparisons are on how many match. */
+export const ROW_OPS = ['any', 'all', 'eq', 'ne', 'lt', 'lte', 'gt', 'gte'];
 
 /** What `min` and `max` bound. The other types ignore them. */
 export const BOUNDS_FOR_TYPE = {

@@ -1,66 +1,35 @@
-import { MAX_CONDITION_DEPTH, MAX_FIELDS, MAX_FORM_BYTES, MAX_OPTIONS } from '../limits.js';
-import { FIELD_TYPES, OPS } from './fieldTypes.js';
-import { isSet } from './values.js';
-
-const isText = (value) => typeof value === 'string';
-const isFlag = (value) => typeof value === 'boolean';
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
-const isBound = (value) => Number.isFinite(value) || isText(value);
-const listOf = (fits) => (value) => Array.isArray(value) && value.every(fits);
-
-/** The first property that is set to the wrong kind of value. Unknown properties pass. */
-const misfitIn = (object, shape) =>
-  Object.keys(object).find(
-    (name) => Object.hasOwn(shape, name) && isSet(object[name]) && !shape[name](object[name]),
-  );
-const shaped = (shape) => (value) => isObject(value) && !misfitIn(value, shape);
-
-const isComparison = shaped({
-  field: isText,
-  otherField: isText,
-  value: (value) => isBound(value) || isFlag(value),
-});
-
-const isCondition = (value) => {
-  if (!isObject(value)) return false;
-  const [kind, second] = ['all', 'any', 'not', 'op'].filter((name) => name in value);
-  if (!kind || second) return false;
-  if (kind === 'op') return OPS.includes(value.op) && isComparison(value);
-  return kind === 'not' ? isCondition(value.not) : listOf(isCondition)(value[kind]);
-};
+import {
+  MAX_CONDITION_DEPTH,
+  MAX_FIELDS,
+  MAX_FORM_BYTES,
+  MAX_LANGUAGES,
+  MAX_LIST_ROWS,
+  MAX_OPTIONS,
+} from '../limits.js';
+import { conditionsOf } from './conditions.js';
+import { FIELD_TYPES } from './fieldTypes.js';
+import { CONTENT_PROPERTIES } from './format.js';
+import { FIELD_SHAPE, FORM_SHAPE, isCondition, listOf, misfitIn, SECTION_SHAPE } from './shapes.js';
+import { isObject, isSet } from './values.js';
 
 /** Stops at the limit, so that no depth of input can overflow the stack. */
 const isTooDeep = (value, depth = 0) => {
-  const inside = value?.all ?? value?.any ?? value?.not;
-  if (!isSet(inside)) return false;
-  return depth >= MAX_CONDITION_DEPTH || [inside].flat().some((part) => isTooDeep(part, depth + 1));
-};
-
-const SECTION_SHAPE = { key: isText, title: isText, showIf: isCondition };
-
-const FIELD_SHAPE = {
-  key: isText,
-  label: isText,
-  hint: isText,
-  section: isText,
-  required: isFlag,
-  integer: isFlag,
-  min: isBound,
-  max: isBound,
-  options: listOf(isText),
-  optionLabels: (labels) => isObject(labels) && Object.values(labels).every(isText),
-  exclusiveOptions: listOf(isText),
-  specialValues: listOf(shaped({ value: isBound, label: isText })),
-  showIf: isCondition,
-  checks: listOf((check) => shaped({ message: isText })(check) && isCondition(check.rule)),
+  const inside = ['all', 'any', 'not', 'where'].map((name) => value?.[name]).filter(isSet);
+  if (inside.length === 0) return false;
+  return depth >= MAX_CONDITION_DEPTH || inside.flat().some((part) => isTooDeep(part, depth + 1));
 };
 
 const TOO_DEEP = { code: 'conditionTooDeep', params: { limit: MAX_CONDITION_DEPTH } };
 const malformed = (property) => ({ code: 'malformed', params: { property } });
 
+/** Why a value that stands on its own, as in a filter, is no condition; or null. */
+export const findConditionShapeProblem = (value) => {
+  if (isTooDeep(value)) return TOO_DEEP;
+  return isCondition(value) ? null : malformed('condition');
+};
+
 const entryProblem = (entry, shape) => {
-  const rules = Array.isArray(entry.checks) ? entry.checks.map((check) => check?.rule) : [];
-  if ([entry.showIf, ...rules].some((condition) => isTooDeep(condition))) return TOO_DEEP;
+  if (conditionsOf(entry).some(([, condition]) => isTooDeep(condition))) return TOO_DEEP;
   const property = misfitIn(entry, shape);
   return property && malformed(property);
 };
@@ -73,6 +42,16 @@ const fieldProblem = (field) => {
     return { code: 'tooManyOptions', params: { limit: MAX_OPTIONS } };
   }
   return entryProblem(field, FIELD_SHAPE);
+};
+
+const wholeFormProblem = (form) => {
+  const property = misfitIn(form, FORM_SHAPE);
+  if (property) return malformed(property);
+  if (form.languages?.length > MAX_LANGUAGES) {
+    return { code: 'tooManyLanguages', params: { limit: MAX_LANGUAGES } };
+  }
+  const long = form.lists?.find(({ rows }) => rows?.length > MAX_LIST_ROWS);
+  return long && { code: 'listTooLong', params: { list: long.name, limit: MAX_LIST_ROWS } };
 };
 
 const sizeProblem = (content) => {
@@ -102,7 +81,7 @@ export const findDraftProblem = (form) => {
   if (sections.length > MAX_FIELDS) {
     return { code: 'tooManySections', params: { limit: MAX_FIELDS } };
   }
-  const nameOf = ({ key }) => (isText(key) ? key : undefined);
+  const nameOf = ({ key }) => (typeof key === 'string' ? key : undefined);
   for (const [index, field] of fields.entries()) {
     const problem = fieldProblem(field);
     if (problem) return { ...problem, index, key: nameOf(field) };
@@ -111,5 +90,5 @@ export const findDraftProblem = (form) => {
     const problem = entryProblem(section, SECTION_SHAPE);
     if (problem) return { ...problem, section: nameOf(section) };
   }
-  return sizeProblem({ fields, sections });
+  return wholeFormProblem(form) ?? sizeProblem(CONTENT_PROPERTIES.map((name) => form[name]));
 };

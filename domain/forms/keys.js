@@ -16,7 +16,7 @@ export const EXPORT_COLUMNS = [
 ];
 
 // XForms keep their own data under "meta".
-const RESERVED_KEYS = new Set([...EXPORT_COLUMNS, 'meta', 'prototype']);
+const RESERVED_KEYS = new Set(['meta', 'prototype']);
 
 // A key is also an XML name, as XLSForm requires. XML leaves out the letters ª, µ and º.
 const KEY_PATTERN = /^(?!.*[ªµº])[\p{L}_][\p{L}\p{M}\p{Nd}_.-]*$/u;
@@ -25,7 +25,7 @@ const KEY_PATTERN = /^(?!.*[ªµº])[\p{L}_][\p{L}\p{M}\p{Nd}_.-]*$/u;
 export const isValidKey = (key) =>
   typeof key === 'string' && key.length <= MAX_KEY_LENGTH && KEY_PATTERN.test(key);
 
-/** Names that exports use, or that every JavaScript object already answers to. */
+/** Names that XForms use, or that every JavaScript object already answers to. */
 export const isReservedKey = (key) => RESERVED_KEYS.has(key) || key in Object.prototype;
 
 /** XLSForm and most statistics packages take keys that differ only in case for the same. */
@@ -57,6 +57,6 @@ export const suggestKey = (label, takenKeys, fallback = 'question') => {
   const slug = slugOf(label) || fallback;
   return firstFree(
     isValidKey(slug) ? slug : `q${slug}`,
-    (key) => takenKeys.has(foldKey(key)) || isReservedKey(key),
+    (key) => takenKeys.has(foldKey(key)) || isReservedKey(key) || EXPORT_COLUMNS.includes(key),
   );
 };

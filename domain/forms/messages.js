@@ -6,6 +6,9 @@ export default {
   tooManyOptions: 'A question can have at most %{limit} options.',
   formTooLarge: 'A form can take up at most %{limit} MB.',
   conditionTooDeep: 'Conditions can be nested at most %{limit} deep.',
+  tooManyLanguages: 'A form can have at most %{limit} languages.',
+  listTooLong: 'The list “%{list}” has more than %{limit} rows.',
+  unknownProperty: 'The form format has no setting “%{property}”, so it does nothing.',
 
   noFields: 'Add at least one question.',
   blankLabel: 'The label is blank.',
@@ -18,6 +21,22 @@ export default {
   unknownSection: 'The form has no section “%{section}”.',
   sectionSplit: 'The questions of section “%{section}” must follow one another.',
   tooManyRequiredPhotos: 'The form requires more than the %{limit} photos that a submission holds.',
+  tooManyPhotosInRows:
+    'A submission holds %{limit} photos. Limit the number of rows, or make this photo optional.',
+  sectionTooDeep: 'A section cannot stand inside itself, or more than %{limit} deep.',
+  repeatTooDeep: 'Repeats can be nested at most %{limit} deep.',
+  boundAboveRows: 'A repeat holds at most %{limit} rows.',
+  unclearLanguages: 'Each language needs a name of its own.',
+  defaultWrongType: 'The default does not fit this type of question.',
+  triggerFieldMissing: 'Choose the question whose change sets this answer.',
+  quoteUnknownKey: 'The text quotes “%{key}”, which is not in the form.',
+
+  unknownList: 'The form has no list “%{list}”.',
+  duplicateList: 'Two lists are called “%{list}”.',
+  emptyList: 'The list “%{list}” has no rows.',
+  listFileMissing: 'Add the file %{file}, which holds the list “%{list}”.',
+  listLacksColumn: 'The list “%{list}” has no column “%{column}”.',
+  choicesNotFromRows: 'Choices can come only from a question inside a repeat.',
 
   noOptions: 'Add at least one option.',
   blankOption: 'Option %{position} is blank.',
@@ -31,6 +50,7 @@ export default {
   minAboveOptions: 'The minimum is more than the number of options.',
   minAboveMax: 'The minimum (%{min}) is above the maximum (%{max}).',
   noWholeNumber: 'No whole number lies between %{min} and %{max}.',
+  latestDatePassed: 'The earliest date is today, but the latest (%{max}) has passed.',
 
   specialIncomplete: 'Each special value needs a number and a label.',
   specialRepeated: 'The special value %{value} is repeated.',
@@ -42,5 +62,21 @@ export default {
   conditionFieldLater: 'A condition uses “%{question}”, which has not been asked by then.',
   conditionWrongType: 'A condition does not fit the type of “%{question}”.',
   conditionOptionMissing: 'A condition uses an option that “%{question}” does not have.',
+  conditionInRows:
+    '“%{question}” has an answer in each row. Test any, all or how many of the rows.',
   blankCheckMessage: 'A check needs a message that says what to correct.',
+
+  formulaUnexpected: 'The formula cannot be read at “%{found}”.',
+  formulaUnfinished: 'The formula ends too soon. A value or a closing bracket is missing.',
+  formulaOpenQuote: 'A quotation mark in the formula is not closed.',
+  formulaTooLong:
+    'The formula is too long, or nested too deep. Split it into several calculations.',
+  formulaUnknownKey: 'The formula uses “%{key}”, which is not in the form.',
+  formulaUnknownFunction: 'There is no function “%{name}”.',
+  formulaTooFewArguments: '%{name}() needs more values: at least %{limit}.',
+  formulaTooManyArguments: '%{name}() has too many values: it takes at most %{limit}.',
+  formulaBadPattern: 'The pattern in regex() cannot be read.',
+  formulaTooCostly:
+    'The formula searches a long list inside another search, which would take too long.',
+  formulaLoop: 'These depend on each other in a loop: %{questions}.',
 };

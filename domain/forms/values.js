@@ -11,3 +11,7 @@ export const repeatsIn = (values) => {
   for (const value of values) (seen.has(value) ? repeats : seen).add(value);
   return [...repeats];
 };
+
+/** A map of keys to values, and not a list or null. */
+export const isObject = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

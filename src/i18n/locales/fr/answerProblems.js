@@ -41,4 +41,21 @@ export default {
   photosAtLeast: 'Photos demandées : au moins %{min}.',
   photosAtMost: 'Photos permises : au plus %{max}.',
   tooManyPhotos: 'Un envoi contient au plus %{max} photos en tout. Retirez-en.',
+
+  notADateTime: 'Saisissez une date et une heure.',
+  notAllowed: 'Cette réponse n’est pas permise ici.',
+  noteStops:
+    'Le formulaire ne peut pas être soumis tant que ce message s’affiche. Vérifiez les réponses précédentes.',
+  formulaTooCostly:
+    'Une formule demande ici trop de calculs. Raccourcissez la réponse, ou demandez à l’auteur du formulaire de la simplifier.',
+  formulaTooLong: 'Un motif est ici trop long. Demandez à l’auteur du formulaire de le simplifier.',
+  formulaBadPattern:
+    'Un motif est ici illisible. Demandez à l’auteur du formulaire de le corriger.',
+
+  notRows: 'La réponse doit être une liste de lignes.',
+  rowsBetween: 'Lignes requises : entre %{min} et %{max}.',
+  rowsExactly: 'Lignes requises : exactement %{min}.',
+  rowsAtLeast: 'Lignes requises : au moins %{min}.',
+  rowsAtMost: 'Lignes permises : au plus %{max}.',
+  recordTooLarge: 'Cette fiche compte trop de lignes. Divisez-la en plusieurs fiches.',
 };

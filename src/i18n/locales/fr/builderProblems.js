@@ -44,4 +44,41 @@ export default {
   conditionWrongType: 'Une condition ne convient pas au type de « %{question} ».',
   conditionOptionMissing: 'Une condition utilise une option que « %{question} » n’a pas.',
   blankCheckMessage: 'Un contrôle demande un message qui dit quoi corriger.',
+  conditionInRows:
+    '« %{question} » a une réponse par ligne. Testez une ligne, toutes, ou leur nombre.',
+
+  tooManyLanguages: 'Un formulaire compte au plus %{limit} langues.',
+  unknownProperty:
+    'Le format des formulaires n’a pas de réglage « %{property} » : il est sans effet.',
+  tooManyPhotosInRows:
+    'Une soumission contient %{limit} photos. Limitez le nombre de lignes, ou rendez cette photo facultative.',
+  sectionTooDeep: 'Une section ne peut ni se contenir elle-même, ni dépasser %{limit} niveaux.',
+  repeatTooDeep: 'Les répétitions s’imbriquent sur %{limit} niveaux au plus.',
+  boundAboveRows: 'Une répétition compte au plus %{limit} lignes.',
+  latestDatePassed: 'La première date est aujourd’hui, mais la dernière (%{max}) est passée.',
+  unclearLanguages: 'Chaque langue doit avoir son propre nom.',
+  defaultWrongType: 'La valeur par défaut ne convient pas à ce type de question.',
+  triggerFieldMissing: 'Choisissez la question dont le changement remplit cette réponse.',
+  quoteUnknownKey: 'Le texte cite « %{key} », qui n’est pas dans le formulaire.',
+
+  listTooLong: 'La liste « %{list} » dépasse %{limit} lignes.',
+  unknownList: 'Le formulaire n’a pas de liste « %{list} ».',
+  duplicateList: 'Deux listes s’appellent « %{list} ».',
+  emptyList: 'La liste « %{list} » est vide.',
+  listFileMissing: 'Ajoutez le fichier %{file}, qui contient la liste « %{list} ».',
+  listLacksColumn: 'La liste « %{list} » n’a pas de colonne « %{column} ».',
+  choicesNotFromRows: 'Les choix ne peuvent venir que d’une question répétée.',
+
+  formulaUnexpected: 'La formule est illisible à « %{found} ».',
+  formulaUnfinished: 'La formule s’arrête trop tôt. Il manque une valeur ou une parenthèse.',
+  formulaOpenQuote: 'Un guillemet de la formule n’est pas fermé.',
+  formulaTooLong: 'La formule est trop longue ou trop imbriquée. Divisez-la en plusieurs calculs.',
+  formulaUnknownKey: 'La formule utilise « %{key} », qui n’est pas dans le formulaire.',
+  formulaUnknownFunction: 'La fonction « %{name} » n’existe pas.',
+  formulaTooFewArguments: '%{name}() attend plus de valeurs : au moins %{limit}.',
+  formulaTooManyArguments: '%{name}() a trop de valeurs : au plus %{limit}.',
+  formulaBadPattern: 'Le motif de regex() est illisible.',
+  formulaTooCostly:
+    'La formule parcourt une longue liste dans une autre recherche, ce qui serait trop long.',
+  formulaLoop: 'Ces éléments dépendent les uns des autres en boucle : %{questions}.',
 };

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { validateAnswers } from './validateAnswers.js';
-import { visibleKeys } from './visibility.js';
+import { startFilling, validateAnswers } from './index.js';
+
+const visibleKeys = (form, answers) => {
+  const filling = startFilling(form, { answers });
+  return new Set(form.fields.map(({ key }) => key).filter((key) => filling.isShown([key])));
+};
 
 const specialValues = [{ value: 99, label: "Don't know" }];
 const consent = { key: 'consent', type: 'yesno' };

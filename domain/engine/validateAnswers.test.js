@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { CAPTURED_AT, randomForm, randomFormWithAnswers } from '../../tests/support/randomForms.js';
 import { inEnglish } from '../problems.js';
-import { hasMockedPoint, locationOf, photosOf } from './derive.js';
-import messages from './messages.js';
+import { hasMockedPoint, locationOf, photosOf } from '../answers/derive.js';
+import messages from '../answers/messages.js';
 import { validateAnswers } from './validateAnswers.js';
 
 const validate = (fields, answers) =>
