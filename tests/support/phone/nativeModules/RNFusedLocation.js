@@ -28,10 +28,12 @@ const startReceiver = ({ distanceFilter = DEFAULT_DISTANCE_FILTER_M }) => {
 export default {
   ...eventSource,
   startObserving: async (options) => {
-    if (holds('ACCESS_COARSE_LOCATION') && !phone.locationOff) startReceiver(options);
+    const isRefused = phone.settingsCheckFails && !options.forceLocationManager;
+    if (holds('ACCESS_COARSE_LOCATION') && !phone.locationOff && !isRefused) startReceiver(options);
     // The library subscribes only after this call returns.
     await Promise.resolve();
     if (!holds('ACCESS_COARSE_LOCATION')) fail(1, 'Location permission not granted.');
+    else if (isRefused) fail(5, 'Location settings are not satisfied.');
     else if (phone.locationOff) fail(2, 'No location provider available.');
     else if (phone.position) phone.receiver?.(phone.position);
   },
