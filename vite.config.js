@@ -132,6 +132,8 @@ export default defineConfig({
   // react-native-web spreads objects for every element, through a helper that copies descriptors.
   resolve: { alias: { '@babel/runtime/helpers/objectSpread2': '@babel/runtime/helpers/extends' } },
   build: {
+    // Android 5 stops at Chrome 95, and the iPhone 6s and 7 at iOS 15. index.html tells older browsers.
+    target: ['chrome93', 'safari15.4', 'firefox92'],
     // The default limit counts bytes before compression, which is not how they are sent.
     chunkSizeWarningLimit: 1500,
     rolldownOptions: { checks: { pluginTimings: false } },
