@@ -24,6 +24,7 @@ const startSession = (url) => async (serverUrl, data) => {
 
 export const logIn = startSession('/auth/login');
 export const logInWithIdentity = startSession('/auth/sso');
+export const logInWithCode = startSession('/auth/code');
 export const register = startSession('/auth/register');
 
 export const logOut = (serverUrl, refreshToken) =>

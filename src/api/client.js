@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { FORM_FORMAT } from '../../domain/forms/format.js';
 import { systemClock } from '../services/clock.js';
 import ApiError from './ApiError.js';
 import { watchForStall } from './stallWatch.js';
@@ -37,9 +38,9 @@ const check = (reply) => {
 /** Makes one request without a token. It resolves to axios's reply, or throws an ApiError. */
 export const callServer = async (
   { serverUrl, clock = systemClock, transport = axios },
-  request,
+  { hurry, ...request },
 ) => {
-  const stall = watchForStall(clock);
+  const stall = watchForStall(clock, hurry);
   const reply = await transport({
     ...request,
     ...stall.options,
@@ -95,7 +96,12 @@ export const createClient = ({ credentials, onAnswer = () => {}, ...server }) =>
   };
 
   const send = async (request, token) => {
-    const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+    const headers = {
+      ...request.headers,
+      Authorization: `Bearer ${token}`,
+      // The server keeps back the forms that this release would fill wrongly.
+      'Fieldframe-Form-Format': FORM_FORMAT,
+    };
     const reply = await callServer(server, { ...request, headers });
     onAnswer();
     return reply;

@@ -1,4 +1,4 @@
-import { eachChange } from './previews.js';
+import { allChanges, eachChange } from './previews.js';
 import { formVersion as publishedVersion } from './publishedForms.js';
 import { afterReview, reviewSubmissions, submissionPages } from './review.js';
 
@@ -11,11 +11,11 @@ const shared = {
 export const createSubmission = {
   ...shared,
   name: 'submissions.create',
-  request: ({ id, formId, formVersion, taskId, answers, capturedAt }) => ({
-    method: 'post',
-    url: '/submissions',
-    data: { id, formId, formVersion, answers, capturedAt, ...(taskId && { taskId }) },
-  }),
+  request: ({ id, formId, formVersion, taskId, answers, capturedAt, ...interview }) => {
+    const { startedAt, openSeconds, language } = interview;
+    const data = { id, formId, formVersion, answers, capturedAt, startedAt, openSeconds, language };
+    return { method: 'post', url: '/submissions', data: { ...data, ...(taskId && { taskId }) } };
+  },
   batch: '/submissions/batch',
   dependsOn: ({ taskId }) => (taskId ? [`task:${taskId}`] : []),
   title: ({ formName, about }) => [
@@ -52,19 +52,24 @@ export const mySubmissions = {
   name: 'submissions.mine',
   kind: 'list',
   request: ({ projectId }) => ({ url: '/submissions', params: { projectId, mine: true } }),
+  follows: ['submissions'],
+  byRow: submissionPages.byRow,
   brings: (rows) =>
     rows.map(({ formId, formVersion }) => [publishedVersion, { formId, version: formVersion }]),
   // One pass for all changes, since thousands may be waiting.
-  preview: (stored, changes, { projectId }) => {
-    const rows = new Map([...stored].reverse().map((row) => [row.id, row]));
-    const own = changes.filter(
-      ({ write, change }) =>
-        [createSubmission.name, correctSubmission.name].includes(write) &&
-        change.projectId === projectId,
-    );
-    own.forEach(({ change }) => rows.set(change.id, asRow(rows.get(change.id), change)));
-    return own.length > 0 ? [...rows.values()].reverse() : stored;
-  },
+  preview: allChanges(
+    [createSubmission.name, correctSubmission.name],
+    (stored, changes, { projectId }) => {
+      const rows = new Map([...stored].reverse().map((row) => [row.id, row]));
+      const own = changes.filter(
+        ({ write, change }) =>
+          [createSubmission.name, correctSubmission.name].includes(write) &&
+          change.projectId === projectId,
+      );
+      own.forEach(({ change }) => rows.set(change.id, asRow(rows.get(change.id), change)));
+      return own.length > 0 ? [...rows.values()].reverse() : stored;
+    },
+  ),
 };
 
 const ifSame = (stored, change, { id }) => (change.id === id ? asRow(stored, change) : stored);
@@ -72,6 +77,8 @@ const ifSame = (stored, change, { id }) => (change.id === id ? asRow(stored, cha
 export const submission = {
   name: 'submissions.one',
   request: ({ id }) => ({ url: `/submissions/${id}` }),
+  follows: ['submissions'],
+  rowId: ({ id }) => id,
   foundIn: [mySubmissions, submissionPages],
   preview: eachChange({
     [createSubmission.name]: ifSame,

@@ -7,19 +7,19 @@ const never = () => () => {};
 
 /** The queue's items and receipts that a stable `isWanted` picks. Others cause no render. */
 const useQueueItems = (isWanted) => {
-  const ledger = useAccount()?.queue.ledger;
+  const items = useAccount()?.queue.items;
   const read = useMemo(() => {
     const last = { all: NONE, picked: NONE };
     return () => {
-      const all = ledger?.all() ?? NONE;
+      const all = items?.all() ?? NONE;
       if (all !== last.all) {
         const picked = all.filter(isWanted);
         Object.assign(last, { all }, !shallowEqual(picked, last.picked) && { picked });
       }
       return last.picked;
     };
-  }, [ledger, isWanted]);
-  return useSyncExternalStore(ledger?.subscribe ?? never, read);
+  }, [items, isWanted]);
+  return useSyncExternalStore(items?.subscribe ?? never, read);
 };
 
 export default useQueueItems;

@@ -1,5 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { logIn, logInWithIdentity, logOut, readServerUrl, register } from '../api/auth';
+import {
+  logIn,
+  logInWithCode,
+  logInWithIdentity,
+  logOut,
+  readServerUrl,
+  register,
+} from '../api/auth';
 import { canChooseServer, defaultServerUrl } from '../device/serverAddress';
 import { signedIn, signedOut } from './session';
 
@@ -23,6 +30,7 @@ const useSession = () => {
     expired: Boolean(user && !tokens),
     signIn: enter(logIn),
     signInWithToken: enter(logInWithIdentity),
+    signInWithCode: enter(logInWithCode),
     register: enter(register),
     signOut: () => {
       dispatch(signedOut());

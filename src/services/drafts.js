@@ -1,36 +1,76 @@
 import { tellingName } from '../../domain/answers/overview.js';
+import { answerAt, parsePath, withAnswerAt } from '../../domain/answers/paths.js';
 import ApiError from '../api/ApiError.js';
 import { localPhotoName, photosToUpload } from '../api/localPhotos.js';
 import { correctSubmission, createSubmission } from '../api/submissions.js';
 import { newId } from './newId.js';
+import { isSubmission } from './queue/items.js';
+import { trackReopenedDrafts } from './reopenedDrafts.js';
 import { createSignal } from './signal.js';
 
-const FOLDER = 'draft/';
+/**
+ * A form that is being filled in. The fill screen also keeps its place and progress on it.
+ * @typedef {object} Draft
+ * @property {string} id The id that its record will have.
+ * @property {string} projectId Its project.
+ * @property {string} formId Its form.
+ * @property {number} formVersion The version that it was begun on, and stays on.
+ * @property {object} answers As typed, hidden ones too. A photo is `local:FILE`.
+ * @property {string} [startedAt] When the form was opened.
+ * @property {number} [openSeconds] How long it has really been open.
+ * @property {string} [language] The language that it is being asked in.
+ * @property {string} [capturedAt] When it was first submitted, if it has been.
+ * @property {string} [corrects] The id of the rejected record that it corrects.
+ * @property {object} [refusal] Why the server refused it, if it has come back from the queue.
+ */
 
-export const photoNamesIn = (answers = {}) =>
-  Object.values(answers).flat().map(localPhotoName).filter(Boolean);
+const FOLDER = 'draft/';
+const LAST_SAVED = 'lastSaved/';
+
+/** The files of the photos in some answers, inside rows too. */
+export const photoNamesIn = (answers) =>
+  Object.values(answers ?? {}).flatMap((value) =>
+    typeof value === 'object' ? photoNamesIn(value) : (localPhotoName(value) ?? []),
+  );
 
 /** Whether a queue item is a record that the server certainly refused, so that it may be edited. */
-export const canReopen = ({ write, refusal }) =>
-  Boolean(refusal) && [createSubmission.name, correctSubmission.name].includes(write);
+export const canReopen = (item) => item.state === 'refused' && isSubmission(item);
+
+const withoutPhoto = (answers, { key, index }) => {
+  const path = parsePath(key);
+  const others = answerAt(answers, path).filter((_, at) => at !== index);
+  return withAnswerAt(answers, path, others);
+};
 
 const toDraft = ({ write, arg, refusal }) => {
   const { id, localPhotos, about, answers, ...details } = arg;
-  const { photo } = refusal;
   const isCorrection = write === correctSubmission.name;
   // After a 409 the server holds another record under this id.
   const keepsId = !isCorrection && refusal.status !== 409;
-  const others = photo && answers[photo.key].filter((_, index) => index !== photo.index);
   return {
     ...details,
     id: keepsId ? id : newId(),
     ...(isCorrection && { corrects: id }),
-    answers: photo ? { ...answers, [photo.key]: others } : answers,
+    name: about,
+    answers: refusal.photo ? withoutPhoto(answers, refusal.photo) : answers,
     refusal,
   };
 };
 
-/** Answers that are still being filled in, one storage key each. */
+/** The argument of the write that sends a draft. */
+const toSubmission = (draft, { form, answers, capturedAt }) => {
+  const { id, corrects, projectId, formId, formVersion, formName, taskId } = draft;
+  const { startedAt, openSeconds, language } = draft;
+  return {
+    ...{ id: corrects ?? id, projectId, formId, formVersion, formName, taskId, answers },
+    ...{ startedAt, language, openSeconds: openSeconds && Math.round(openSeconds) },
+    about: tellingName(form, answers),
+    localPhotos: photosToUpload(form, answers),
+    capturedAt: draft.capturedAt ?? capturedAt,
+  };
+};
+
+/** One user's drafts, one storage key each, and their way into the queue and back. */
 export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
   const changed = createSignal();
   // Each draft's answers as this tab last read or wrote them, to notice what another has done since.
@@ -38,10 +78,13 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
   const noteSeen = ({ id, answers }) => lastSeen.set(id, JSON.stringify(answers));
   const submitted = new Map();
 
-  const announce = () => {
-    changed.emit();
-    tabs.announce({ drafts: true });
+  /** Listeners hear `{ id, isReopened }`: the draft, and whether it is a refused record. */
+  const announce = (id, { refusal } = {}) => {
+    const change = { id, isReopened: Boolean(refusal) };
+    changed.emit(change);
+    tabs.announce({ draft: change });
   };
+  tabs.listen(({ draft }) => draft && changed.emit(draft));
 
   const removePhotos = (names) => Promise.allSettled(names.map((name) => photoFiles.remove(name)));
 
@@ -54,39 +97,49 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
     }
   };
 
-  const handOver = async (draft, { form, answers, capturedAt }) => {
-    const { id, corrects, projectId, formId, formVersion, formName, taskId } = draft;
-    const localPhotos = photosToUpload(form, answers);
-    const arg = {
-      ...{ id: corrects ?? id, projectId, formId, formVersion, formName, taskId },
-      about: tellingName(form, answers),
-      ...{ answers, localPhotos, capturedAt: draft.capturedAt ?? capturedAt },
-    };
-    await queue.ledger.edit(async (step) => {
+  const moveToQueue = async (draft, { lastSaved, ...result }) => {
+    const { id, corrects, formId } = draft;
+    const arg = toSubmission(draft, result);
+    await queue.items.transaction(async (trx) => {
       await checkAsLastSeen(id);
-      const write = corrects ? correctSubmission : createSubmission;
-      await queue.add(step, write, arg, { remove: [FOLDER + id] });
+      await queue.add(trx, corrects ? correctSubmission : createSubmission, arg, {
+        remove: [FOLDER + id],
+        put: lastSaved && !corrects ? { [LAST_SAVED + formId]: { answers: lastSaved } } : {},
+      });
       noteSeen(draft);
     });
-    announce();
+    announce(id);
     queue.wake();
-    // Photos of questions that ended up hidden.
-    const used = localPhotos.map(({ name }) => name);
+    // Photos of questions and rows that ended up hidden.
+    const used = arg.localPhotos.map(({ name }) => name);
     await removePhotos(photoNamesIn(draft.answers).filter((name) => !used.includes(name)));
     return { id: arg.id };
   };
 
+  const list = async () => {
+    const names = await store.namesIn(FOLDER);
+    return (await store.readMany(names))
+      .map((draft, at) => draft && { ...draft, id: names[at].slice(FOLDER.length) })
+      .filter(Boolean)
+      .sort((one, other) => (other.updatedAt ?? '').localeCompare(one.updatedAt ?? ''));
+  };
+
   return {
     subscribe: changed.subscribe,
-    noteChange: changed.emit,
+    reopened: trackReopenedDrafts({ list, queue, onDraftChange: changed.subscribe }),
 
     /** All drafts, newest first. One that cannot be read is `{ id, unreadable: true }`. */
-    list: async () => {
-      const names = await store.namesIn(FOLDER);
-      return (await store.readMany(names))
-        .map((draft, at) => draft && { ...draft, id: names[at].slice(FOLDER.length) })
-        .filter(Boolean)
-        .sort((one, other) => (other.updatedAt ?? '').localeCompare(one.updatedAt ?? ''));
+    list,
+
+    /** The answers that the user's last record on this form left for the next one. */
+    lastSaved: async (formId) => (await store.read(LAST_SAVED + formId))?.answers,
+
+    /** The form versions that drafts and unsent records need, as `{ formId, version }`. */
+    formsInUse: async () => {
+      const records = queue.items.unsent().filter(isSubmission);
+      return [...(await list()), ...records.map(({ arg }) => arg)]
+        .filter(({ formId }) => formId)
+        .map(({ formId, formVersion }) => ({ formId, version: formVersion }));
     },
 
     get: async (id) => {
@@ -100,12 +153,12 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
     save: (draft) =>
       tabs.lock('store', async () => {
         // A save that was on its way when Submit was tapped must not bring the draft back.
-        if (submitted.has(draft.id) && !(await store.read(FOLDER + draft.id))) return;
+        if (submitted.has(draft.id) && !(await store.read(FOLDER + draft.id))?.answers) return;
         await checkAsLastSeen(draft.id);
         const updatedAt = new Date(clock.now()).toISOString();
         await store.commit({ put: { [FOLDER + draft.id]: { ...draft, updatedAt } } });
         noteSeen(draft);
-        announce();
+        announce(draft.id, draft);
       }),
 
     discard: async (id) => {
@@ -114,14 +167,15 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
         await store.commit({ remove: [FOLDER + id] });
         return stored;
       });
-      announce();
+      if (draft?.refusal) queue.announceDiscard([`submission:${draft.corrects ?? id}`]);
+      announce(id);
       await removePhotos(photoNamesIn(draft?.answers));
     },
 
     /** Moves a draft to the queue in one storage write. A second tap joins the first. */
     submit: (draft, result) => {
       if (!submitted.has(draft.id)) {
-        const done = handOver(draft, result);
+        const done = moveToQueue(draft, result);
         submitted.set(draft.id, done);
         done.catch(() => submitted.delete(draft.id));
       }
@@ -130,20 +184,18 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
 
     /** Moves a refused record back from the queue, less a photo that was to blame. */
     reopen: async (itemId) => {
-      const { draft, photo } = await queue.ledger.edit(async (step) => {
-        const [item] = await step.reread([itemId]);
-        if (!item || item.sent || !canReopen(item)) throw new ApiError({ code: 'draftGone' });
+      const draft = await queue.items.transaction(async (trx) => {
+        const [item] = await trx.reread([itemId]);
+        if (!item || !canReopen(item)) throw new ApiError({ code: 'draftGone' });
         const reopened = { ...toDraft(item), updatedAt: new Date(clock.now()).toISOString() };
-        await step.commit({
-          remove: [itemId],
-          other: { put: { [FOLDER + reopened.id]: reopened } },
-        });
-        return { draft: reopened, photo: item.refusal.photo };
+        const put = { [FOLDER + reopened.id]: reopened };
+        const onStored = () => announce(reopened.id, reopened);
+        await trx.commit({ remove: [itemId], other: { put }, onStored });
+        return reopened;
       });
       noteSeen(draft);
       submitted.delete(draft.id);
-      announce();
-      await removePhotos(photo ? [photo.name] : []);
+      await removePhotos(draft.refusal.photo ? [draft.refusal.photo.name] : []);
       return draft;
     },
   };

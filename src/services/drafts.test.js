@@ -4,6 +4,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import { fieldTrips } from '../../tests/support/queue/fieldTrip.js';
 import { draftOn, submitDraft } from '../../tests/support/queue/records.js';
 import { formVersion, projectForms } from '../api/publishedForms.js';
+import { SPARE_FOLDERS } from './recordStore.js';
 
 const startTrip = fieldTrips();
 
@@ -15,7 +16,7 @@ const savedDraft = async ({ device, form, app }, ...content) => {
 
 test('killed at any point of Submit, a record is a whole draft or a whole queued item', async () => {
   const seen = new Set();
-  for (let calls = 0; calls <= 6; calls += 1) {
+  for (let calls = 0; calls <= 7; calls += 1) {
     const trip = await startTrip();
     const draft = await savedDraft(trip, {}, 1);
     let left = calls;
@@ -30,7 +31,7 @@ test('killed at any point of Submit, a record is a whole draft or a whole queued
     await trip.restart();
 
     const drafts = await trip.app.drafts.list();
-    const queued = trip.app.queue.ledger.unsent().map(({ arg }) => arg);
+    const queued = trip.app.queue.items.unsent().map(({ arg }) => arg);
     assert.deepEqual(
       [...drafts, ...queued].map(({ answers }) => answers),
       [draft.answers],
@@ -147,21 +148,16 @@ const fillUp = ({ device }) => {
 test('when storage is full, Submit drops cached lists, but no way to a form and no unsent work', async () => {
   const trip = await startTrip('admin');
   const version = { formId: trip.form.id, version: 1 };
-  const list = {
-    name: 'forms.whole',
-    kind: 'list',
-    request: (params) => ({ url: '/forms', params }),
-  };
-  const lists = [{ limit: 10 }, { limit: 20 }, { limit: 30 }];
-  for (const arg of lists) await trip.app.reader.fetchAndKeep(list, arg);
-  await trip.app.reader.fetchAndKeep(projectForms, { projectId: trip.project.id });
+  const list = `${SPARE_FOLDERS.seen}list`;
+  await trip.app.download.run();
+  await trip.app.store.commit({ put: { [list]: 'rows '.repeat(1000) } });
   const [kept, draft] = [await savedDraft(trip), await savedDraft(trip)];
   await trip.submitOffline('A');
   trip.device.isOffline = true;
   fillUp(trip);
 
   await submitDraft(trip.app, trip.form, draft);
-  assert.equal(await trip.app.reader.stored(list, lists[0]), undefined);
+  assert.equal(await trip.app.store.read(list), undefined);
   assert.ok(await trip.app.reader.stored(formVersion, version));
   assert.ok(await trip.app.reader.stored(projectForms, { projectId: trip.project.id }));
   assert.deepEqual(

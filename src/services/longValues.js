@@ -4,6 +4,8 @@ const HEAD = /^parts:(\d+)$/;
 
 export const isPartKey = (key) => /#\d+$/.test(key);
 
+export const headKeyOf = (key) => key.slice(0, key.lastIndexOf('#'));
+
 const partKey = (key, index) => `${key}#${index}`;
 
 /** The keys of the parts that a stored text stands for: none, unless it heads a long value. */

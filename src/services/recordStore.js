@@ -1,7 +1,7 @@
 import ApiError from '../api/ApiError.js';
-import { isPartKey, partKeysOf, toEntries } from './longValues.js';
+import { headKeyOf, isPartKey, partKeysOf, toEntries } from './longValues.js';
+import { formatOf, migrate } from './storageMigrations.js';
 
-const FORMAT = 1;
 // AsyncStorage can set many keys at once, or remove many, but not both. So a removal that must go
 // with a write is first written as this value.
 const REMOVED = '';
@@ -16,14 +16,27 @@ export const inGroups = (keys) =>
     keys.slice(group * KEYS_PER_CALL, (group + 1) * KEYS_PER_CALL),
   );
 
-const parse = (text) => {
+/**
+ * AsyncStorage passes on only an error's message. SQLite's says "full", and browsers speak of quota
+ * or space, except for Chromium, whose QuotaExceededError may have no message at all.
+ */
+const isFull = ({ message }) => /full|quota|space|^$/i.test(message);
+
+const parse = (name, text) => {
   try {
-    const { format, value } = JSON.parse(text);
-    if (format === FORMAT && value !== undefined) return value;
+    return migrate(name, JSON.parse(text));
   } catch {
-    // Reported below, like a value from a newer release.
+    return { unreadable: true, text };
   }
-  return { unreadable: true, text };
+};
+
+const keysInFolder = async (storage, folder) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(folder, key.indexOf('/') + 1));
+
+/** Everyone on the device who has a record in this folder. */
+export const ownersWith = async (storage, folder) => {
+  const prefixes = (await keysInFolder(storage, folder)).map((key) => key.split('/', 1)[0]);
+  return [...new Set(prefixes)].map(decodeURIComponent);
 };
 
 /**
@@ -32,22 +45,34 @@ const parse = (text) => {
  */
 export const createRecordStore = (storage, owner) => {
   const prefix = `${encodeURIComponent(owner)}/`;
+  /** The keys of each long value's parts, which must go when it is replaced or removed. */
   const knownParts = new Map();
+  let hasListedKeys = false;
 
   const removeAll = (keys) => Promise.all(inGroups(keys).map((group) => storage.removeMany(group)));
 
-  const decode = async (key, text) => {
+  const listKeys = async () => {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    for (const partKey of keys.filter(isPartKey)) {
+      const known = knownParts.get(headKeyOf(partKey)) ?? [];
+      if (!known.includes(partKey)) knownParts.set(headKeyOf(partKey), [...known, partKey]);
+    }
+    hasListedKeys = true;
+    return keys.filter((key) => !isPartKey(key));
+  };
+
+  const decode = async (name, text) => {
     if (text === null || text === REMOVED) return undefined;
-    const partKeys = partKeysOf(key, text);
-    if (partKeys.length === 0) return parse(text);
-    knownParts.set(key, partKeys);
+    const partKeys = partKeysOf(prefix + name, text);
+    if (partKeys.length === 0) return parse(name, text);
+    knownParts.set(prefix + name, partKeys);
     const parts = await storage.getMany(partKeys);
-    return parse(partKeys.map((partKey) => parts[partKey]).join(''));
+    return parse(name, partKeys.map((partKey) => parts[partKey]).join(''));
   };
 
   const read = async (name) => {
     try {
-      return await decode(prefix + name, await storage.getItem(prefix + name));
+      return await decode(name, await storage.getItem(prefix + name));
     } catch {
       return { unreadable: true };
     }
@@ -56,32 +81,31 @@ export const createRecordStore = (storage, owner) => {
   const readGroup = async (names) => {
     try {
       const texts = await storage.getMany(names.map((name) => prefix + name));
-      return await Promise.all(names.map((name) => decode(prefix + name, texts[prefix + name])));
+      return await Promise.all(names.map((name) => decode(name, texts[prefix + name])));
     } catch {
       // One bad row fails the whole call.
       return Promise.all(names.map(read));
     }
   };
 
-  /** Drops a folder of every user of the device. */
-  const dropFolder = async (folder) => {
-    const keys = await storage.getAllKeys();
-    await removeAll(keys.filter((key) => key.startsWith(folder, key.indexOf('/') + 1)));
-  };
-
+  /** Only a full device drops spare folders, of all its users. Another failure gets one more try. */
   const setMakingRoom = async (entries, [folder, ...others]) => {
     try {
       await storage.setMany(entries);
     } catch (error) {
-      if (!folder) throw error;
-      await dropFolder(folder);
-      await setMakingRoom(entries, others);
+      if (!isFull(error)) await storage.setMany(entries);
+      else if (!folder) throw error;
+      else {
+        await removeAll(await keysInFolder(storage, folder));
+        await setMakingRoom(entries, others);
+      }
     }
   };
 
   const write = async ({ put = {}, remove = [], mayDrop = Object.values(SPARE_FOLDERS) }) => {
+    if (!hasListedKeys) await listKeys();
     const written = Object.entries(put).flatMap(([name, value]) =>
-      toEntries(prefix + name, JSON.stringify({ format: FORMAT, value })),
+      toEntries(prefix + name, JSON.stringify({ format: formatOf(name), value })),
     );
     const removed = remove.map((name) => prefix + name);
     const entries = Object.fromEntries([...removed.map((key) => [key, REMOVED]), ...written]);
@@ -89,7 +113,7 @@ export const createRecordStore = (storage, owner) => {
       .flatMap((key) => knownParts.get(key) ?? [])
       .filter((key) => !(key in entries));
 
-    if (written.length === 0) await removeAll(removed);
+    if (written.length === 0) await removeAll([...removed, ...leftovers]);
     else await setMakingRoom(entries, mayDrop);
 
     Object.entries(entries).forEach(([key, text]) => {
@@ -98,7 +122,7 @@ export const createRecordStore = (storage, owner) => {
       else knownParts.delete(key);
     });
     // The change is made by now, whether or not this tidying works.
-    await removeAll(written.length === 0 ? leftovers : [...removed, ...leftovers]).catch(() => {});
+    if (written.length > 0) await removeAll([...removed, ...leftovers]).catch(() => {});
   };
 
   return {
@@ -109,13 +133,13 @@ export const createRecordStore = (storage, owner) => {
       return values;
     },
     namesIn: async (folder) =>
-      (await storage.getAllKeys())
-        .filter((key) => key.startsWith(prefix + folder) && !isPartKey(key))
+      (await listKeys())
+        .filter((key) => key.startsWith(prefix + folder))
         .map((key) => key.slice(prefix.length)),
     /** Stores `put` and removes `remove`, all or nothing, dropping `mayDrop` folders if it must. */
     commit: (change) =>
       write(change).catch((cause) => {
-        throw new ApiError({ code: 'storageFull', cause });
+        throw new ApiError({ code: isFull(cause) ? 'storageFull' : 'storageFailed', cause });
       }),
   };
 };

@@ -2,7 +2,7 @@ import { photoNamesIn } from './drafts.js';
 import { bodyOf } from './queue/items.js';
 
 const describe = (item) =>
-  item.unreadable
+  item.state === 'unreadable'
     ? { id: item.id, unreadable: item.text ?? null }
     : {
         kind: item.write,
@@ -21,7 +21,7 @@ const describe = (item) =>
  * photos in base64. It comes in parts, so that only one photo is in memory at a time.
  */
 export const rescueFile = async ({ account, user, photoFiles, now }) => {
-  const items = account.queue.ledger.unsent();
+  const items = account.queue.items.unsent();
   const drafts = await account.drafts.list();
   const names = new Set([
     ...items.flatMap(({ photos }) => photos.map(({ name }) => name)),

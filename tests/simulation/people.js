@@ -93,7 +93,7 @@ export const createPeople = ({ world, dice, form, users }) => {
       act(async () => {
         const [app] = people.tabs;
         await app.queue.load();
-        for (const item of app.queue.ledger.unsent()) {
+        for (const item of app.queue.items.unsent()) {
           if (item.refusal?.fields?.households) await app.drafts.reopen(item.id);
         }
         for (const { id } of await app.drafts.list()) {
@@ -110,7 +110,7 @@ export const createPeople = ({ world, dice, form, users }) => {
       act(async ({ id: userId, document }) => {
         const [app] = people.tabs;
         await app.queue.load();
-        const last = app.queue.ledger.all().findLast(({ write }) => write === renameDraft.name);
+        const last = app.queue.items.all().findLast(({ write }) => write === renameDraft.name);
         app.openedAt ??= last ? changeOf(last).change.revision : document.revision;
         const save = { name: `Save ${diary.saves.get(userId).length}` };
         diary.saves.get(userId).push(save);

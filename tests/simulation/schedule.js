@@ -52,7 +52,7 @@ const calmDown = async ({ world, people, users }) => {
       people.tidyUp();
       await runToRest(world);
     }
-    const left = people.tabs[0].queue.ledger.unsent();
+    const left = people.tabs[0].queue.items.unsent();
     assert.deepEqual(
       left.map(({ title, refusal }) => ({ title, refusal })),
       [],

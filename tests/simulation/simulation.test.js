@@ -33,9 +33,9 @@ const PLANTED_BUGS = [
   {
     bug: 'deleting an item before the reply',
     file: 'queue/sender.js',
-    right: 'const results = await post(run);',
+    right: 'const results = await post(batch);',
     wrong:
-      'await outcomes.confirm(run.map((item) => ({ item }))); const results = await post(run);',
+      'await replies.confirm(batch.map((item) => ({ item }))); const results = await post(batch);',
     symptom: /was lost/,
   },
   {
@@ -47,7 +47,7 @@ const PLANTED_BUGS = [
   },
   {
     bug: 'sending the newest first',
-    file: 'queue/ledger.js',
+    file: 'queue/itemStore.js',
     right: 'one.order - other.order',
     wrong: '(one.batch && other.batch ? -1 : 1) * (one.order - other.order)',
     symptom: /passed/,
@@ -61,7 +61,7 @@ const PLANTED_BUGS = [
   },
   {
     bug: 'merging into a save that may have arrived',
-    file: 'queue/intake.js',
+    file: 'queue/merging.js',
     right: '!earlier.tried',
     wrong: 'true',
     symptom: /stuck/,

@@ -5,20 +5,23 @@ import Button from '../Button';
 import { confirm } from '../confirm';
 import ErrorNotice from '../ErrorNotice';
 import Inline from '../Inline';
+import ConflictValues from './ConflictValues';
 
-/** The two ways out of a save that someone else's overtook. Each loses edits, so each asks first. */
+const confirmLoss = (choice) =>
+  confirm({
+    title: t(`sync.${choice}Question`),
+    message: t(`sync.${choice}Loses`),
+    action: t(`sync.${choice}`),
+  });
+
+/**
+ * The two ways out of an edit that someone else's overtook. An edit of a few values shows both
+ * sides. A whole document cannot, so there the user is asked before either side is lost.
+ */
 const ConflictChoice = ({ item, onTakeTheirs }) => {
   const { queue, refreshReads } = useAccount();
   const { run, error } = useAttempt(async (choice) => {
-    const action = t(`sync.${choice}`);
-    if (
-      !(await confirm({
-        title: t(`sync.${choice}Question`),
-        message: t(`sync.${choice}Loses`),
-        action,
-      }))
-    )
-      return;
+    if (item.document && !(await confirmLoss(choice))) return;
     if (choice === 'keepMine') await queue.keepMine(item.id);
     else {
       const serverCopy = await queue.takeTheirs(item.id);
@@ -28,6 +31,7 @@ const ConflictChoice = ({ item, onTakeTheirs }) => {
   });
   return (
     <>
+      {item.refusal.conflicts && <ConflictValues item={item} />}
       <Inline wrap>
         {['keepMine', 'takeTheirs'].map((choice) => (
           <Button

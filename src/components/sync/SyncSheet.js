@@ -34,7 +34,7 @@ const Overview = ({ status }) => {
     <Notice {...LOOKS[state]} text={summaryOf(status)} style={styles.notice}>
       {progress && (
         <ProgressBar
-          percent={(100 * progress.sent) / (progress.total || 1)}
+          percent={(100 * progress.done) / (progress.total || 1)}
           label={t('sync.progress')}
         />
       )}
@@ -58,7 +58,7 @@ const SyncSheet = ({ onClose }) => {
     shareFile(await rescueFile({ account, user, photoFiles, now: Date.now() })),
   );
 
-  const { state, entries, pause } = status;
+  const { state, entries } = status;
   const warning = useStorageWarning(entries.length + drafts.length);
   const main =
     state === 'signIn'
@@ -89,9 +89,7 @@ const SyncSheet = ({ onClose }) => {
       <FlatList
         data={byUrgency(entries)}
         keyExtractor={({ item }) => item.id}
-        renderItem={({ item: entry }) => (
-          <SyncRow entry={entry} nextTryAt={pause?.nextTryAt} onLeave={onClose} />
-        )}
+        renderItem={({ item: entry }) => <SyncRow entry={entry} onLeave={onClose} />}
         ListHeaderComponent={<Overview status={status} />}
         ListFooterComponent={
           warning && <Notice tone='warning' text={t(`sync.${warning}`)} style={styles.notice} />

@@ -15,8 +15,8 @@ export const LOOKS = {
 /** The sync status in a few words. */
 export const summaryOf = ({ state, entries, progress, needAttention }) => {
   if (state === 'sending') {
-    const { sent, total } = progress;
-    return t('sync.state.sending', { number: Math.min(sent + 1, total), total });
+    const { done, total } = progress;
+    return t('sync.state.sending', { number: Math.min(done + 1, total), total });
   }
   const count = state === 'attention' ? needAttention : entries.length;
   return count > 0 ? t(`sync.state.${state}`, { count }) : t(`sync.idle.${state}`);

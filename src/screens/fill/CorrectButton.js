@@ -12,9 +12,9 @@ const correctionOf = async (store, { id, ...submission }) => {
   if (begun) return begun;
 
   const { projectId, formId, formVersion, formName, taskId } = submission;
-  const { answers, capturedAt, rejectReason } = submission;
+  const { answers, capturedAt, startedAt, language, rejectReason } = submission;
   const about = { projectId, formId, formVersion, formName, taskId, capturedAt, rejectReason };
-  const draft = { ...about, id: newId(), corrects: id, answers };
+  const draft = { ...about, id: newId(), corrects: id, answers, startedAt, language };
   await store.save(draft);
   return draft;
 };

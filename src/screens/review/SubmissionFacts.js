@@ -21,7 +21,7 @@ const SubmissionFacts = ({ record }) => {
     <>
       <Inline wrap>
         <SubmissionBadge status={status} />
-        {unsent && <UnsentMark />}
+        {unsent && status !== 'queued' && <UnsentMark />}
         <Text variant='small' color='muted'>
           {t('review.version', { version: record.formVersion })}
         </Text>

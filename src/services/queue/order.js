@@ -1,21 +1,19 @@
-import { MAX_BATCH_RECORDS } from '../../../domain/limits.js';
 import { bodyOf, photosLeft } from './items.js';
 
-export const LONGEST_RUN = MAX_BATCH_RECORDS;
-// Little enough that a link which drops every minute still gets a run through.
-const RUN_CHARACTERS = 200_000;
+// Little enough that a link which drops every minute still gets a batch through.
+const BATCH_CHARACTERS = 200_000;
 
 /**
- * The items that may be sent, in order. One that is set aside, or that `isPassed`, holds back only
+ * The items that may be sent, in order. One that is set aside, or that `isSkipped`, holds back only
  * later writes to its record and those that depend on it.
  */
-export const sendable = (items, isPassed) => {
+export const sendable = (items, isSkipped) => {
   const held = new Set();
   const stillToMake = new Set();
   return items.filter((item) => {
     const isHeld =
-      item.refusal ||
-      isPassed(item) ||
+      item.state !== 'waiting' ||
+      isSkipped(item) ||
       held.has(item.record) ||
       item.dependsOn.some((record) => stillToMake.has(record));
     if (isHeld) {
@@ -28,13 +26,13 @@ export const sendable = (items, isPassed) => {
 };
 
 /** The first item, and those after it that are ready to share its request. */
-export const firstRun = ([first, ...rest], longest) => {
+export const firstBatch = ([first, ...rest], size) => {
   const run = [first];
   let characters = 0;
-  for (const item of first.batch ? rest.slice(0, longest - 1) : []) {
+  for (const item of first.batch ? rest.slice(0, size - 1) : []) {
     if (item.batch !== first.batch || photosLeft(item).length > 0) break;
     characters += JSON.stringify(bodyOf(item)).length;
-    if (characters > RUN_CHARACTERS) break;
+    if (characters > BATCH_CHARACTERS) break;
     run.push(item);
   }
   return run;

@@ -11,10 +11,10 @@ const postOne = async (client, item) => {
   return [{ item, reply: reply.data }];
 };
 
-const postBatch = async (client, run) => {
-  const data = { items: run.map(bodyOf) };
-  const { items } = (await client.request({ method: 'post', url: run[0].batch, data })).data;
-  return run.map((item, at) => {
+const postMany = async (client, batch) => {
+  const data = { items: batch.map(bodyOf) };
+  const { items } = (await client.request({ method: 'post', url: batch[0].batch, data })).data;
+  return batch.map((item, at) => {
     const { id, status, error } = items?.[at] ?? {};
     if (id !== item.creates) return { item, error: unconfirmed() };
     if (status < 300) return { item, reply: { id } };
@@ -23,8 +23,8 @@ const postBatch = async (client, run) => {
 };
 
 /**
- * Sends a run of items in one request. Each comes back with the `reply` that confirms it, or an
+ * Sends a batch of items in one request. Each comes back with the `reply` that confirms it, or an
  * `error`. A reply confirms an item only by naming its id or echoing its key.
  */
-export const postRun = (client, run) =>
-  run.length === 1 ? postOne(client, run[0]) : postBatch(client, run);
+export const postBatch = (client, batch) =>
+  batch.length === 1 ? postOne(client, batch[0]) : postMany(client, batch);

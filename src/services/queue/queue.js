@@ -1,103 +1,105 @@
 import { createSignal } from '../signal.js';
-import { createIntake } from './intake.js';
+import { createAccessCheck } from './accessCheck.js';
+import { createFixes } from './fixes.js';
 import { isConflict, toItem } from './items.js';
-import { createLedger } from './ledger.js';
-import { createOutcomes } from './outcomes.js';
+import { createItemStore } from './itemStore.js';
+import { createMerger } from './merging.js';
+import { createReplyHandler } from './replies.js';
 import { createSender } from './sender.js';
 import { describeQueue } from './status.js';
 import { createWaiters } from './waiters.js';
 
 /**
- * One user's queue of writes. It takes its storage (`store`, `photoFiles`, `tabs`), its transport
- * (`client`, `isOffline`) and its `clock` as arguments, and knows nothing of any one write.
+ * One user's queue of writes. Every write is stored before it is sent, and stays until the server
+ * confirms it or the user discards it. items.js describes what is stored.
+ *
+ * The queue takes its storage (`store`, `photoFiles`, `tabs`), its transport (`client`,
+ * `isOffline`) and its `clock` as arguments, so tests can fail or delay any of them.
  */
 export const createQueue = (parts) => {
-  const { client, clock } = parts;
-  const ledger = createLedger(parts);
-  const intake = createIntake(ledger);
+  const { clock } = parts;
+  const items = createItemStore(parts);
+  const merger = createMerger(items);
   const waiters = createWaiters(clock);
-  const outcomes = createOutcomes({ ...parts, ledger, waiters });
+  const replies = createReplyHandler({ ...parts, items, waiters });
   const changed = createSignal();
-  const rested = createSignal();
+  const idle = createSignal();
   let status = null;
-  let started = null;
+  let loading = null;
+  let isLoaded = false;
 
   const onChange = () => {
     status = null;
     changed.emit();
   };
-  const onRest = (sent) => {
+  const onIdle = (sent) => {
     waiters.release();
     onChange();
-    rested.emit(sent);
+    idle.emit(sent);
   };
-  const sender = createSender({ ...parts, ledger, outcomes, onChange, onRest });
-  ledger.subscribe(onChange);
+  const catchUp = async () => {
+    await items.catchUp();
+    if (isLoaded) return;
+    isLoaded = true;
+    merger.adoptAll();
+    onChange();
+  };
+  const sender = createSender({ ...parts, items, replies, catchUp, onChange, onIdle });
+  const access = createAccessCheck({ ...parts, items, onAllowed: sender.wake });
+  items.subscribe(onChange);
+
+  // The account that this user had open a moment ago may still be storing a record.
+  const afterWritesUnderWay = () => items.transaction(async () => {});
 
   const load = () => {
     // If this fails, the sender meets the same failure and tries again.
-    started ??= ledger.catchUp().then(intake.adoptAll, () => {});
-    return started;
+    loading ??= afterWritesUnderWay()
+      .then(catchUp)
+      .catch(() => {});
+    return loading;
   };
-
-  const retry = async (ids) => {
-    await ledger.update(ids, (item) =>
-      item.refusal && !isConflict(item) ? { ...item, refusal: undefined } : item,
-    );
-    await sender.restart();
-  };
-
-  const discard = async (ids) => {
-    const items = await ledger.edit(async (step) => {
-      const unsent = (await step.reread(ids)).filter((item) => !item.sent);
-      await step.commit({ remove: unsent.map(({ id }) => id) });
-      return unsent;
-    });
-    await outcomes.removePhotos(items);
-    sender.wake();
-  };
-
-  /** An item, and the later saves that the user sees as one with it. */
-  const withFollowers = (id) => {
-    const follower = ledger.unsent().find(({ after }) => after === id);
-    return follower && ledger.get(id)?.merges ? [id, ...withFollowers(follower.id)] : [id];
-  };
-
-  const serverCopy = async (id) => (await client.request({ url: ledger.get(id).document })).data;
 
   return {
-    ledger,
+    ...createFixes({ ...parts, items, merger, replies, sender }),
+    items,
+    ledger: items,
+    onRest: idle.subscribe,
+    load,
     subscribe: changed.subscribe,
     /** Calls back, with the number of items sent, whenever sending stops. */
-    onRest: rested.subscribe,
+    onIdle: idle.subscribe,
     status: () => {
-      status ??= describeQueue(ledger, sender);
+      status ??= { ...describeQueue(items, sender), isLoaded };
       return status;
     },
-    load,
+    isSending: () => Boolean(sender.round()),
+    wake: sender.wake,
+    hurry: sender.hurry,
+    noteAnswer: sender.noteAnswer,
+    checkAccess: access.check,
+    /** Starts the tries again, for when the network or the user is back. */
+    restart: async () => {
+      await sender.restart();
+      await access.check();
+    },
     stop: () => {
       sender.stop();
+      access.stop();
       waiters.release();
     },
-    wake: sender.wake,
-    restart: sender.restart,
-    isSending: () => sender.state.isSending,
-    /** An answer to some other request shows that the link is back, so the wait can end. */
-    noteAnswer: () => {
-      if (sender.isWaitingForLink()) sender.resume();
-    },
-    /** Stores a write within a ledger edit, in one step with an `other` change to the storage. */
-    add: (step, write, arg, other) => intake.add(step, toItem(write, arg, clock.now()), other),
+
+    /** Stores a write within a transaction, in one step with an `other` change to the storage. */
+    add: (trx, write, arg, other) => merger.add(trx, toItem(write, arg, clock.now()), other),
 
     /** Stores a write, then waits a moment for the server: see `useWrite`. */
     send: async (write, arg, options) => {
       await load();
       const item = toItem(write, arg, clock.now());
-      const { outcome } = await ledger.edit(async (step) => {
-        await intake.add(step, item);
-        // Now, so that a spell of sending that is about to end does not give up on this item.
+      const { outcome } = await items.transaction(async (trx) => {
+        await merger.add(trx, item);
+        // Now, so that a round of sending that is about to end does not give up on this item.
         sender.wake();
-        const isStuck = isConflict(ledger.get(item.id));
+        const isStuck = items.all().some((one) => one.record === item.record && isConflict(one));
         return {
           outcome: isStuck ? { queued: true, conflict: true } : waiters.wait(item.id, options),
         };
@@ -105,30 +107,18 @@ export const createQueue = (parts) => {
       return outcome;
     },
 
-    retry: (id) => retry([id]),
-    retryAll: () => retry(ledger.unsent().flatMap(({ id, refusal }) => (refusal ? [id] : []))),
-    discard: (id) => discard(withFollowers(id)),
-
-    /** Ends a conflict by saving over the server's copy. */
-    keepMine: async (id) => {
-      const { revision } = await serverCopy(id);
-      await ledger.update([id], (item) => ({ ...item, revision, refusal: undefined }));
-      await sender.restart();
-    },
-    /** Ends a conflict by dropping our saves, and resolves to the server's copy. */
-    takeTheirs: async (id) => {
-      const copy = await serverCopy(id);
-      await discard(withFollowers(id));
-      return copy;
-    },
-
     /** Removes the receipts that lists downloaded at this value of the counter make needless. */
-    forgetSent: async (upTo) => {
-      const old = ledger.all().filter((item) => item.sent <= upTo && !intake.isLastOwn(item));
+    forgetSent: async (upTo, isKept = () => false) => {
+      // An open editor still needs its last receipt, to learn the revision from.
+      const isNeeded = ({ id, record, revision }) =>
+        revision !== undefined && merger.lastOwnId(record) === id;
+      const old = items
+        .all()
+        .filter((item) => item.sent <= upTo && !isNeeded(item) && !isKept(item));
       if (old.length === 0) return;
       // The app may have been killed before it could delete them.
-      await outcomes.removePhotos(old);
-      await ledger.edit((step) => step.commit({ remove: old.map(({ id }) => id) }));
+      await replies.removePhotos(old);
+      await items.transaction((trx) => trx.commit({ remove: old.map(({ id }) => id) }));
     },
   };
 };

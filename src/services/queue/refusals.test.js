@@ -50,15 +50,23 @@ test('when B is for a project that the user is not on, A and C are sent', async 
   assert.equal(onlyEntry(trip).reason.status, 403);
 });
 
-test('records refused while the user was off the project go with Retry once they are back', async () => {
+test('records refused while the user was off the project go by themselves once they are back', async () => {
   const trip = await startTrip();
   const path = `/projects/${trip.project.id}`;
   await trip.submitOffline('A', 'B');
   await trip.admin.patch(path, { removeMemberIds: [trip.person.id] });
   await trip.rest();
-  assert.deepEqual(trip.states(), ['refused', 'refused']);
+  assert.deepEqual(trip.states(), ['noAccess', 'noAccess']);
+  await assert.rejects(trip.app.drafts.reopen(trip.app.queue.items.unsent()[0].id));
+
+  await trip.restart();
+  trip.device.requests = [];
+  await trip.pass(3_600_000);
+  assert.deepEqual(trip.states(), ['noAccess', 'noAccess']);
+  assert.deepEqual(trip.requestsTo('/submissions/batch'), []);
+
   await trip.admin.patch(path, { addMemberIds: [trip.person.id] });
-  await trip.app.queue.retryAll();
+  await trip.pass(600_000);
   assert.deepEqual(await trip.villages(), ['A', 'B']);
 });
 
@@ -152,7 +160,7 @@ test('a damaged item is kept and flagged, the rest send, and a file can rescue i
   await trip.restart();
   await trip.app.drafts.save(draftOn(device, trip.form, { village: 'D' }, 1));
   await trip.rest();
-  assert.deepEqual([await trip.villages(), trip.states()], [['B'], ['refused', 'refused']]);
+  assert.deepEqual([await trip.villages(), trip.states()], [['B'], ['unreadable', 'refused']]);
 
   const photoFiles = {
     exists: async () => true,

@@ -9,22 +9,66 @@ import { canReopen } from '../drafts.js';
 const startTrip = fieldTrips();
 const carries = (request, village) => JSON.stringify(request.data ?? '').includes(`"${village}"`);
 
-test('a failing item is tried after 30 s, 2 min and 10 min, then stays with a badge', async () => {
+const MINUTE = 60_000;
+
+test('a failing item is tried after 30 s, 2 min and 10 min, then gets a badge and keeps trying', async () => {
   const trip = await startTrip();
-  trip.onRequest(() => faults.dropped);
+  const start = trip.device.clock.now();
+  const minutes = [];
+  trip.onRequest(({ url }) => {
+    if (url === '/submissions') minutes.push((trip.device.clock.now() - start) / MINUTE);
+    return faults.dropped;
+  });
   await trip.submit('A');
-  await trip.rest();
-  assert.equal(trip.app.queue.status().pause.nextTryAt, trip.device.clock.now() + 30_000);
+  await trip.pass(12 * MINUTE);
+  const [{ state, nextTryAt }] = trip.app.queue.status().entries;
+  assert.deepEqual([state, nextTryAt], ['waiting', start + 12.5 * MINUTE]);
+  await trip.pass(21 * MINUTE);
+  assert.deepEqual([minutes, trip.states()], [[0, 0.5, 2.5, 12.5, 22.5, 32.5], ['failed']]);
+});
 
-  const waits = [await trip.wait(), await trip.wait(), await trip.wait(), await trip.wait()];
-  assert.deepEqual(waits, [30_000, 120_000, 600_000, undefined]);
-  assert.equal(trip.requestsTo('/submissions').length, 4);
-  assert.deepEqual(trip.states(), ['failed']);
+for (const name of ['dropped', 'stalled', 'badGateway', 'loginPage', 'loginPageInJson']) {
+  test(`however long the fault ${name} lasts, records go within a minute of its end`, async () => {
+    const trip = await startTrip();
+    for (const minutes of [1, 3, 13, 14.2, 95]) {
+      trip.onRequest(() => faults[name]);
+      await trip.submit('A', { photos: 1 });
+      await trip.submit('B');
+      await trip.pass(minutes * MINUTE);
+      assert.equal(trip.states().length, 2);
+      trip.onRequest(() => {});
+      await trip.pass(MINUTE + 1);
+      assert.deepEqual(trip.states(), [], `after ${minutes} minutes`);
+    }
+    assert.equal((await trip.rows()).length, 10);
+  });
+}
 
+test('Retry frees a photo that hangs', async () => {
+  const trip = await startTrip();
+  trip.onRequest(({ onUploadProgress }) => {
+    onUploadProgress({ loaded: 1_000_000 });
+    return faults.stalled;
+  });
+  await trip.submit('A', { photos: 1 });
+  await trip.pass(MINUTE);
   trip.onRequest(() => {});
-  await trip.app.queue.retryAll();
+  trip.app.queue.retryAll();
+  await trip.pass(5000);
   assert.deepEqual(await trip.villages(), ['A']);
-  assert.deepEqual(trip.states(), []);
+});
+
+test('progress never goes back, also past a refused record', async () => {
+  const trip = await startTrip();
+  await trip.submitOffline(
+    ...[1, 2, 150, 4, 5].map((households) => ['A', { households, photos: 1 }]),
+  );
+  const shown = [];
+  trip.app.queue.subscribe(() => shown.push(trip.app.queue.status().progress ?? []));
+  await trip.rest();
+  const done = shown.flat().map((progress) => progress.done);
+  assert.deepEqual([...new Set(shown.flat().map(({ total }) => total))], [5]);
+  assert.deepEqual([done, done.at(-1)], [done.toSorted(), 5]);
 });
 
 for (const [name, fault] of Object.entries(faults).filter(([key]) => key !== 'stalled')) {
@@ -98,7 +142,7 @@ test('three days in airplane mode use no attempts', async () => {
   assert.deepEqual(await trip.villages(), ['A']);
 });
 
-test('a record that breaks the server holds the order until its tries run out, then is passed', async () => {
+test('a record that breaks the server holds the order until its tries run out, then is skipped', async () => {
   const trip = await startTrip();
   await trip.submitOffline('A', 'B', 'C');
   trip.onRequest((request) => carries(request, 'A') && faults.serverError);
@@ -109,6 +153,12 @@ test('a record that breaks the server holds the order until its tries run out, t
   await trip.wait();
   assert.deepEqual(await trip.villages(), ['B', 'C']);
   assert.deepEqual(trip.states(), ['failed']);
+
+  await trip.pass(60 * MINUTE);
+  assert.ok(trip.requestsTo('/submissions').length < 12);
+  trip.onRequest(() => {});
+  await trip.pass(10 * MINUTE);
+  assert.deepEqual(trip.states(), []);
 });
 
 test('a bad record deep in a batch costs only itself a badge', async () => {
@@ -116,7 +166,7 @@ test('a bad record deep in a batch costs only itself a badge', async () => {
   await trip.submitOffline(...Array.from({ length: 100 }, (_, index) => `V${index}`));
   trip.onRequest((request) => carries(request, 'V1') && faults.serverError);
   await trip.rest();
-  while ((await trip.wait()) !== undefined);
+  await trip.pass(60 * MINUTE);
   assert.equal((await trip.rows()).length, 99);
   assert.deepEqual(trip.states(), ['failed']);
 });
@@ -128,7 +178,7 @@ test('nothing passes an item that is out of tries while the server is silent', a
     (request) => (carries(request, 'A') || request.url === '/health') && faults.dropped,
   );
   await trip.rest();
-  while ((await trip.wait()) !== undefined);
+  await trip.pass(60 * MINUTE);
   assert.deepEqual(trip.states(), ['failed', 'waiting']);
   assert.deepEqual(await trip.villages(), []);
 });

@@ -8,7 +8,7 @@ const PHOTOS_AHEAD = 3;
 const adding = (item, addresses) => ({ ...item, uploaded: { ...item.uploaded, ...addresses } });
 
 /** Uploads the photos of queue items, and notes each address so that none is sent twice. */
-export const createUploader = ({ client, ledger, photoFiles }) => {
+export const createUploader = ({ client, items, photoFiles }) => {
   const underWay = new Map();
   const unstored = new Map();
   const waiting = [];
@@ -30,7 +30,7 @@ export const createUploader = ({ client, ledger, photoFiles }) => {
       });
     if (typeof reply.data.url !== 'string') throw new ApiError({ code: 'notOurServer' });
     const address = { [photo.name]: reply.data.url };
-    await ledger
+    await items
       .update([itemId], (item) => adding(item, address))
       // Sending its photos is how a full device gets room again.
       .catch(() => unstored.set(itemId, { ...unstored.get(itemId), ...address }));

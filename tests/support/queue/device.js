@@ -1,7 +1,9 @@
+import { setImmediate as settle } from 'node:timers/promises';
 import axios from 'axios';
 import { mySubmissions } from '../../../src/api/submissions.js';
 import { openAccount } from '../../../src/services/account.js';
 import { createLocks } from '../../../src/services/mutex.js';
+import { createSignal } from '../../../src/services/signal.js';
 import { createFakeClock } from './fakeClock.js';
 
 const ANDROID_ROW_BYTES = 2_000_000;
@@ -53,10 +55,19 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
     intercept: ({ run }) => run(),
   };
 
-  const transport = (request) =>
-    device.isOffline
-      ? Promise.reject(new Error('No network'))
-      : axios({ ...request, proxy: false });
+  const underWay = new Set();
+  const transport = (request) => {
+    if (device.isOffline) return Promise.reject(new Error('No network'));
+    const reply = axios({ ...request, proxy: false }).finally(() => underWay.delete(reply));
+    underWay.add(reply);
+    return reply;
+  };
+
+  /** Resolves once the app is waiting for nothing but time. */
+  device.idle = async () => {
+    do await Promise.allSettled(underWay).then(() => settle());
+    while (underWay.size > 0);
+  };
 
   device.launch = (person) => {
     const app = { isAlive: true, refreshed: [] };
@@ -82,7 +93,10 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
       Object.fromEntries(Object.entries(methods).map(([name, run]) => [name, perform(name, run)]));
 
     const joinTabs = (group) => {
-      const tab = { group };
+      const heard = createSignal();
+      // Messages may be late, but they arrive in order.
+      const tab = { group, inbox: [] };
+      tab.hearNext = perform('hear', () => heard.emit(tab.inbox.shift()));
       return {
         lock: (name, work) =>
           new Promise((resolve, reject) => {
@@ -91,12 +105,17 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
               () => app.isAlive && Promise.race([work().then(resolve, reject), death]),
             );
           }),
-        announce: (news) =>
+        announce: (message) =>
           [...listeners]
             .filter((other) => other !== tab && other.group === group)
-            .forEach(({ hear }) => hear(news)),
-        listen: (listener) =>
-          listeners.add(Object.assign(tab, { hear: perform('hear', listener) })),
+            .forEach((other) => {
+              other.inbox.push(message);
+              other.hearNext();
+            }),
+        listen: (listener) => {
+          heard.subscribe(listener);
+          listeners.add(tab);
+        },
         leave: () => listeners.delete(tab),
       };
     };

@@ -35,6 +35,18 @@ export const fieldTrips = () => {
         await trip.app.queue.wake();
         return passed;
       },
+      /** Lets this much time pass, and all that the app does in it by itself. */
+      pass: async (ms) => {
+        let isOver = false;
+        device.clock.after(ms, () => {
+          isOver = true;
+        });
+        while (!isOver) {
+          await device.idle();
+          device.clock.skip();
+        }
+        await device.idle();
+      },
       restart: async (as = person) => {
         trip.app.kill();
         trip.app = device.launch(as);

@@ -1,5 +1,11 @@
 export default {
   forbidden: "You don't have access to this project",
+  role_too_low: 'Your role does not allow this. An admin can change it.',
+  not_your_record: 'This submission is someone else’s. You can open only your own.',
+  not_your_task: 'This task is now assigned to someone else.',
+  not_in_organisation: 'You are not a member of this organisation.',
+  unseen_entry:
+    'Not deleted: somebody has since added an entry under it. Look at the log frame again first.',
   serverDown: 'The server could not do this just now. Try again in a moment.',
   unseen_indicator:
     'Not deleted: somebody has since added an indicator there. Look at the log frame again first.',
@@ -11,8 +17,9 @@ export default {
   needsConnection: 'This needs a connection. Try again when you are online.',
   badServerAddress: 'Enter the server’s address, such as data.example.org',
   signInAgain: 'Your sign-in has expired. Sign in again.',
-  storageFull:
-    'Not saved: this device’s storage is full or failing. Free some space and try again.',
+  storageFull: 'Not saved: this device’s storage is full. Free some space and try again.',
+  storageFailed:
+    'Not saved: this device’s storage is not answering. Try again, or close the app and reopen it.',
   draftChanged: 'This draft has newer answers in another tab, so your change here is not saved.',
   draftGone: 'This draft was submitted or discarded in another tab.',
   unreadable: 'This cannot be read. It is kept, and goes into the file of unsent work.',

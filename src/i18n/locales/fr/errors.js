@@ -1,5 +1,12 @@
 export default {
   forbidden: 'Vous n’avez pas accès à ce projet',
+  role_too_low: 'Votre rôle ne le permet pas. Un administrateur peut le modifier.',
+  not_your_record:
+    'Cette fiche appartient à quelqu’un d’autre. Vous ne pouvez ouvrir que les vôtres.',
+  not_your_task: 'Cette tâche est maintenant attribuée à quelqu’un d’autre.',
+  not_in_organisation: 'Vous n’êtes pas membre de cette organisation.',
+  unseen_entry:
+    'Suppression annulée : quelqu’un y a ajouté un élément entre-temps. Revoyez d’abord le cadre logique.',
   serverDown: 'Le serveur ne peut pas le faire pour le moment. Réessayez dans un instant.',
   unseen_indicator:
     'Suppression refusée : un indicateur y a été ajouté entre-temps. Consultez d’abord à nouveau le cadre logique.',
@@ -12,7 +19,9 @@ export default {
   badServerAddress: 'Saisissez l’adresse du serveur, par exemple data.example.org',
   signInAgain: 'Votre connexion a expiré. Reconnectez-vous.',
   storageFull:
-    'Non enregistré : le stockage de cet appareil est plein ou défaillant. Libérez de l’espace et réessayez.',
+    'Non enregistré : le stockage de cet appareil est plein. Libérez de l’espace et réessayez.',
+  storageFailed:
+    'Non enregistré : le stockage de cet appareil ne répond pas. Réessayez, ou fermez l’application et rouvrez-la.',
   draftChanged:
     'Ce brouillon a des réponses plus récentes dans un autre onglet : votre modification ici n’est pas enregistrée.',
   draftGone: 'Ce brouillon a été envoyé ou abandonné dans un autre onglet.',

@@ -7,7 +7,7 @@ import SubmissionBadge from '../../../components/SubmissionBadge';
 import Text from '../../../components/Text';
 import { toastError } from '../../../components/toast';
 import { t } from '../../../i18n';
-import { formatAge } from '../../../i18n/format';
+import { formatAge, formatDateTime, formatFacts } from '../../../i18n/format';
 import useDraftStore from '../../../redux/useDraftStore';
 import { colors } from '../../../themes';
 
@@ -17,6 +17,9 @@ const DraftRow = ({ draft }) => {
   const store = useDraftStore();
   const { id, projectId, formId, formName, name, progress, updatedAt, unreadable } = draft;
   const title = unreadable ? t('fill.mine.unreadable') : name || formName;
+  const when = draft.startedAt
+    ? t('sync.started', { time: formatDateTime(draft.startedAt) })
+    : formatAge(updatedAt);
 
   const discard = async () => {
     const agreed = await confirm({
@@ -41,7 +44,7 @@ const DraftRow = ({ draft }) => {
   return (
     <Row
       {...{ title, trailing }}
-      subtitle={[name && formName, formatAge(updatedAt)].filter(Boolean).join(' · ')}
+      subtitle={formatFacts(name && formName, when, draft.lastAnswer)}
       onPress={() => navigation.navigate('Fill', { projectId, formId, draftId: id })}
     >
       <SubmissionBadge status='draft' />

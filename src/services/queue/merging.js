@@ -1,12 +1,12 @@
 import { areRelated, isConflict } from './items.js';
 
 /**
- * Adds items to the ledger, joining each save of a document to the one before it.
+ * Adds items to the queue, joining each save of a document to the one before it.
  *
  * Only saves that this run of the app made, or found when it started, are joined. One from another
  * open tab is someone else's edit, and the server's revision check must see it.
  */
-export const createIntake = (ledger) => {
+export const createMerger = (items) => {
   const lastOwn = new Map();
 
   const note = (item) => {
@@ -17,7 +17,7 @@ export const createIntake = (ledger) => {
     earlier.write === item.write &&
     // A save that got no answer may have arrived, and only its repeat will tell the new revision.
     (!earlier.tried || earlier.refusal) &&
-    !ledger.unsent().some((other) => other.order > earlier.order && areRelated(other, item));
+    !items.unsent().some((other) => other.order > earlier.order && areRelated(other, item));
 
   /** A screen may still hold a revision that only our own saves have moved on from. */
   const afterReceipt = (receipt, item) => {
@@ -29,7 +29,7 @@ export const createIntake = (ledger) => {
   };
 
   const join = (earlier, item) => {
-    if (earlier.sent) return { item: afterReceipt(earlier, item) };
+    if (earlier.state === 'sent') return { item: afterReceipt(earlier, item) };
     const chained = {
       ...item,
       base: earlier.base ?? 0,
@@ -43,24 +43,25 @@ export const createIntake = (ledger) => {
         order,
         after,
         holdsEarlier: true,
-        ...(isConflict(earlier) && { refusal }),
+        ...(isConflict(earlier) && { state: 'conflict', refusal }),
       },
       replaced: earlier.id,
     };
   };
 
   return {
-    adoptAll: () => ledger.unsent().forEach(note),
-    isLastOwn: (item) => item.revision !== undefined && lastOwn.get(item.record) === item.id,
-    /** Stores an item within a ledger edit, together with any `other` change to the storage. */
-    add: async (step, given, other) => {
+    adoptAll: () => items.unsent().forEach(note),
+    /** The id of the last save of a record that this run of the app made or found. */
+    lastOwnId: (record) => lastOwn.get(record),
+    /** Stores an item within a transaction, together with any `other` change to the storage. */
+    add: async (trx, given, other) => {
       const fresh = { ...given, base: given.revision };
       const earlierId = given.merges && lastOwn.get(given.record);
-      const [earlier] = earlierId ? await step.reread([earlierId]) : [];
+      const [earlier] = earlierId ? await trx.reread([earlierId]) : [];
       const { item, replaced } =
-        earlier && !earlier.unreadable ? join(earlier, fresh) : { item: fresh };
-      const put = [{ ...item, order: item.order ?? (await step.next()) }];
-      await step.commit({ put, remove: replaced ? [replaced] : [], other });
+        earlier && earlier.state !== 'unreadable' ? join(earlier, fresh) : { item: fresh };
+      const put = [{ ...item, order: item.order ?? (await trx.nextCount()) }];
+      await trx.commit({ put, remove: replaced ? [replaced] : [], other });
       note(item);
     },
   };
