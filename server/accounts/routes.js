@@ -1,10 +1,17 @@
 import { normalEmail } from '../../domain/emails.js';
 import { anyone } from '../access/permissions.js';
+import { asOutage } from '../db/outages.js';
 import { ApiError } from '../errors.js';
 import { anyObject, emailAddress, name, object, orNull } from '../http/schemas.js';
 import { hashPassword, isRightPassword, MAX_WRONG_PASSWORDS } from './passwords.js';
 import { newPassword, secret, session } from './schemas.js';
-import { digestOf, endSession, refreshSession, startSession } from './sessions.js';
+import {
+  digestOf,
+  endSession,
+  refreshSession,
+  refreshWithoutWriting,
+  startSession,
+} from './sessions.js';
 import { createAccount } from './signup.js';
 import { createThrottle } from './throttle.js';
 import { findPasswordAccount } from './users.js';
@@ -61,8 +68,15 @@ export default async (app) => {
       body: object({ refreshToken: secret }),
       response: { 200: session },
     },
-    handler: (request) =>
-      request.write((trx) => refreshSession(trx, settings, request.body.refreshToken)),
+    handler: async (request) => {
+      const { refreshToken } = request.body;
+      try {
+        return await request.write((trx) => refreshSession(trx, settings, refreshToken));
+      } catch (error) {
+        if (!asOutage(error)) throw error;
+        return refreshWithoutWriting(db, settings, refreshToken);
+      }
+    },
   });
 
   app.post('/auth/logout', {

@@ -51,17 +51,24 @@ const setUp = async (t, settings) => {
 
 const embedded = async (t) => ({ DATA_DIR: await folderForTest(t), DATABASE_URL: '' });
 
-test('while the disk takes no more, nothing is acknowledged', ON_LINUX, async (t) => {
+test('while the disk takes no more, only reads go on', ON_LINUX, async (t) => {
   const { server, admin, writesAreRefused, hasRecovered } = await setUp(t, await embedded(t));
   const limitFiles = (bytes) =>
     execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
   const photo = makeJpeg(50_000);
+  const { email, password } = admin;
+  const { refreshToken } = await admin.post('/auth/login', { email, password });
   limitFiles(1000);
   await refused(admin.sendFile('/uploads', photo), 507, 'disk_full');
   await writesAreRefused();
-  await admin.get('/submissions');
+  const { token } = await admin.post('/auth/refresh', { refreshToken });
+  const refreshed = clientFor(server, token);
+  assert.equal((await refreshed.get('/submissions')).items.length, 1);
+  assert.match(await refreshed.get('/submissions.csv'), /Kibera/);
 
   limitFiles('unlimited');
+  await admin.post('/auth/logout', { refreshToken });
+  await refused(refreshed.send('GET', '/submissions'), 401, 'not_signed_in');
   assert.deepEqual((await admin.send('GET', await uploadPhoto(admin, photo))).bytes, photo);
   await hasRecovered();
 });

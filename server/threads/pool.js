@@ -11,8 +11,6 @@ const startPool = ({ databaseUrl, sqliteFile }) => {
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: 60_000,
-    // Requests come first when processors are short.
-    niceIncrement: 10,
     // Otherwise a thread sleeps between jobs, and never notices that its connection has closed.
     atomics: 'disabled',
     // Room for a few jobs' garbage. Unlimited, each thread would take 48 MB for it.
