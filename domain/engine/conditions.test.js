@@ -87,3 +87,19 @@ test('a check fails with its own message, and is skipped when there is nothing t
     { consent: false, members: 3, children: 4 },
   ].forEach((answers) => assert.deepEqual(problemsWith(answers), {}));
 });
+
+test('only the comparison with a blank is skipped, and the rest of its check still holds', () => {
+  const withinMembers = { field: 'children', op: 'lte', otherField: 'members' };
+  const atMost20 = { field: 'children', op: 'lte', value: 20 };
+  const refuses = (rule, children) => {
+    const fields = [
+      members,
+      { key: 'children', type: 'number', checks: [{ rule, message: 'No' }] },
+    ];
+    return 'children' in validate({ fields }, { children }).problems;
+  };
+  assert.equal(refuses({ all: [atMost20, withinMembers] }, 5000), true);
+  assert.equal(refuses({ all: [atMost20, withinMembers] }, 5), false);
+  assert.equal(refuses({ any: [atMost20, withinMembers] }, 5000), false);
+  assert.equal(refuses({ not: withinMembers }, 5), false);
+});

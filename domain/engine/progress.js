@@ -2,6 +2,8 @@ import { problemOf } from './problems.js';
 
 const NOTHING = { answered: 0, total: 0, problems: 0 };
 
+const isGridHeading = ({ appearance, required }) => appearance === 'label' && !required;
+
 /** The cell that holds a row's `{ answered, total, problems }`, with those of its inner rows. */
 export const progressCell = (row) => {
   row.progress ??= row.interview.source(NOTHING);
@@ -10,7 +12,7 @@ export const progressCell = (row) => {
 
 /** What one question or repeat adds to the progress, as a text that is the same while that is. */
 export const shareOf = (slot) => {
-  const isAsked = Boolean(slot.rules.isEditable) && slot.isShown();
+  const isAsked = Boolean(slot.rules.isEditable) && !isGridHeading(slot.field) && slot.isShown();
   const isFaulty = Boolean(problemOf(slot));
   return `${Number(isAsked && slot.value() !== undefined)}${Number(isAsked)}${Number(isFaulty)}`;
 };

@@ -139,10 +139,27 @@ export const startFilling = (form, { answers, record, lastSaved, language } = {}
     answers: () => answersIn(interview.root),
     draft: () => draftOf(interview.root),
 
-    /** Makes a getter of `read`, which runs it again only after something that it read has changed. */
-    derive: (read) => {
+    /** A `{ value }` of the caller's own, which `watch` follows as it does an answer. */
+    state: (initial) => {
+      const cell = interview.source(initial);
+      return {
+        get value() {
+          return cell.get();
+        },
+        set value(next) {
+          cell.set(next);
+          settle();
+        },
+      };
+    },
+    /** Keeps what `read()` gives as `{ value }`, for several watchers to share. */
+    derived: (read) => {
       const cell = interview.cell(read);
-      return () => cell.get();
+      return {
+        get value() {
+          return cell.get();
+        },
+      };
     },
     /** Calls `listener(value)` whenever what `read()` gives has changed. It returns a way to stop. */
     watch: (read, listener) => {
