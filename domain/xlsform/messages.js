@@ -22,6 +22,18 @@ export default {
   cellTooLong:
     'The %{column} of “%{name}” is longer than the %{limit} characters that a cell holds.',
 
+  // Why a table was refused.
+  notATable: 'This file is not a table. Save it as .xlsx, CSV or GeoJSON.',
+  emptyTable: 'This file has no rows.',
+  notUtf8: 'Line %{row} has letters that cannot be read. Save the file as “CSV UTF-8” or as .xlsx.',
+  unclosedQuote: 'A quotation mark (") opens a cell and is never closed. Save the file as .xlsx.',
+  rowTooLong:
+    'Line %{row} has more cells than there are headings. Put quotation marks around a cell that holds the separator.',
+  repeatedHeading: 'Two columns are headed “%{column}”. Rename one.',
+  tooManyTableRows: 'A list can have at most %{limit} rows.',
+  notGeoJson: 'This file cannot be read as GeoJSON. It must be a FeatureCollection.',
+  fileLacksColumn: 'The form needs a column “%{column}” in this file. It has: %{columns}.',
+
   // Rows that were left out.
   calculation: 'Calculations are not supported.',
   metadata: '“%{type}” is not recorded. Each submission has its own time and author.',

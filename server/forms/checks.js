@@ -1,5 +1,6 @@
 import { findDraftProblem } from '../../domain/forms/findDraftProblem.js';
 import { findFormProblems } from '../../domain/forms/findFormProblems.js';
+import { unknownProperties } from '../../domain/forms/format.js';
 import messages from '../../domain/forms/messages.js';
 import { inEnglish } from '../../domain/problems.js';
 import { ApiError } from '../errors.js';
@@ -27,3 +28,13 @@ export const checkPublishable = (content, publishedTypes) => {
   const problems = findFormProblems(content, { publishedTypes });
   if (problems.length > 0) throw refusal(422, 'invalid_form', problems);
 };
+
+const MAX_WARNINGS = 100;
+
+/** Names the properties that the format does not know, such as `requried`. They block nothing. */
+export const warningsFor = (content, unknownInForm) =>
+  unknownInForm
+    .map((property) => ({ code: 'unknownProperty', params: { property } }))
+    .concat(unknownProperties(content))
+    .slice(0, MAX_WARNINGS)
+    .map((warning) => ({ ...warning, message: inEnglish(messages, warning) }));

@@ -1,3 +1,4 @@
+import { formatOf } from '../../domain/forms/format.js';
 import { can } from '../../domain/roles.js';
 import { rolesThatCan, visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
@@ -43,12 +44,14 @@ const summarise = ({ role, newestVersion, reportId, ...form }, history, number) 
 const withContent = async (db, form) => {
   const row = await findVersion(db, form.id, form.version);
   if (!row) throw notFound('version');
-  return { ...form, ...contentOf(row) };
+  const content = contentOf(row);
+  return { ...form, ...content, format: formatOf(content) };
 };
 
-export const listForms = async (db, userId, { projectId, summary, ...paging }) => {
+/** A page of forms. With `publishedFormat`, those published in another format are left out. */
+export const listForms = async (db, userId, { projectId, publishedFormat, summary, ...paging }) => {
   const query = formsOf(db, userId)
-    .where((eb) => eb.and({ 'forms.projectId': projectId }))
+    .where((eb) => eb.and({ 'forms.projectId': projectId, publishedFormat }))
     .where((eb) =>
       eb.or([eb('publishedVersion', 'is not', null), eb('role', 'in', rolesThatCan('editForms'))]),
     );

@@ -3,6 +3,7 @@ import { needs } from '../access/permissions.js';
 import { ifGiven, inProject, inProjectOf } from '../access/scopes.js';
 import { changing, creating } from '../http/replies.js';
 import * as is from '../http/schemas.js';
+import { warningsFor } from './checks.js';
 import {
   createForm,
   discardDraft,
@@ -11,15 +12,22 @@ import {
   retireForm,
   saveDraft,
 } from './editing.js';
+import fileRoutes from './fileRoutes.js';
+import { FIRST_FORMAT, isFromFirstApp, requireKnownFormat } from './olderApps.js';
 import { listForms, readForm } from './reading.js';
-import { form, versionParams } from './schemas.js';
+import { extras, form, ifAtRevision, storedFile, versionParams } from './schemas.js';
 
 // A form at the limit may arrive indented or with its letters escaped.
 const bodyLimit = 3 * MAX_FORM_BYTES;
 
-const content = { name: is.name, fields: is.listOf(is.anyObject) };
-const sections = is.orNull(is.listOf(is.anyObject));
-const ifAtRevision = is.object({}, { revision: is.count });
+/** Properties that the schema does not name get through, so that the reply can warn of them. */
+const draftBody = (required, optional) => ({
+  ...is.object(
+    { ...required, name: is.name, fields: is.listOf(is.anyObject) },
+    { ...optional, sections: is.orNull(is.listOf(is.anyObject)), ...extras },
+  ),
+  additionalProperties: true,
+});
 
 const reader = needs('viewProject', inProjectOf('forms'));
 const editor = needs('editForms', inProjectOf('forms'));
@@ -30,7 +38,29 @@ const aboutForm = (summary, more) => ({
   ...more,
 });
 
+const NOT_CONTENT = { ...form.properties, ...storedFile, dropIfUnchanged: true };
+
+const withWarnings = (handler) => async (request, reply) => {
+  const saved = await handler(request, reply);
+  // A program may save a form as it was read, so a reply's properties are not unknown.
+  const unknown = Object.keys(request.body).filter(
+    (name) => !Object.hasOwn(saved, name) && !Object.hasOwn(NOT_CONTENT, name),
+  );
+  const warnings = warningsFor(saved, unknown);
+  return warnings.length > 0 ? { ...saved, warnings } : saved;
+};
+
 export default async (app) => {
+  await app.register(fileRoutes);
+  const readForCaller = async (request) => {
+    const { userId, params } = request;
+    return requireKnownFormat(request, await readForm(app.db, userId, params.id, params.n));
+  };
+  // An app that cannot read a draft would save it with parts missing, or discard it unseen.
+  const refuseOlderApp = async (request) => {
+    if (isFromFirstApp(request)) await readForCaller(request);
+  };
+
   app.get('/forms', {
     config: needs('viewProject', ifGiven(inProject('query.projectId'))),
     schema: {
@@ -38,7 +68,10 @@ export default async (app) => {
       querystring: is.listQuery({ projectId: is.id, summary: is.flag }),
       response: { 200: is.pageOf(form) },
     },
-    handler: ({ userId, query }) => listForms(app.db, userId, query),
+    handler: (request) => {
+      const publishedFormat = isFromFirstApp(request) ? FIRST_FORMAT : undefined;
+      return listForms(app.db, request.userId, { ...request.query, publishedFormat });
+    },
   });
 
   app.post('/forms', {
@@ -46,31 +79,32 @@ export default async (app) => {
     bodyLimit,
     schema: {
       summary: 'Create a form as a draft',
-      body: is.object({ projectId: is.id, ...content }, { id: is.id, sections }),
+      body: draftBody({ projectId: is.id }, { id: is.id }),
       response: is.createdOrRepeated(form),
     },
-    handler: creating(createForm, readForm),
+    handler: withWarnings(creating(createForm, readForm)),
   });
 
   app.get('/forms/:id', {
     config: reader,
     schema: aboutForm('Read the newest version that the caller may see'),
-    handler: ({ userId, params }) => readForm(app.db, userId, params.id),
+    handler: readForCaller,
   });
 
   app.get('/forms/:id/versions/:n', {
     config: reader,
     schema: aboutForm('Read one version', { params: versionParams }),
-    handler: ({ userId, params }) => readForm(app.db, userId, params.id, params.n),
+    handler: readForCaller,
   });
 
   app.put('/forms/:id/draft', {
     config: editor,
     bodyLimit,
     schema: aboutForm('Save the draft, starting the next version if there is none', {
-      body: is.object({ revision: is.count, ...content }, { sections }),
+      body: draftBody({ revision: is.count }, { dropIfUnchanged: is.flag }),
     }),
-    handler: changing(saveDraft, readForm),
+    preHandler: refuseOlderApp,
+    handler: withWarnings(changing(saveDraft, readForm)),
   });
 
   app.delete('/forms/:id/draft', {
@@ -79,6 +113,7 @@ export default async (app) => {
       querystring: ifAtRevision,
       body: ifAtRevision,
     }),
+    preHandler: refuseOlderApp,
     handler: (request) =>
       request.write(async (trx) => {
         const { userId, params, query, body } = request;
@@ -90,6 +125,7 @@ export default async (app) => {
   app.post('/forms/:id/publish', {
     config: editor,
     schema: aboutForm('Publish the draft, which freezes it', { body: ifAtRevision }),
+    preHandler: refuseOlderApp,
     handler: changing(publishDraft, readForm),
   });
 

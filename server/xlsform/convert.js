@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { ApiError } from '../errors.js';
 import { MAX_MEMORY_MB, MAX_SECONDS } from './limits.js';
 import Refusal from './Refusal.js';
 
@@ -61,3 +62,21 @@ export const convert = async (
   if (refusal) throw new Refusal(refusal.code, refusal.params, refusal.message);
   return result;
 };
+
+const STATUSES = {
+  workbookTooLarge: 413,
+  tooManyCells: 413,
+  tooManyTableRows: 413,
+  formTooLarge: 413,
+  converterBusy: 429,
+};
+
+/** `convert` for a route, where a refusal becomes the reply. */
+export const convertOrRefuse = (job, input) =>
+  convert(job, input).catch((error) => {
+    if (!(error instanceof Refusal)) throw error;
+    const { code, params, message } = error;
+    throw new ApiError(STATUSES[code] ?? 422, 'not_converted', message, {
+      problems: [{ code, params }],
+    });
+  });

@@ -1,23 +1,14 @@
 import { MAX_IMPORT_BYTES } from '../../domain/limits.js';
-import { exportFileName, XLSX_TYPE } from '../../domain/xlsform/files.js';
+import { exportFileName, MAX_LIST_BYTES, XLSX_TYPE } from '../../domain/xlsform/files.js';
 import { needs } from '../access/permissions.js';
 import { inProject, inProjectOf } from '../access/scopes.js';
-import { ApiError } from '../errors.js';
 import { createForm } from '../forms/editing.js';
 import { readForm } from '../forms/reading.js';
-import { form, versionParams } from '../forms/schemas.js';
+import { form, table, versionParams } from '../forms/schemas.js';
 import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
-import { convert } from './convert.js';
-import Refusal from './Refusal.js';
+import { convertOrRefuse } from './convert.js';
 import { acknowledgeReport, keepReport, readReport } from './reports.js';
-
-const STATUSES = {
-  workbookTooLarge: 413,
-  tooManyCells: 413,
-  formTooLarge: 413,
-  converterBusy: 429,
-};
 
 const report = is.listOf(
   is.record({
@@ -34,15 +25,6 @@ const keptReport = { 200: is.record({ report, acknowledged: is.flag }) };
 const importer = needs('editForms', inProject('query.projectId'));
 const editor = needs('editForms', inProjectOf('forms'));
 
-const run = (job, input) =>
-  convert(job, input).catch((error) => {
-    if (!(error instanceof Refusal)) throw error;
-    const { code, params, message } = error;
-    throw new ApiError(STATUSES[code] ?? 422, 'not_converted', message, {
-      problems: [{ code, params }],
-    });
-  });
-
 export default async (app) => {
   acceptFiles(app);
   app.post('/forms/import/languages', {
@@ -53,7 +35,8 @@ export default async (app) => {
       querystring: is.object({ projectId: is.id }),
       response: { 200: is.record({ languages: is.listOf(is.text), defaultLanguage: is.text }) },
     },
-    handler: async (request) => run('languages', await readUploadedFile(request, MAX_IMPORT_BYTES)),
+    handler: async (request) =>
+      convertOrRefuse('languages', await readUploadedFile(request, MAX_IMPORT_BYTES)),
   });
 
   app.post('/forms/import', {
@@ -68,7 +51,7 @@ export default async (app) => {
       const { userId, query } = request;
       const { bytes, filename } = await readUploadedFile(request, MAX_IMPORT_BYTES);
       const { language, fileName = filename } = query;
-      const imported = await run('import', { bytes, fileName, language });
+      const imported = await convertOrRefuse('import', { bytes, fileName, language });
       return request.write(async (trx) => {
         const { id } = await createForm(trx, userId, {
           ...imported.form,
@@ -78,6 +61,38 @@ export default async (app) => {
         reply.code(201);
         return { ...imported, form: await readForm(trx, userId, id) };
       });
+    },
+  });
+
+  app.post('/forms/import/table', {
+    config: importer,
+    schema: {
+      ...takesFile,
+      summary: 'Read a CSV file, a workbook or a GeoJSON file as a table, storing nothing',
+      querystring: is.object({ projectId: is.id }),
+      response: { 200: is.record(table) },
+    },
+    handler: async (request, reply) => {
+      const { bytes } = await readUploadedFile(request, MAX_LIST_BYTES);
+      const { content } = await convertOrRefuse('list', { bytes });
+      reply.type('application/json');
+      return Buffer.from(content);
+    },
+  });
+
+  app.post('/forms/export/table', {
+    config: importer,
+    bodyLimit: MAX_LIST_BYTES,
+    schema: {
+      summary: 'Write a table as a workbook, storing nothing',
+      querystring: is.object({ projectId: is.id }),
+      body: is.object(table),
+      response: { 200: is.fileOf(XLSX_TYPE) },
+    },
+    handler: async ({ body }, reply) => {
+      const bytes = await convertOrRefuse('writeTable', body);
+      reply.type(XLSX_TYPE);
+      return Buffer.from(bytes);
     },
   });
 
@@ -110,7 +125,7 @@ export default async (app) => {
     },
     handler: async ({ userId, params }, reply) => {
       const version = await readForm(app.db, userId, params.id, params.n);
-      const bytes = await run('export', version);
+      const bytes = await convertOrRefuse('export', version);
       const fileName = encodeURIComponent(exportFileName(version));
       reply
         .type(XLSX_TYPE)

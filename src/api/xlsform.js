@@ -22,6 +22,27 @@ export const importWorkbook = {
   needsConnection: true,
 };
 
+/** Gives a CSV file, workbook or GeoJSON file as `{ columns, rows }`, and stores nothing. */
+export const readTable = {
+  name: 'xlsform.readTable',
+  request: ({ projectId, file }) => upload('/forms/import/table', file, { projectId }),
+  needsConnection: true,
+};
+
+/** Stores a list or picture, and gives the `file` entry for the builder to put in its draft. */
+export const storeFormFile = {
+  name: 'xlsform.storeFile',
+  request: ({ id, name, file }) => upload(`/forms/${id}/files/${encodeURIComponent(name)}`, file),
+  needsConnection: true,
+};
+
+/** The same for a table of `{ name, columns, rows }`. */
+export const storeListFile = {
+  name: 'xlsform.storeList',
+  request: ({ id, ...data }) => ({ method: 'POST', url: `/forms/${id}/list-files`, data }),
+  needsConnection: true,
+};
+
 export const importReport = {
   name: 'xlsform.report',
   request: ({ id }) => ({ url: `/forms/${id}/import-report` }),

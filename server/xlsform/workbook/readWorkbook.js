@@ -1,16 +1,7 @@
-import { createRequire } from 'node:module';
 import * as SheetJS from '@e965/xlsx';
-import { MAX_FILLED_CELLS, MAX_MEMORY_MB, MAX_UNPACKED_BYTES } from '../limits.js';
+import { isWorkbook, openWorkbook } from '../../tables/workbook.js';
 import Refusal from '../Refusal.js';
 import { readHeader } from './headers.js';
-import { findExcess } from './measureZip.js';
-
-// Older .xls files keep text in Windows code pages, whose tables load slower than most imports run.
-const loadCodePages = () =>
-  SheetJS.set_cptable(createRequire(import.meta.url)('@e965/xlsx/dist/cpexcel'));
-
-const ZIP_SIGNATURE = '504b0304';
-const XLS_SIGNATURE = 'd0cf11e0';
 
 /** The sheets that are read, and the columns by which each one's header row is known. */
 const KEY_COLUMNS = {
@@ -21,47 +12,18 @@ const KEY_COLUMNS = {
   entities: ['list_name', 'dataset'],
 };
 
-const READ_OPTIONS = {
-  dense: true,
-  nodim: true,
-  cellNF: true,
-  cellText: false,
-  cellHTML: false,
-  cellFormula: false,
-};
 const ROWS_ABOVE_HEADER = 20;
 
 const roleOf = (sheetName) => sheetName.trim().toLowerCase().replace(/\s+/g, '_');
 
-const refuseOversized = (zip) => {
-  const excess = findExcess(zip, { bytes: MAX_UNPACKED_BYTES, cells: MAX_FILLED_CELLS });
-  if (excess === 'bytes') throw new Refusal('workbookTooLarge', { limit: MAX_MEMORY_MB });
-  if (excess === 'cells') throw new Refusal('tooManyCells', { limit: MAX_FILLED_CELLS });
-};
-
 const open = (bytes) => {
-  const signature = bytes.toString('hex', 0, 4);
-  // SheetJS would take any other file for a CSV.
-  if (signature !== ZIP_SIGNATURE && signature !== XLS_SIGNATURE) {
+  if (!isWorkbook(bytes)) {
     const isXForm = /<(\?xml|h:html)[^]*xforms/.test(bytes.toString('latin1', 0, 1000));
     throw new Refusal(isXForm ? 'isAnXForm' : 'notAWorkbook');
   }
-  if (signature === XLS_SIGNATURE) loadCodePages();
-  try {
-    if (signature === ZIP_SIGNATURE) refuseOversized(bytes);
-    const read = (sheets) => SheetJS.read(bytes, { ...READ_OPTIONS, sheets });
-    const book = read(Object.keys(KEY_COLUMNS));
-    const { SheetNames: names } = book;
-    const wanted = names.filter(
-      (name) => names.length === 1 || Object.hasOwn(KEY_COLUMNS, roleOf(name)),
-    );
-    return wanted.every((name) => book.Sheets[name]) ? book : read(wanted);
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw new Refusal(
-      /password|encrypt/i.test(error.message) ? 'passwordProtected' : 'unreadableWorkbook',
-    );
-  }
+  const isWanted = (name, _, names) =>
+    names.length === 1 || Object.hasOwn(KEY_COLUMNS, roleOf(name));
+  return openWorkbook(bytes, Object.keys(KEY_COLUMNS), (book) => book.SheetNames.filter(isWanted));
 };
 
 /** Names and expressions take a number's value, as in pyxform. Labels take what the author saw. */

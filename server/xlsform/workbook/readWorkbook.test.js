@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as SheetJS from '@e965/xlsx';
 import { workbookOf } from '../../../tests/support/workbooks.js';
 import { importWorkbook } from '../import/importWorkbook.js';
-import { findExcess } from './measureZip.js';
+import { findExcess } from '../../tables/measureZip.js';
 
 const HEADER = ['type', 'name', 'label', 'required', 'relevant'];
 const ROWS = [

@@ -4,38 +4,40 @@ import { MAX_CELL_LENGTH } from '../limits.js';
 import Refusal from '../Refusal.js';
 
 const TEXT_FORMAT = '@';
-const WIDE_COLUMNS = [
-  'label',
-  'hint',
-  'relevant',
-  'constraint',
-  'constraint_message',
-  'form_title',
-];
+const [NARROWEST, WIDEST] = [14, 50];
+const ROWS_MEASURED = 200;
 
 const isFilled = (value) => isSet(value) && value !== '';
 
 /** Every cell is text, and formatted as text, so that `=1+1` or `007` stays so even when edited. */
-const cellOf = (row, column) => {
-  if (!isFilled(row[column])) return undefined;
+const cellOf = (value, place) => {
+  if (!isFilled(value)) return undefined;
   // A workbook spells control characters as _x0007_, so that spelling itself has to be escaped.
-  const text = String(row[column]).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  const text = String(value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
   if (text.length > MAX_CELL_LENGTH) {
-    throw new Refusal('cellTooLong', { column, name: row.name, limit: MAX_CELL_LENGTH });
+    throw new Refusal('cellTooLong', { ...place, limit: MAX_CELL_LENGTH });
   }
   return { t: 's', v: text, z: TEXT_FORMAT };
 };
 
-/** Writes `{ sheetName: rows }` as an .xlsx. A sheet has its `usualColumns`, then any in use. */
-export const writeWorkbook = (sheets, usualColumns) => {
+const sheetOf = ({ columns, rows }) => {
+  const nameAt = Math.max(0, columns.indexOf('name'));
+  const cells = [columns, ...rows].map((row) =>
+    columns.map((column, at) => cellOf(row[at], { column, name: row[nameAt] })),
+  );
+  const sheet = SheetJS.utils.aoa_to_sheet(cells, { dense: true });
+  const lengthsAt = (at) => cells.slice(0, ROWS_MEASURED).map((row) => row[at]?.v.length ?? 0);
+  sheet['!cols'] = columns.map((_, at) => ({
+    wch: Math.min(WIDEST, Math.max(NARROWEST, ...lengthsAt(at))),
+  }));
+  return sheet;
+};
+
+/** Writes `{ sheetName: { columns, rows } }` as an .xlsx. */
+export const writeTables = (tables) => {
   const book = SheetJS.utils.book_new();
-  for (const [name, rows] of Object.entries(sheets)) {
-    const used = rows.flatMap((row) => Object.keys(row).filter((column) => isFilled(row[column])));
-    const columns = [...new Set([...usualColumns[name], ...used])];
-    const cells = rows.map((row) => columns.map((column) => cellOf(row, column)));
-    const sheet = SheetJS.utils.aoa_to_sheet([columns, ...cells], { dense: true });
-    sheet['!cols'] = columns.map((column) => ({ wch: WIDE_COLUMNS.includes(column) ? 45 : 24 }));
-    SheetJS.utils.book_append_sheet(book, sheet, name);
+  for (const [name, table] of Object.entries(tables)) {
+    SheetJS.utils.book_append_sheet(book, sheetOf(table), name);
   }
   return SheetJS.write(book, {
     type: 'buffer',
@@ -44,3 +46,21 @@ export const writeWorkbook = (sheets, usualColumns) => {
     compression: true,
   });
 };
+
+/** Rows that are objects as a table, which has the `usualColumns` and then any in use. */
+const tableOf = (records, usualColumns) => {
+  const used = new Set(usualColumns);
+  for (const record of records) {
+    for (const column of Object.keys(record)) if (isFilled(record[column])) used.add(column);
+  }
+  const columns = [...used];
+  return { columns, rows: records.map((record) => columns.map((column) => record[column])) };
+};
+
+/** Writes `{ sheetName: rows }` as an .xlsx, where a row is an object. */
+export const writeWorkbook = (sheets, usualColumns) =>
+  writeTables(
+    Object.fromEntries(
+      Object.entries(sheets).map(([name, rows]) => [name, tableOf(rows, usualColumns[name])]),
+    ),
+  );

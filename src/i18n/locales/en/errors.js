@@ -35,6 +35,8 @@ export default {
   not_found: 'This does not exist, or has been removed.',
   stale_revision: 'Someone else has changed this since you opened it.',
   no_draft: 'This form’s draft has already been published or discarded.',
+  app_too_old: 'This form needs a newer version of Fieldframe. Update the app to open it.',
+  unknown_file: 'One of this form’s files is no longer on the server. Add it again.',
   not_rejected: 'This submission is no longer rejected, so it cannot be corrected.',
   not_an_image: 'The file is not a whole JPEG, PNG or WebP image.',
   corrected_since: 'A submission was corrected after you read it. Read it again, then decide.',

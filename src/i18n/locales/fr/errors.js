@@ -40,6 +40,9 @@ export default {
   not_found: 'Cet élément n’existe pas, ou a été supprimé.',
   stale_revision: 'Quelqu’un d’autre a modifié cet élément depuis que vous l’avez ouvert.',
   no_draft: 'Le brouillon de ce formulaire a déjà été publié ou abandonné.',
+  app_too_old:
+    'Ce formulaire demande une version plus récente de Fieldframe. Mettez l’application à jour pour l’ouvrir.',
+  unknown_file: 'Un fichier de ce formulaire n’est plus sur le serveur. Ajoutez-le de nouveau.',
   not_rejected: 'Cet envoi n’est plus rejeté : il ne peut pas être corrigé.',
   not_an_image: 'Le fichier n’est pas une image JPEG, PNG ou WebP complète.',
   corrected_since: 'Un envoi a été corrigé depuis votre lecture. Relisez-le, puis décidez.',

@@ -25,6 +25,20 @@ export default {
     cellTooLong:
       'La colonne %{column} de « %{name} » dépasse les %{limit} caractères d’une cellule.',
 
+    notATable: 'Ce fichier n’est pas un tableau. Enregistrez-le en .xlsx, CSV ou GeoJSON.',
+    emptyTable: 'Ce fichier ne contient aucune ligne.',
+    notUtf8:
+      'La ligne %{row} contient des lettres illisibles. Enregistrez le fichier en « CSV UTF-8 » ou en .xlsx.',
+    unclosedQuote:
+      'Un guillemet (") ouvre une cellule sans jamais la fermer. Enregistrez le fichier en .xlsx.',
+    rowTooLong:
+      'La ligne %{row} a plus de cellules qu’il n’y a d’en-têtes. Mettez entre guillemets la cellule qui contient le séparateur.',
+    repeatedHeading: 'Deux colonnes portent l’en-tête « %{column} ». Renommez-en une.',
+    tooManyTableRows: 'Une liste peut avoir au plus %{limit} lignes.',
+    notGeoJson: 'Ce fichier ne peut pas être lu comme du GeoJSON. Il faut une FeatureCollection.',
+    fileLacksColumn:
+      'Le formulaire a besoin d’une colonne « %{column} » dans ce fichier. Il contient : %{columns}.',
+
     calculation: 'Les calculs ne sont pas pris en charge.',
     metadata: '« %{type} » n’est pas enregistré. Chaque envoi a sa propre date et son auteur.',
     unsupportedType: 'Les questions de type « %{type} » ne sont pas prises en charge.',

@@ -1,0 +1,61 @@
+import Refusal from '../xlsform/Refusal.js';
+import { checkTable, readTable } from './readTable.js';
+
+const ROWS_SHOWN = 5;
+
+const fold = (heading) => heading.toLowerCase().replace(/\s*::\s*/, '::');
+
+/** Every word of a form's formulas, among which are the columns that they read. */
+const wordsOfFormulas = (form) => {
+  const formulas = [];
+  JSON.stringify([form.fields, form.sections], (name, value) => {
+    if (/^(formula|defaultFormula|filter|count)$/.test(name)) formulas.push(value);
+    return value;
+  });
+  return (
+    formulas
+      .join(' ')
+      .replace(/\$\{[^}]*\}/g, ' ')
+      .match(/[\p{L}\p{N}_.-]+/gu) ?? []
+  );
+};
+
+/**
+ * Gives a table's headings the letter case in which the form names them, so that `Name` serves for
+ * `name`. Refuses a table that lacks the column from which a question takes its answers.
+ */
+const headingsFor = (form, fileName, columns) => {
+  const lists = (form.lists ?? []).filter(({ file }) => file === fileName).map(({ name }) => name);
+  const selects = form.fields.filter(({ list }) => lists.includes(list));
+  const needed = selects.map(({ valueColumn }) => valueColumn ?? 'name');
+  const wanted = new Set([
+    ...wordsOfFormulas(form),
+    ...needed,
+    ...selects.map(({ labelColumn }) => labelColumn ?? 'label'),
+    ...(form.languages ?? []).map((language) => `label::${language}`),
+  ]);
+  const missing = [...wanted].filter((name) => !columns.includes(name));
+  const byFolded = new Map(missing.map((name) => [fold(name), name]));
+  const headings = columns.map((name) =>
+    wanted.has(name) ? name : (byFolded.get(fold(name)) ?? name),
+  );
+  const column = needed.find((name) => !headings.includes(name));
+  if (column) throw new Refusal('fileLacksColumn', { column, columns: columns.join(', ') });
+  return headings;
+};
+
+/**
+ * The stored `content` of a list, with what describes it. It is read from uploaded `bytes`, or is
+ * given as a `table`. With a `form`, it is that form's file `name`.
+ */
+export const makeListFile = ({ bytes, table, form, name }) => {
+  const read = table ?? readTable(Buffer.from(bytes));
+  const headings = form ? headingsFor(form, name, read.columns) : read.columns;
+  const { columns, rows } = checkTable({ columns: headings, rows: read.rows });
+  return {
+    content: Buffer.from(JSON.stringify({ columns, rows })),
+    columns,
+    rowCount: rows.length,
+    firstRows: rows.slice(0, ROWS_SHOWN),
+  };
+};
