@@ -79,6 +79,7 @@ export default class Question extends Slot {
     return scalarOf(
       this.result?.isRunning ? tidied(this, this.typed.value) : this.value(),
       this.field,
+      this.rules.type,
     );
   }
 

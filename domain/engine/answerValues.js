@@ -13,11 +13,12 @@ export const MAX_RESULT_LENGTH = 10 * MAX_TEXT_LENGTH;
 
 const flag = (text, isTrue) => ({ text, number: Number(isTrue) });
 const [YES, NO] = [flag('yes', true), flag('no', false)];
+const NEITHER = { text: '', number: NaN };
 const [TRUE, FALSE] = [flag('true', true), flag('false', false)];
 
-/** An answer as formulas see it. */
-export const scalarOf = (value, { type }) => {
-  if (value === undefined) return '';
+/** An answer as formulas see it. A yes or no that is blank is not true. */
+export const scalarOf = (value, { type }, answerType) => {
+  if (value === undefined) return answerType === 'yesno' ? NEITHER : '';
   if (type === 'calculated' && (value === false || value === 'false')) return FALSE;
   if (type === 'calculated' && (value === true || value === 'true')) return TRUE;
   if (typeof value === 'boolean') return value ? YES : NO;

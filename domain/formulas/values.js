@@ -51,8 +51,8 @@ export const toNumber = (value, context) => {
 export const toBoolean = (value) => {
   const scalar = toScalar(value);
   if (typeof scalar === 'object') return Boolean(scalar.number);
-  // A question counts as true when it has an answer, even 0.
-  return Array.isArray(value) ? toText(scalar).trim() !== '' : Boolean(scalar);
+  // As in XPath, any other nodes count as true if there are some, whatever they hold.
+  return Array.isArray(value) ? value.length > 0 : Boolean(scalar);
 };
 
 /** Whether a comparison with this value is between numbers. An answer takes the other side's kind. */

@@ -74,7 +74,9 @@ export default {
   'normalize-space': ofOwnText('text', (text) => text.trim().replace(/\s+/g, ' ')),
   concat: define('text', 'texts*', (...lists) => lists.flat().join('')),
   join: define('text', 'context text texts*', join),
-  substr: define('text', 'text number number?', (text, start, end) => text.slice(start, end)),
+  substr: define('text', 'text number number?', (text, ...ends) =>
+    ends.some(Number.isNaN) ? '' : text.slice(...ends),
+  ),
   substring: define('text', 'text number number?', substring),
   'substring-before': define('text', 'text text', (text, part) =>
     text.slice(0, Math.max(0, text.indexOf(part))),
