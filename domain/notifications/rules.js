@@ -1,4 +1,4 @@
-import { ROLES } from '../roles.js';
+import { STAFF_ROLES } from '../roles.js';
 import { findTemplateProblem, PLACEHOLDERS } from './templates.js';
 
 export const TRIGGERS = Object.keys(PLACEHOLDERS);
@@ -18,7 +18,7 @@ export const ruleOf = ({ id, trigger, daysBefore, recipientRoles = [], template,
 
 /** The roles that a rule can add. An indicator concerns no field user. */
 export const rolesFor = (trigger) =>
-  ROLES.filter((role) => role !== 'field' || trigger !== 'indicator_below');
+  STAFF_ROLES.filter((role) => role !== 'field' || trigger !== 'indicator_below');
 
 const checkDays = (days) =>
   !(Number.isInteger(days) && days >= 0 && days <= MAX_DAYS_BEFORE) && {

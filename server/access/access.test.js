@@ -127,7 +127,7 @@ test('only sign-in and the description of the server are public', () => {
 });
 
 test("routes that need no role are about the caller's own things", () => {
-  const own = / \/(auth\/.*|orgs|invites\/accept|uploads.*|notifications.*|devices)$/;
+  const own = / \/(auth\/.*|orgs|invites\/accept|uploads.*|notifications.*|devices|changes|reads)$/;
   assert.deepEqual(
     routesWith('signedIn').filter((route) => !own.test(route)),
     [],

@@ -1,22 +1,18 @@
-import { inChunks, now } from '../db/rows.js';
+import { findRows, now } from '../db/rows.js';
 import { describeItem } from '../notifications/items.js';
 
-const findLiveTokens = async (db, tokenIds) => {
-  const live = new Set();
-  for (const chunk of inChunks(tokenIds)) {
-    const rows = await db
-      .selectFrom('accessTokens')
-      .select('id')
-      .where('id', 'in', chunk)
-      .where('expiresAt', '>', now())
-      .execute();
-    for (const { id } of rows) live.add(id);
+/** Closes those of the sockets whose token has expired, or whose session has ended. */
+export const disconnectSignedOut = async (db, sockets) => {
+  const sessionIds = sockets.map(({ data }) => data.sessionId);
+  const sessions = await findRows(db, 'sessions', sessionIds, []);
+  for (const socket of sockets) {
+    const { sessionId, expiresAt } = socket.data;
+    if (!sessions.has(sessionId) || expiresAt <= now()) socket.disconnect(true);
   }
-  return live;
 };
 
 /**
- * Hands news to the sockets of this process, where each user has a room. Tokens are checked first,
+ * Hands events to the sockets of this process, where each user has a room. Tokens are checked first,
  * so one that has expired, or whose session has ended by any means, hears nothing.
  */
 export const deliver = async (io, db, { items, changes }) => {
@@ -26,12 +22,7 @@ export const deliver = async (io, db, { items, changes }) => {
     ...items.map(({ userId }) => userId),
     ...changes.flatMap(({ userIds }) => userIds),
   ]);
-  const listening = [...addressed].flatMap(socketsOf);
-  const live = await findLiveTokens(
-    db,
-    listening.map(({ data }) => data.tokenId),
-  );
-  for (const socket of listening) if (!live.has(socket.data.tokenId)) socket.disconnect(true);
+  await disconnectSignedOut(db, [...addressed].flatMap(socketsOf));
 
   const isHere = (userId) => adapter.rooms.has(userId);
   for (const item of items.filter(({ userId }) => isHere(userId))) {

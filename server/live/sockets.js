@@ -1,5 +1,6 @@
 import { Server } from 'socket.io';
 import { deliver } from './delivery.js';
+import { watchChanges } from './watchChanges.js';
 
 const GATHER_MS = 50;
 // A client sends nothing but its token.
@@ -18,12 +19,12 @@ const adapterFor = async ({ store, log }) => {
 const inBatches = (send) => {
   let waiting = [];
   const flush = () => {
-    const all = (kind) => waiting.flatMap((news) => news[kind]);
+    const all = (kind) => waiting.flatMap((batch) => batch[kind]);
     send({ items: all('items'), changes: all('changes') });
     waiting = [];
   };
-  return (news) => {
-    if (waiting.push(news) === 1) setTimeout(flush, GATHER_MS).unref();
+  return (batch) => {
+    if (waiting.push(batch) === 1) setTimeout(flush, GATHER_MS).unref();
   };
 };
 
@@ -31,14 +32,15 @@ const admit = (findTokenHolder) => async (socket, next) => {
   try {
     const holder = await findTokenHolder(socket.handshake.auth.token);
     if (!holder) return next(new Error('not_signed_in'));
-    socket.data = { tokenId: holder.id, rooms: [holder.userId, holder.sessionId] };
+    const { userId, sessionId, expiresAt } = holder;
+    socket.data = { userId, sessionId, expiresAt };
     return next();
   } catch {
     return next(new Error('unavailable'));
   }
 };
 
-/** Serves socket.io. On PostgreSQL, news reaches the sockets of every server process. */
+/** Serves socket.io. On PostgreSQL, events reach the sockets of every server process. */
 export const serveLiveUpdates = async (app) => {
   const io = new Server(app.server, {
     serveClient: false,
@@ -46,30 +48,32 @@ export const serveLiveUpdates = async (app) => {
     adapter: await adapterFor(app),
   });
   io.use(admit(app.findTokenHolder));
-  io.on('connection', (socket) => socket.join(socket.data.rooms));
+  io.on('connection', (socket) => socket.join([socket.data.userId, socket.data.sessionId]));
 
   let delivering = Promise.resolve();
-  const deliverInOrder = (news) => {
+  const deliverInOrder = (batch) => {
     delivering = delivering
-      .then(() => deliver(io, app.db, news))
+      .then(() => deliver(io, app.db, batch))
       .catch(({ code }) => {
         app.log.warn({ code }, 'live updates were lost');
         // Clients reload when they reconnect, which makes up for what they missed.
         for (const socket of io.sockets.sockets.values()) socket.conn.close();
       });
   };
-  io.on('news', deliverInOrder);
+  io.on('events', deliverInOrder);
 
-  const tellPeers = app.store.pool && inBatches((news) => io.serverSideEmit('news', news));
-  const spread = (news) => {
-    deliverInOrder(news);
-    tellPeers?.(news);
+  const tellPeers = app.store.pool && inBatches((batch) => io.serverSideEmit('events', batch));
+  const broadcast = (batch) => {
+    deliverInOrder(batch);
+    tellPeers?.(batch);
   };
 
   const { events } = app.store;
-  events.on('notifications:stored', (items) => spread({ items, changes: [] }));
-  events.on('submissions:changed', (changes) => spread({ items: [], changes }));
+  events.on('notifications:stored', (items) => broadcast({ items, changes: [] }));
+  events.on('submissions:changed', (changes) => broadcast({ items: [], changes }));
   events.on('session:ended', ({ sessionId }) => io.in(sessionId).disconnectSockets(true));
+
+  await watchChanges(app, io);
 
   // `io.close()` would close the HTTP server too, which is Fastify's to do.
   app.addHook('preClose', async () => {

@@ -13,7 +13,7 @@ const confirmed = is.object({ nodeIds: is.listOf(is.id), indicatorIds: is.listOf
 
 export default async (app) => {
   app.get('/projects/:id/logframe', {
-    config: needs('viewProject', inProject()),
+    config: needs('viewPlan', inProject()),
     schema: { summary: "Read a project's log frame", params: is.byId, response: { 200: logframe } },
     handler: ({ params }) => readLogframe(app.db, params.id),
   });

@@ -1,3 +1,4 @@
+import { can } from '../../domain/roles.js';
 import { projectsWithMembers } from '../access/roles.js';
 
 const findPeople = (db, projectIds, concernedIds) =>
@@ -26,7 +27,7 @@ export const readAudiences = async (db, projectIds, concernedIds) => {
       const project = { id, name, startDate, timeZone, rules: JSON.parse(rules ?? '[]') };
       audiences.set(id, { ...project, people: [] });
     }
-    if (userId) audiences.get(id).people.push({ userId, role, name: userName });
+    if (can(role, 'viewProject')) audiences.get(id).people.push({ userId, role, name: userName });
   }
   return audiences;
 };

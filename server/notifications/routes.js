@@ -1,4 +1,5 @@
 import { TRIGGERS } from '../../domain/notifications/rules.js';
+import { STAFF_ROLES } from '../../domain/roles.js';
 import { needs, signedIn } from '../access/permissions.js';
 import { inProject } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
@@ -31,7 +32,7 @@ const rule = is.object(
   {
     id: is.id,
     daysBefore: is.orNull(is.number),
-    recipientRoles: is.listOf(is.role),
+    recipientRoles: is.listOf(is.oneOf(STAFF_ROLES)),
     template: is.orNull(is.text),
     enabled: is.flag,
   },

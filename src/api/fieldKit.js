@@ -1,18 +1,24 @@
-import { projectIndicators } from './indicators';
-import { projectLogframe } from './logframe';
-import { inbox } from './notifications';
-import { myOrgs } from './orgs';
-import { myPortfolios } from './portfolios';
-import { myProjects } from './projects';
-import { mySubmissions } from './submissions';
-import { projectTasks } from './tasks';
+import { projectIndicators } from './indicators.js';
+import { projectLogframe } from './logframe.js';
+import { inbox, unreadItems } from './notifications.js';
+import { myOrgs } from './orgs.js';
+import { myPortfolios } from './portfolios.js';
+import { myProjects } from './projects.js';
+import { projectForms } from './publishedForms.js';
+import { mySubmissions } from './submissions.js';
+import { projectTasks } from './tasks.js';
 
 /**
- * The reads that are downloaded at sign-in, so that they open offline unvisited. `perProject` ones
- * take `{ projectId }`. Each project's forms and their published versions always come too.
+ * The reads that every sync keeps on the device, so that they open offline unvisited. What
+ * collecting needs comes first, in case the link does not last. `perProject` reads take
+ * `{ projectId }`, and `ledTo` names the reads that others reach through `leadsTo`.
  */
 export const fieldKit = {
-  lists: [myOrgs, myPortfolios, inbox],
-  projects: myProjects,
-  perProject: [projectTasks, mySubmissions, projectLogframe, projectIndicators],
+  toCollect: { once: [myOrgs, myPortfolios, myProjects], perProject: [projectForms] },
+  toConsult: {
+    once: [inbox, unreadItems],
+    perProject: [projectTasks, projectLogframe, projectIndicators, mySubmissions],
+  },
 };
+
+export const readsIn = ({ once, perProject, ledTo = [] }) => [...once, ...perProject, ...ledTo];

@@ -1,4 +1,4 @@
-import { eachChange } from './previews';
+import { eachChange } from './previews.js';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/logframe`;
 
@@ -11,6 +11,8 @@ export const startingAs =
 /** `{ revision, nodes }`. Under an unsent save, `onServer` keeps the nodes that it would replace. */
 export const projectLogframe = {
   name: 'logframe.get',
+  follows: ['logframe'],
+  permission: 'viewPlan',
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'projects.create': startingAs({ revision: 0, nodes: [] }),
@@ -33,13 +35,5 @@ export const saveLogframe = {
   dependsOn: ({ projectId }) => [`project:${projectId}`],
   document: urlOf,
   merge: true,
-  refreshes: [
-    'logframe.get',
-    'indicators.list',
-    'indicators.report',
-    'tasks.list',
-    'projects.list',
-    'portfolios.list',
-  ],
   title: () => ['logframe.sync.tree'],
 };

@@ -3,6 +3,7 @@ import { eachChange, withChange } from './previews.js';
 /** The user's notifications, newest first. */
 export const inbox = {
   name: 'notifications.list',
+  follows: ['notifications'],
   kind: 'pages',
   request: () => ({ url: '/notifications' }),
   preview: eachChange({
@@ -17,6 +18,9 @@ export const inbox = {
 /** `{ count, newestIds }` of the unread ones. */
 export const unreadItems = {
   name: 'notifications.unread',
+  follows: ['notifications'],
+  // The bell rings only once what it announces can be read offline.
+  waitsForSync: true,
   request: () => ({ url: '/notifications/unread' }),
   preview: eachChange({
     'notifications.mark': (unread, { id, read }) => {
@@ -33,10 +37,8 @@ export const unreadItems = {
   }),
 };
 
-export const INBOX_READS = [inbox.name, unreadItems.name];
-
 // One record, so that "mark all" and the marking of single items keep their order.
-const marking = { record: () => 'inbox', refreshes: INBOX_READS };
+const marking = { record: () => 'inbox' };
 
 export const markItem = {
   ...marking,

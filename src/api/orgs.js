@@ -1,7 +1,8 @@
-import { eachChange, withChange, withRow } from './previews';
+import { eachChange, withChange, withRow } from './previews.js';
 
 export const myOrgs = {
   name: 'orgs.list',
+  follows: ['orgs'],
   kind: 'list',
   request: () => ({ url: '/orgs' }),
   preview: eachChange({
@@ -13,12 +14,12 @@ export const createOrg = {
   name: 'orgs.create',
   request: (org) => ({ method: 'POST', url: '/orgs', data: org }),
   record: ({ id }) => `org:${id}`,
-  refreshes: ['orgs.list'],
   title: ({ name }) => ['portfolios.sync.org', { name }],
 };
 
 export const orgMembers = {
   name: 'orgs.members',
+  follows: ['members'],
   kind: 'list',
   request: ({ orgId }) => ({ url: `/orgs/${orgId}/members` }),
   preview: eachChange({ 'memberships.change': withChange }),
@@ -32,7 +33,6 @@ export const changeMembership = {
     data: { role, status },
   }),
   record: ({ id }) => `membership:${id}`,
-  refreshes: ['orgs.members', 'orgs.list', 'projects.list'],
   title: ({ email }) => ['team.sync.membership', { email }],
 };
 
@@ -44,12 +44,10 @@ export const invitePeople = {
     url: `/orgs/${orgId}/invites`,
     data: { invites, language },
   }),
-  refreshes: ['orgs.members'],
 };
 
 export const acceptInvitation = {
   name: 'invites.accept',
   needsConnection: true,
   request: ({ code }) => ({ method: 'POST', url: '/invites/accept', data: { code } }),
-  refreshes: ['orgs.list', 'portfolios.list', 'projects.list'],
 };

@@ -1,10 +1,11 @@
-import { eachChange, withChange, withRow } from './previews';
+import { eachChange, withChange, withRow } from './previews.js';
 
 const EMPTY = { archived: false, projectCount: 0, shareOnTrack: null };
 
 /** Every portfolio that the user may see, in all their organisations. */
 export const myPortfolios = {
   name: 'portfolios.list',
+  follows: ['portfolios', 'projects', 'indicators'],
   kind: 'list',
   request: () => ({ url: '/portfolios' }),
   preview: eachChange({
@@ -19,7 +20,6 @@ export const createPortfolio = {
   request: (portfolio) => ({ method: 'POST', url: '/portfolios', data: portfolio }),
   record: ({ id }) => `portfolio:${id}`,
   dependsOn: ({ orgId }) => [`org:${orgId}`],
-  refreshes: ['portfolios.list'],
   title: ({ name }) => ['portfolios.sync.portfolio', { name }],
 };
 
@@ -28,6 +28,5 @@ export const changePortfolio = {
   name: 'portfolios.change',
   request: ({ id, change }) => ({ method: 'PATCH', url: `/portfolios/${id}`, data: change }),
   record: ({ id }) => `portfolio:${id}`,
-  refreshes: ['portfolios.list'],
   title: ({ name }) => ['portfolios.sync.portfolio', { name }],
 };

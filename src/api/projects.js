@@ -1,10 +1,11 @@
-import { eachChange, withChange, withRow } from './previews';
+import { eachChange, withChange, withRow } from './previews.js';
 
 const EMPTY = { status: 'planned', progress: 0, sites: [], members: [], memberIds: [] };
 
 /** Every project that the user may see, each with the user's role in it. */
 export const myProjects = {
   name: 'projects.list',
+  follows: ['projects', 'members', 'indicators'],
   kind: 'list',
   request: () => ({ url: '/projects' }),
   preview: eachChange({
@@ -21,7 +22,6 @@ export const createProject = {
   request: ({ project }) => ({ method: 'POST', url: '/projects', data: project }),
   record: ({ project }) => `project:${project.id}`,
   dependsOn: ({ project }) => [`portfolio:${project.portfolioId}`],
-  refreshes: ['projects.list', 'portfolios.list', 'logframe.get', 'indicators.list'],
   title: ({ project }) => ['projects.sync', { name: project.name }],
 };
 
@@ -30,6 +30,5 @@ export const changeProject = {
   name: 'projects.change',
   request: ({ id, change }) => ({ method: 'PATCH', url: `/projects/${id}`, data: change }),
   record: ({ id }) => `project:${id}`,
-  refreshes: ['projects.list', 'portfolios.list', 'indicators.list', 'indicators.report'],
   title: ({ name }) => ['projects.sync', { name }],
 };

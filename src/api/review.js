@@ -9,9 +9,14 @@ export const afterReview = (record, { seen, decision, reason = null, unsent }) =
     : record;
 };
 
+const latestCapturedFirst = (one, other) =>
+  Date.parse(other.capturedAt) - Date.parse(one.capturedAt);
+
 /** Submissions, newest first, by `projectId`, `formId`, `status`, `from`, `to` and `onMap`. */
 export const submissionPages = {
   name: 'submissions.list',
+  follows: ['submissions'],
+  byRow: { order: () => latestCapturedFirst },
   kind: 'pages',
   request: (params) => ({ url: '/submissions', params }),
   preview: eachChange({
@@ -37,15 +42,5 @@ export const reviewSubmissions = {
   // A refused decision must not hold up those on other answers. `seen` guards any that overlap.
   record: ({ seen: [{ id, revision }] }) => `review:${id}:${revision}`,
   splitsBy: 'seen',
-  refreshes: [
-    'submissions.list',
-    'submissions.one',
-    'submissions.mine',
-    'map.points',
-    'indicators.list',
-    'indicators.report',
-    'projects.list',
-    'portfolios.list',
-  ],
   title: ({ seen, decision }) => [`review.sync.${decision}`, { count: seen.length }],
 };

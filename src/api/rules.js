@@ -1,10 +1,11 @@
-import { eachChange } from './previews';
+import { eachChange } from './previews.js';
 
 const urlOf = ({ projectId }) => `/rules?projectId=${projectId}`;
 
 /** A project's `{ revision, rules }`. */
 export const projectRules = {
   name: 'rules.list',
+  follows: ['rules'],
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'rules.save': (list, { projectId, revision, rules, unsent }, arg) =>
@@ -23,6 +24,5 @@ export const saveRules = {
   dependsOn: ({ projectId }) => [`project:${projectId}`],
   document: urlOf,
   merge: true,
-  refreshes: [projectRules.name],
   title: () => ['common.tabs.Rules'],
 };

@@ -1,8 +1,9 @@
-import { eachChange, withChange, withoutRow, withRow } from './previews';
+import { eachChange, withChange, withoutRow, withRow } from './previews.js';
 
 /** Every task of a project that the user may see. */
 export const projectTasks = {
   name: 'tasks.list',
+  follows: ['tasks', 'members'],
   kind: 'list',
   request: ({ projectId }) => ({ url: `/projects/${projectId}/tasks` }),
   preview: eachChange({
@@ -13,8 +14,6 @@ export const projectTasks = {
     'tasks.delete': (tasks, { id }) => withoutRow(tasks, id),
   }),
 };
-
-const refreshes = ['tasks.list'];
 
 const linksOf = (projectId, { nodeId, formId }) =>
   [nodeId && `logframe:${projectId}`, formId && `form:${formId}`].filter(Boolean);
@@ -28,7 +27,6 @@ export const createTask = {
   }),
   record: ({ task }) => `task:${task.id}`,
   dependsOn: ({ projectId, task }) => [`project:${projectId}`, ...linksOf(projectId, task)],
-  refreshes,
   title: ({ task }) => ['tasks.sync.create', { title: task.title }],
 };
 
@@ -38,7 +36,6 @@ export const changeTask = {
   request: ({ id, changes }) => ({ method: 'PATCH', url: `/tasks/${id}`, data: changes }),
   record: ({ id }) => `task:${id}`,
   dependsOn: ({ projectId, changes }) => linksOf(projectId, changes),
-  refreshes,
   title: ({ title }) => ['tasks.sync.change', { title }],
 };
 
@@ -46,6 +43,5 @@ export const deleteTask = {
   name: 'tasks.delete',
   request: ({ id }) => ({ method: 'DELETE', url: `/tasks/${id}` }),
   record: ({ id }) => `task:${id}`,
-  refreshes,
   title: ({ title }) => ['tasks.sync.delete', { title }],
 };

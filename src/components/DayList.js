@@ -1,7 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
+import { space } from '../themes';
 import Button from './Button';
+import ErrorNotice from './ErrorNotice';
 import ListDivider from './ListDivider';
 import RowList from './RowList';
+import Stack from './Stack';
 
 /** A RowList of a read that comes in `pages`, with a divider wherever `dayOf` a row changes. */
 const DayList = ({ pages, dayOf, renderRow, ...list }) => {
@@ -10,7 +14,7 @@ const DayList = ({ pages, dayOf, renderRow, ...list }) => {
     <RowList
       read={pages}
       items={pages.data}
-      onEndReached={pages.loadMore}
+      onEndReached={pages.moreError ? undefined : pages.loadMore}
       renderRow={(item, index) => (
         <>
           {dayAt(index) !== dayAt(index - 1) && <ListDivider title={dayAt(index)} />}
@@ -19,17 +23,22 @@ const DayList = ({ pages, dayOf, renderRow, ...list }) => {
       )}
       footer={
         pages.hasMore && (
-          <Button
-            kind='plain'
-            title={t('common.loadMore')}
-            busy={pages.isLoadingMore}
-            onPress={pages.loadMore}
-          />
+          <Stack gap='sm' style={styles.more}>
+            <ErrorNotice error={!pages.isLoadingMore && pages.moreError} />
+            <Button
+              kind='plain'
+              title={t('common.loadMore')}
+              busy={pages.isLoadingMore}
+              onPress={pages.loadMore}
+            />
+          </Stack>
         )
       }
       {...list}
     />
   );
 };
+
+const styles = StyleSheet.create({ more: { padding: space.lg } });
 
 export default DayList;

@@ -26,7 +26,10 @@ const ProjectScope = ({ projectId, needs = 'viewProject', children }) => {
           projects.isFetching && !project ? (
             <Loading />
           ) : (
-            <EmptyState icon='lock' text={t('errors.forbidden')} />
+            <EmptyState
+              icon='lock'
+              text={t(project ? 'errors.role_too_low' : 'errors.forbidden')}
+            />
           )
         }
       </ReadState>

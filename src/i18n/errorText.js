@@ -1,10 +1,10 @@
 import { hasText, t } from '.';
 
-/** What to tell the user about a failed request: our wording for its code, else the server's. */
+/** What to tell the user about a failed request: our wording for its cause, else the server's. */
 export const errorText = (error) => {
-  const key = `errors.${error.code}`;
+  const key = `errors.${error.reason ?? error.code}`;
   if (hasText(key)) return t(key);
-  if (error.status === 403) return t('errors.forbidden');
+  if (error.status === 403 && !error.reason) return t('errors.forbidden');
   if (error.status >= 500) return t('errors.serverDown');
   return error.message || t('errors.unexpected');
 };

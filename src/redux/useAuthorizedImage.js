@@ -16,10 +16,10 @@ const useAuthorizedImage = (url) => {
       const { data, headers } = await account.client.request({ url, responseType: 'arraybuffer' });
       return { uri: `data:${headers['content-type']};base64,${toBase64(data)}` };
     };
-    return { key: `${account.owner} ${url}`, name: 'image', permanent: true, fetch };
+    return { key: `${account.owner} ${url}`, fetch };
   }, [account, url]);
-  const { currentData, isError } = reads.useFreshInfiniteQuery(query);
-  return isError ? null : currentData?.pages[0];
+  const { currentData, isError } = reads.useImageQuery(query);
+  return isError ? null : currentData;
 };
 
 export default useAuthorizedImage;

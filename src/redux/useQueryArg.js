@@ -1,24 +1,54 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
-import { keyOf } from '../services/reader';
+import { isRefusal } from '../api/ApiError';
+import { changesSince, interestOf, markOf } from '../services/sync/changeLog';
+import { keyOf } from '../services/sync/copies';
 import useAccount from './useAccount';
+
+const queryFor = ({ owner, reader, feed, download }, read, arg) => {
+  const changesTo = (copy) => changesSince(feed.log(), copy.mark, interestOf(read, arg));
+
+  const fetch = async ({ copy: shown }) => {
+    if (shown && read.permanent) return { copy: shown };
+    await feed.load();
+    const mark = markOf(feed.log());
+    try {
+      return { copy: await reader.fetch(read, arg, shown) };
+    } catch (error) {
+      // With no socket, this may be the first sign that access has ended.
+      if (error.status === 403) download.check();
+      if (isRefusal(error)) return { error, mark };
+      const mayStay = shown && !changesTo(shown)?.erased;
+      return { copy: mayStay ? shown : undefined, error, mark, mayRetry: true };
+    }
+  };
+
+  const isStale = ({ copy, error, mark }) => {
+    if (error) return Boolean(changesSince(feed.log(), mark, { projectId: arg.projectId }));
+    const sync = download.status();
+    const mustWait = read.waitsForSync && !sync.isCurrent && !sync.error;
+    return !read.permanent && !mustWait && Boolean(changesTo(copy));
+  };
+
+  return {
+    ...{ key: `${owner} ${keyOf(read, arg)}`, arg, fetch, isStale },
+    stored: () => reader.stored(read, arg),
+    fetchMore: (before) =>
+      reader.fetchMore(read, arg, before.copy).then(
+        (copy) => ({ copy }),
+        (moreError) => ({ ...before, moreError }),
+      ),
+  };
+};
 
 /** The argument that the endpoints in reads.js take for a declared read. */
 const useQueryArg = (read, arg, skip) => {
   const account = useAccount();
   const argText = JSON.stringify(arg);
-  return useMemo(() => {
-    if (skip || !account) return skipToken;
-    const given = JSON.parse(argText);
-    return {
-      key: `${account.owner} ${keyOf(read, given)}`,
-      name: read.name,
-      permanent: read.permanent,
-      arg: given,
-      stored: () => account.reader.stored(read, given),
-      fetch: (cursor) => account.reader.fetch(read, given, { cursor }),
-    };
-  }, [account, read, argText, skip]);
+  return useMemo(
+    () => (skip || !account ? skipToken : queryFor(account, read, JSON.parse(argText))),
+    [account, read, argText, skip],
+  );
 };
 
 export default useQueryArg;

@@ -1,13 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { isRefusal } from '../api/ApiError';
 import { changeOf } from '../services/queue/items';
 import { reads } from './reads';
 import useQueryArg from './useQueryArg';
 import useQueueItems from './useQueueItems';
-
-const joinPages = (pages) =>
-  pages.length === 1 ? pages[0] : { ...pages[0], data: pages.flatMap(({ data }) => data) };
 
 /** The copy's data with the user's own later writes over it. */
 const withChanges = ({ read, arg, copy, items, error }) => {
@@ -20,6 +18,27 @@ const withChanges = ({ read, arg, copy, items, error }) => {
   return rows.length > 0 ? rows : undefined;
 };
 
+/** Load more, for a read of the kind `pages`. */
+const usePaging = (query, { currentData }) => {
+  const dispatch = useDispatch();
+  const [isLoadingMore, setLoadingMore] = useState(false);
+  const hasMore = Boolean(currentData?.copy?.next);
+
+  const loadMore = async () => {
+    if (!hasMore || isLoadingMore) return;
+    setLoadingMore(true);
+    const running = () => dispatch(reads.util.getRunningQueryThunk('fresh', query));
+    while (running()) await running();
+    // RTK Query refreshes a read with the last argument that it was given.
+    const steps = [query.fetchMore];
+    const fetch = (before) => ((before.copy?.next && steps.pop()) || query.fetch)(before);
+    const options = { forceRefetch: true, subscribe: false };
+    await dispatch(reads.endpoints.fresh.initiate({ ...query, fetch }, options));
+    setLoadingMore(false);
+  };
+  return { hasMore, isLoadingMore, loadMore, moreError: currentData?.moreError };
+};
+
 /**
  * Gives a declared read's `data`: at once from the stored copy, then from the server, and always
  * with unsent writes over it. `error` is set only when there is nothing to show, and `cachedAt`
@@ -27,18 +46,17 @@ const withChanges = ({ read, arg, copy, items, error }) => {
  */
 const useRead = (read, arg = {}, { skip = false } = {}) => {
   const query = useQueryArg(read, arg, skip);
-  const fresh = reads.useFreshInfiniteQuery(query, { refetchOnMountOrArgChange: !read.permanent });
-  const pages = fresh.currentData?.pages;
-  const stored = reads.useStoredQuery(pages || read.permanent ? skipToken : query);
+  const fresh = reads.useFreshQuery(query, { refetchOnMountOrArgChange: true });
+  const result = fresh.currentData;
+  const stored = reads.useStoredQuery(result?.copy || read.permanent ? skipToken : query);
   const items = useQueueItems(
-    useCallback((item) => Boolean(read.preview) && item.refreshes.includes(read.name), [read]),
+    useCallback((item) => Boolean(read.preview?.writes.includes(item.write)), [read]),
   );
 
   const isSkipped = query === skipToken;
-  const isLookingUp = stored.isFetching && !pages;
-  const error = isSkipped || isLookingUp ? undefined : fresh.error;
-  const newest = useMemo(() => pages && joinPages(pages), [pages]);
-  const copy = error && isRefusal(error) ? undefined : (newest ?? stored.currentData);
+  const isLookingUp = stored.isFetching && stored.currentData === undefined && !result?.copy;
+  const error = isSkipped || isLookingUp ? undefined : result?.error;
+  const copy = error && isRefusal(error) ? undefined : (result?.copy ?? stored.currentData);
   const data = useMemo(
     () =>
       isSkipped || isLookingUp
@@ -46,6 +64,7 @@ const useRead = (read, arg = {}, { skip = false } = {}) => {
         : withChanges({ read, arg: query.arg, copy, items, error }),
     [isSkipped, isLookingUp, read, query, copy, items, error],
   );
+  const paging = usePaging(query, fresh);
   const { refetch: fetchAgain } = fresh;
   const refetch = useCallback(
     () => (isSkipped ? undefined : fetchAgain()),
@@ -59,9 +78,7 @@ const useRead = (read, arg = {}, { skip = false } = {}) => {
     isFetching: fresh.isFetching,
     cachedAt: error && copy?.savedAt,
     refetch,
-    hasMore: fresh.hasNextPage,
-    isLoadingMore: fresh.isFetchingNextPage,
-    loadMore: () => fresh.hasNextPage && fresh.fetchNextPage(),
+    ...paging,
   };
 };
 

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { reads } from './reads';
+import { syncSheetOpened } from './syncSheet';
 import useAccount from './useAccount';
 
 /**
@@ -15,23 +16,22 @@ const useWrite = (write) => {
   return useCallback(
     async (arg, options) => {
       if (!write.needsConnection) {
-        return account.queue.send(write, arg, options).catch((error) => {
-          // A conflict means that what the screen shows is out of date.
-          if (error.status === 409) account.refreshReads(write.refreshes ?? []);
+        const outcome = await account.queue.send(write, arg, options).catch((error) => {
+          // What the screen shows may be out of date.
+          account.checkForChanges();
           throw error;
         });
+        // The editor of a whole document asks by itself.
+        if (outcome.conflict && !write.document) dispatch(syncSheetOpened());
+        return outcome;
       }
       const { data } = await account.client.request(write.request(arg)).catch((error) => {
         const isCutOff = ['unreachable', 'notOurServer'].includes(error.code);
         throw isCutOff ? Object.assign(error, { code: 'needsConnection' }) : error;
       });
       // There is no preview of such a write, so screens must have the new lists before going on.
-      if (write.refreshes?.length) {
-        account.refreshReads(write.refreshes);
-        // RTK Query holds a refresh back until no read at all is under way.
-        const running = () => dispatch(reads.util.getRunningQueriesThunk());
-        while (running().length > 0) await Promise.all(running());
-      }
+      await account.feed.ask().catch(() => {});
+      await Promise.all(dispatch(reads.util.getRunningQueriesThunk()));
       return { data };
     },
     [account, dispatch, write],

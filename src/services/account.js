@@ -1,65 +1,57 @@
-import { createClient } from '../api/client.js';
 import { createDownload } from './download.js';
-import { createDrafts } from './drafts.js';
-import { createQueue } from './queue/queue.js';
+import { openOutbox } from './outbox.js';
 import { createReader } from './reader.js';
-import { createRecordStore } from './recordStore.js';
-
-/** Refreshes the reads that sent or refused writes touch, once for each spell of sending. */
-const refreshAfterSending = (queue, refreshReads) => {
-  const names = new Set();
-  const flush = () => {
-    if (names.size > 0) refreshReads([...names]);
-    names.clear();
-  };
-  queue.onRest(flush);
-  queue.ledger.subscribe((items) => {
-    items
-      .filter(({ sent, refusal }) => sent || refusal)
-      .forEach(({ refreshes }) => refreshes.forEach((name) => names.add(name)));
-    if (!queue.isSending()) flush();
-  });
-};
+import { createChangeFeed } from './sync/changeFeed.js';
 
 /**
- * Everything that belongs to one user on one server. Nothing in it is shared with the next person
- * to sign in, so a request still under way can never go out in their name.
+ * Makes the function to call when the server may have changes. Sending comes first: on a bad link,
+ * unsent records matter more than fresh lists. So during sending it waits for the queue to stop.
  */
-export const openAccount = ({ serverUrl, userId, credentials, device, fieldKit, refreshReads }) => {
-  const { storage, photoFiles, clock, transport, isOffline } = device;
-  const owner = `${userId}@${serverUrl}`;
-  const store = createRecordStore(storage, owner);
-  const tabs = device.joinTabs(owner);
-  let isClosed = false;
+const checkAfterSending = (queue, download) => {
+  let isWanted = false;
+  const checkIfWanted = () => {
+    if (isWanted) download.check();
+    isWanted = false;
+  };
+  queue.onIdle(checkIfWanted);
+  return () => {
+    isWanted = true;
+    if (!queue.isSending()) checkIfWanted();
+  };
+};
 
-  const client = createClient({
-    ...{ serverUrl, clock, transport, onAnswer: () => queue.noteAnswer() },
-    credentials: { ...credentials, get: () => (isClosed ? null : credentials.get()) },
-  });
-  const queue = createQueue({ client, store, tabs, photoFiles, clock, isOffline });
-  const drafts = createDrafts({ store, queue, tabs, photoFiles, clock });
-  const reader = createReader({ client, store, clock, fieldKit });
-  const download = createDownload({ reader, store, queue, clock, fieldKit });
+/** The outbox of the person who is using the device, and all that they read from their server. */
+export const openAccount = ({ refreshReads, ...signIn }) => {
+  const outbox = openOutbox(signIn);
+  const { queue } = outbox;
+  const parts = { ...outbox, clock: signIn.device.clock };
+  const feed = createChangeFeed(parts);
+  const reader = createReader({ ...parts, feed });
+  const download = createDownload({ ...parts, feed, reader, refreshReads });
+  const checkForChanges = checkAfterSending(queue, download);
 
-  tabs.listen((news) => {
-    if (news.drafts) drafts.noteChange();
-    if (news.queueItems) queue.ledger.reread(news.queueItems);
-  });
+  /** Deletes all copies but the forms. If that fails, the next start tries again. */
+  const forgetIfSessionEnded = () => signIn.credentials.get() || feed.reset().catch(() => {});
+  outbox.onSessionEnd(forgetIfSessionEnded);
+  feed.subscribe(({ hasNewRoles }) => hasNewRoles && queue.checkAccess());
 
   return {
-    ...{ owner, serverUrl, client, store, queue, drafts, reader, download, refreshReads },
-    // Sending comes first: on a bad link, unsent records matter more than fresh lists.
-    start: async ({ isSignIn }) => {
+    ...outbox,
+    ...{ feed, reader, download, refreshReads, checkForChanges, forgetIfSessionEnded },
+    start: async () => {
       await Promise.all([queue.load(), download.load()]);
-      refreshAfterSending(queue, refreshReads);
+      await forgetIfSessionEnded();
+      queue.items.subscribe((items) => {
+        if (items.some(({ sent, refusal }) => sent || refusal)) checkForChanges();
+      });
       await queue.wake();
-      await (isSignIn ? download.run() : download.runIfDue());
+      await download.run();
     },
     /** For when the network or the user is back. */
     resume: async () => {
       refreshReads();
       await queue.restart();
-      await download.runIfDue();
+      await download.check();
     },
     /** For when the user asks: refused items get another try too. */
     syncNow: async () => {
@@ -68,9 +60,8 @@ export const openAccount = ({ serverUrl, userId, credentials, device, fieldKit, 
       await download.run();
     },
     close: () => {
-      isClosed = true;
-      queue.stop();
-      tabs.leave();
+      download.stop();
+      outbox.close();
     },
   };
 };

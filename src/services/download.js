@@ -1,82 +1,141 @@
-import { isRefusal } from '../api/ApiError.js';
-import { projectForms } from '../api/publishedForms.js';
-import { readCounter } from './queue/ledger.js';
+import { fieldKit } from '../api/fieldKit.js';
+import { sharedRuns } from './mutex.js';
 import { createSignal } from './signal.js';
+import { changesSince, hasChangedSince, markOf } from './sync/changeLog.js';
+import { startKitPass, wantedIn } from './sync/kitPass.js';
 
 const LAST_SYNC = 'lastSync';
-const FRESH_FOR_MS = 15 * 60_000;
+const FIRST_WAIT_MS = 3000;
+const LONGEST_WAIT_MS = 60_000;
+const RECEIPT_LIFE_MS = 7 * 86_400_000;
 
-/** Puts on the device all that the user needs in the field: the reads that `fieldKit` lists. */
-export const createDownload = ({ reader, store, queue, clock, fieldKit }) => {
+/**
+ * @typedef {object} DownloadStatus
+ * @property {boolean} hasForms Every project, form and file that the server last named is stored.
+ * @property {boolean} isCurrent So is the rest of the field kit.
+ * @property {boolean} isRunning Something is being downloaded, or the user has asked for a sync.
+ * @property {number} [syncedAt] When a sync last ended well, or something was sent.
+ * @property {Error | null} error Why the last sync failed.
+ */
+
+/** Trying again cannot help these: one needs a sign-in, and the other would download in vain. */
+const needsTheUser = ({ code }) => ['signInAgain', 'storageFull'].includes(code);
+
+/**
+ * The reading half of a sync. It asks the server what has changed, refreshes the screens that show
+ * any of it, and brings the stored field kit up to date. See docs/sync.md.
+ */
+export const createDownload = (parts) => {
+  const { store, queue, feed, reader, clock, drafts, refreshReads } = parts;
   const changed = createSignal();
-  // The device is not called ready before the first download has ended, or proved needless.
-  let status = { isRunning: true, syncedAt: null, error: null };
+  // The marks at which the forms, and the whole kit, were last complete.
   let last = {};
-  let running = null;
+  let status = { isRunning: true, hasForms: false, isCurrent: false, error: null };
+  let failures = 0;
+  let isStopped = false;
+  let isAsking = false;
+  let lacksCopies = false;
+  let cancelRetry = () => {};
 
   const report = (change) => {
-    status = { ...status, ...change };
+    const holds = (mark) => Boolean(mark) && !hasChangedSince(feed.log(), mark);
+    const hasForms = holds(last.formsMark);
+    const isCurrent = holds(last.kitMark) && !lacksCopies;
+    status = { ...status, ...change, hasForms, isCurrent, syncedAt: last.syncedAt };
     changed.emit();
   };
 
   const remember = async (change) => {
     last = { ...last, ...change };
-    report({ syncedAt: last.syncedAt });
-    // Without room for this note, the next start merely downloads again.
+    report();
+    // Without room for this note, the device is only called ready a little later.
     await store.commit({ put: { [LAST_SYNC]: last } }).catch(() => {});
   };
 
-  /** Losing access to one project must not stop the download of the others. */
-  const get = (read, arg = {}) =>
-    reader
-      .fetchAndKeep(read, arg)
-      .catch((error) => (isRefusal(error) ? [] : Promise.reject(error)));
-
-  const getAll = async () => {
-    const asOf = await readCounter(store);
-    const [projects] = await Promise.all(
-      [fieldKit.projects, ...fieldKit.lists].map((read) => get(read)),
-    );
-    // Every form comes before anything else, in case the link does not last.
-    for (const { id } of projects) await get(projectForms, { projectId: id });
-    for (const { id } of projects) {
-      await Promise.all(fieldKit.perProject.map((read) => get(read, { projectId: id })));
-    }
-    // The last download's mark, not this one's: screens may still show lists read in between.
-    await queue.forgetSent(last.asOf ?? 0);
-    await remember({ asOf, downloadedAt: clock.now(), syncedAt: clock.now() });
+  /**
+   * A sent write's receipt shows it over older copies. A record's can go once the kit has held it
+   * for one sync. Others stay for the copies outside the kit, unless something has been erased.
+   */
+  const forgetReceipts = (log) => {
+    if (last.kitMark && changesSince(log, last.kitMark)?.erased) return queue.forgetSent(log.asOf);
+    const isRecent = ({ queuedAt }) => Math.abs(clock.now() - queuedAt) < RECEIPT_LIFE_MS;
+    return queue.forgetSent(last.asOf ?? 0, (item) => !item.batch && isRecent(item));
   };
 
-  const run = () => {
-    if (!running) {
+  const sync = async () => {
+    isAsking = true;
+    await feed.ask().finally(() => {
+      isAsking = false;
+    });
+    refreshReads();
+    const log = feed.log();
+    const pass = startKitPass(parts, () => {
+      lacksCopies = true;
       report({ isRunning: true });
-      running = getAll()
-        .then(
-          () => null,
-          (error) => error,
-        )
-        .then((error) => {
-          running = null;
-          report({ isRunning: false, error });
-        });
-    }
-    return running;
+    });
+    await pass.store(fieldKit.toCollect);
+    if (!status.hasForms) await remember({ formsMark: markOf(log) });
+    await pass.store(fieldKit.toConsult);
+    lacksCopies = false;
+    await pass.dropTheRest(drafts.formsInUse);
+    await forgetReceipts(log);
+    await remember({ kitMark: markOf(log), asOf: log.asOf, syncedAt: clock.now() });
   };
 
-  queue.onRest((sent) => sent > 0 && remember({ syncedAt: clock.now() }));
+  const check = sharedRuns(async () => {
+    cancelRetry();
+    if (isStopped) return;
+    const error = await sync().then(
+      () => null,
+      (cause) => cause,
+    );
+    failures = error ? failures + 1 : 0;
+    if (error && !isStopped && !needsTheUser(error)) {
+      const waitMs = Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS);
+      cancelRetry = clock.after(waitMs, check);
+    }
+    report({ isRunning: false, error });
+    if (!error || error.code === 'storageFull') refreshReads();
+  });
+
+  queue.onIdle((sent) => sent > 0 && remember({ syncedAt: clock.now() }));
 
   return {
-    run,
+    /** Syncs, and shows that only if there is something to download. It never rejects. */
+    check,
+    /** Syncs, and shows it. */
+    run: () => {
+      report({ isRunning: true });
+      return check();
+    },
     subscribe: changed.subscribe,
+    /** @returns {DownloadStatus} The same object until something changes. */
     status: () => status,
     load: async () => {
-      const stored = await store.read(LAST_SYNC);
-      if (stored && !stored.unreadable) last = stored;
-      report({ syncedAt: last.syncedAt });
+      const [stored] = await Promise.all([store.read(LAST_SYNC), feed.load()]);
+      if (stored && !stored.unreadable) last = { ...stored, ...last };
+      report();
+      // A screen may ask the server too, and so be the first to hear of a change.
+      feed.subscribe(() => {
+        report();
+        refreshReads();
+        if (!isAsking) check();
+      });
     },
-    runIfDue: () => {
-      const isFresh = !status.error && Math.abs(clock.now() - last.downloadedAt) < FRESH_FOR_MS;
-      return isFresh && !running ? report({ isRunning: false }) : run();
+    stop: () => {
+      isStopped = true;
+      cancelRetry();
     },
+    /** The stored field kit, as `{ read, arg, data }`. */
+    copies: () =>
+      Promise.all(
+        Object.values(fieldKit)
+          .flatMap((stage) => wantedIn(stage, feed.log().roles))
+          .map(async ([read, arg]) => ({
+            read,
+            arg,
+            data: (await reader.stored(read, arg))?.data,
+          })),
+      ),
   };
 };

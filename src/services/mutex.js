@@ -10,3 +10,21 @@ export const createLocks = () => {
     return result;
   };
 };
+
+/**
+ * Makes a function that runs `work` once at a time. Calls made during a run share the next one, so
+ * each caller gets a run that began after its call.
+ */
+export const sharedRuns = (work) => {
+  let last = Promise.resolve();
+  let waiting = null;
+  const start = () => {
+    waiting = null;
+    return work();
+  };
+  return () => {
+    waiting ??= last.then(start, start);
+    last = waiting;
+    return waiting;
+  };
+};

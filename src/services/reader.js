@@ -1,64 +1,34 @@
-import { MAX_PAGE_SIZE } from '../../domain/limits.js';
-import ApiError from '../api/ApiError.js';
-import { projectForms } from '../api/publishedForms.js';
-import { createLocks } from './mutex.js';
-import { readCounter } from './queue/ledger.js';
-import { SPARE_FOLDERS } from './recordStore.js';
+import { readCounter } from './queue/itemStore.js';
+import { changesSince, interestOf, markOf } from './sync/changeLog.js';
+import {
+  KEPT_FOLDER,
+  listCopies,
+  nameOf,
+  prefixOf,
+  readCopy,
+  removeCopies,
+  saveCopy,
+} from './sync/copies.js';
+import { fetchContent, fetchMore, PAGE_SIZE } from './sync/fetchContent.js';
+import { createPermanentCopies } from './sync/permanentCopies.js';
 
-const PAGE_SIZE = 50;
-const KEPT_FOLDER = 'kept/';
+const MAX_STORED_PAGES = 4;
 
-/** Names a read by what it asks the server, so that equal requests share one copy. */
-export const keyOf = (read, arg) => {
-  const { url, params = {} } = read.request(arg);
-  const query = Object.entries(params).filter(([, value]) => value !== undefined && value !== null);
-  return `${read.name}/${encodeURIComponent(JSON.stringify([url, ...query.sort()]))}`;
-};
+const ignore = () => {};
 
 /**
- * Runs declared reads, and keeps the last copy of each on the device. A copy is
- * `{ data, savedAt, asOf }`, where `asOf` tells which of our own writes it already holds.
+ * Runs declared reads (see docs/sync.md), and keeps the last copy of each on the device. A copy
+ * is its `data` together with its Label (see sync/copies.js).
  */
-export const createReader = ({ client, store, clock, fieldKit }) => {
-  const lock = createLocks();
-  const folderOf = (read) => {
-    const isAmong = (reads) => reads.some(({ name }) => name === read.name);
-    // These lists are small, and without them there is no way to a form.
-    const leadsToForms = isAmong([...fieldKit.lists, fieldKit.projects, projectForms]);
-    if (read.permanent || leadsToForms) return KEPT_FOLDER;
-    return isAmong(fieldKit.perProject) ? SPARE_FOLDERS.field : SPARE_FOLDERS.seen;
-  };
-  const nameOf = (read, arg) => folderOf(read) + keyOf(read, arg);
-
-  const getPage = async (request, cursor, limit) => {
-    const params = { limit, ...request.params, cursor };
-    const { items, next } = (await client.request({ ...request, params })).data;
-    if (!Array.isArray(items)) throw new ApiError({ code: 'notOurServer' });
-    return { data: items, next };
-  };
-
-  const getWholeList = async (request) => {
-    const pages = [await getPage(request, undefined, MAX_PAGE_SIZE)];
-    while (pages.at(-1).next) pages.push(await getPage(request, pages.at(-1).next, MAX_PAGE_SIZE));
-    return { data: pages.flatMap(({ data }) => data) };
-  };
-
-  const get = async (read, arg, cursor) => {
-    const request = read.request(arg);
-    if (read.kind === 'pages') return getPage(request, cursor, PAGE_SIZE);
-    if (read.kind === 'list') return getWholeList(request);
-    return { data: (await client.request(request)).data };
-  };
-
-  const readCopy = async (name) => {
-    const copy = await store.read(name);
-    return copy?.unreadable ? undefined : copy;
-  };
+export const createReader = (parts) => {
+  const { client, store, clock, feed } = parts;
+  const permanent = createPermanentCopies(parts);
+  const screenFetches = new Map();
 
   /** Finds one record in the stored copies of a list. */
   const findInLists = async (list, id) => {
-    for (const name of await store.namesIn(`${folderOf(list)}${list.name}/`)) {
-      const copy = await readCopy(name);
+    for (const name of await listCopies(store, [prefixOf(list)])) {
+      const copy = await readCopy(store, name);
       const data = copy?.data.find((row) => row.id === id);
       if (data) return { ...copy, data };
     }
@@ -68,66 +38,94 @@ export const createReader = ({ client, store, clock, fieldKit }) => {
   const stored = async (read, arg) => {
     if (read.cache === false) return undefined;
     const copies = await Promise.all([
-      readCopy(nameOf(read, arg)),
+      readCopy(store, nameOf(read, arg)),
       ...(read.foundIn ?? []).map((list) => findInLists(list, arg.id)),
     ]);
     return copies.filter(Boolean).sort((one, other) => other.savedAt - one.savedAt)[0];
   };
 
-  const save = (read, arg, copy) =>
-    store.commit({ put: { [nameOf(read, arg)]: copy }, mayDrop: [SPARE_FOLDERS.seen] });
-
-  const download = async (read, arg, cursor) => {
-    const asOf = await readCounter(store);
-    const reply = await get(read, arg, cursor).catch(async (error) => {
-      // What the user may no longer see must not live on in a copy.
-      const isGone = [403, 404].includes(error.status) && !read.permanent;
-      if (isGone) await store.commit({ remove: [nameOf(read, arg)] }).catch(() => {});
-      throw error;
-    });
-    return { ...reply, asOf, savedAt: clock.now() };
+  /** Makes a current copy, fetching only what has changed since `base` where it can. */
+  const update = async ({ get, counter, isShown }, read, arg, base) => {
+    const log = feed.log();
+    const interest = interestOf(read, arg);
+    const changes = base && changesSince(log, base.mark, interest);
+    const ids = changes ? changes.ids : [];
+    // Rows fetched by id hold only those of the user's writes that the log has heard of.
+    const isByRow = base && ids && read.byRow;
+    const asOf = isByRow ? Math.max(log.asOf, base.asOf) : counter;
+    const content = await fetchContent(get, read, arg, { base, ids, isShown }).catch(
+      async (error) => {
+        // What the user may no longer see must not live on in a copy.
+        const isGone = [403, 404, 410].includes(error.status);
+        if (isGone) await removeCopies(store, [nameOf(read, arg)]).catch(ignore);
+        throw error;
+      },
+    );
+    return { ...content, mark: markOf(log), interest, asOf, savedAt: clock.now() };
   };
-
-  /** Downloads those of the permanent reads that are not on the device yet. */
-  const bring = (wanted) =>
-    lock('bring', async () => {
-      const kept = new Set(await store.namesIn(KEPT_FOLDER));
-      for (const [read, arg] of wanted) {
-        if (!kept.has(nameOf(read, arg))) await save(read, arg, await download(read, arg));
-        kept.add(nameOf(read, arg));
-      }
-    });
 
   /**
    * A list that names a form version which is not here would stop that form from opening offline.
    * So an older copy is replaced only once all that the new one `brings` has arrived.
    */
-  const keep = async (read, arg, copy) => {
+  const keep = async ({ get, present }, read, arg, copy, base) => {
+    const name = nameOf(read, arg);
     const wanted = read.brings?.(copy.data) ?? [];
-    try {
-      if (wanted.length > 0) await bring(wanted);
-    } catch (error) {
-      if (!(await stored(read, arg))) await save(read, arg, copy);
+    const needs = await permanent.bring(get, present, wanted).catch(async (error) => {
+      if (!present.has(name)) await saveCopy(parts, name, { ...copy, isPartial: true });
       throw error;
-    }
-    await save(read, arg, copy);
+    });
+    await saveCopy(parts, name, { ...copy, needs, isPartial: false }, base);
+  };
+
+  const keepForScreen = async (read, arg, copy, base) => {
+    const isLong = read.kind === 'pages' && copy.data.length > MAX_STORED_PAGES * PAGE_SIZE;
+    if (read.cache === false || isLong) return;
+    const present = new Set(
+      read.brings ? await listCopies(store, [KEPT_FOLDER, prefixOf(read)]) : [],
+    );
+    await keep({ get: client.request, present }, read, arg, copy, base);
+  };
+
+  const fetchForScreen = async (read, arg, shown) => {
+    await feed.load();
+    const alone = {
+      get: client.request,
+      counter: await readCounter(store),
+      isShown: Boolean(shown),
+    };
+    if (!read.byRow) return { copy: await update(alone, read, arg, shown) };
+    const base = shown ? undefined : await readCopy(store, nameOf(read, arg));
+    if (!shown || !changesSince(feed.log(), shown.mark, shown.interest)) await feed.ask();
+    return { base, copy: await update(alone, read, arg, shown ?? base) };
   };
 
   return {
     stored,
-    /** Reads for a screen, which need not wait while the copy is stored, nor hear if that fails. */
-    fetch: async (read, arg, { cursor } = {}) => {
-      const kept = read.permanent && (await stored(read, arg));
-      if (kept) return kept;
-      const copy = await download(read, arg, cursor);
-      if (read.cache !== false && !cursor) keep(read, arg, copy).catch(() => {});
-      return copy;
+    /**
+     * Reads for a screen, which need not wait while the copy is stored, nor hear if that fails.
+     * `shown` is the copy that the screen has, if any.
+     */
+    fetch: async (read, arg, shown) => {
+      if (read.permanent) return permanent.fetch(read, arg);
+      const name = nameOf(read, arg);
+      const fetching = fetchForScreen(read, arg, shown);
+      const keeping = fetching
+        .then(({ copy, base }) => keepForScreen(read, arg, copy, base))
+        .catch(ignore)
+        .then(() => screenFetches.get(name) === keeping && screenFetches.delete(name));
+      screenFetches.set(name, keeping);
+      return (await fetching).copy;
     },
-    /** Resolves to a read's data once it is safe on the device. */
-    fetchAndKeep: async (read, arg) => {
-      const copy = await download(read, arg);
-      await keep(read, arg, copy);
-      return copy.data;
-    },
+    /** A paged read's copy with one more page. Its mark stays that of its oldest rows. */
+    fetchMore: async (read, arg, shown) => ({
+      ...shown,
+      ...(await fetchMore(client.request, read, arg, shown)),
+    }),
+    /** Resolves once no screen is fetching or storing any of these copies. */
+    afterScreens: (names) => Promise.all(names.map((name) => screenFetches.get(name))),
+    /** Brings a stored copy up to date, with `{ get, counter, present }` of the download that asks. */
+    refreshStored: async (download, read, arg, base) =>
+      keep(download, read, arg, await update(download, read, arg, base), base),
   };
 };

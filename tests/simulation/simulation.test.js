@@ -54,7 +54,7 @@ const PLANTED_BUGS = [
   },
   {
     bug: 'one queue for all users',
-    file: 'account.js',
+    file: 'outbox.js',
     right: 'const owner = ',
     wrong: 'const owner = serverUrl ?? ',
     symptom: /wrong author/,

@@ -12,7 +12,10 @@ export const inboxOf = async (person) => (await person.get('/notifications?limit
 
 export const bodiesOf = async (person) => (await inboxOf(person)).map(({ body }) => body);
 
-/** Opens a socket for the length of a test. `heard` collects `[event, payload]`. */
+/**
+ * Opens a socket for the length of a test. `positions` collects those of the `changes` events, and
+ * `heard` the other events, as `[event, payload]`.
+ */
 export const listenAs = async (context, server, { token }) => {
   const socket = io(server.url, {
     auth: { token },
@@ -21,7 +24,10 @@ export const listenAs = async (context, server, { token }) => {
   });
   context.after(() => socket.close());
   const heard = [];
-  socket.onAny((...event) => heard.push(event));
+  const positions = [];
+  socket.onAny((name, payload) =>
+    name === 'changes' ? positions.push(payload.position) : heard.push([name, payload]),
+  );
   await new Promise((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
   });
@@ -38,7 +44,7 @@ export const listenAs = async (context, server, { token }) => {
       socket.onAny(look);
       look();
     });
-  return { heard, hears, closed };
+  return { heard, positions, hears, closed };
 };
 
 /** A time zone where midnight is far off, so that no test sees the day change. */

@@ -64,7 +64,11 @@ const LiveUpdates = () => {
   const { expired } = useSession();
   const open = useOpenItem();
 
-  useEffect(() => (account && !expired ? goLive(account) : undefined), [account, expired]);
+  useEffect(() => {
+    // It may be another tab that learnt of the session's end.
+    if (expired) account.forgetIfSessionEnded();
+    return account && !expired ? goLive(account) : undefined;
+  }, [account, expired]);
   useEffect(() => {
     if (account) return watchPushPresses(open);
     // Phones are shared, and the next person must not read these.

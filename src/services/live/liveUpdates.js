@@ -1,12 +1,22 @@
+import { inBatches } from './inBatches.js';
 import { createLocalPushChannel } from './localPushChannel.js';
 import { createSocket } from './socket.js';
 import { createSpells } from './spells.js';
-import { refreshOnNews } from './staleReads.js';
+
+/** Syncs whenever the server says so, and after each gap in which it could not. Returns `stop`. */
+const syncOnEvents = ({ account, socket, clock }) => {
+  const positions = inBatches(clock, (heard) => {
+    if (heard.at(-1) !== account.feed.log().position) account.checkForChanges();
+  });
+  socket.on('connect', () => account.checkForChanges());
+  socket.on('changes', ({ position }) => positions.add(position));
+  return positions.stop;
+};
 
 /** Keeps an account's lists fresh, and calls `show` with each spell of notifications that grows. */
 export const startLiveUpdates = ({ account, clock, platform, lock, show }) => {
   const socket = createSocket(account, clock);
-  const stopRefreshing = refreshOnNews({ account, socket, clock });
+  const stopSyncing = syncOnEvents({ account, socket, clock });
   const channel = createLocalPushChannel({ account, socket, clock, platform, lock });
   const spellsOf = createSpells(clock);
   const stopShowing = channel.onMessage((items) => spellsOf(items).forEach(show));
@@ -21,7 +31,7 @@ export const startLiveUpdates = ({ account, clock, platform, lock, show }) => {
     wake: socket.wake,
     stop: () => {
       stopShowing();
-      stopRefreshing();
+      stopSyncing();
       channel.close();
       socket.close();
     },

@@ -2,6 +2,8 @@ import { createSignal } from '../signal.js';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
+// The server answers a poll within 25 s. Hung ones would use up a browser's six connections.
+const POLL_TIMEOUT_MS = 45_000;
 
 /**
  * The account's socket, opened by the first `wake`. socket.io reconnects with backoff when the link
@@ -40,6 +42,7 @@ export const createSocket = ({ serverUrl, client }, clock) => {
       // Polling is for networks that block WebSockets.
       transports: ['websocket', 'polling'],
       tryAllTransports: true,
+      requestTimeout: POLL_TIMEOUT_MS,
       reconnectionDelay: FIRST_WAIT_MS,
       reconnectionDelayMax: LONGEST_WAIT_MS,
       forceNew: true,

@@ -1,0 +1,98 @@
+import { MAX_PAGE_SIZE } from '../../../domain/limits.js';
+import ApiError from '../../api/ApiError.js';
+
+// These fetch a read's content: `{ data, next, lastRow, digest }`. `get(request, digest)` makes
+// one request, alone or in a batch.
+
+export const PAGE_SIZE = 50;
+// Few enough to keep the address under the 8 kB that proxies allow.
+const IDS_PER_REQUEST = 100;
+const MAX_PUSHED_ROWS = 1000;
+
+const withParams = (request, params) => ({ ...request, params: { ...params, ...request.params } });
+
+const pageIn = ({ data: { items, next }, digest }) => {
+  if (!Array.isArray(items)) throw new ApiError({ code: 'notOurServer' });
+  return { data: items, next, lastRow: next ? items.at(-1) : undefined, digest };
+};
+
+const withNextPage = async (get, request, { data, next }, limit) => {
+  const page = pageIn(await get(withParams(request, { limit, cursor: next })));
+  // A row that changed may have been fetched by its id before its page was.
+  const repeated = new Set(page.data.map(({ id }) => id));
+  const earlier = data.filter(({ id }) => !id || !repeated.has(id));
+  return { ...page, data: [...earlier, ...page.data], digest: undefined };
+};
+
+/** A paged read's content with one more page. */
+export const fetchMore = (get, read, arg, content) =>
+  withNextPage(get, read.request(arg), content, PAGE_SIZE);
+
+/** Whether new rows have pushed some of those on screen out of the pages fetched so far. */
+const fallsShortOf = (shown, { data, lastRow }, order) => {
+  const last = shown.data.at(-1);
+  if (!last || !order || data.length >= shown.data.length + MAX_PUSHED_ROWS) return false;
+  return order(lastRow, last) <= 0 && !data.some(({ id }) => id === last.id);
+};
+
+/** Fetches all of a read again. A paged one that `isShown` keeps the rows that it has loaded. */
+const fetchWhole = async (get, read, arg, { base, isShown }) => {
+  const request = read.request(arg);
+  if (!read.kind || read.kind === 'one') {
+    const reply = await get(request, base?.digest);
+    if (reply.isUnchanged) return base;
+    return { data: read.decode ? read.decode(reply) : reply.data, digest: reply.digest };
+  }
+  const wanted =
+    read.kind === 'list' ? Infinity : Math.max(PAGE_SIZE, isShown ? base.data.length : 0);
+  const limit = Math.min(wanted, MAX_PAGE_SIZE);
+  const first = await get(withParams(request, { limit }), base?.digest);
+  if (first.isUnchanged) return base;
+  let content = pageIn(first);
+  const needsMore = () =>
+    content.data.length < wanted ||
+    (isShown && fallsShortOf(base, content, read.byRow?.order(arg)));
+  while (content.next && needsMore()) {
+    content = await withNextPage(get, request, content, limit);
+  }
+  return content;
+};
+
+/**
+ * A list's rows once those with `ids` are replaced by the ones `found`. Rows that sort after the
+ * last page loaded are left for their own page.
+ */
+export const mergeRows = ({ data, lastRow }, ids, found, order) => {
+  const changed = new Set(ids);
+  const inReach = found.filter((row) => !lastRow || order(row, lastRow) <= 0);
+  const added = new Map(inReach.map((row) => [row.id, row]));
+  const kept = data.flatMap((row) => {
+    const now = changed.has(row.id) ? added.get(row.id) : row;
+    added.delete(row.id);
+    return now ? [now] : [];
+  });
+  return inReach.length === 0 && kept.length === data.length
+    ? data
+    : [...added.values(), ...kept].sort(order);
+};
+
+const fetchRows = async (get, read, arg, base, ids) => {
+  const found = [];
+  for (let at = 0; at < ids.length; at += IDS_PER_REQUEST) {
+    const withIds = ids.slice(at, at + IDS_PER_REQUEST).join();
+    const request = withParams(read.request(arg), { withIds, limit: IDS_PER_REQUEST });
+    found.push(...pageIn(await get(request)).data);
+  }
+  const data = mergeRows(base, ids, found, read.byRow.order(arg));
+  const content = data === base.data ? base : { ...base, data, digest: undefined };
+  const isThin = content.next && data.length < PAGE_SIZE / 2;
+  return isThin ? fetchMore(get, read, arg, content) : content;
+};
+
+/** A read's present content, by the cheapest way from `base`, given the `ids` that have changed. */
+export const fetchContent = (get, read, arg, { base, ids, isShown } = {}) => {
+  const isFew = base && ids && ids.length <= Math.max(PAGE_SIZE, base.data.length);
+  return isFew && read.byRow?.order(arg)
+    ? fetchRows(get, read, arg, base, ids)
+    : fetchWhole(get, read, arg, { base, isShown });
+};
