@@ -6,6 +6,26 @@ import { filters } from '../submissions/schemas.js';
 import { exportSubmissions } from './submissionsCsv.js';
 
 export default async (app) => {
+  app.get('/forms/:id/tables', {
+    config: needs('viewProject', inProjectOf('forms')),
+    schema: {
+      summary: "Describe the columns of a form's records and of each repeat, across its versions",
+      params: is.byId,
+      querystring: is.object({}, { language: is.text }),
+      response: {
+        200: is.record({
+          items: is.listOf(
+            is.record({ key: is.text, title: is.text, columns: is.listOf(is.anyObject) }),
+          ),
+        }),
+      },
+    },
+    handler: async ({ access, params, query }) => {
+      const wanted = { formId: params.id, language: query.language };
+      return { items: (await app.threads.run('readTables', [access.projectId], wanted)).tables };
+    },
+  });
+
   app.get('/submissions.csv', {
     config: needs(
       'viewAllSubmissions',
@@ -13,13 +33,14 @@ export default async (app) => {
       ifGiven(inProjectOf('forms', 'query.formId')),
     ),
     schema: {
-      summary: 'Export submissions, the earliest captured first',
-      querystring: is.object({}, { projectId: is.id, ...filters }),
+      summary: 'Export submissions, or the rows of one repeat, the earliest captured first',
+      querystring: is.object({}, { projectId: is.id, repeat: is.text, ...filters }),
       response: { 200: is.fileOf('text/csv') },
     },
     handler: async ({ userId, query }, reply) => {
       const { headings, chunks } = await exportSubmissions(app, userId, query);
-      return sendCsv(reply, 'submissions.csv', headings, chunks);
+      const fileName = `${encodeURIComponent(query.repeat ?? 'submissions')}.csv`;
+      return sendCsv(reply, fileName, headings, chunks);
     },
   });
 };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { validateAnswers } from '../../domain/answers/validateAnswers.js';
+import { validateAnswers } from '../../domain/engine/index.js';
 import { CAPTURED_AT, randomFormWithAnswers } from '../../tests/support/randomForms.js';
 import {
   publishForm,

@@ -3,18 +3,20 @@ import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { findRow } from '../db/rows.js';
 import { breaksRule, malformed, notFound, refusalFor } from '../errors.js';
+import { findPublishedVersion } from '../forms/versions.js';
 import { checkAnswers } from './answers.js';
 import { AWAITING_REVIEW } from './review.js';
 
 /**
  * @typedef {object} CheckedRecord A new submission that is ready to be stored.
  * @property {object} row Its row of `submissions`, less the columns that depend on when it is stored.
+ * @property {object} version The form that it was made on.
  * @property {{ path: string, url: string }[]} photos Each photo, and the answer that holds it.
  */
 
 /** The version that a record was made on, if the user may submit to it. */
-const requireVersion = async (db, findVersion, userId, { formId, formVersion }) => {
-  const version = await findVersion(formId, formVersion);
+const requireVersion = async (db, userId, { formId, formVersion }) => {
+  const version = await findPublishedVersion(db, formId, formVersion);
   const form = version ?? (await findRow(db, 'forms', formId));
   if (!form) throw notFound('form');
   const { role } = await accessToProject(db, userId, form.projectId);
@@ -23,17 +25,18 @@ const requireVersion = async (db, findVersion, userId, { formId, formVersion }) 
   throw breaksRule('not_published', `Version ${formVersion} is not published`, 'formVersion');
 };
 
-/** Makes every check on a new record that needs no transaction. Gives a `CheckedRecord`, or throws. */
-export const checkRecord = async (db, findVersion, userId, record) => {
+const readTime = (name, text) => {
   // RFC 3339 lets a space stand for the T, which not every reader of our data would accept.
-  const capturedAt = record.capturedAt.replace(/\s/, 'T').toUpperCase();
-  const capturedMs = Date.parse(capturedAt);
-  if (Number.isNaN(capturedMs)) {
-    throw malformed('capturedAt must be an ISO 8601 time with an offset');
-  }
-  const version = await requireVersion(db, findVersion, userId, record);
-  const { columns, photos, error } = checkAnswers(version, record.answers, capturedAt);
-  if (error) throw error;
+  const time = text.replace(/\s/, 'T').toUpperCase();
+  if (Number.isNaN(Date.parse(time)))
+    throw malformed(`${name} must be an ISO 8601 time with an offset`);
+  return time;
+};
+
+/** Makes every check on a new record that needs no transaction. Gives a `CheckedRecord`, or throws. */
+export const checkRecord = async (db, userId, record) => {
+  const capturedAt = readTime('capturedAt', record.capturedAt);
+  const version = await requireVersion(db, userId, record);
   const row = {
     id: record.id ?? randomUUID(),
     projectId: version.projectId,
@@ -43,9 +46,14 @@ export const checkRecord = async (db, findVersion, userId, record) => {
     submittedBy: userId,
     revision: 0,
     capturedAt,
-    capturedMs,
+    capturedMs: Date.parse(capturedAt),
+    startedAt: readTime('startedAt', record.startedAt ?? capturedAt),
+    // A clock that was set back during the interview must not cost the record.
+    openSeconds: record.openSeconds >= 0 ? record.openSeconds : null,
+    language: record.language || null,
     ...AWAITING_REVIEW,
-    ...columns,
   };
-  return { row, photos };
+  const { columns, photos, error } = await checkAnswers(db, version, row, record.answers);
+  if (error) throw error;
+  return { row: Object.assign(row, columns), version, photos };
 };

@@ -53,13 +53,9 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
   if (altered.length > 0) {
     const keys = altered.map(({ seq }) => seq);
     await trx.updateTable('submissions').set(review).where('seq', 'in', keys).execute();
-  }
-  const moved = rows
-    .filter((row) => row.status !== status)
-    .map((row) => ({ ...row, ...review, previousStatus: row.status }));
-  if (moved.length > 0) {
-    await followReviews(trx, moved);
-    await notifyOfSubmissions(trx, moved);
+    const reviewed = altered.map((row) => ({ ...row, ...review, previousStatus: row.status }));
+    await followReviews(trx, reviewed);
+    await notifyOfSubmissions(trx, reviewed);
   }
   return rows.map(({ id }) => ({ id, status }));
 };

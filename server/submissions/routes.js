@@ -3,13 +3,11 @@ import { MAX_BATCH_RECORDS, MAX_PAGE_SIZE, MAX_TEXT_LENGTH } from '../../domain/
 import { STATUS_AFTER } from '../../domain/reviews.js';
 import { needs } from '../access/permissions.js';
 import { ifGiven, inProject, inProjectOf, perRecord } from '../access/scopes.js';
-import { findRow } from '../db/rows.js';
 import { writeInBatches } from '../db/transactions.js';
 import { ApiError } from '../errors.js';
-import { createVersionCache } from '../forms/versions.js';
 import * as is from '../http/schemas.js';
 import { checkRecord } from './checking.js';
-import { correctSubmission } from './correction.js';
+import { checkCorrection, storeCorrection } from './correction.js';
 import { describeSubmission } from './describe.js';
 import { listSubmissions, readSubmission } from './reading.js';
 import { reviewSubmissions } from './review.js';
@@ -38,7 +36,6 @@ const aboutOne = (summary, more) => ({
 });
 
 export default async (app) => {
-  const findVersion = createVersionCache(app.db);
   const storeRecord = writeInBatches(app.store.write, storeRecords);
   const checkShape = app.validatorCompiler({ schema: newSubmission, httpPart: 'body' });
 
@@ -46,7 +43,7 @@ export default async (app) => {
   const checkItem = async (userId, item) => {
     const shape = checkShape(item);
     if (shape.error) return shape;
-    return checkRecord(app.db, findVersion, userId, item).catch((error) => {
+    return checkRecord(app.db, userId, item).catch((error) => {
       if (error instanceof ApiError) return { error };
       throw error;
     });
@@ -61,7 +58,7 @@ export default async (app) => {
       response: is.createdOrRepeated(submission),
     },
     handler: async ({ userId, body }, reply) => {
-      const outcome = await storeRecord(await checkRecord(app.db, findVersion, userId, body));
+      const outcome = await storeRecord(await checkRecord(app.db, userId, body));
       if (outcome.error) throw outcome.error;
       reply.code(outcome.status);
       return describeSubmission(outcome.row);
@@ -125,11 +122,11 @@ export default async (app) => {
       body: is.object({ answers: is.anyObject }),
     }),
     handler: async (request) => {
-      const { id, formId, formVersion } = await findRow(app.db, 'submissions', request.params.id);
-      const version = await findVersion(formId, formVersion);
+      const { userId, params, body } = request;
+      const correction = await checkCorrection(app.db, userId, params.id, body.answers);
       return request.write(async (trx) => {
-        await correctSubmission(trx, request.userId, id, version, request.body.answers);
-        return readSubmission(trx, request, id);
+        await storeCorrection(trx, params.id, correction);
+        return readSubmission(trx, request, params.id);
       });
     },
   });

@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { versionNumber } from '../forms/schemas.js';
 import * as is from '../http/schemas.js';
 
@@ -7,7 +8,13 @@ export const filters = { formId: is.id, status, from: is.date, to: is.date, mine
 
 export const newSubmission = is.object(
   { formId: is.id, formVersion: versionNumber, answers: is.anyObject, capturedAt: is.timestamp },
-  { id: is.id, taskId: is.orNull(is.id) },
+  {
+    id: is.id,
+    taskId: is.orNull(is.id),
+    startedAt: is.orNull(is.timestamp),
+    openSeconds: is.orNull(is.number),
+    language: is.orNull({ ...is.text, maxLength: MAX_NAME_LENGTH }),
+  },
 );
 
 export const submission = is.record({

@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import { distinct, findRow, findRows, inChunks, insertNewRows, now } from '../db/rows.js';
 import { conflict } from '../errors.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
+import { areSameAnswers } from './answers.js';
 import { isWrongClock } from './clock.js';
 import { claimPhotos, unownedPhotosError } from './photos.js';
 
@@ -28,20 +28,19 @@ const completeRows = async (trx, rows) => {
 };
 
 /** The outcome for an id that is already stored. A late copy is a repeat even after a correction. */
-const compareWithStored = async (trx, row) => {
+const compareWithStored = async (trx, { row, version }) => {
   const stored = await findRow(trx, 'submissions', row.id);
   const earlier = await trx
     .selectFrom('earlierAnswers')
     .select('answers')
     .where('submissionId', '=', row.id)
     .execute();
-  const given = JSON.parse(row.answers);
   // Between two copies, their task may have been made or deleted.
   const namesOtherTask = stored.taskId && row.taskId && stored.taskId !== row.taskId;
   const isRepeat =
     !namesOtherTask &&
     SAME_IN_A_REPEAT.every((column) => stored[column] === row[column]) &&
-    [stored, ...earlier].some(({ answers }) => isDeepStrictEqual(JSON.parse(answers), given));
+    [stored, ...earlier].some(({ answers }) => areSameAnswers(version, answers, row.answers));
   if (isRepeat) return { status: 200, row: stored };
   return { error: conflict('id_taken', 'A different submission has this id') };
 };
@@ -68,7 +67,7 @@ export const storeRecords = async (trx, records) => {
   for (const [index, { row }] of records.entries()) {
     if (errors[index]) outcomes.push({ error: errors[index] });
     else if (inserted.has(row)) outcomes.push({ status: 201, row });
-    else outcomes.push(await compareWithStored(trx, row));
+    else outcomes.push(await compareWithStored(trx, records[index]));
   }
   return outcomes;
 };

@@ -1,4 +1,5 @@
 import { csvLinesOf } from '../exports/submissionsCsv.js';
+import { readTables } from '../exports/tables.js';
 import { readMap } from '../map/points.js';
 import { listSubmissionKeys } from '../submissions/filters.js';
 
@@ -6,4 +7,4 @@ import { listSubmissionKeys } from '../submissions/filters.js';
  * The long reads that `app.threads` runs by name. Each is a function `(db, ...args)` that only
  * reads, and whose arguments and result are plain data.
  */
-export default { csvLinesOf, listSubmissionKeys, readMap };
+export default { csvLinesOf, listSubmissionKeys, readMap, readTables };
