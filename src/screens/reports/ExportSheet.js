@@ -1,4 +1,5 @@
 import { projectForms } from '../../api/publishedForms';
+import { formTables } from '../../api/tables';
 import FormSheet from '../../components/FormSheet';
 import SelectField from '../../components/SelectField';
 import Text from '../../components/Text';
@@ -11,22 +12,25 @@ import useRead from '../../redux/useRead';
 
 const STATUSES = ['submitted', 'approved', 'rejected'];
 
-/** Saves the indicator values, or one form's submissions, of the chosen `period` as a CSV file. */
+/** Saves a CSV file for the chosen `period`: indicator values, a form's submissions, or a repeat's rows. */
 const ExportSheet = ({ period, hasIndicators, onClose }) => {
   const { project, projectId } = useProject();
   const { data: forms = [] } = useRead(projectForms, { projectId });
   const download = useFileDownload();
-  const { values, picked } = useInputs({ formId: undefined, status: undefined });
+  const { values, picked } = useInputs({ formId: undefined, repeat: undefined, status: undefined });
   const published = forms.filter(({ publishedVersion }) => publishedVersion);
   const { formId = hasIndicators ? null : (published[0]?.id ?? null), status } = values;
   const form = published.find(({ id }) => id === formId);
+  const tables = useRead(formTables, { projectId, formId }, { skip: !form }).data?.items ?? [];
+  const repeats = tables.filter(({ key }) => key);
+  const repeat = repeats.find(({ key }) => key === values.repeat);
 
   const attempt = useAttempt(async () => {
     const name = form?.name ?? t('reports.export.indicatorFile', { name: project.name });
     await download({
       url: form ? '/submissions.csv' : `/projects/${projectId}/indicators.csv`,
-      params: { ...period.range, ...(form && { formId, status }) },
-      fileName: `${[name, period.range && period.label].filter(Boolean).join(' ')}.csv`,
+      params: { ...period.range, ...(form && { formId, status, repeat: repeat?.key }) },
+      fileName: `${[name, repeat?.key, period.range && period.label].filter(Boolean).join(' ')}.csv`,
       type: 'text/csv',
     });
     onClose();
@@ -43,6 +47,10 @@ const ExportSheet = ({ period, hasIndicators, onClose }) => {
     { value: undefined, label: t('common.all') },
     ...STATUSES.map((value) => ({ value, label: t(`common.submissionStatus.${value}`) })),
   ];
+  const lines = [
+    { value: undefined, label: t('tables.record') },
+    ...repeats.map(({ key, title }) => ({ value: key, label: t('tables.row', { title }) })),
+  ];
   return (
     <FormSheet
       title={t('reports.export.title')}
@@ -55,6 +63,14 @@ const ExportSheet = ({ period, hasIndicators, onClose }) => {
         {...picked('formId')}
         value={formId}
       />
+      {repeats.length > 0 && (
+        <SelectField
+          label={t('tables.eachLine')}
+          options={lines}
+          {...picked('repeat')}
+          value={repeat?.key}
+        />
+      )}
       {form && (
         <SelectField label={t('reports.export.status')} options={statuses} {...picked('status')} />
       )}

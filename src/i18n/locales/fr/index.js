@@ -14,6 +14,7 @@ import projects from './projects';
 import reports from './reports';
 import review from './review';
 import sync from './sync';
+import tables from './tables';
 import tasks from './tasks';
 import team from './team';
 import xlsform from './xlsform';
@@ -35,6 +36,7 @@ export default {
   reports,
   review,
   sync,
+  tables,
   tasks,
   team,
   xlsform,

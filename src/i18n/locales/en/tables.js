@@ -1,0 +1,5 @@
+export default {
+  eachLine: 'One line for each',
+  record: 'Submission',
+  row: 'Row of “%{title}”',
+};

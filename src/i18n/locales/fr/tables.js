@@ -1,0 +1,5 @@
+export default {
+  eachLine: 'Une ligne par',
+  record: 'Envoi',
+  row: 'Entrée de « %{title} »',
+};
