@@ -94,7 +94,12 @@ export default [
   },
   { files: NODE, languageOptions: { globals: globals.node } },
   {
-    files: ['**/*.web.js', 'tests/support/browser/**', 'tests/browser/**', 'bench/**'],
+    files: [
+      '**/*.web.js',
+      'tests/support/{browser,webkit}/**',
+      'tests/{browser,webkit}/**',
+      'bench/**',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {

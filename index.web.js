@@ -1,3 +1,6 @@
+// React Navigation calls these, which Chrome has only from version 97.
+import 'core-js/es/array/find-last';
+import 'core-js/es/array/find-last-index';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
