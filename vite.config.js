@@ -57,23 +57,6 @@ const mendDragList = () => ({
   },
 });
 
-/** Empties files that export one function each, which the app never calls but a bundler must keep. */
-const leaveOut = (files, exportOf) => ({
-  name: 'leave-out',
-  apply: 'build',
-  load: { filter: { id: files }, handler: (id) => `export const ${exportOf(id)} = undefined;` },
-});
-
-const leaveOutUnused = () => [
-  // Intl formats our numbers and dates. These would bring bignumber.js and much of lodash.
-  leaveOut(
-    /i18n-js\/.*\/helpers\/(\w*[nN]umber\w*|expandRoundMode|strftime|timeAgoInWords)\.js$/,
-    (id) => path.basename(id, '.js'),
-  ),
-  // This serves icon fonts loaded at run time, and its require() keeps all of react-native-web.
-  leaveOut(/vector-icons\/common\/.*\/asset-registry\.js$/, () => 'getAssetByID'),
-];
-
 /**
  * Has Chromium compile a file on another thread while it loads, and not function by function under
  * the user's first taps. The hint counts only on the first line, which Vite writes last.
@@ -120,15 +103,7 @@ const offline = () =>
 
 export default defineConfig({
   base: '/app/',
-  plugins: [
-    rnw(),
-    mendDragList(),
-    worklets(),
-    trimIcons(),
-    leaveOutUnused(),
-    compileAhead(),
-    offline(),
-  ],
+  plugins: [rnw(), mendDragList(), worklets(), trimIcons(), compileAhead(), offline()],
   // react-native-web spreads objects for every element, through a helper that copies descriptors.
   resolve: { alias: { '@babel/runtime/helpers/objectSpread2': '@babel/runtime/helpers/extends' } },
   build: {
