@@ -11,13 +11,13 @@ const drawBar = (props) => <TabBar {...props} />;
 const drawRail = (props) => <TabRail {...props} />;
 const drawFrame = (props) => <TabFrame {...props} />;
 
-/** Project Home. It opens on Forms, where most visits are headed. */
+/** Project Home. It opens on Forms, where most visits are headed, or for a viewer on Reports. */
 const ProjectTabs = () => {
   const { all } = useProjectTabs();
   const wide = useIsWide();
   return (
     <Tabs.Navigator
-      initialRouteName={all.some(({ name }) => name === 'Forms') ? 'Forms' : undefined}
+      initialRouteName={all.some(({ name }) => name === 'Forms') ? 'Forms' : 'Reports'}
       backBehavior='fullHistory'
       tabBar={wide ? drawRail : drawBar}
       screenLayout={drawFrame}

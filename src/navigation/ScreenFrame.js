@@ -34,7 +34,7 @@ const ScreenFrame = ({ route, navigation, children }) => {
   return (
     <PageContext value={page}>
       {params?.projectId ? (
-        <ProjectScope projectId={params.projectId} needs={screen?.needs}>
+        <ProjectScope projectId={params.projectId} needs={screen ? screen.needs : 'viewPlan'}>
           {content}
         </ProjectScope>
       ) : (

@@ -40,7 +40,7 @@ const tabComponents = Object.assign({}, ...AREAS.map((area) => area.tabs));
 
 /** A project's tabs, in order. */
 export const TABS = [
-  { name: 'Logframe', path: 'logframe', icon: 'account-tree', needs: 'viewProject' },
+  { name: 'Logframe', path: 'logframe', icon: 'account-tree', needs: 'viewPlan' },
   { name: 'Activities', path: 'activities', icon: 'checklist', needs: 'viewProject' },
   { name: 'Forms', path: 'forms', icon: 'assignment', needs: 'viewProject' },
   { name: 'Map', path: 'map', icon: 'place', needs: 'viewProject' },
