@@ -27,9 +27,10 @@ const CalendarButton = ({ mode = 'date', label, value, min, max, onPick }) => {
         icon={isTime ? 'schedule' : 'calendar-month'}
         label={t(isTime ? 'fill.date.clockFor' : 'fill.date.calendarFor', { label })}
         onPress={() => {
-          // Safari on iOS opens its picker on focus alone.
+          // Safari on iOS opens its picker on focus alone, and Chrome before 99 on a click.
           input.current.focus();
-          input.current.showPicker();
+          if (input.current.showPicker) input.current.showPicker();
+          else input.current.click();
         }}
       />
     </View>
