@@ -25,6 +25,10 @@ export const withFix = ({ best, last }, fix, maxAgeMs) => {
   return { best: isFresh && isBetter(fix, best) ? fix : best, last: fix };
 };
 
+/** What is left of a search when the app returns to the front: its best fix, unless that is old. */
+export const afterPause = ({ best }, now) =>
+  best && Math.abs(now - best.receivedAt) <= BEST_FIX_LASTS_MS ? { best } : {};
+
 /** Whether waiting any longer is pointless. */
 export const isExcellent = (fix) => (knownAccuracy(fix) ?? Infinity) <= EXCELLENT_ACCURACY_M;
 

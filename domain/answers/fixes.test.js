@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isExcellent, pointFrom, withFix } from './fixes.js';
+import { afterPause, isExcellent, pointFrom, withFix } from './fixes.js';
 
 const MINUTE = 60_000;
 const NOW = Date.parse('2025-03-01T10:00:00Z');
@@ -34,6 +34,12 @@ test('old fixes that arrive together, or repeat, do not pass for live ones', () 
 
 test('a best fix gives way once the user has had time to walk off', () => {
   assert.equal(kept([0, 10], [2 * MINUTE, 30]), 30);
+});
+
+test('a moment in the background keeps the best fix, and a long stay does not', () => {
+  const best = { accuracyM: 9, receivedAt: NOW };
+  assert.deepEqual(afterPause({ best, isOff: true }, NOW + 5000), { best });
+  assert.deepEqual(afterPause({ best }, NOW + 2 * MINUTE), {});
 });
 
 test('5 m is accepted unasked, and an unknown accuracy never is', () => {

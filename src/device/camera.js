@@ -10,8 +10,8 @@ const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 // A cache file that cannot be deleted is no reason to lose the photo.
 const tidyAway = (path) => files.unlink(path).catch(() => {});
 
-/** The resizer turns the picture upright, and writes no metadata unless it is asked to. */
-const attach = async (uri) => {
+/** Keeps the picture at `uri` as a photo. The resizer turns it upright, and writes no metadata. */
+export const storePicture = async (uri) => {
   const result = await storePhoto(async ({ side, quality }) => {
     const { path, size } = await ImageResizer.createResizedImage(
       uri,
@@ -45,7 +45,7 @@ export const takePhoto = async ({ draftSaved = true, onTaken } = {}) => {
   if (didCancel) return {};
   if (errorCode) return { failure: 'unavailable' };
   onTaken?.();
-  return attach(assets[0].uri);
+  return storePicture(assets[0].uri);
 };
 
 /** Stores the photo that was taken after `openedAt`, when Android killed the app meanwhile. */
@@ -54,5 +54,5 @@ export const recoverPhoto = async (openedAt) => {
   const taken = cached.filter(
     ({ name, size, mtime }) => name.startsWith(PICKER_PREFIX) && size > 0 && mtime >= openedAt,
   );
-  return taken.length === 1 ? attach(`file://${taken[0].path}`) : {};
+  return taken.length === 1 ? storePicture(`file://${taken[0].path}`) : {};
 };

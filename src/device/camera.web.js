@@ -33,6 +33,13 @@ const encode = async (picture, { side, quality }) => {
   return { size: file.size, file };
 };
 
+/** Keeps a file or a canvas as a photo. */
+export const storePicture = async (source) => {
+  const picture = await createImageBitmap(source).catch(() => null);
+  if (!picture) return { failure: 'unreadable' };
+  return storePhoto((step) => encode(picture, step)).finally(() => picture.close());
+};
+
 /**
  * Opens the camera. Gives `{ name }` of the stored photo, `{}` when cancelled, or `{ failure }`:
  * 'denied', 'unreadable' or 'notSaved'. `onTaken` is called before the picture is compressed.
@@ -45,10 +52,7 @@ export const takePhoto = async ({ onTaken } = {}) => {
   const file = await chooseImage();
   if (!file) return {};
   onTaken?.();
-
-  const picture = await createImageBitmap(file).catch(() => null);
-  if (!picture) return { failure: 'unreadable' };
-  return storePhoto((step) => encode(picture, step)).finally(() => picture.close());
+  return storePicture(file);
 };
 
 /** A page that was closed behind the camera has no way to reach the photo. */

@@ -53,6 +53,8 @@ export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
+export const hasRightToLeftLetters = (text) => RIGHT_TO_LEFT.test(text);
+
 // A browser takes a line's direction from its first letter, isolated or not, so a mark comes first.
 const isolated = (text) => `\u200E\u2068${text}\u2069`;
 
@@ -60,7 +62,7 @@ const isolated = (text) => `\u200E\u2068${text}\u2069`;
 export const formatFacts = (...facts) =>
   facts
     .filter(Boolean)
-    .map((fact) => (RIGHT_TO_LEFT.test(fact) ? isolated(fact) : fact))
+    .map((fact) => (hasRightToLeftLetters(fact) ? isolated(fact) : fact))
     .join(' · ');
 
 /** How long ago an instant was, such as "5 minutes ago". Hermes has no RelativeTimeFormat. */

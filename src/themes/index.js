@@ -43,4 +43,13 @@ export const type = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
+/** The line of a signature, as SVG's attributes. */
+export const pen = {
+  fill: 'none',
+  stroke: colors.ink,
+  strokeWidth: 2.5,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+};
+
 export const opacities = { pressed: 0.6, disabled: 0.45 };

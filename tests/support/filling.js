@@ -5,11 +5,24 @@ import path from 'node:path';
 import { eventually } from './journey/eventually.js';
 import { addPerson, makeJpeg, publishForm, seedProject } from './serverSeed.js';
 
+/** Publishes a form with its lists and pictures, given as `{ name: bytes }`. */
+export const publishWithFiles = async ({ admin, project }, details, files) => {
+  const draft = await admin.post('/forms', { projectId: project.id, ...details });
+  const entries = [];
+  for (const [name, bytes] of Object.entries(files)) {
+    const { body } = await admin.sendFile(`/forms/${draft.id}/files/${name}`, bytes, name);
+    assert(body.file, JSON.stringify(body));
+    entries.push(body.file);
+  }
+  await admin.put(`/forms/${draft.id}/draft`, { ...draft, files: entries });
+  return admin.post(`/forms/${draft.id}/publish`);
+};
+
 /** Publishes a form, signs a field user in and opens it for filling. */
-export const openForm = async ({ app, server }, details) => {
+export const openForm = async ({ app, server }, details, files) => {
   const team = await seedProject(server);
   const field = await addPerson(team, 'field');
-  const form = await publishForm(team, details);
+  const form = await (files ? publishWithFiles : publishForm)(team, details, files);
   const projectPath = `projects/${team.project.id}`;
   const fillPath = `${projectPath}/forms/${form.id}/fill`;
   await app.signIn(field, fillPath);

@@ -1,40 +1,54 @@
-import { isBlank, optionLabel, specialValueOf } from '../../../domain/answers/values';
-import { isCalendarDate } from '../../../domain/typed/isCalendarDate';
+import { StyleSheet } from 'react-native';
+import { isBlank } from '../../../domain/answers/values';
 import { t } from '../../i18n';
-import { formatDate, formatExact } from '../../i18n/format';
+import { colors } from '../../themes';
+import Icon from '../Icon';
+import Inline from '../Inline';
 import Stack from '../Stack';
 import Text from '../Text';
 import PhotoStrip from './PhotoStrip';
 import PointSummary from './PointSummary';
+import Signature from './Signature';
 
-const WORDS = {
-  text: (text) => text,
-  number: (number, field) => specialValueOf(field, number)?.label ?? formatExact(number),
-  select: (option, field) => optionLabel(field, option),
-  multiselect: (options, field) => options.map((option) => optionLabel(field, option)).join('\n'),
-  date: (date) => (isCalendarDate(date) ? formatDate(date) : date),
-  yesno: (isYes) => t(isYes ? 'common.yes' : 'common.no'),
-};
-
-const Value = ({ field, value, inert }) => {
+/** An answer alone: its `text`, or its point or photos. */
+export const AnswerValue = ({ field, value, text, inert }) => {
   if (isBlank(value)) return <Text color='muted'>{t('fill.noAnswer')}</Text>;
   if (field.type === 'gps') return <PointSummary point={value} />;
-  if (field.type === 'photo') return <PhotoStrip photos={value} inert={inert} />;
-  return (
-    <Text variant='strong' selectable={!inert}>
-      {WORDS[field.type](value, field)}
-    </Text>
-  );
+  if (field.type !== 'photo') {
+    return (
+      <Text variant='strong' selectable={!inert}>
+        {text}
+      </Text>
+    );
+  }
+  if (field.drawn && value.length === 1) return <Signature photo={value[0]} />;
+  return <PhotoStrip photos={value} inert={inert} />;
 };
 
-/** A question and its answer, to read. An `inert` one holds no controls, so it can stand in a button. */
-const Answer = ({ field, value, inert }) => (
-  <Stack gap='xs'>
-    <Text variant='small' color='muted'>
-      {field.label}
-    </Text>
-    <Value {...{ field, value, inert }} />
-  </Stack>
-);
+/**
+ * A question and its answer, to read, as `describeAnswer` gives them. An `inert` one holds no
+ * controls, so it can stand in a button. A calculation takes one line, since forms have dozens.
+ */
+const Answer = ({ label, ...answer }) =>
+  answer.field.type === 'calculated' ? (
+    <Inline wrap role='group' aria-label={t('fill.calculated', { label })}>
+      <Icon name='functions' size={16} color={colors.muted} />
+      <Text variant='small' color='muted' style={styles.label}>
+        {label}
+      </Text>
+      <Stack style={styles.label}>
+        <AnswerValue {...answer} />
+      </Stack>
+    </Inline>
+  ) : (
+    <Stack gap='xs'>
+      <Text variant='small' color='muted'>
+        {label}
+      </Text>
+      <AnswerValue {...answer} />
+    </Stack>
+  );
+
+const styles = StyleSheet.create({ label: { maxWidth: '90%' } });
 
 export default Answer;

@@ -1,3 +1,4 @@
+import { installedOn } from '../../device/installed';
 import { openAppSettings } from '../../device/permissions';
 import { t } from '../../i18n';
 import Button from '../Button';
@@ -10,7 +11,7 @@ const AccessNotice = ({ text, tone = 'error', icon }) => (
     {openAppSettings ? (
       <Button kind='outlined' compact title={t('fill.openSettings')} onPress={openAppSettings} />
     ) : (
-      <Text variant='small'>{t('fill.browserSettings')}</Text>
+      <Text variant='small'>{t(`fill.browserSettings.${installedOn() ?? 'tab'}`)}</Text>
     )}
   </Notice>
 );

@@ -1,6 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { describeRange } from '../../../domain/answers/answerTypes';
-import { optionLabel, withOptionToggled } from '../../../domain/answers/values';
+import { shortened } from '../../../domain/answers/overview';
+import { hasAppearance } from '../../../domain/answers/pages';
 import useLastingActions from '../../hooks/useLastingActions';
 import { t } from '../../i18n';
 import { answerProblemText } from '../../i18n/answerProblemText';
@@ -9,36 +11,80 @@ import Button from '../Button';
 import ChoiceSheet from '../ChoiceSheet';
 import Stack from '../Stack';
 import Text from '../Text';
+import { afterChoosing, roleOfChoices } from './choices';
+import { usePictureFinder } from './FormPicture';
 import OptionButton from './OptionButton';
+import OptionTile from './OptionTile';
 import ProblemLine from './ProblemLine';
 
 /** About what fits on a phone's screen. Longer lists are searched, and only their chosen options show. */
 const MAX_LISTED = 12;
+/** The same where the author asked for a drop-down list, and for options that stand side by side. */
+const MAX_LISTED_IF_MINIMAL = 5;
+const MAX_TILES = 40;
 
-const howMany = (field) => {
+const PICTURE_WIDTH = 140;
+const LETTER_WIDTH = 8;
+const MIN_TILE_WIDTH = 48;
+
+/** Room for the longest word of any label, and for the longest label on three lines. */
+const tileWidthFor = (choices) => {
+  const letters = choices.flatMap(({ label }) => [
+    label.length / 3,
+    ...label.split(/\s/).map((word) => word.length),
+  ]);
+  const text = Math.max(...letters) * LETTER_WIDTH * PixelRatio.getFontScale();
+  return Math.max(MIN_TILE_WIDTH, Math.ceil(text) + 12);
+};
+
+/** Options are `searched`, stand side by side as tiles of a `width`, or else form a column. */
+const layoutOf = (field, choices, isCompact, findPicture) => {
+  if (choices.length <= MAX_TILES) {
+    if (choices.some(({ picture }) => findPicture(picture))) return { width: PICTURE_WIDTH };
+    const sideBySide = isCompact || hasAppearance(field, /^(likert|columns|horizontal)|compact/);
+    if (sideBySide) return { width: tileWidthFor(choices) };
+  }
+  const isMinimal = hasAppearance(field, /^(minimal|autocomplete|search)/);
+  return { searched: choices.length > (isMinimal ? MAX_LISTED_IF_MINIMAL : MAX_LISTED) };
+};
+
+/** A workbook may list one choice twice. */
+const withoutTwins = (choices) =>
+  choices.filter(({ value }, at) => choices.findIndex((other) => other.value === value) === at);
+
+const remarkFor = (field, choices) => {
+  if (choices.length === 0) return t('fill.choice.noneYet');
+  if (field.type !== 'multiselect') return undefined;
   const range = describeRange('choices', field);
   return range ? answerProblemText(range) : t('fill.choice.allThatApply');
 };
 
-const OptionSheet = ({ field, ...sheet }) => {
-  const options = useMemo(
-    () => field.options.map((value) => ({ value, label: optionLabel(field, value) })),
-    [field],
-  );
-  return <ChoiceSheet title={field.label} options={options} {...sheet} />;
-};
-
-/** The input of a select or a multi-select. */
-const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
+/** The input of a select or a multi-select, among the `choices` that its filter leaves. */
+const ChoiceAnswer = ({
+  field,
+  name,
+  title,
+  choices,
+  value,
+  error,
+  isCompact,
+  onChange,
+  onLeave,
+}) => {
   const [searching, setSearching] = useState(false);
-  const options = field.options ?? [];
-  const multiple = field.type === 'multiselect';
-  const isLong = options.length > MAX_LISTED;
+  const { searched, width } = layoutOf(field, choices, isCompact, usePictureFinder());
+  const { role, groupRole } = roleOfChoices(field);
+  const multiple = role === 'checkbox';
   const chosen = [value ?? []].flat();
+  const listed = searched
+    ? chosen.flatMap((one) => choices.find((choice) => choice.value === one) ?? [])
+    : withoutTwins(choices);
+  const remark = remarkFor(field, choices);
+  const Option = width ? OptionTile : OptionButton;
 
   const { choose, search } = useLastingActions({
-    choose: (option) => {
-      onChange(multiple ? withOptionToggled(field, chosen, option) : option);
+    choose: (choice) => {
+      onChange(afterChoosing(field, choices, chosen, choice));
       if (!multiple) onLeave();
     },
     search: () => setSearching(true),
@@ -46,37 +92,42 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
 
   return (
     <Stack gap='sm'>
-      {multiple && (
+      {remark && (
         <Text variant='small' color='muted'>
-          {howMany(field)}
+          {remark}
         </Text>
       )}
-      {(!isLong || chosen.length > 0) && (
-        <Stack gap='sm' role={multiple ? 'group' : 'radiogroup'} aria-label={name}>
-          {(isLong ? chosen : options).map((option) => (
-            <OptionButton
-              key={option}
-              role={multiple ? 'checkbox' : 'radio'}
-              label={optionLabel(field, option)}
-              checked={chosen.includes(option)}
-              value={option}
-              onChoose={isLong && !multiple ? search : choose}
+      {listed.length > 0 && (
+        <Stack
+          gap={width ? 'xs' : 'sm'}
+          role={groupRole}
+          aria-label={name}
+          style={width && styles.tiles}
+        >
+          {listed.map((choice) => (
+            <Option
+              key={choice.value}
+              {...{ ...choice, role, width }}
+              checked={chosen.includes(choice.value)}
+              onChoose={searched && !multiple ? search : choose}
             />
           ))}
         </Stack>
       )}
-      {isLong && (
+      {searched && (
         <Button
           kind='tinted'
           icon='search'
-          title={t('fill.choice.searchAmong', { total: formatNumber(options.length) })}
+          title={t('fill.choice.searchAmong', { total: formatNumber(choices.length) })}
           onPress={search}
         />
       )}
       <ProblemLine text={error} />
       {searching && (
-        <OptionSheet
-          {...{ field, multiple }}
+        <ChoiceSheet
+          title={shortened(title, 80)}
+          options={choices}
+          multiple={multiple}
           value={multiple ? chosen : value}
           onChange={choose}
           onClose={() => {
@@ -88,5 +139,7 @@ const ChoiceAnswer = ({ field, name, value, error, onChange, onLeave }) => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap' } });
 
 export default ChoiceAnswer;

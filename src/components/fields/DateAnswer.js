@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { dateBounds } from '../../../domain/answers/answerTypes';
+import { deviceDate } from '../../../domain/answers/deviceTime';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import Button from '../Button';
 import DateInput from '../DateInput';
 import Inline from '../Inline';
+import { dayBounds } from './typing';
 
-const DateAnswer = ({ field, name, value, error, today, onChange, onLeave }) => {
-  const { min, max } = dateBounds(field, today);
+/** In a correction, `today` is the day of collection, and its button says so. */
+const DateAnswer = ({ field, name, hint, value, error, today, onChange, onLeave }) => {
+  const { min, max } = dayBounds(field, today);
   const offersToday = !value && (min ?? today) <= today && today <= (max ?? today);
   return (
     <Inline wrap style={styles.line}>
@@ -15,13 +18,17 @@ const DateAnswer = ({ field, name, value, error, today, onChange, onLeave }) => 
         label={name}
         hideLabel
         keepsTyping
-        accessibilityHint={field.hint}
+        accessibilityHint={hint}
         style={styles.input}
       />
       {offersToday && (
         <Button
           kind='tinted'
-          title={t('fill.date.today')}
+          title={
+            today === deviceDate()
+              ? t('fill.date.today')
+              : t('fill.date.collectedOn', { date: formatDate(today) })
+          }
           onPress={() => {
             onChange(today);
             onLeave();

@@ -17,6 +17,8 @@ import useFixSearch from './useFixSearch';
 const clockText = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
+const LONG_SEARCH_SECONDS = 60;
+
 const QUALITIES = { noFix: tones.info, poor: tones.warning, good: tones.good };
 
 const qualityOf = (point) => {
@@ -84,6 +86,9 @@ const GpsSheet = ({ isApproximate, onAccept, onDenied, onClose }) => {
             {t('fill.gps.elapsed', { time: clockText(seconds) })}
           </Text>
         </View>
+      )}
+      {!isStuck && quality !== 'good' && seconds >= LONG_SEARCH_SECONDS && (
+        <Notice text={t(point ? 'fill.gps.stillPoor' : 'fill.gps.stillNoFix')} />
       )}
       {isApproximate && <AccessNotice tone='warning' text={t('fill.gps.approximate')} />}
     </Sheet>

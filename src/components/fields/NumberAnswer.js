@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { specialValueOf } from '../../../domain/answers/values';
-import { readNumber } from '../../../domain/typed/readNumber';
+import { textIn } from '../../../domain/forms/texts';
 import useTypedValue from '../../hooks/useTypedValue';
 import { t } from '../../i18n';
 import { formatExact } from '../../i18n/format';
@@ -9,11 +9,14 @@ import Readings from '../Readings';
 import Stack from '../Stack';
 import TextField from '../TextField';
 import OptionButton from './OptionButton';
+import { numberReaderFor, typingProblemOf } from './typing';
 
-const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
+const NumberAnswer = ({ field, name, hint, language, value, error, onChange, onLeave }) => {
   const { min, max, integer, specialValues } = field;
   const show = (number) => (specialValueOf(field, number) ? '' : formatExact(number));
-  const typing = useTypedValue({ value, onChange, read: readNumber, show, keepsTyping: true });
+  const read = numberReaderFor(language);
+  const problem = typingProblemOf(field, value);
+  const typing = useTypedValue({ value, onChange, read, show, keepsTyping: true });
   const choose = (number) => {
     typing.replace(number);
     onLeave();
@@ -30,7 +33,7 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
       <TextField
         label={name}
         hideLabel
-        accessibilityHint={field.hint}
+        accessibilityHint={hint}
         inputMode={integer ? 'numeric' : 'decimal'}
         autoComplete='off'
         enterKeyHint='done'
@@ -58,17 +61,13 @@ const NumberAnswer = ({ field, name, value, error, onChange, onLeave }) => {
           )
         }
       />
-      {error && typing.problem?.code === 'ambiguousNumber' && (
-        <Readings
-          values={Object.values(typing.problem.params)}
-          show={formatExact}
-          onChoose={choose}
-        />
+      {error && problem?.code === 'ambiguousNumber' && (
+        <Readings values={Object.values(problem.params)} show={formatExact} onChoose={choose} />
       )}
       {specialValues?.map((special) => (
         <OptionButton
           key={special.value}
-          label={special.label}
+          label={textIn(special, 'label', language)}
           checked={special.value === value}
           value={special.value}
           onChoose={choose}

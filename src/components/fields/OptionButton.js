@@ -5,11 +5,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import { inFlow } from '../webLayout';
-
-const ICONS = {
-  checkbox: ['check-box-outline-blank', 'check-box'],
-  radio: ['radio-button-unchecked', 'radio-button-checked'],
-};
+import { choiceIcon } from './choices';
 
 /** An option of a question. A chosen one turns dark, which shows in sunlight where a tick does not. */
 const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }) => (
@@ -23,7 +19,7 @@ const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }
     }}
     style={[inFlow, styles.option, checked && styles.checked, style]}
   >
-    <Icon name={ICONS[role][checked ? 1 : 0]} color={checked ? colors.page : colors.muted} />
+    <Icon name={choiceIcon(role, checked)} color={checked ? colors.page : colors.muted} />
     <Text variant='strong' color={checked ? 'page' : 'ink'} style={styles.label}>
       {label}
     </Text>

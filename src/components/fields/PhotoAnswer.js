@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { describeRange } from '../../../domain/answers/answerTypes';
-import { MAX_PHOTOS } from '../../../domain/limits';
 import { cameraAccess } from '../../device/permissions';
 import useAttempt from '../../hooks/useAttempt';
 import { t } from '../../i18n';
@@ -13,6 +11,7 @@ import Notice from '../Notice';
 import Stack from '../Stack';
 import Text from '../Text';
 import AccessNotice from './AccessNotice';
+import NoRoomForPhotos from './NoRoomForPhotos';
 import ProblemLine from './ProblemLine';
 import useAccess from './useAccess';
 
@@ -22,16 +21,18 @@ export const removePhotosQuestion = (photos) => ({
   action: t('common.remove'),
 });
 
-/** `isSubmissionFull` says that all photo questions together have reached the limit. */
-const PhotoAnswer = ({ field, value, error, isSubmissionFull, takePhoto, onChange, onLeave }) => {
+/**
+ * `heldBy` is set once all photo questions together have reached the limit. `isSaving` says that a
+ * photo has been taken and is being compressed, and `notice` what became of the last try.
+ */
+const PhotoAnswer = ({ field, value, error, heldBy, isSaving, notice, ...actions }) => {
+  const { takePhoto, onChange, onLeave, onGo } = actions;
   const photos = value ?? [];
-  const [failure, setFailure] = useState();
   const { access, setAccess } = useAccess(cameraAccess);
 
   const take = useAttempt(async (index) => {
-    const result = await takePhoto(index);
-    setAccess(result.failure === 'denied' ? 'denied' : 'granted');
-    setFailure(result.failure === 'denied' ? undefined : result.failure);
+    const { failure } = await takePhoto(index);
+    setAccess(failure === 'denied' ? 'denied' : 'granted');
   });
 
   const remove = async (index) => {
@@ -42,26 +43,34 @@ const PhotoAnswer = ({ field, value, error, isSubmissionFull, takePhoto, onChang
 
   const isFieldFull = photos.length >= (field.max ?? Infinity);
   const wanted = field.min > 1 && answerProblemText(describeRange('photos', field));
-  const remark = isSubmissionFull ? t('fill.photo.full', { max: MAX_PHOTOS }) : wanted;
+  const title = t(photos.length > 0 ? 'fill.photo.takeAnother' : 'fill.photo.take');
 
   return (
     <Stack gap='sm'>
       {photos.length > 0 && <PhotoStrip photos={photos} onRetake={take.run} onRemove={remove} />}
       {access === 'denied' && <AccessNotice icon='no-photography' text={t('fill.photo.denied')} />}
-      {failure && <Notice tone='error' text={t(`fill.photo.${failure}`)} />}
+      {notice && (
+        <Notice
+          tone={notice === 'interrupted' ? 'info' : 'error'}
+          text={t(`fill.photo.${notice}`)}
+        />
+      )}
       <ErrorNotice error={take.error} />
-      {!isFieldFull && !isSubmissionFull && (
+      {!isFieldFull && !heldBy && (
         <Button
           kind='tinted'
           icon='photo-camera'
-          title={t(photos.length > 0 ? 'fill.photo.takeAnother' : 'fill.photo.take')}
-          busy={take.busy}
-          onPress={() => take.run(photos.length)}
+          title={isSaving ? t('fill.photo.saving') : title}
+          busy={take.busy || isSaving}
+          onPress={() => isSaving || take.run(photos.length)}
         />
       )}
-      {remark && !isFieldFull && !error && (
+      {heldBy && !isFieldFull && (
+        <NoRoomForPhotos {...{ heldBy, onGo }} isNeeded={photos.length < (field.min || 1)} />
+      )}
+      {wanted && !heldBy && !isFieldFull && !error && (
         <Text variant='small' color='muted'>
-          {remark}
+          {wanted}
         </Text>
       )}
       <ProblemLine text={error} />

@@ -1,18 +1,23 @@
 import { memo, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { isGridHeading } from '../../../domain/answers/pages';
 import { isBlank } from '../../../domain/answers/values';
+import useLastingActions from '../../hooks/useLastingActions';
 import { t } from '../../i18n';
-import { colors, sizes, space } from '../../themes';
+import { colors, space } from '../../themes';
+import { AnswerValue } from '../answers/Answer';
 import Card from '../Card';
 import { confirm } from '../confirm';
-import Text from '../Text';
-import Touchable from '../Touchable';
-import { inFlow, plainColumn } from '../webLayout';
 import ChoiceAnswer from './ChoiceAnswer';
 import DateAnswer from './DateAnswer';
+import { DateTimeAnswer, MonthAnswer, TimeAnswer, YearAnswer } from './timeAnswers';
 import GpsAnswer, { clearPointQuestion } from './GpsAnswer';
 import NumberAnswer from './NumberAnswer';
 import PhotoAnswer, { removePhotosQuestion } from './PhotoAnswer';
+import ProblemLine from './ProblemLine';
+import QuestionFrame from './QuestionFrame';
+import QuestionHeading, { Aids, Wording } from './QuestionHeading';
+import SignatureAnswer, { clearSignatureQuestion } from './SignatureAnswer';
 import TextAnswer from './TextAnswer';
 import YesNoAnswer from './YesNoAnswer';
 
@@ -22,128 +27,111 @@ const INPUTS = {
   select: ChoiceAnswer,
   multiselect: ChoiceAnswer,
   date: DateAnswer,
+  month: MonthAnswer,
+  year: YearAnswer,
+  time: TimeAnswer,
+  datetime: DateTimeAnswer,
   yesno: YesNoAnswer,
   gps: GpsAnswer,
   photo: PhotoAnswer,
+  signature: SignatureAnswer,
 };
 
 /** These answers cannot be given again from memory, so clearing them asks first. */
-const BEFORE_CLEARING = { gps: clearPointQuestion, photo: removePhotosQuestion };
+const BEFORE_CLEARING = {
+  gps: clearPointQuestion,
+  photo: removePhotosQuestion,
+  signature: clearSignatureQuestion,
+};
 
-const Hint = ({ text }) =>
-  text ? (
-    <Text variant='small' color='muted'>
-      {text}
-    </Text>
-  ) : null;
+const inputKindOf = ({ type, precision, drawn }) => {
+  if (type === 'photo' && drawn) return 'signature';
+  return (type === 'date' && precision) || type;
+};
 
-/** It gets an answer only where that is `atStake` in clearing, so typing does not draw it again. */
-const Heading = memo(({ field, actions, isAnswered, atStake }) => {
-  const { key, label, hint, type, required } = field;
-  const clear = async () => {
-    const question = BEFORE_CLEARING[type]?.(atStake);
-    if (!question || (await confirm(question))) actions.answer(key, null);
-  };
+const Note = ({ wording, error }) => (
+  <Card style={[styles.note, wording.isRequired && styles.stop]}>
+    <Wording wording={{ ...wording, isRequired: false }} variant='strong' />
+    <Aids wording={wording} />
+    <ProblemLine text={error} />
+  </Card>
+);
 
+const ReadOnly = ({ wording, shown, error }) => (
+  <>
+    <QuestionHeading wording={wording} />
+    <Card aria-live='polite' style={styles.fixed}>
+      <AnswerValue {...shown} />
+    </Card>
+    <ProblemLine text={error} />
+  </>
+);
+
+const Editable = ({ field, path, wording, value, actions, ...input }) => {
+  const kind = inputKindOf(field);
+  const Input = INPUTS[kind];
+  // Clear can wait until the answer has been shown.
+  const canClear = useDeferredValue(!isBlank(value)) && !isBlank(value);
+  const { clear } = useLastingActions({
+    clear: async () => {
+      const question = BEFORE_CLEARING[kind]?.(value);
+      if (!question || (await confirm(question))) actions.answer(path, null);
+    },
+  });
   return (
-    <View style={[inFlow, styles.top]}>
-      <View style={[inFlow, styles.words]}>
-        <Text variant='heading'>
-          {label}
-          {required && (
-            <Text variant='heading' color='error'>
-              {'\u00a0*'}
-            </Text>
-          )}
-        </Text>
-        <Hint text={hint} />
-      </View>
-      {/* Its place is kept, so that the label does not move under the user's thumb. */}
-      <View style={[inFlow, styles.clear]}>
-        {isAnswered && (
-          <Touchable
-            label={t('fill.clearAnswer', { label })}
-            onPress={clear}
-            style={[inFlow, styles.clearButton]}
-          >
-            <Text variant='small' color='muted' numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {t('common.clear')}
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    </View>
+    <>
+      <QuestionHeading wording={wording} isCompact={input.isCompact} onClear={canClear && clear} />
+      <Input
+        {...{ field, value, ...input }}
+        name={wording.isRequired ? `${wording.name} (${t('fill.required')})` : wording.name}
+        title={wording.name}
+        hint={wording.plainHint}
+        language={wording.language}
+        onChange={(next) => actions.answer(path, next)}
+        onLeave={() => actions.leave(path)}
+        onGo={actions.go}
+        takePhoto={(index) => actions.takePhoto(path, index)}
+      />
+    </>
   );
-});
+};
+
+const CONTENTS = { note: Note, heading: QuestionHeading, readOnly: ReadOnly, editable: Editable };
+
+const contentKindOf = ({ field, shown }) => {
+  if (field.type === 'note') return 'note';
+  if (isGridHeading(field)) return 'heading';
+  return shown ? 'readOnly' : 'editable';
+};
 
 /**
- * A field's label, input and problem. It draws again only when its own props change, so `actions`
- * (`answer`, `leave`, `register`, `takePhoto`) must be the same object every time.
+ * A field's `wording`, input and problem. A read-only one gets what is `shown` in place of a `value`.
+ * It draws again only when its own props change, so `actions` must be the same object every time.
  */
-const Question = ({ field, value, error, actions, ...extra }) => {
-  const { key, label, hint, type, required } = field;
-  const Input = INPUTS[type];
-  // Clear can wait until the answer has been shown.
-  const wasAnswered = useDeferredValue(!isBlank(value));
-  const name = required ? `${label} (${t('fill.required')})` : label;
-
+const Question = (props) => {
+  const { field, wording, error, isCompact } = props;
+  const kind = contentKindOf(props);
+  const Content = CONTENTS[kind];
+  const saysNothing = !(wording.label || wording.hint || wording.picture || error);
+  if (saysNothing && (kind === 'note' || kind === 'heading')) return null;
   return (
-    <View
-      ref={(view) => actions.register(key, view)}
-      role='group'
-      aria-label={label}
-      tabIndex={-1}
-      style={[plainColumn, styles.question, error && styles.wrong]}
+    <QuestionFrame
+      field={field}
+      name={wording.name}
+      isWrong={Boolean(error)}
+      style={[styles.roomForRings, !isCompact && kind !== 'heading' && styles.apart]}
     >
-      {Input ? (
-        <>
-          <Heading
-            {...{ field, actions }}
-            isAnswered={wasAnswered && !isBlank(value)}
-            atStake={BEFORE_CLEARING[type] && value}
-          />
-          <Input
-            {...{ field, name, value, error, ...extra }}
-            onChange={(next) => actions.answer(key, next)}
-            onLeave={() => actions.leave(key)}
-            takePhoto={(index) => actions.takePhoto(key, index)}
-          />
-        </>
-      ) : (
-        <Card style={styles.note}>
-          <Text variant='strong'>{label}</Text>
-          <Hint text={hint} />
-        </Card>
-      )}
-    </View>
+      <Content {...props} />
+    </QuestionFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  question: {
-    marginBottom: space.sm,
-    paddingBottom: space.xs,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
-    borderLeftWidth: space.xs,
-    borderLeftColor: 'transparent',
-    // It takes focus only so that screen readers and the Tab key go on from here.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    // A browser can then move it without painting it again. The padding keeps focus rings whole.
-    contain: 'content',
-  },
+  roomForRings: { paddingBottom: space.xs },
+  apart: { marginBottom: space.sm },
   note: { marginTop: space.sm },
-  wrong: { borderLeftColor: colors.error },
-  top: { flexDirection: 'row', alignItems: 'flex-end' },
-  words: { flex: 1, gap: 2, paddingTop: space.lg, paddingBottom: space.sm },
-  clear: { minWidth: 60, height: sizes.target },
-  clearButton: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    paddingBottom: 10,
-  },
+  stop: { backgroundColor: colors.warningTint },
+  fixed: { paddingHorizontal: space.md, backgroundColor: colors.quietTint },
 });
 
 export default memo(Question);

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import useLastingActions from '../../hooks/useLastingActions';
-import { t } from '../../i18n';
 import { space } from '../../themes';
 import Stack from '../Stack';
 import { inFlow } from '../webLayout';
 import OptionButton from './OptionButton';
 import ProblemLine from './ProblemLine';
 
-const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => {
+const YesNoAnswer = ({ name, choices, value, error, onChange, onLeave }) => {
   const { choose } = useLastingActions({
     choose: (answer) => {
       onChange(answer);
@@ -17,10 +16,10 @@ const YesNoAnswer = ({ name, value, error, onChange, onLeave }) => {
   return (
     <Stack gap='xs'>
       <View role='radiogroup' aria-label={name} style={[inFlow, styles.pair]}>
-        {[true, false].map((answer) => (
+        {choices.map(({ value: answer, label }) => (
           <OptionButton
             key={String(answer)}
-            label={t(answer ? 'common.yes' : 'common.no')}
+            label={label}
             checked={value === answer}
             value={answer}
             onChoose={choose}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { withFix } from '../../../domain/answers/fixes';
+import { afterPause, withFix } from '../../../domain/answers/fixes';
 import { MAX_FIX_AGE_MS, watchLocation } from '../../device/location';
 
 /** Runs the receiver while the caller is mounted and the app is in front, keeping the `best` fix. */
@@ -27,7 +27,7 @@ const useFixSearch = ({ onDenied }) => {
     // Android's offer to switch location on also takes the app to the back. Offering again on
     // return would never end.
     const listener = AppState.addEventListener('change', (state) => {
-      setSearch({});
+      setSearch((before) => afterPause(before, Date.now()));
       setWatch(state === 'active' ? { offerSwitch: false } : null);
     });
     return () => {

@@ -1,54 +1,62 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
-import { confirm } from '../../components/confirm';
+import { deviceTimestamp } from '../../../domain/answers/deviceTime';
 import Page from '../../components/Page';
 import { t } from '../../i18n';
 import useDraftStore from '../../redux/useDraftStore';
+import useSession from '../../redux/useSession';
 import DraftNotices from './DraftNotices';
+import { createInterview } from './form/createInterview';
 import Filler from './form/Filler';
+import LanguageButton from './form/LanguageButton';
+import useWatched from './form/useWatched';
 import { keepDraft } from './keepDraft';
 import SaveFailure, { isOvertaken } from './SaveFailure';
 import SaveState from './SaveState';
+import useFormLanguage from './useFormLanguage';
+import useLeavingGuard, { isSavingPhoto } from './useLeavingGuard';
 
-/** Fills one draft, saving every change. */
-const DraftFill = ({ form, draft: given, wasInterrupted, onSubmitted, onReload, ...events }) => {
-  const navigation = useNavigation();
-  const [draft] = useState(given);
+/** Fills one draft, saving every change. One that has no `answers` is new. */
+const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, ...events }) => {
+  const { onSubmitted, onReload, onTouched, onStored } = events;
   const store = useDraftStore();
-  const [keeper] = useState(() => keepDraft({ store, draft, form, ...events }));
-  const { save, openCamera, submit, close } = keeper;
-  const failure = useSyncExternalStore(keeper.subscribe, keeper.failure);
+  const { user } = useSession();
+  const [usualLanguage, rememberLanguage] = useFormLanguage(form);
 
-  useEffect(
-    () => () => {
-      close().catch(() => {});
-    },
-    [close],
-  );
-
-  usePreventRemove(Boolean(failure) && !isOvertaken(failure), async ({ data }) => {
-    const agreed = await confirm({
-      title: t('fill.leaveUnsaved'),
-      message: t('fill.leaveUnsavedMessage'),
-      action: t('fill.leave'),
-      cancel: t('common.keepEditing'),
-    });
-    if (agreed) navigation.dispatch(data.action);
+  const [{ draft, interview, keeper }] = useState(() => {
+    const opened = given.answers ? given : { ...given, startedAt: deviceTimestamp() };
+    const { corrects, id, startedAt, capturedAt, language } = opened;
+    const record = { id: corrects ?? id, startedAt, capturedAt, username: user?.name };
+    const start = {
+      ...opened,
+      record,
+      lastSaved,
+      wasInterrupted,
+      language: language ?? usualLanguage,
+    };
+    const parts = { draft: opened, interview: createInterview(form, start) };
+    return { ...parts, keeper: keepDraft({ ...parts, store, onTouched, onStored }) };
   });
+  useEffect(() => keeper.start(), [keeper]);
 
+  const failure = useSyncExternalStore(keeper.subscribe, keeper.failure);
+  const onBack = useLeavingGuard(interview, Boolean(failure) && !isOvertaken(failure));
+  const awaitsPhoto = useWatched(isSavingPhoto, interview);
   const onSubmit = useCallback(
-    async (result) => onSubmitted(await submit(result)),
-    [onSubmitted, submit],
+    async (result) => onSubmitted(await keeper.submit(result)),
+    [onSubmitted, keeper],
   );
-  const notices = useMemo(
-    () => <DraftNotices {...{ draft, wasInterrupted }} />,
-    [draft, wasInterrupted],
-  );
+  const notices = useMemo(() => <DraftNotices draft={draft} />, [draft]);
 
   return (
-    <Page title={draft.formName} subtitle={<SaveState keeper={keeper} />} scroll={false}>
-      {failure && <SaveFailure {...{ failure, onReload }} onRetry={() => save({})} />}
-      <Filler start={draft} onChange={save} {...{ form, notices, openCamera, onSubmit }} />
+    <Page
+      title={draft.formName}
+      subtitle={awaitsPhoto ? t('fill.photo.saving') : <SaveState keeper={keeper} />}
+      actions={<LanguageButton interview={interview} onChoose={rememberLanguage} />}
+      onBack={onBack}
+      scroll={false}
+    >
+      {failure && <SaveFailure {...{ failure, onReload }} onRetry={keeper.save} />}
+      <Filler {...{ interview, notices, onSubmit }} openCamera={keeper.openCamera} />
     </Page>
   );
 };

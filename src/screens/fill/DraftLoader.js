@@ -1,26 +1,27 @@
 import { useEffect, useState } from 'react';
-import { formVersion, projectForms } from '../../api/publishedForms';
+import { projectForms } from '../../api/publishedForms';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import ReadState from '../../components/ReadState';
+import useFormVersion from '../../hooks/useFormVersion';
 import { t } from '../../i18n';
 import useDraftStore from '../../redux/useDraftStore';
 import useRead from '../../redux/useRead';
 import DraftFill from './DraftFill';
 import { openDraft } from './openDraft';
 
-const useStoredDraft = (id) => {
+/** What the device holds for a form: the draft `id`, if one is named, and its last answers. */
+const useStored = (id, formId) => {
   const store = useDraftStore();
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   useEffect(() => {
-    if (!id) return;
-    openDraft(store, id).then(
-      (data) => setResult({ data }),
+    Promise.all([id && openDraft(store, id), store.lastSaved(formId)]).then(
+      ([opened, lastSaved]) => setResult({ data: { ...opened, lastSaved } }),
       (error) => setResult({ error }),
     );
-  }, [store, id, attempt]);
+  }, [store, id, formId, attempt]);
   return { ...result, refetch: () => setAttempt(attempt + 1) };
 };
 
@@ -38,35 +39,32 @@ const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew, onReload }
   const { projectId, formId, taskId } = params;
   const [isNew] = useState(!params.draftId);
   const [begunOn, setBegunOn] = useState();
-  const stored = useStoredDraft(isNew ? undefined : id);
+  const stored = useStored(isNew ? undefined : id, formId);
   const forms = useRead(projectForms, { projectId }, { skip: !isNew || Boolean(begunOn) });
 
   const listed = begunOn ?? forms.data?.find((form) => form.id === formId);
   const draft = isNew
     ? !obstacleTo(listed) && { id, projectId, formId, taskId, formVersion: listed.publishedVersion }
     : stored.data?.draft;
-  const version = useRead(
-    formVersion,
-    { formId: draft?.formId, version: draft?.formVersion },
-    { skip: !draft },
-  );
+  const version = useFormVersion(draft?.formId, draft?.formVersion);
 
-  if (draft && version.data) {
+  if (draft && version.data && stored.data) {
     return (
       <DraftFill
         key={draft.formVersion}
         form={version.data}
-        draft={{ formName: version.data.name, answers: {}, ...draft }}
-        wasInterrupted={stored.data?.wasInterrupted}
+        draft={{ formName: version.data.name, ...draft }}
+        lastSaved={stored.data.lastSaved}
+        wasInterrupted={stored.data.wasInterrupted}
         onTouched={() => setBegunOn(listed)}
         {...{ onStored, onSubmitted, onReload }}
       />
     );
   }
-  const source = isNew ? forms : stored;
+  const awaited = draft ? version : forms;
   return (
     <Page title={listed?.name ?? draft?.formName ?? t('common.tabs.Forms')}>
-      <ReadState read={draft ? version : source}>
+      <ReadState read={stored.data && (draft || isNew) ? awaited : stored}>
         {() => (
           <EmptyState icon='assignment' text={t(isNew ? obstacleTo(listed) : 'fill.draftGone')}>
             {!isNew && <Button title={t('fill.startNew')} onPress={onStartNew} />}

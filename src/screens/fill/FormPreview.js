@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import ReadState from '../../components/ReadState';
 import { takePhoto } from '../../device/camera';
 import { remove } from '../../device/photoFiles';
+import useLoadedForm from '../../hooks/useLoadedForm';
 import { t } from '../../i18n';
 import { previewable } from './previewable';
 import TrialFiller from './TrialFiller';
@@ -11,33 +13,30 @@ import TrialFiller from './TrialFiller';
 const usePassingCamera = () => {
   const [names] = useState([]);
   useEffect(() => () => names.splice(0).forEach((name) => remove(name)), [names]);
-  return useCallback(async () => {
-    const result = await takePhoto();
-    if (result.name) names.push(result.name);
-    return result;
-  }, [names]);
+  return useCallback(
+    async ({ onTaken }) => {
+      const result = await takePhoto({ onTaken });
+      if (result.name) names.push(result.name);
+      return result;
+    },
+    [names],
+  );
 };
 
-/** Counts the times that a key has changed its type, after which the old answers no longer fit. */
-const useRetypings = ({ fields }) => {
-  const [{ types, count }, setSeen] = useState({ types: new Map(), count: 0 });
-  const changed = fields.filter(({ key, type }) => types.get(key) !== type);
-  if (changed.length === 0) return count;
-
-  const next = count + Number(changed.some(({ key }) => types.has(key)));
-  const newTypes = changed.map(({ key, type }) => [key, type]);
-  setSeen({ types: new Map([...types, ...newTypes]), count: next });
-  return next;
-};
-
-/** The real fill screen on a form that may be half built, storing nothing. It scrolls to `focusKey`. */
-const FormPreview = ({ form, focusKey }) => {
-  const usable = useMemo(() => previewable(form), [form]);
-  const retypings = useRetypings(usable);
-  const [passed, setPassed] = useState(false);
+/**
+ * The real fill screen on a form that may be half built, storing nothing. It scrolls to `focusKey`.
+ * Each edit of the form starts a new trial with the last one's answers, and calls
+ * `onTrial({ filling, pathOf })`. `renderHidden({ filling, path })` explains a hidden question.
+ */
+const FormPreview = ({ form, initialAnswers, ...trial }) => {
+  const loaded = useLoadedForm(useMemo(() => previewable(form), [form]));
+  const usable = loaded.data ?? loaded.earlier;
+  // It is undefined until the first Submit, after which `initialAnswers` no longer apply.
+  const [passed, setPassed] = useState();
   const openCamera = usePassingCamera();
   const onSubmit = useCallback(() => setPassed(true), []);
 
+  if (!usable) return <ReadState read={loaded} />;
   if (usable.fields.length === 0) {
     return <EmptyState icon='visibility' text={t('fill.noQuestions')} />;
   }
@@ -49,7 +48,11 @@ const FormPreview = ({ form, focusKey }) => {
     );
   }
   return (
-    <TrialFiller key={retypings} form={usable} follow={focusKey} {...{ openCamera, onSubmit }} />
+    <TrialFiller
+      form={usable}
+      initialAnswers={passed === undefined ? initialAnswers : undefined}
+      {...{ openCamera, onSubmit, ...trial }}
+    />
   );
 };
 

@@ -1,6 +1,6 @@
-import { answerTo } from '../../../domain/answers/values';
+import { answerAt, parsePath, withAnswerAt } from '../../../domain/answers/paths';
 import { recoverPhoto } from '../../device/camera';
-import { withPhoto } from './form/useQuestionActions';
+import { withPhoto } from './form/createPhotoTaker';
 
 /** File times are cut to whole seconds. */
 const FILE_TIME_STEP_MS = 1000;
@@ -9,8 +9,10 @@ const FILE_TIME_STEP_MS = 1000;
 const afterCamera = async (store, { atCamera, ...draft }) => {
   const { key, index, since } = atCamera;
   const { name } = await recoverPhoto(since - FILE_TIME_STEP_MS);
-  const photos = name && { [key]: withPhoto(answerTo(draft.answers, key), index, name) };
-  const recovered = { ...draft, place: key, answers: { ...draft.answers, ...photos } };
+  const path = parsePath(key);
+  const photos = name && withPhoto(answerAt(draft.answers, path), index, name);
+  const answers = photos ? withAnswerAt(draft.answers, path, photos) : draft.answers;
+  const recovered = { ...draft, place: key, answers };
   // If this write fails, the next change shows the failure, and the answers are on screen meanwhile.
   await store.save(recovered).catch(() => {});
   return { draft: recovered, wasInterrupted: true };

@@ -11,12 +11,12 @@ const usableField = (field, key) => {
   return {
     ...field,
     key,
-    label: field.label || '…',
+    label: field.label || (field.unlabelled ? '' : '…'),
     min: usableBound(field, field.min),
     max: usableBound(field, field.max),
     options: [...new Set(field.options)].filter(Boolean),
     specialValues: [...new Map(specials.map((special) => [special.value, special])).values()],
-    checks: field.checks?.filter(({ rule, message }) => rule && message),
+    checks: field.checks?.filter(({ rule, message }) => rule && (message || rule.formula)),
   };
 };
 
@@ -24,13 +24,13 @@ const usableField = (field, key) => {
 const usableByField = new WeakMap();
 
 /** A half-built form, less whatever in it cannot be filled yet. */
-export const previewable = ({ fields, sections }) => {
+export const previewable = (form) => {
   const taken = new Set();
-  const usable = fields.map((field, index) => {
+  const usable = form.fields.map((field, index) => {
     const key = field.key && !taken.has(field.key) ? field.key : `#${index}`;
     taken.add(key);
     if (usableByField.get(field)?.key !== key) usableByField.set(field, usableField(field, key));
     return usableByField.get(field);
   });
-  return { fields: usable, sections };
+  return { ...form, fields: usable };
 };

@@ -1,42 +1,23 @@
-import { StyleSheet, View } from 'react-native';
-import { answerTo } from '../../../domain/answers/values';
-import Answer from '../../components/answers/Answer';
+import { useMemo } from 'react';
+import { changedAnswers } from '../../../domain/answers/changedAnswers';
+import AnswerChanges from '../../components/answers/AnswerChanges';
 import Notice from '../../components/Notice';
-import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { t } from '../../i18n';
-import { colors, space } from '../../themes';
 
 /** Says why a record was sent back and what its author then changed, so nobody rereads it all. */
-const CorrectionNotice = ({ form, answers, earlier }) => {
-  const changed = form.fields.filter(
-    ({ key }) =>
-      JSON.stringify(answerTo(answers, key)) !== JSON.stringify(answerTo(earlier.answers, key)),
-  );
+const CorrectionNotice = ({ form, record, earlier, language }) => {
+  const [before, after] = [earlier.answers, record.answers];
+  const changes = useMemo(() => changedAnswers(form, before, after), [form, before, after]);
+  const count = changes.filter(({ field }) => field?.type !== 'calculated').length;
   return (
     <Notice icon='history' text={t('review.resentAfter', { reason: earlier.rejectReason })}>
       <Text variant='strong'>
-        {changed.length > 0
-          ? t('review.changed', { count: changed.length })
-          : t('review.unchanged')}
+        {count > 0 ? t('review.changed', { count }) : t('review.unchanged')}
       </Text>
-      {changed.map((field) => (
-        <Stack key={field.key} gap='xs'>
-          <Answer field={field} value={answerTo(answers, field.key)} />
-          <View style={styles.before}>
-            <Answer
-              field={{ ...field, label: t('review.before') }}
-              value={answerTo(earlier.answers, field.key)}
-            />
-          </View>
-        </Stack>
-      ))}
+      <AnswerChanges {...{ form, record, language, before, after, changes }} />
     </Notice>
   );
 };
-
-const styles = StyleSheet.create({
-  before: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.muted },
-});
 
 export default CorrectionNotice;

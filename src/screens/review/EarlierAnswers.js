@@ -8,14 +8,14 @@ import { t } from '../../i18n';
 import { formatDateTime } from '../../i18n/format';
 
 /** Opens what a submission said before each of its corrections. */
-const EarlierAnswers = ({ form, history }) => {
+const EarlierAnswers = ({ form, record, language }) => {
   const { timeZone } = useProject().project;
   const [shown, setShown] = useState(null);
   const titleOf = ({ replacedAt }) =>
     t('review.answersBefore', { time: formatDateTime(replacedAt, timeZone) });
   return (
     <>
-      {history.map((earlier) => (
+      {record.history?.map((earlier) => (
         <Button
           key={earlier.replacedAt}
           kind='plain'
@@ -31,7 +31,7 @@ const EarlierAnswers = ({ form, history }) => {
             tone='warning'
             text={t('review.rejectedBecause', { reason: shown.rejectReason })}
           />
-          <AnswerList form={form} answers={shown.answers} />
+          <AnswerList {...{ form, record, language }} answers={shown.answers} />
         </Sheet>
       )}
     </>

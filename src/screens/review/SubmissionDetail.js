@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { formVersion } from '../../api/publishedForms';
+import { useState } from 'react';
 import AnswerList from '../../components/answers/AnswerList';
+import LanguageChips from '../../components/answers/LanguageChips';
 import Page from '../../components/Page';
 import ReadState from '../../components/ReadState';
+import useFormVersion from '../../hooks/useFormVersion';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { toTab } from '../../navigation/places';
-import useRead from '../../redux/useRead';
 import useSession from '../../redux/useSession';
 import CorrectButton from '../fill/CorrectButton';
 import CorrectionNotice from './CorrectionNotice';
@@ -20,7 +21,8 @@ const SubmissionDetail = ({ read }) => {
   const record = read.data;
   const navigation = useNavigation();
   const { projectId, allows } = useProject();
-  const form = useRead(formVersion, { formId: record.formId, version: record.formVersion });
+  const form = useFormVersion(record.formId, record.formVersion);
+  const [language, setLanguage] = useState();
   const { user } = useSession();
   const reviews = allows('review');
   const earlier = record.status === 'submitted' && record.history?.at(-1);
@@ -48,12 +50,11 @@ const SubmissionDetail = ({ read }) => {
       <ReadState read={form}>
         {(version) => (
           <>
-            {earlier && (
-              <CorrectionNotice form={version} answers={record.answers} earlier={earlier} />
-            )}
-            <AnswerList form={version} answers={record.answers} />
+            {earlier && <CorrectionNotice form={version} {...{ record, earlier, language }} />}
+            <LanguageChips form={version} value={language} onChange={setLanguage} />
+            <AnswerList form={version} answers={record.answers} {...{ record, language }} />
             {record.lat !== null && <SubmissionMap record={record} />}
-            <EarlierAnswers form={version} history={record.history ?? []} />
+            <EarlierAnswers form={version} {...{ record, language }} />
           </>
         )}
       </ReadState>

@@ -1,3 +1,4 @@
+import { languageTitle } from '../../components/answers/wording';
 import Card from '../../components/Card';
 import Inline from '../../components/Inline';
 import Notice from '../../components/Notice';
@@ -6,8 +7,17 @@ import Text from '../../components/Text';
 import UnsentMark from '../../components/UnsentMark';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatDateTime } from '../../i18n/format';
+import { formatDateTime, formatFacts } from '../../i18n/format';
 import { flagsOf } from './FlagBadges';
+
+const howItWasFilled = ({ openSeconds, language }) => {
+  const count = Math.round(openSeconds / 60);
+  return formatFacts(
+    Number.isFinite(openSeconds) &&
+      t(openSeconds < 60 ? 'fill.openFor.zero' : 'fill.openFor', { count }),
+    language && t('fill.askedIn', { language: languageTitle(language) }),
+  );
+};
 
 /** Who made a submission and when, what was decided, and what is doubtful about it. */
 const SubmissionFacts = ({ record }) => {
@@ -29,6 +39,7 @@ const SubmissionFacts = ({ record }) => {
       <Card>
         {record.submittedByName && <Text variant='strong'>{record.submittedByName}</Text>}
         {line('review.captured', capturedAt)}
+        {howItWasFilled(record) ? <Text variant='small'>{howItWasFilled(record)}</Text> : null}
         {line('review.received', syncedAt)}
         {!unsent && line('review.reviewed', reviewedAt, record.reviewedByName)}
       </Card>

@@ -7,7 +7,7 @@ import FlagBadges from './FlagBadges';
 
 const SubmissionRow = ({ record, ...row }) => {
   const form = useRead(formVersion, { formId: record.formId, version: record.formVersion }).data;
-  const name = form && tellingName(form, record.answers);
+  const name = form && tellingName(form, record.answers, record);
   return (
     <Row
       title={name || record.formName}

@@ -22,6 +22,43 @@ export default {
   checkAnswers: 'Check your answers',
   tapToChange: 'Tap an answer to change it.',
   noQuestions: 'This form has no questions to show.',
+  pageList: 'Pages',
+  wholeForm: 'The whole form',
+  language: 'Language of the questions',
+  guidance: 'Guidance',
+  guidanceFor: 'Guidance: %{label}',
+  picture: 'Picture',
+  pictureFor: 'Enlarge the picture: %{label}',
+  calculated: 'Calculated: %{label}',
+  labelled: '%{label}: %{text}',
+  openFor: {
+    zero: 'Open for under a minute',
+    one: 'Open for 1 minute',
+    other: 'Open for %{count} minutes',
+  },
+  askedIn: 'Language: %{language}',
+
+  rows: {
+    untitled: 'List',
+    numbered: 'Row %{number}',
+    position: '%{number} of %{total}',
+    none: 'Nothing is listed yet.',
+    noRows: 'None',
+    full: 'This list is full.',
+    addFirst: 'Add the first',
+    addAnother: 'Add another',
+    addTo: 'Add to “%{title}”',
+    next: 'Next: %{name}',
+    backTo: 'Back to the list: %{title}',
+    notStarted: 'Not started',
+    done: 'Complete',
+    missing: { one: '1 answer missing', other: '%{count} answers missing' },
+    remove: 'Remove: %{name}',
+    added: 'Added: %{name}',
+    removed: 'Removed: %{name}',
+    removeTitle: 'Remove “%{name}”?',
+    removeMessage: 'All the answers and photos in this row will be deleted.',
+  },
 
   savedAsYouGo: 'Answers are kept as you go',
   saving: 'Saving…',
@@ -53,6 +90,7 @@ export default {
 
   choice: {
     allThatApply: 'Choose all that apply.',
+    noneYet: 'Nothing to choose from. The options depend on other answers.',
     searchAmong: 'Search %{total} options',
   },
 
@@ -60,6 +98,14 @@ export default {
     placeholder: 'Day, month, year',
     calendarFor: 'Calendar: %{label}',
     clockFor: 'Clock: %{label}',
+
+    collectedOn: 'Day collected: %{date}',
+    now: 'Now',
+    date: 'Date',
+    time: 'Time',
+    month: 'Month',
+    year: 'Year',
+    timePlaceholder: 'Hour:minutes',
     today: 'Today',
   },
 
@@ -74,6 +120,10 @@ export default {
     noFix: 'No position yet. Stand still, under open sky.',
     good: 'Good enough. Wait a little for a better one.',
     poor: 'Not accurate enough yet: %{max} m or better is needed. Move away from walls and trees.',
+    stillNoFix:
+      'Still nothing. Go outdoors, hold the phone with its screen to the sky, and turn off battery saving. With no network, a first position can take five minutes.',
+    stillPoor:
+      'It is not getting better. Try a few steps away, in the open. If that fails, accept low accuracy: the reviewer will see how accurate the point is.',
     accept: 'Use this location',
     acceptLow: 'Accept low accuracy',
     lowAccuracy: 'Low accuracy',
@@ -101,11 +151,31 @@ export default {
     notSaved: 'The photo could not be saved. Free some space, then take it again.',
     interrupted: 'The app was closed while the camera was open. Your answers are safe.',
     remove: { one: 'Remove this photo?', other: 'Remove these %{count} photos?' },
+    saving: 'Saving the photo…',
+    makeRoom: 'To add one here, first remove one from:',
     removeMessage: 'This cannot be undone.',
   },
 
+  signature: {
+    title: 'Signature',
+    sign: 'Sign',
+    again: 'Sign again',
+    pad: 'Sign here',
+    accept: 'Use this signature',
+    discard: 'Discard this signature?',
+    remove: 'Remove this signature?',
+    notSaved: 'The signature could not be saved. Free some space, then try again.',
+  },
+
   openSettings: 'Open settings',
-  browserSettings: 'Allow it for this site with the icon beside the address, then try again.',
+  browserSettings: {
+    tab: 'Allow it for this site with the icon beside the address, then try again.',
+    android:
+      'Open your browser, then Settings, Site settings, All sites. Choose this site and allow it. The browser itself needs the same permission, in the phone’s Settings under Apps.',
+    ios: 'Open the device’s Settings, then Privacy & Security, and allow it for Safari. Then close this app, open it again, and choose Allow when it asks.',
+    computer:
+      'Open the menu in this window’s title bar, choose the app’s info or settings, and allow it there. Then try again.',
+  },
   tryAgain: 'Try again',
 
   mine: {

@@ -5,6 +5,7 @@ export default {
   notADate: 'Ce n’est pas une date. Saisissez le jour, le mois et l’année, comme 25/03/2025.',
   ambiguousDate: 'Voulez-vous dire le %{first} ou le %{second} ?',
   shortYear: 'Saisissez les quatre chiffres de l’année.',
+  needsMonthAndYear: 'Indiquez le mois et l’année.',
   unlikelyYear: 'Vérifiez l’année. Elle doit être comprise entre %{min} et %{max}.',
   notATime: 'Ce n’est pas une heure. Saisissez l’heure et les minutes, comme 14:30.',
   required: 'Cette question demande une réponse.',

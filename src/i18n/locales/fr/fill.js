@@ -22,6 +22,43 @@ export default {
   checkAnswers: 'Vérifiez vos réponses',
   tapToChange: 'Touchez une réponse pour la modifier.',
   noQuestions: 'Ce formulaire n’a aucune question à afficher.',
+  pageList: 'Pages',
+  wholeForm: 'Tout le formulaire',
+  language: 'Langue des questions',
+  guidance: 'Consignes',
+  guidanceFor: 'Consignes : %{label}',
+  picture: 'Image',
+  pictureFor: 'Agrandir l’image : %{label}',
+  calculated: 'Calculé : %{label}',
+  labelled: '%{label} : %{text}',
+  openFor: {
+    zero: 'Ouvert moins d’une minute',
+    one: 'Ouvert pendant %{count} minute',
+    other: 'Ouvert pendant %{count} minutes',
+  },
+  askedIn: 'Langue : %{language}',
+
+  rows: {
+    untitled: 'Liste',
+    numbered: 'Ligne %{number}',
+    position: '%{number} sur %{total}',
+    none: 'La liste est encore vide.',
+    noRows: 'Aucune ligne',
+    full: 'Cette liste est pleine.',
+    addFirst: 'Ajouter une ligne',
+    addAnother: 'Ajouter une autre ligne',
+    addTo: 'Ajouter à « %{title} »',
+    next: 'Suivant : %{name}',
+    backTo: 'Revenir à la liste : %{title}',
+    notStarted: 'À remplir',
+    done: 'Complète',
+    missing: { one: '%{count} réponse manquante', other: '%{count} réponses manquantes' },
+    remove: 'Retirer : %{name}',
+    added: 'Ligne ajoutée : %{name}',
+    removed: 'Ligne retirée : %{name}',
+    removeTitle: 'Retirer « %{name} » ?',
+    removeMessage: 'Toutes les réponses et les photos de cette ligne seront supprimées.',
+  },
 
   savedAsYouGo: 'Réponses gardées au fil de la saisie',
   saving: 'Enregistrement…',
@@ -55,6 +92,7 @@ export default {
 
   choice: {
     allThatApply: 'Plusieurs réponses possibles.',
+    noneYet: 'Aucune option pour l’instant. Elles dépendent d’autres réponses.',
     searchAmong: 'Chercher parmi %{total} options',
   },
 
@@ -62,6 +100,13 @@ export default {
     placeholder: 'Jour, mois, année',
     calendarFor: 'Calendrier : %{label}',
     clockFor: 'Horloge : %{label}',
+    collectedOn: 'Jour de la collecte : %{date}',
+    now: 'Maintenant',
+    date: 'Date',
+    time: 'Heure',
+    month: 'Mois',
+    year: 'Année',
+    timePlaceholder: 'Heure:minutes',
     today: 'Aujourd’hui',
   },
 
@@ -76,6 +121,10 @@ export default {
     noFix: 'Pas encore de position. Restez immobile, à ciel ouvert.',
     good: 'Précision suffisante. Attendez un peu pour l’améliorer.',
     poor: 'Pas encore assez précis : il faut %{max} m ou mieux. Éloignez-vous des murs et des arbres.',
+    stillNoFix:
+      'Toujours rien. Sortez, tournez l’écran vers le ciel et désactivez l’économie de batterie. Sans réseau, une première position peut prendre cinq minutes.',
+    stillPoor:
+      'La précision ne s’améliore pas. Essayez quelques pas plus loin, à découvert. Sinon, acceptez une précision faible : elle sera visible lors de la vérification.',
     accept: 'Utiliser cette position',
     acceptLow: 'Accepter une précision faible',
     lowAccuracy: 'Précision faible',
@@ -107,12 +156,31 @@ export default {
     interrupted:
       'L’application s’est fermée pendant la prise de photo. Vos réponses sont conservées.',
     remove: { one: 'Retirer cette photo ?', other: 'Retirer ces %{count} photos ?' },
+    saving: 'Enregistrement de la photo…',
+    makeRoom: 'Pour en ajouter une ici, retirez-en d’abord une de :',
     removeMessage: 'Cette action est définitive.',
   },
 
+  signature: {
+    title: 'Signature',
+    sign: 'Signer',
+    again: 'Signer à nouveau',
+    pad: 'Signez ici',
+    accept: 'Utiliser cette signature',
+    discard: 'Abandonner cette signature ?',
+    remove: 'Retirer cette signature ?',
+    notSaved: 'La signature n’a pas pu être enregistrée. Libérez de la place, puis réessayez.',
+  },
+
   openSettings: 'Ouvrir les paramètres',
-  browserSettings:
-    'Donnez l’autorisation à ce site avec l’icône près de l’adresse, puis réessayez.',
+  browserSettings: {
+    tab: 'Donnez l’autorisation à ce site avec l’icône près de l’adresse, puis réessayez.',
+    android:
+      'Ouvrez votre navigateur, puis Paramètres, Paramètres des sites, Tous les sites. Choisissez ce site et donnez l’autorisation. Le navigateur doit aussi l’avoir, dans les paramètres du téléphone, sous Applications.',
+    ios: 'Ouvrez les Réglages de l’appareil, puis Confidentialité et sécurité, et donnez l’autorisation à Safari. Fermez ensuite cette application, rouvrez-la et choisissez Autoriser.',
+    computer:
+      'Ouvrez le menu dans la barre de titre de cette fenêtre, choisissez les informations ou les paramètres de l’application, donnez l’autorisation, puis réessayez.',
+  },
   tryAgain: 'Réessayer',
 
   mine: {

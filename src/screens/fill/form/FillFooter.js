@@ -1,6 +1,9 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shortened } from '../../../../domain/answers/overview';
+import { rowNameAt } from '../../../components/answers/wording';
 import Button from '../../../components/Button';
+import { useIsRightToLeft } from '../../../components/Direction';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
@@ -10,7 +13,8 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import { t } from '../../../i18n';
 import { colors, sizes, space, tones, widths } from '../../../themes';
-import { usePartOf } from './useFilling';
+import { pageHolds, SUMMARY } from './places';
+import useWatched from './useWatched';
 
 const Shortcut = ({ tone, icon, text, onPress }) => {
   const { color, tint } = tones[tone];
@@ -27,41 +31,68 @@ const Shortcut = ({ tone, icon, text, onPress }) => {
   );
 };
 
-const Controls = memo(({ moves, pageIndex, pageCount, isSubmitting, submitError }) => {
-  const isSummary = pageIndex === pageCount;
+const NEXT_TITLES = { page: 'fill.next', list: 'common.done', summary: 'fill.review' };
+const MAX_NAME_ON_BUTTON = 14;
+
+const nextTitle = (interview) => {
+  const { kind, path } = interview.nextStop();
+  if (kind !== 'row') return t(NEXT_TITLES[kind]);
+  const [name] = rowNameAt(interview.source(), path).split(' · ');
+  return t('fill.rows.next', { name: shortened(name, MAX_NAME_ON_BUTTON) });
+};
+
+const waysOn = (interview) => {
+  const { rowPath, pages, page } = interview.position.value;
+  const isInRow = rowPath.length > 0;
+  return {
+    title: page && nextTitle(interview),
+    step: interview.trail.visit.value.number,
+    canGoBack: isInRow || page !== pages[0],
+    canJump: isInRow || pages.length > 1,
+  };
+};
+
+const Controls = memo(({ interview, actions, submitTitle, isSubmitting, submitError }) => {
+  const { title, step, canGoBack, canJump } = useWatched(waysOn, interview);
+  const isSummary = !title;
   const main = isSummary
-    ? { title: t('fill.previous'), kind: 'tinted', icon: 'chevron-left', disabled: pageCount === 0 }
-    : { title: t(pageIndex + 1 < pageCount ? 'fill.next' : 'fill.review') };
+    ? { title: t('fill.previous'), kind: 'tinted', icon: 'chevron-left', disabled: !canGoBack }
+    : { title };
   return (
     <View style={[styles.column, styles.controls]}>
       {/* Submit stands above where Next was, so that a double tap cannot skip the summary. */}
       {isSummary && (
         <>
           <ErrorNotice error={submitError} />
-          <Button title={t('fill.submit')} icon='send' busy={isSubmitting} onPress={moves.submit} />
+          <Button
+            title={submitTitle ?? t('fill.submit')}
+            icon='send'
+            busy={isSubmitting}
+            onPress={actions.submit}
+          />
         </>
       )}
       <Inline>
-        {pageIndex > 0 && !isSummary && (
+        {canGoBack && !isSummary && (
           <IconButton
             icon='chevron-left'
             label={t('fill.previous')}
-            onPress={moves.previous}
+            onPress={actions.previous}
             style={styles.square}
           />
         )}
-        {pageCount > 1 && (
+        {canJump && (
           <IconButton
             icon='format-list-numbered'
             label={t('fill.pages')}
-            onPress={moves.jump}
+            onPress={actions.jump}
             style={styles.square}
           />
         )}
         <Button
           {...main}
-          step={pageIndex}
-          onPress={isSummary ? moves.previous : moves.next}
+          step={step}
+          onPress={isSummary ? actions.previous : actions.next}
           style={styles.wide}
         />
       </Inline>
@@ -69,48 +100,57 @@ const Controls = memo(({ moves, pageIndex, pageCount, isSubmitting, submitError 
   );
 });
 
-const percentOf = ({ progress: { answered, total } }) =>
-  Math.round((100 * answered) / Math.max(total, 1));
+const percentOf = ({ filling }) => {
+  const { answered, total } = filling.progress();
+  return Math.round((100 * answered) / Math.max(total, 1));
+};
 
 /** The bar moves once the answer has been shown. */
-const Progress = ({ filling }) => {
-  const percent = useDeferredValue(usePartOf(filling, percentOf));
+const Progress = ({ interview }) => {
+  const percent = useDeferredValue(useWatched(percentOf, interview));
+  const mirror = useIsRightToLeft() && styles.mirrored;
   return useMemo(
-    () => <ProgressBar label={t('fill.progress')} percent={percent} style={styles.progress} />,
-    [percent],
+    () => (
+      <ProgressBar label={t('fill.progress')} percent={percent} style={[styles.progress, mirror]} />
+    ),
+    [percent, mirror],
   );
 };
 
 /** Problems on this page speak for themselves, until the user has been to the summary. */
-const countToFix = ({ page, toFix, hasSeenSummary }) =>
-  page && toFix.some((field) => hasSeenSummary || !page.fields.includes(field)) ? toFix.length : 0;
+const shortcutsOf = (interview) => {
+  const { rowPath, page } = interview.position.value;
+  if (!page) return {};
+  const hasSeenSummary = interview.trail.hasSeenSummary.value;
+  const toFix = interview.toFix.value;
+  const needsStrip = toFix.some(({ path }) => hasSeenSummary || !pageHolds(page, rowPath, path));
+  if (needsStrip) return { count: toFix.length };
+  return { toSummary: hasSeenSummary && interview.nextStop().kind !== 'summary' };
+};
 
-/** The way on and back, always under the thumb. The summary's `pageIndex` is `pageCount`. */
-const FillFooter = ({ filling, moves, ...submitting }) => {
-  const pageIndex = usePartOf(filling, ({ position }) => position);
-  const pageCount = usePartOf(filling, ({ pages }) => pages.length);
-  const hasSeenSummary = usePartOf(filling, (view) => view.hasSeenSummary);
-  const toFixCount = usePartOf(filling, countToFix);
+/** The way on and back, always under the thumb. */
+const FillFooter = ({ interview, actions, ...submitting }) => {
+  const { count, toSummary } = useWatched(shortcutsOf, interview);
   return (
     <View>
-      {toFixCount > 0 && (
+      {count > 0 && (
         <Shortcut
           tone='error'
           icon='error'
-          text={t('fill.toFix', { count: toFixCount })}
-          onPress={moves.jump}
+          text={t('fill.toFix', { count })}
+          onPress={actions.jump}
         />
       )}
-      {toFixCount === 0 && hasSeenSummary && pageIndex + 1 < pageCount && (
+      {toSummary && (
         <Shortcut
           tone='info'
           icon='fact-check'
           text={t('fill.backToSummary')}
-          onPress={moves.summary}
+          onPress={() => actions.go([SUMMARY])}
         />
       )}
-      <Progress filling={filling} />
-      <Controls {...{ moves, pageIndex, pageCount, ...submitting }} />
+      <Progress interview={interview} />
+      <Controls {...{ interview, actions, ...submitting }} />
     </View>
   );
 };
@@ -124,6 +164,7 @@ const styles = StyleSheet.create({
   },
   shortcut: { minHeight: sizes.target },
   progress: { height: 4, borderRadius: 0 },
+  mirrored: { transform: [{ scaleX: -1 }] },
   controls: { gap: space.sm, paddingVertical: space.sm },
   square: { width: sizes.control, height: sizes.control, backgroundColor: colors.card },
   wide: { flex: 1 },

@@ -1,91 +1,102 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { deviceTimestamp } from '../../../../domain/answers/deviceTime';
-import { tellingName } from '../../../../domain/answers/overview';
-import { validateAnswers } from '../../../../domain/answers/validateAnswers';
+import { pathText } from '../../../../domain/answers/paths';
+import { isRightToLeft } from '../../../../domain/forms/languages';
+import Direction from '../../../components/Direction';
+import { PicturesContext } from '../../../components/fields/FormPicture';
+import { QuestionViewsContext } from '../../../components/fields/QuestionFrame';
 import useAttempt from '../../../hooks/useAttempt';
+import useIsWide from '../../../hooks/useIsWide';
 import useLastingActions from '../../../hooks/useLastingActions';
 import FillFooter from './FillFooter';
-import { SUMMARY } from './fillState';
 import JumpSheet from './JumpSheet';
+import PageRail from './PageRail';
 import QuestionPage from './QuestionPage';
+import RepeatPage from './RepeatPage';
+import RowBar from './RowBar';
 import SummaryPage from './SummaryPage';
-import { useFilling, usePartOf } from './useFilling';
-import useQuestionActions from './useQuestionActions';
+import useWatched from './useWatched';
 
-const keysOf = (fields) => fields.map(({ key }) => key);
+/** A message that appeared at once would move whatever the user is pressing from under them. */
+const LEAVE_DELAY_MS = 200;
 
-/** Calls `onChange` after each step that changes the answers or the place. */
-const ChangeReporter = ({ form, filling, onChange }) => {
-  const { answers, place, progress, values } = usePartOf(filling);
-  const reported = useRef({ answers, place });
-  useEffect(() => {
-    if (answers === reported.current.answers && place === reported.current.place) return;
-    reported.current = { answers, place };
-    const name = tellingName(form, Object.fromEntries(values));
-    onChange?.({ answers, place, progress, name });
-  });
-  return null;
-};
+const pageInView = ({ position }) => position.value.page;
+const rowInView = ({ position }) => pathText(position.value.rowPath);
+const latestVisit = ({ trail }) => trail.visit.value;
+const runsRightToLeft = ({ filling }) => isRightToLeft(filling.language());
 
-/**
- * Takes the user through a form's pages and its summary. It stores nothing: `onChange` gets all that
- * a draft needs, and `onSubmit` gets answers that pass. `start` is the draft to go on from, and
- * `follow` a question to keep in view, for a preview.
- */
-const Filler = ({ form, start, follow, notices, openCamera, onChange, onSubmit }) => {
-  const filling = useFilling(form, start);
-  const { dispatch, current } = filling;
-  const pageIndex = usePartOf(filling, ({ page }) => page?.index);
-  const { actions, views } = useQuestionActions(dispatch, openCamera);
-  const [jumping, setJumping] = useState(false);
-
-  useEffect(() => {
-    if (follow) dispatch({ type: 'go', place: follow });
-  }, [follow, dispatch]);
-
-  const go = (to, passed = []) => {
+const withoutKeyboard =
+  (move) =>
+  (...given) => {
     Keyboard.dismiss();
-    dispatch({
-      type: 'go',
-      place: to,
-      focuses: true,
-      passed: keysOf(to === SUMMARY ? current().fields : passed),
-    });
+    move(...given);
   };
 
+/**
+ * Takes the user through the pages and the summary of an `interview` (see createInterview.js).
+ * It stores nothing: `onSubmit` gets `{ answers, capturedAt }` once they pass, and `openCamera`
+ * does as `takePhoto`. `notices` head each page. `isNarrow` keeps a phone's layout on any screen.
+ */
+const Filler = ({ interview, notices, submitTitle, isNarrow, openCamera, onSubmit }) => {
+  const page = useWatched(pageInView, interview);
+  const row = useWatched(rowInView, interview);
+  const visit = useWatched(latestVisit, interview);
+  const isWide = useIsWide() && !isNarrow;
+  const [jumping, setJumping] = useState(false);
+  const [views] = useState(() => new Map());
+
   const submit = useAttempt(async () => {
-    const { answers, fields } = current();
-    const capturedAt = start.capturedAt ?? deviceTimestamp();
-    const result = validateAnswers(form, answers, { capturedAt });
-    const first = fields.find(({ key }) => Object.hasOwn(result.problems, key));
-    if (first) go(first.key, fields);
-    else await onSubmit({ answers: result.answers, capturedAt });
+    const result = await interview.finish();
+    if (result) await onSubmit(result);
   });
 
-  const topOfPage = (distance) => current().pages[current().position + distance]?.fields[0].key;
-  const moves = useLastingActions({
-    next: () => go(topOfPage(1) ?? SUMMARY, current().page?.fields),
-    previous: () => go(topOfPage(-1)),
-    summary: () => go(SUMMARY),
+  const actions = useLastingActions({
+    answer: interview.answer,
+    leave: (path) => setTimeout(() => interview.trail.pass([path]), LEAVE_DELAY_MS),
+    takePhoto: (path, index) => interview.photos.take(path, index, openCamera),
+    go: withoutKeyboard(interview.go),
+    next: withoutKeyboard(interview.next),
+    previous: withoutKeyboard(interview.previous),
+    addRow: withoutKeyboard(interview.addRow),
     jump: () => setJumping(true),
     submit: submit.run,
   });
 
+  const shared = { interview, actions };
+  const PageInView = page?.repeat ? RepeatPage : QuestionPage;
   return (
-    <View style={styles.filler}>
-      <ChangeReporter {...{ form, filling, onChange }} />
-      {pageIndex === undefined ? (
-        <SummaryPage {...{ form, filling, notices }} onGo={go} />
-      ) : (
-        <QuestionPage key={pageIndex} {...{ filling, actions, views, notices }} />
-      )}
-      <FillFooter {...{ filling, moves }} isSubmitting={submit.busy} submitError={submit.error} />
-      {jumping && <JumpSheet filling={filling} onGo={go} onClose={() => setJumping(false)} />}
-    </View>
+    <PicturesContext value={interview.form}>
+      <QuestionViewsContext value={views}>
+        <Direction isRightToLeft={useWatched(runsRightToLeft, interview)} style={styles.filler}>
+          {isWide && <PageRail {...shared} />}
+          <View style={styles.main}>
+            {row ? <RowBar row={row} {...shared} /> : null}
+            {page ? (
+              <PageInView
+                key={`${row} ${page.index}`}
+                {...{ page, row, visit, views, notices, isWide }}
+                {...shared}
+              />
+            ) : (
+              <SummaryPage notices={notices} {...shared} />
+            )}
+            <FillFooter
+              {...shared}
+              submitTitle={submitTitle}
+              isSubmitting={submit.busy}
+              submitError={submit.error}
+            />
+          </View>
+          {jumping && <JumpSheet {...shared} onClose={() => setJumping(false)} />}
+        </Direction>
+      </QuestionViewsContext>
+    </PicturesContext>
   );
 };
 
-const styles = StyleSheet.create({ filler: { flex: 1 } });
+const styles = StyleSheet.create({
+  filler: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});
 
 export default memo(Filler);

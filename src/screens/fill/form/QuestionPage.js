@@ -1,44 +1,23 @@
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { parsePath } from '../../../../domain/answers/paths';
 import { plainColumn } from '../../../components/webLayout';
-import Text from '../../../components/Text';
-import { t } from '../../../i18n';
 import { space, widths } from '../../../themes';
-import { pageTitle } from './pageTitle';
-import QuestionList from './QuestionList';
-import { usePartOf } from './useFilling';
-
-const PageTop = memo(({ ref, notices, filling }) => {
-  const title = usePartOf(filling, ({ page }) => page && pageTitle(page));
-  const number = usePartOf(filling, ({ position }) => position + 1);
-  const total = usePartOf(filling, ({ pages }) => pages.length);
-  return (
-    <View ref={ref} tabIndex={-1} style={styles.top}>
-      {notices}
-      {total > 1 && (
-        <Text variant='small' color='muted' aria-live='polite'>
-          {t('fill.pageOf', { number, total })}
-        </Text>
-      )}
-      {title ? (
-        <Text variant='title' role='heading' aria-level={2}>
-          {title}
-        </Text>
-      ) : null}
-    </View>
-  );
-});
+import AddNextRow from './AddNextRow';
+import Blocks from './Blocks';
+import PageTop from './PageTop';
 
 /** One page of questions. It scrolls to the question of each new visit. */
-const QuestionPage = ({ filling, actions, views, notices }) => {
-  const visit = usePartOf(filling, (view) => view.visit);
+const QuestionPage = ({ interview, page, row, visit, actions, views, notices, isWide }) => {
   const scroller = useRef();
   const column = useRef();
   const heading = useRef();
 
   const arrive = useEffectEvent(() => {
-    const question = views.get(visit.place);
-    const isFirst = !question || visit.place === filling.current().page.fields[0].key;
+    const key = visit.path.at(-1);
+    const question = views.get(key);
+    const first = page.nodes.find((node) => interview.places.shows(node, parsePath(row)));
+    const isFirst = !question || key === first?.key;
     if (visit.focuses) (isFirst ? heading.current : question).focus({ preventScroll: true });
     const scrollTo = (y) => scroller.current?.scrollTo({ y: y - space.lg, animated: false });
     if (isFirst) scrollTo(space.lg);
@@ -57,8 +36,9 @@ const QuestionPage = ({ filling, actions, views, notices }) => {
       contentContainerStyle={plainColumn}
     >
       <View ref={column} style={[plainColumn, styles.column]}>
-        <PageTop ref={heading} {...{ filling, notices }} />
-        <QuestionList {...{ filling, visit, actions }} />
+        <PageTop ref={heading} {...{ interview, page, row, notices }} />
+        <Blocks {...{ interview, page, row, visit, actions, isWide }} />
+        {row ? <AddNextRow {...{ interview, actions }} /> : null}
       </View>
     </ScrollView>
   );
@@ -70,13 +50,6 @@ const styles = StyleSheet.create({
     maxWidth: widths.reading,
     marginHorizontal: 'auto',
     paddingBottom: space.xl,
-  },
-  top: {
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
 

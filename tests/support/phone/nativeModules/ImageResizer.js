@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
@@ -9,8 +10,8 @@ const CAMERA_SIDE = 4000;
 const SMALLEST_BYTES = 500;
 
 /**
- * It decodes nothing. It refuses what does not start as a JPEG, and writes a grey JPEG whose size
- * falls with the area and the quality asked for. `phone.resizings` records each call.
+ * It decodes nothing. It refuses what does not start as a JPEG or a PNG, and writes a grey JPEG whose
+ * size falls with the area and the quality asked for. `phone.resizings` records each call.
  */
 export default {
   createResizedImage: async (uri, width, height, format, quality, ...rest) => {
@@ -18,8 +19,10 @@ export default {
     const call = { width, height, format, quality, mode, onlyScaleDown, rotation, keepMeta };
     phone.resizings = [...(phone.resizings ?? []), call];
 
-    const source = await readFile(fileURLToPath(uri));
-    if (source.toString('hex', 0, 2) !== 'ffd8') {
+    const source = uri.startsWith('data:')
+      ? Buffer.from(uri.split(',')[1], 'base64')
+      : await readFile(fileURLToPath(uri));
+    if (!['ffd8', '8950'].includes(source.toString('hex', 0, 2))) {
       throw new Error('Unable to load source image from path');
     }
     const share = (width / CAMERA_SIDE) ** 2 * (quality / 100);

@@ -1,0 +1,63 @@
+import { useEffect, useMemo, useState } from 'react';
+import { FORM_FORMAT } from '../../domain/forms/format';
+import { withListRows } from '../../domain/forms/lists';
+import { oncePerObject } from '../../domain/memoize';
+import { formFile } from '../api/publishedForms';
+import useAccount from '../redux/useAccount';
+
+const TOO_NEW = { code: 'app_too_old' };
+
+// The lists of the form that was opened last stay in memory, since it is the likeliest to be next.
+const recentFiles = oncePerObject(() => new Map());
+
+const listFilesOf = (form) => form?.files?.filter(({ kind }) => kind === 'list') ?? [];
+
+const loadLists = (account, form) => {
+  const recent = recentFiles(account);
+  const wanted = listFilesOf(form).map(({ hash }) => hash);
+  [...recent.keys()].forEach((hash) => wanted.includes(hash) || recent.delete(hash));
+  return withListRows(form, async ({ hash, kind }) => {
+    const table =
+      recent.get(hash) ??
+      (await account.reader.fetch(formFile, { formId: form.id, hash, kind })).data;
+    recent.set(hash, table);
+    return table;
+  });
+};
+
+/**
+ * A form as the engine needs it, with the rows of its list files, from the device if they are there.
+ * It gives a read's `{ data, error, refetch }`. A form of a later format than this app's is an error.
+ */
+const useLoadedForm = (form) => {
+  const account = useAccount();
+  const [attempt, setAttempt] = useState(0);
+  const [result, setResult] = useState({});
+  const isTooNew = form?.format > FORM_FORMAT;
+  const needsLists = !isTooNew && listFilesOf(form).length > 0;
+
+  useEffect(() => {
+    if (!needsLists) return undefined;
+    let isWanted = true;
+    loadLists(account, form).then(
+      (data) => isWanted && setResult({ form, data }),
+      (error) => isWanted && setResult({ form, error }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [account, form, needsLists, attempt]);
+
+  return useMemo(() => {
+    const refetch = () => {
+      setResult({});
+      setAttempt((count) => count + 1);
+    };
+    if (isTooNew) return { error: TOO_NEW, refetch };
+    if (!needsLists) return { data: form, refetch };
+    // `earlier` lets a preview stay on screen while its edited form is made ready.
+    return result.form === form ? { ...result, refetch } : { earlier: result.data, refetch };
+  }, [form, isTooNew, needsLists, result]);
+};
+
+export default useLoadedForm;
