@@ -20,7 +20,7 @@ export default {
   restore: 'Restore',
   showArchived: 'Show archived',
   sync: { org: 'Organisation: %{name}', portfolio: 'Portfolio: %{name}' },
-  accessEnded: 'Your access has ended',
+  accessEnded: 'Access ended',
   removedFrom:
     'An admin has removed you from %{names}. If that is a mistake, ask them to bring you back. Any unsent work stays on this device, and is sent then.',
 };

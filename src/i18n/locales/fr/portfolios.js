@@ -21,7 +21,7 @@ export default {
   restore: 'Restaurer',
   showArchived: 'Afficher les archives',
   sync: { org: 'Organisation : %{name}', portfolio: 'Portefeuille : %{name}' },
-  accessEnded: 'Votre accès a pris fin',
+  accessEnded: 'Accès retiré',
   removedFrom:
     'Un administrateur vous a retiré de %{names}. Si c’est une erreur, demandez-lui de vous réintégrer. Le travail non envoyé reste sur cet appareil, et partira alors.',
 };
