@@ -36,7 +36,8 @@ export const LOGGED = {
   indicatorSummaries: { topic: 'indicators', projectId: through('indicators', 'indicatorId') },
   tasks: inProject('tasks', { userId: 'assigneeId' }),
   ruleLists: inProject('rules'),
-  notifications: { topic: 'notifications', userId: 'userId' },
+  // An item counts up only when a submission arrives, which its readers hear of anyway.
+  notifications: { topic: 'notifications', userId: 'userId', columns: ['read'] },
 };
 
 /** Tables that no screen shows, or whose rows change only together with a logged row. */

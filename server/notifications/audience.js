@@ -10,21 +10,21 @@ const findPeople = (db, projectIds, concernedIds) =>
   )
     .leftJoin('ruleLists', 'ruleLists.projectId', 'projects.id')
     .leftJoin('users', 'users.id', 'memberships.userId')
-    .select(['projects.id', 'projects.name', 'startDate', 'timeZone', 'rules'])
+    .select(['projects.id', 'projects.name', 'projects.status', 'startDate', 'timeZone', 'rules'])
     .select(['memberships.userId', 'role', 'users.name as userName'])
     .where('projects.id', 'in', projectIds)
     .execute();
 
 /**
- * For each of these projects, by id: its `name`, `startDate`, `timeZone` and `rules`, and the
- * `people` who may see it, as `{ userId, role, name }`. Field users are left out unless concerned.
+ * For each of these projects, by id: its details, its `rules`, and the `people` who work in it, as
+ * `{ userId, role, name }`. Field users are left out unless concerned.
  */
 export const readAudiences = async (db, projectIds, concernedIds) => {
   const audiences = new Map();
   for (const row of await findPeople(db, projectIds, concernedIds)) {
-    const { id, name, startDate, timeZone, rules, userId, role, userName } = row;
+    const { id, name, status, startDate, timeZone, rules, userId, role, userName } = row;
     if (!audiences.has(id)) {
-      const project = { id, name, startDate, timeZone, rules: JSON.parse(rules ?? '[]') };
+      const project = { id, name, status, startDate, timeZone, rules: JSON.parse(rules ?? '[]') };
       audiences.set(id, { ...project, people: [] });
     }
     if (can(role, 'viewProject')) audiences.get(id).people.push({ userId, role, name: userName });

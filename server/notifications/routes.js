@@ -15,16 +15,18 @@ const notification = is.record({
   userId: is.id,
   projectId: is.id,
   ruleId: is.orNull(is.id),
-  trigger: is.oneOf(TRIGGERS),
+  trigger: is.oneOf([...TRIGGERS, 'task_assigned', 'task_overdue']),
   entityId: is.id,
   title: is.text,
   body: is.text,
   link: is.text,
   template: is.orNull(is.text),
   details: is.anyObject,
+  count: is.count,
   read: is.flag,
   createdAt: is.timestamp,
 });
+const asSeen = { createdAt: is.timestamp };
 const unread = is.record({ count: is.count, newestIds: is.listOf(is.id) });
 
 const rule = is.object(
@@ -70,23 +72,23 @@ export default async (app) => {
     schema: {
       summary: 'Mark a notification as read or unread',
       params: is.byId,
-      body: is.object({ read: is.flag }),
+      body: is.object({ read: is.flag }, asSeen),
       response: { 200: notification },
     },
     handler: (request) =>
-      request.write((trx) => markItem(trx, request.userId, request.params.id, request.body.read)),
+      request.write((trx) => markItem(trx, request.userId, request.params.id, request.body)),
   });
 
   app.post('/notifications/read', {
     config: signedIn,
     schema: {
       summary: 'Mark a notification and all older ones as read',
-      body: is.object({ upTo: is.id }),
+      body: is.object({ upTo: is.id }, asSeen),
       response: { 200: unread },
     },
     handler: (request) =>
       request.write(async (trx) => {
-        await markReadUpTo(trx, request.userId, request.body.upTo);
+        await markReadUpTo(trx, request.userId, request.body);
         return countUnread(trx, request.userId);
       }),
   });

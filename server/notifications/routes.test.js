@@ -9,8 +9,8 @@ const server = await serverForFile();
 /** A team whose officer has this many notifications, given as `items`, newest first. */
 const seed = async (count) => {
   const team = await seedTeam(server);
-  const form = await publishForm(team);
-  const records = Array.from({ length: count }, () => recordFor(form));
+  const forms = await Promise.all(Array.from({ length: count }, () => publishForm(team)));
+  const records = forms.map((form) => recordFor(form));
   await team.field.post('/submissions/batch', { items: records });
   return { ...team, records, items: await inboxOf(team.officer) };
 };

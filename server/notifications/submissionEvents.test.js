@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
+import { inDatabase } from '../../tests/support/operator.js';
 import {
   addPerson,
   publishForm,
@@ -20,7 +21,11 @@ const seed = async () => {
 const reject = (reviewer, { id }, reason = 'Blurred photo') =>
   reviewer.post(`/submissions/${id}/review`, { decision: 'reject', reason });
 const countsOf = (...people) =>
-  Promise.all(people.map(async (person) => (await inboxOf(person)).length));
+  Promise.all(
+    people.map(async (person) =>
+      (await inboxOf(person)).reduce((sum, { count }) => sum + count, 0),
+    ),
+  );
 
 test('with no rule, a submission reaches the officers and nobody else', async () => {
   const { admin, manager, officer, field, form, project } = await seed();
@@ -40,6 +45,7 @@ test('with no rule, a submission reaches the officers and nobody else', async ()
     title: 'New submission',
     body: 'Test field sent “Well visit”.',
     link: `/app/submissions/${id}`,
+    count: 1,
     read: false,
   });
   await submit(officer, form);
@@ -110,13 +116,16 @@ test('a rejection rule copies other roles, and never other field users', async (
   assert.deepEqual(await countsOf(manager, otherField), [1, 0]);
 });
 
-test('one submission raises each trigger at most once a day', async () => {
+test('one submission raises each trigger at most once a day, but a new reason is told', async () => {
   const { officer, field, form } = await seed();
   const submission = await submit(field, form);
   await reject(officer, submission);
   await field.put(`/submissions/${submission.id}`, { answers: { village: 'Mathare' } });
-  await reject(officer, submission, 'Still blurred');
+  await reject(officer, submission);
   assert.deepEqual(await countsOf(officer, field), [1, 1]);
+  await field.put(`/submissions/${submission.id}`, { answers: { village: 'Korogocho' } });
+  await reject(officer, submission, 'Wrong village');
+  assert.deepEqual(await countsOf(officer, field), [1, 2]);
 });
 
 test("the limit starts afresh on the project's next day", async () => {
@@ -126,7 +135,37 @@ test("the limit starts afresh on the project's next day", async () => {
   await reject(officer, submission);
   // This zone is 25 hours ahead, so it is always on a later day.
   await admin.patch(`/projects/${project.id}`, { timeZone: 'Pacific/Kiritimati' });
+  const syncedAt = new Date(Date.now() - 86_400_000).toISOString();
+  await inDatabase(server.env, (trx) =>
+    trx.updateTable('submissions').set({ syncedAt }).where('id', '=', submission.id).execute(),
+  );
   await field.put(`/submissions/${submission.id}`, { answers: { village: 'Mathare' } });
   await reject(officer, submission);
   assert.deepEqual(await countsOf(officer, field), [2, 2]);
+});
+
+test('unread items about one form are one item, which moves up and counts until it is read', async () => {
+  const team = await seed();
+  const { officer, field, form, project } = team;
+  const titles = async () => (await inboxOf(officer)).map(({ title, read }) => [title, read]);
+  await submit(field, form);
+  const [seen] = await inboxOf(officer);
+  await submit(field, await publishForm(team, { name: 'Other' }));
+  await field.post('/submissions/batch', { items: [recordFor(form), recordFor(form)] });
+
+  const [{ id, link, createdAt }] = await inboxOf(officer);
+  assert.deepEqual([id, link], [seen.id, `/app/projects/${project.id}/review?formId=${form.id}`]);
+  await officer.patch(`/notifications/${id}`, { read: true, createdAt: seen.createdAt });
+  await officer.post('/notifications/read', { upTo: id, createdAt: seen.createdAt });
+  assert.deepEqual(await titles(), [
+    ['3 new submissions', false],
+    ['New submission', false],
+  ]);
+
+  await officer.patch(`/notifications/${id}`, { read: true, createdAt });
+  await submit(field, form);
+  assert.deepEqual((await titles()).slice(0, 2), [
+    ['New submission', false],
+    ['3 new submissions', true],
+  ]);
 });

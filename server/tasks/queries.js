@@ -5,8 +5,9 @@ import { findMoveProblem, mayMoveTask } from '../../domain/tasks/status.js';
 import { accessToProject } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
-import { forbidden, notFound, refuseProblems } from '../errors.js';
-import { tellIfDue } from '../notifications/dueTasks.js';
+import { notAllowed, notFound, refusalFor, refuseProblems } from '../errors.js';
+import { notifyOfTask } from '../notifications/taskEvents.js';
+import { requireTaskUnchanged } from './conflicts.js';
 
 const namedTasks = (db) =>
   db
@@ -31,7 +32,8 @@ export const listTasks = (db, { userId, projectId, role }, { assigneeId, status,
 const findLinkProblems = async (trx, projectId, { assigneeId, nodeId, formId }) => {
   const isStray = async (table, id) =>
     id && (await findRow(trx, table, id))?.projectId !== projectId;
-  const isOutsider = assigneeId && !(await accessToProject(trx, assigneeId, projectId)).role;
+  const isOutsider =
+    assigneeId && !can((await accessToProject(trx, assigneeId, projectId)).role, 'moveOwnTask');
   return {
     ...(isOutsider && { assigneeId: { code: 'assigneeNotOnTeam' } }),
     ...((await isStray('logframeNodes', nodeId)) && { nodeId: { code: 'unknownNode' } }),
@@ -40,7 +42,7 @@ const findLinkProblems = async (trx, projectId, { assigneeId, nodeId, formId }) 
 };
 
 /** Gives `{ task, created }`; `created` is false for a repeat. */
-export const createTask = async (trx, projectId, { status = 'todo', ...given }) => {
+export const createTask = async (trx, { userId, projectId }, { status = 'todo', ...given }) => {
   const task = { ...given, projectId, status, title: given.title.trim() };
   const isRepeat = task.id && (await findRow(trx, 'tasks', task.id));
   refuseProblems('invalid_task', messages, {
@@ -49,27 +51,35 @@ export const createTask = async (trx, projectId, { status = 'todo', ...given }) 
   });
   const row = { ...task, createdAt: now(), updatedAt: now() };
   const { id, created } = await insertOnce(trx, 'tasks', row, ['projectId']);
-  await tellIfDue(trx, { id, projectId });
-  return { task: await readTask(trx, id), created };
+  const stored = await readTask(trx, id);
+  if (created) await notifyOfTask(trx, stored, { isHandedOver: task.assigneeId !== userId });
+  return { task: stored, created };
 };
 
-export const changeTask = async (trx, { userId, role }, id, given) => {
+export const changeTask = async (trx, { userId, role }, id, { base, ...given }) => {
   const before = await readTask(trx, id);
   const wanted = Object.entries({ ...given, title: given.title?.trim() ?? before.title });
   const changes = Object.fromEntries(wanted.filter(([key, value]) => value !== before[key]));
   const onlyMoves = Object.keys(changes).every((key) => key === 'status');
-  if (!(onlyMoves ? mayMoveTask(before, userId, role) : can(role, 'editTasks'))) throw forbidden();
+  if (!mayMoveTask(before, userId, role)) {
+    throw notAllowed('not_your_task', 'This task is assigned to someone else');
+  }
+  if (!onlyMoves && !can(role, 'editTasks')) throw refusalFor(role);
+  await requireTaskUnchanged(trx, before, { ...changes, base });
 
   const after = { ...before, ...changes };
-  const wrongMove = findMoveProblem(before.status, after.status);
+  const wrongMove = findMoveProblem(before.status, after.status, { isSeen: Boolean(base?.status) });
   refuseProblems('invalid_task', messages, {
     ...(wrongMove && { status: wrongMove }),
     ...(await findLinkProblems(trx, before.projectId, changes)),
     ...findTaskProblems(after),
   });
+  if (Object.keys(changes).length === 0) return before;
   await updateRow(trx, 'tasks', id, { ...changes, updatedAt: now() });
-  await tellIfDue(trx, after);
-  return readTask(trx, id);
+  const stored = await readTask(trx, id);
+  const isHandedOver = Boolean(changes.assigneeId) && changes.assigneeId !== userId;
+  await notifyOfTask(trx, stored, { isHandedOver });
+  return stored;
 };
 
 /** Gives the task as it was. Submissions that were filled from it are kept. */
@@ -77,4 +87,13 @@ export const deleteTask = async (trx, id) => {
   const task = await readTask(trx, id);
   await trx.deleteFrom('tasks').where('id', '=', id).execute();
   return task;
+};
+
+/** The same, but a task that is already gone is no fault. */
+export const deleteTaskIfThere = async (trx, projectId, id) => {
+  await trx
+    .deleteFrom('tasks')
+    .where((eb) => eb.and({ id, projectId }))
+    .execute();
+  return { id, deleted: true };
 };

@@ -2,7 +2,7 @@ import { TASK_STATUSES } from '../../domain/tasks/status.js';
 import { needs } from '../access/permissions.js';
 import { inProject, inProjectOf } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
-import { changeTask, createTask, deleteTask, listTasks } from './queries.js';
+import { changeTask, createTask, deleteTask, deleteTaskIfThere, listTasks } from './queries.js';
 
 const essentials = { title: is.text, assigneeId: is.id, dueDate: is.text };
 const extras = { nodeId: is.orNull(is.id), formId: is.orNull(is.id), status: is.text };
@@ -40,7 +40,7 @@ export default async (app) => {
     },
     handler: (request, reply) =>
       request.write(async (trx) => {
-        const outcome = await createTask(trx, request.params.id, request.body);
+        const outcome = await createTask(trx, callerOf(request), request.body);
         reply.code(outcome.created ? 201 : 200);
         return outcome.task;
       }),
@@ -51,7 +51,7 @@ export default async (app) => {
     schema: {
       summary: 'Move your own task to another status or, as a manager, change any task',
       params: is.byId,
-      body: is.object({}, { ...essentials, ...extras }),
+      body: is.object({}, { ...essentials, ...extras, base: is.anyObject }),
       response: { 200: task },
     },
     handler: (request) =>
@@ -62,5 +62,16 @@ export default async (app) => {
     config: needs('editTasks', inProjectOf('tasks')),
     schema: { summary: 'Delete a task', params: is.byId, response: { 200: task } },
     handler: (request) => request.write((trx) => deleteTask(trx, request.params.id)),
+  });
+
+  app.delete('/projects/:id/tasks/:taskId', {
+    config: needs('editTasks', inProject()),
+    schema: {
+      summary: 'Delete a task, unless it is already gone',
+      params: is.object({ id: is.id, taskId: is.id }),
+      response: { 200: is.record({ id: is.id, deleted: is.flag }) },
+    },
+    handler: (request) =>
+      request.write((trx) => deleteTaskIfThere(trx, request.params.id, request.params.taskId)),
   });
 };

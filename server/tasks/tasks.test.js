@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addTask, seedLogframe } from '../../tests/support/planSeed.js';
 import { addPerson, publishForm, seedProject, seedTeam } from '../../tests/support/serverSeed.js';
-import { serverForFile } from '../../tests/support/serverTest.js';
+import { refused, serverForFile } from '../../tests/support/serverTest.js';
 
 const server = await serverForFile();
 
@@ -82,4 +82,40 @@ test('a task that is sent twice is made once', async () => {
   assert.equal((await manager.send('POST', url, task)).status, 201);
   assert.equal((await manager.send('POST', url, task)).status, 200);
   assert.equal((await manager.get(url)).items.length, 1);
+});
+
+test('a stale move asks, and can then be kept; one that is already true just succeeds', async () => {
+  const { team, field, manager } = await setUp();
+  const { id } = await addTask(team, field, { status: 'in_progress' });
+  const move = (from, status) =>
+    field.send('PATCH', `/tasks/${id}`, { status, base: { status: from } });
+  await manager.patch(`/tasks/${id}`, { status: 'blocked', title: 'Renamed' });
+
+  const { conflicts } = await refused(move('in_progress', 'done'), 409, 'edit_conflict');
+  assert.deepEqual(conflicts, [
+    { property: 'status', base: 'in_progress', yours: 'done', theirs: 'blocked' },
+  ]);
+  await refused(field.send('PATCH', `/tasks/${id}`, { status: 'done' }), 422, 'invalid_task');
+  const { body } = await move('blocked', 'done');
+  assert.deepEqual([body.status, body.title], ['done', 'Renamed']);
+  assert.deepEqual((await move('in_progress', 'done')).body, body);
+});
+
+test('two new assignees are shown by name, and a refusal gives its true cause', async () => {
+  const { team, url, field, officer, manager } = await setUp();
+  const { id } = await addTask(team, field);
+  const assign = (person) =>
+    manager.send('PATCH', `/tasks/${id}`, {
+      assigneeId: person.id,
+      base: { assigneeId: field.id },
+    });
+  await assign(officer);
+  const [{ yoursLabel, theirsLabel }] = (await refused(assign(manager), 409, 'edit_conflict'))
+    .conflicts;
+  assert.deepEqual([yoursLabel, theirsLabel], [manager.name, officer.name]);
+
+  const start = field.send('PATCH', `/tasks/${id}`, { status: 'in_progress' });
+  assert.equal((await refused(start, 403, 'forbidden')).reason, 'not_your_task');
+  await manager.delete(`${url}/${id}`);
+  assert.deepEqual(await manager.delete(`${url}/${id}`), { id, deleted: true });
 });

@@ -1,16 +1,24 @@
-import { eachChange, withChange } from './previews.js';
+import { eachChange } from './previews.js';
+
+// An item about new submissions counts up as they arrive, and takes a later `createdAt`.
+const follows = ['notifications', 'submissions'];
+const hasGrownSince = (item, createdAt) => item.createdAt > createdAt;
 
 /** The user's notifications, newest first. */
 export const inbox = {
   name: 'notifications.list',
-  follows: ['notifications'],
+  follows,
   kind: 'pages',
   request: () => ({ url: '/notifications' }),
   preview: eachChange({
-    'notifications.mark': (items, { id, read }) => withChange(items, { id, read }),
-    'notifications.markAll': (items, { upTo }) => {
+    'notifications.mark': (items, { id, read, createdAt }) =>
+      items.map((item) =>
+        item.id !== id || (read && hasGrownSince(item, createdAt)) ? item : { ...item, read },
+      ),
+    'notifications.markAll': (items, { upTo, createdAt }) => {
       const from = items.findIndex(({ id }) => id === upTo);
-      return items.map((item, at) => (from >= 0 && at >= from ? { ...item, read: true } : item));
+      const isMarked = (item, at) => from >= 0 && at >= from && !hasGrownSince(item, createdAt);
+      return items.map((item, at) => (isMarked(item, at) ? { ...item, read: true } : item));
     },
   }),
 };
@@ -18,7 +26,7 @@ export const inbox = {
 /** `{ count, newestIds }` of the unread ones. */
 export const unreadItems = {
   name: 'notifications.unread',
-  follows: ['notifications'],
+  follows,
   // The bell rings only once what it announces can be read offline.
   waitsForSync: true,
   request: () => ({ url: '/notifications/unread' }),
@@ -43,13 +51,13 @@ const marking = { record: () => 'inbox' };
 export const markItem = {
   ...marking,
   name: 'notifications.mark',
-  request: ({ id, read }) => ({ method: 'PATCH', url: `/notifications/${id}`, data: { read } }),
+  request: ({ id, ...data }) => ({ method: 'PATCH', url: `/notifications/${id}`, data }),
   title: ({ read }) => [read ? 'notifications.markRead' : 'notifications.markUnread'],
 };
 
 export const markAllRead = {
   ...marking,
   name: 'notifications.markAll',
-  request: ({ upTo }) => ({ method: 'POST', url: '/notifications/read', data: { upTo } }),
+  request: (data) => ({ method: 'POST', url: '/notifications/read', data }),
   title: () => ['notifications.markAllRead'],
 };

@@ -1,3 +1,4 @@
+import { valuesOf } from '../../domain/sync/edits.js';
 import { eachChange, withChange, withoutRow, withRow } from './previews.js';
 
 /** Every task of a project that the user may see. */
@@ -9,14 +10,17 @@ export const projectTasks = {
   preview: eachChange({
     'tasks.create': (tasks, { projectId, task, assigneeName, unsent }, arg) =>
       projectId === arg.projectId ? withRow(tasks, { ...task, assigneeName, unsent }) : tasks,
-    'tasks.change': (tasks, { id, changes, assigneeName, unsent }) =>
-      withChange(tasks, { id, ...changes, ...(assigneeName && { assigneeName }), unsent }),
+    // An item that 0.1.0 queued has `changes`.
+    'tasks.change': (tasks, { id, changes, edit = changes, assignee, unsent }) => {
+      const named = assignee && edit.assigneeId === assignee.id && { assigneeName: assignee.name };
+      return withChange(tasks, { id, ...valuesOf(edit), ...named, unsent });
+    },
     'tasks.delete': (tasks, { id }) => withoutRow(tasks, id),
   }),
 };
 
-const linksOf = (projectId, { nodeId, formId }) =>
-  [nodeId && `logframe:${projectId}`, formId && `form:${formId}`].filter(Boolean);
+const linksOf = ({ nodeId, formId }) =>
+  [nodeId && `node:${nodeId}`, formId && `form:${formId}`].filter(Boolean);
 
 export const createTask = {
   name: 'tasks.create',
@@ -26,22 +30,22 @@ export const createTask = {
     data: task,
   }),
   record: ({ task }) => `task:${task.id}`,
-  dependsOn: ({ projectId, task }) => [`project:${projectId}`, ...linksOf(projectId, task)],
+  dependsOn: ({ projectId, task }) => [`project:${projectId}`, ...linksOf(task)],
   title: ({ task }) => ['tasks.sync.create', { title: task.title }],
 };
 
-/** Sends only the `changes`, so that it never undoes what someone else did to the rest. */
 export const changeTask = {
   name: 'tasks.change',
-  request: ({ id, changes }) => ({ method: 'PATCH', url: `/tasks/${id}`, data: changes }),
+  request: ({ id, edit }) => ({ method: 'PATCH', url: `/tasks/${id}`, data: edit }),
   record: ({ id }) => `task:${id}`,
-  dependsOn: ({ projectId, changes }) => linksOf(projectId, changes),
-  title: ({ title }) => ['tasks.sync.change', { title }],
+  dependsOn: ({ edit }) => linksOf(edit),
+  title: ({ title, edit }) => [`tasks.sync.${edit.status ?? 'change'}`, { title }],
+  conflictTexts: 'tasks.conflict',
 };
 
 export const deleteTask = {
   name: 'tasks.delete',
-  request: ({ id }) => ({ method: 'DELETE', url: `/tasks/${id}` }),
+  request: ({ projectId, id }) => ({ method: 'DELETE', url: `/projects/${projectId}/tasks/${id}` }),
   record: ({ id }) => `task:${id}`,
   title: ({ title }) => ['tasks.sync.delete', { title }],
 };

@@ -37,7 +37,7 @@ journey('a rejection updates the open list, and its push leads to it', async ({ 
 });
 
 journey(
-  '200 records make one system notification and few requests',
+  '200 records make one item, one system notification and few requests',
   async ({ app, server }) => {
     const { officer, field, form } = await seed(server);
     await app.signIn(officer, 'inbox');
@@ -50,12 +50,13 @@ journey(
       const items = Array.from({ length: 10 }, () => recordFor(form));
       await field.post('/submissions/batch', { items });
     }
-    await app.see('99+ unread');
-    const body = 'Test field sent “Well visit”.';
-    const id = await lastPushIs(app, { title: '99+ new submissions', body });
+    await app.see('201 new submissions');
+    await app.screenshot('inbox-collapsed');
+    const body = '“Well visit”. The latest is from Test field.';
+    const id = await lastPushIs(app, { title: '201 new submissions', body });
     assert.deepEqual(await app.pushesShowing(), [id]);
-    const refetches = server.log.slice(logged).match(/notifications\/unread/g).length;
-    assert.ok(refetches < 10, `The count was fetched ${refetches} times`);
+    const refetches = server.log.slice(logged).match(/"\/changes"/g).length;
+    assert.ok(refetches < 10, `Changes were asked for ${refetches} times`);
 
     await app.open('account');
     await app.press('Sign out');
@@ -65,8 +66,9 @@ journey(
 );
 
 journey('the inbox works offline, and catches up on reconnecting', async ({ app, server }) => {
-  const { officer, field, form } = await seed(server);
-  for (let count = 0; count < 3; count += 1) await submit(field, form);
+  const team = await seed(server);
+  const { officer, field, form } = team;
+  for (let count = 0; count < 3; count += 1) await submit(field, await publishForm(team));
   await app.signIn(officer);
   await eventually(async () => assert.equal((await app.pushes())[0].title, '3 new submissions'));
   await app.open('inbox');
@@ -127,7 +129,7 @@ journey('live updates go on after the token expires', async ({ app, server }) =>
     assert.equal((await clientFor(server, token).send('GET', '/orgs')).status, 401);
   });
   await submit(field, form);
-  await app.see('2 unread');
+  await app.see('2 new submissions');
 });
 
 journey('a manager corrects, switches off and deletes a rule', async ({ app, server }) => {

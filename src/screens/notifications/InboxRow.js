@@ -35,7 +35,7 @@ const InboxRow = ({ item, onOpen, onMark }) => {
         icon={read ? 'mark-email-unread' : 'done'}
         color={colors.muted}
         label={t(read ? 'notifications.markUnread' : 'notifications.markRead')}
-        onPress={() => onMark({ id, read: !read })}
+        onPress={() => onMark({ id, read: !read, createdAt })}
       />
     </View>
   );

@@ -42,7 +42,11 @@ const InboxScreen = () => {
                 compact
                 icon='done-all'
                 title={t('notifications.markAllRead')}
-                onPress={() => markAll({ upTo: newestUnread.id }).catch(toastError)}
+                onPress={() =>
+                  markAll({ upTo: newestUnread.id, createdAt: newestUnread.createdAt }).catch(
+                    toastError,
+                  )
+                }
                 style={styles.markAll}
               />
             )}

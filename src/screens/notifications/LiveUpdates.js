@@ -21,7 +21,7 @@ const ASKED = 'askedForPush';
 
 const messageOf = ({ id, count, latest }) => {
   const message = { id, ...wordItem(latest), channelName: t('notifications.title') };
-  if (count === 1) return { ...message, data: { id, link: latest.link } };
+  if (count === latest.count) return { ...message, data: { id, link: latest.link } };
   const title = t(`notifications.several.${latest.trigger}`, { number: countLabel(count) });
   return { ...message, title, data: { link: '/app/inbox' } };
 };
@@ -38,10 +38,10 @@ const ignore = () => {};
 
 const goLive = (account) => {
   const asking = askOnce(account).catch(ignore);
-  const show = (spell) =>
+  const show = (group) =>
     asking
       .then(() => pushAccess())
-      .then((access) => access === 'granted' && showPush(messageOf(spell)))
+      .then((access) => access === 'granted' && showPush(messageOf(group)))
       .catch(ignore);
   const tabs = joinTabs(`live ${account.owner}`);
   const { lock } = tabs;

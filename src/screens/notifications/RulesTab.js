@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_RULES, ruleOf } from '../../../domain/notifications/rules';
+import { editOf, isEmptyEdit } from '../../../domain/sync/edits';
 import { withoutRow, withRow } from '../../api/previews';
 import { projectRules, saveRules } from '../../api/rules';
 import { confirm } from '../../components/confirm';
@@ -30,6 +31,11 @@ const RulesTab = () => {
   const { revision, rules, unsent } = list.data ?? {};
   const saveAll = (changed) => write({ projectId, revision, rules: changed.map(ruleOf) });
   const save = (rule) => saveAll(withRow(rules, rule));
+  // If a colleague has changed this rule meanwhile, saving onto the older list makes the server ask.
+  const saveEdited = (rule) => {
+    const now = rules.find(({ id }) => id === rule.id);
+    return now && !isEmptyEdit(editOf(editing.rule, now)) ? editing.save(rule) : save(rule);
+  };
   const remove = async ({ id }) => {
     if (
       await confirm({ title: t('notifications.rules.confirmDelete'), action: t('common.delete') })
@@ -43,7 +49,12 @@ const RulesTab = () => {
     <Page
       title={t('common.tabs.Rules')}
       scroll={false}
-      add={hasRoom && { title: t('notifications.rules.add'), onPress: () => setEditing(newRule()) }}
+      add={
+        hasRoom && {
+          title: t('notifications.rules.add'),
+          onPress: () => setEditing({ rule: newRule(), save }),
+        }
+      }
     >
       <RowList
         read={list}
@@ -65,13 +76,15 @@ const RulesTab = () => {
           <RuleRow
             rule={rule}
             unsent={unsent}
-            onEdit={() => setEditing(rule)}
+            onEdit={() => setEditing({ rule, save })}
             onSwitch={() => save({ ...rule, enabled: !rule.enabled }).catch(toastError)}
             onDelete={() => remove(rule)}
           />
         )}
       />
-      {editing && <RuleSheet rule={editing} onSave={save} onClose={() => setEditing(null)} />}
+      {editing && (
+        <RuleSheet rule={editing.rule} onSave={saveEdited} onClose={() => setEditing(null)} />
+      )}
     </Page>
   );
 };

@@ -1,4 +1,5 @@
 import { fillTemplate, PLACEHOLDERS } from '../../../domain/notifications/templates';
+import { wordingKeyOf } from '../../../domain/notifications/wording';
 import { t } from '../../i18n';
 import { formatDate, formatNumber } from '../../i18n/format';
 import { periodLabel } from '../reports/periodLabel';
@@ -8,7 +9,9 @@ const MAX_COUNT_SHOWN = 99;
 const DECIMALS = 4;
 
 export const ICONS = {
+  task_assigned: 'assignment-ind',
   task_due: 'event',
+  task_overdue: 'event-busy',
   indicator_below: 'trending-down',
   submission_received: 'move-to-inbox',
   submission_rejected: 'assignment-return',
@@ -33,13 +36,16 @@ export const wordRule = ({ trigger, template }) => {
 };
 
 /** A notification in the reader's language. A rule's own message stays as it was written. */
-export const wordItem = ({ trigger, template, details }) => {
+export const wordItem = ({ trigger, count, template, details }) => {
+  const key = wordingKeyOf({ trigger, count });
   const values = Object.fromEntries(
     Object.entries(details).map(([name, value]) => [name, FORMATS[name]?.(details) ?? value]),
   );
   return {
-    title: t(`notifications.wording.${trigger}.title`),
-    body: fillTemplate(template ?? defaultTemplate(trigger), values),
+    title: fillTemplate(t(`notifications.wording.${key}.title`), {
+      count: formatNumber(count ?? 1),
+    }),
+    body: fillTemplate(template ?? defaultTemplate(key), values),
   };
 };
 

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { todayOf } from '../../../domain/calendar';
 import { outline } from '../../../domain/logframe/tree';
 import { isOverdue, TASK_STATUSES } from '../../../domain/tasks/status';
+import { compareNames } from '../../../domain/typed/compareNames';
 import { projectLogframe } from '../../api/logframe';
 import { projectTasks } from '../../api/tasks';
 import Inline from '../../components/Inline';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import RowList from '../../components/RowList';
 import SelectField from '../../components/SelectField';
@@ -24,9 +26,10 @@ const byUrgency = (a, b) => (rankOf(a) < rankOf(b) ? -1 : Number(rankOf(a) > ran
 const assigneesOf = (tasks) =>
   [...new Map(tasks.map((task) => [task.assigneeId, task.assigneeName]))]
     .map(([value, label]) => ({ value, label }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareNames(a.label, b.label));
 
-const ActivitiesTab = () => {
+/** A task that a notification opens (`?taskId=ID`) stands first, whatever the filters. */
+const ActivitiesTab = ({ route }) => {
   const { project, projectId, allows } = useProject();
   const read = useRead(projectTasks, { projectId });
   const { data: logframe } = useRead(projectLogframe, { projectId });
@@ -40,7 +43,11 @@ const ActivitiesTab = () => {
     () => logframe && new Map(outline(logframe.nodes).map((node) => [node.id, node])),
     [logframe],
   );
-  const shown = tasks
+  const openedId = route.params?.taskId;
+  const opened = tasks.find(({ id }) => id === openedId);
+  const isGone = openedId && !opened && read.data && !read.isFetching && !allows('editTasks');
+  const matching = tasks
+    .filter((task) => task !== opened)
     .filter((task) => !assigneeId || task.assigneeId === assigneeId)
     .filter((task) =>
       status === 'overdue' ? isOverdue(task, today) : !status || task.status === status,
@@ -77,10 +84,18 @@ const ActivitiesTab = () => {
   return (
     <Page title={t('common.tabs.Activities')} scroll={false} add={add}>
       <RowList
+        key={openedId}
         read={read}
-        items={shown}
-        header={filters}
-        renderRow={(task) => <TaskRow {...{ task, nodes, today }} onEdit={setEdited} />}
+        items={opened ? [opened, ...matching] : matching}
+        header={
+          <>
+            {filters}
+            {isGone && <Notice text={t('tasks.gone')} style={styles.gone} />}
+          </>
+        }
+        renderRow={(task) => (
+          <TaskRow {...{ task, nodes, today }} isOpened={task === opened} onEdit={setEdited} />
+        )}
         empty={{ icon: 'task-alt', text: t(tasks.length > 0 ? 'tasks.noMatches' : noneYet) }}
       />
       {edited && <TaskSheet task={edited} nodes={nodes} onClose={() => setEdited(null)} />}
@@ -90,6 +105,7 @@ const ActivitiesTab = () => {
 
 const styles = StyleSheet.create({
   filters: { padding: space.lg },
+  gone: { margin: space.lg },
   filter: { flex: 1, maxWidth: 280 },
 });
 

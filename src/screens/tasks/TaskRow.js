@@ -25,7 +25,7 @@ const LOOKS = {
 const moveTitle = (from, to) => t(`tasks.move.${from === 'blocked' ? 'resume' : to}`);
 
 /** A task with the buttons that move it on. `nodes` maps the log frame's ids to its rows. */
-const TaskRow = ({ task, nodes, today, onEdit }) => {
+const TaskRow = ({ task, nodes, today, isOpened, onEdit }) => {
   const editable = useProject().allows('editTasks');
   const wide = useIsWide();
   const { mayMove, move, isMoving, fill, remove } = useTaskActions(task);
@@ -42,7 +42,7 @@ const TaskRow = ({ task, nodes, today, onEdit }) => {
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isOpened && styles.opened]}>
       <Avatar name={task.assigneeName} />
       <View style={[styles.body, wide && styles.columns]}>
         <View style={[styles.words, wide && styles.grows]}>
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  opened: { backgroundColor: colors.card },
   body: { flex: 1, gap: space.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   words: { gap: space.xs },

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { can } from '../../../domain/roles';
 import { findTaskProblems } from '../../../domain/tasks/findTaskProblems';
+import { sortedByName } from '../../../domain/typed/compareNames';
 import { projectForms } from '../../api/publishedForms';
 import { changeTask, createTask } from '../../api/tasks';
 import DateInput from '../../components/DateInput';
@@ -19,7 +21,9 @@ import { nodeTitle } from '../logframe/nodeTitle';
 /** The project's team, and the task's own assignee even if they have since left it. */
 const usePeople = ({ assigneeId, assigneeName }) => {
   const { project } = useProject();
-  const team = project.members.map(({ id, name }) => [id, name]);
+  const team = sortedByName(project.members)
+    .filter(({ role }) => can(role, 'moveOwnTask'))
+    .map(({ id, name }) => [id, name]);
   return new Map(assigneeId ? [...team, [assigneeId, assigneeName]] : team);
 };
 
@@ -32,7 +36,7 @@ const TaskSheet = ({ task, nodes = new Map(), onClose }) => {
   const change = useWrite(changeTask);
   const [id] = useState(() => task.id ?? newId());
   const { title = '', dueDate, assigneeId, nodeId = null, formId = null, status = 'todo' } = task;
-  const { values, changes, changed, typed, picked } = useInputs({
+  const { values, edit, changed, typed, picked } = useInputs({
     title,
     dueDate,
     assigneeId,
@@ -43,9 +47,9 @@ const TaskSheet = ({ task, nodes = new Map(), onClose }) => {
 
   const attempt = useAttempt(async () => {
     checkInputs(problemTexts('tasks.problems', findTaskProblems(values)));
-    const common = { projectId, assigneeName: people.get(values.assigneeId) };
-    if (!task.id) await create({ ...common, task: { id, ...values } });
-    else if (changed) await change({ ...common, id, title: values.title, changes });
+    const assignee = { id: values.assigneeId, name: people.get(values.assigneeId) };
+    if (!task.id) await create({ projectId, assigneeName: assignee.name, task: { id, ...values } });
+    else if (changed) await change({ projectId, assignee, id, title: values.title, edit });
     onClose();
   }, values);
 

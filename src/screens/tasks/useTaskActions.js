@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { editOf } from '../../../domain/sync/edits';
 import { mayMoveTask } from '../../../domain/tasks/status';
 import { changeTask, deleteTask } from '../../api/tasks';
 import { confirm } from '../../components/confirm';
@@ -18,7 +19,7 @@ const useTaskActions = (task) => {
   const change = useWrite(changeTask);
   const erase = useWrite(deleteTask);
   const { run: move, busy: isMoving } = useAttempt((status) =>
-    change({ id, projectId, title, changes: { status } }).catch(toastError),
+    change({ id, projectId, title, edit: editOf(task, { status }) }).catch(toastError),
   );
 
   const remove = async () => {
@@ -27,7 +28,7 @@ const useTaskActions = (task) => {
       message: title,
       action: t('common.delete'),
     };
-    if (await confirm(question)) await erase({ id, title }).catch(toastError);
+    if (await confirm(question)) await erase({ projectId, id, title }).catch(toastError);
   };
 
   return {

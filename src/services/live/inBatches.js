@@ -2,7 +2,7 @@ const GAP_MS = 2000;
 
 /**
  * Makes `{ add, stop }`, which hand values to `handle` in batches at least two seconds apart. A
- * value that follows a quiet spell needs no timer, since Android stops those in the background.
+ * value that follows a pause needs no timer, since Android stops those in the background.
  */
 export const inBatches = (clock, handle) => {
   let waiting = [];

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { createAlertGroups } from './alertGroups.js';
 import { inBatches } from './inBatches.js';
-import { createSpells } from './spells.js';
 
 const MINUTE = 60_000;
 
@@ -63,11 +63,11 @@ test('with timers stopped, or the clock set back, the next value still gets thro
   assert.deepEqual(batches, [['a'], ['b', 'c'], ['d']]);
 });
 
-test('a slow trickle is one spell for each trigger, until it pauses', () => {
+test('a slow trickle is one group for each trigger, until it pauses', () => {
   const clock = handClock();
-  const spellsOf = createSpells(clock);
+  const groupsOf = createAlertGroups(clock);
   const arrive = (id, trigger = 'submission_received') =>
-    spellsOf([{ id, trigger }]).map((spell) => [spell.id, spell.count, spell.latest.id]);
+    groupsOf([{ id, trigger, count: 1 }]).map((group) => [group.id, group.count, group.latest.id]);
 
   for (let id = 1; id < 200; id += 1) {
     arrive(id);

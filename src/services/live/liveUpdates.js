@@ -1,7 +1,7 @@
+import { createAlertGroups } from './alertGroups.js';
 import { inBatches } from './inBatches.js';
 import { createLocalPushChannel } from './localPushChannel.js';
 import { createSocket } from './socket.js';
-import { createSpells } from './spells.js';
 
 /** Syncs whenever the server says so, and after each gap in which it could not. Returns `stop`. */
 const syncOnEvents = ({ account, socket, clock }) => {
@@ -13,13 +13,13 @@ const syncOnEvents = ({ account, socket, clock }) => {
   return positions.stop;
 };
 
-/** Keeps an account's lists fresh, and calls `show` with each spell of notifications that grows. */
+/** Keeps an account's lists fresh, and calls `show` with each group of notifications that grows. */
 export const startLiveUpdates = ({ account, clock, platform, lock, show }) => {
   const socket = createSocket(account, clock);
   const stopSyncing = syncOnEvents({ account, socket, clock });
   const channel = createLocalPushChannel({ account, socket, clock, platform, lock });
-  const spellsOf = createSpells(clock);
-  const stopShowing = channel.onMessage((items) => spellsOf(items).forEach(show));
+  const groupsOf = createAlertGroups(clock);
+  const stopShowing = channel.onMessage((items) => groupsOf(items).forEach(show));
 
   // If this fails, the next connection tries again.
   const stopRegistering = socket.on('connect', () =>

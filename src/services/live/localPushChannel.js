@@ -1,24 +1,25 @@
+import { inbox } from '../../api/notifications.js';
 import { newId } from '../newId.js';
 import { createSignal } from '../signal.js';
 import { inBatches } from './inBatches.js';
 
 const RECORD = 'push';
-const CATCH_UP = { url: '/notifications', params: { read: false, limit: 100 } };
 const REMEMBERED_IDS = 300;
 // An item can be committed a little after a newer one, so recent ones are told apart by id.
 const OVERLAP_MS = 60_000;
 
 const timeOf = ({ createdAt }) => Date.parse(createdAt);
+const keyOf = ({ id, count }) => (count > 1 ? `${id} ${count}` : id);
 
 /**
  * The PushChannel that needs no vendor, and so reaches only a running app. `register()` records
  * this device and gives its token. `onMessage(handler)` calls back with notifications, oldest
- * first, each once per device: those from the socket, and those that came while it was down.
+ * first, each once per device: those from the socket, and any that it missed and a sync found.
  */
 export const createLocalPushChannel = ({ account, socket, clock, platform, lock }) => {
-  const { client, store } = account;
+  const { client, store, reader, download } = account;
   const messages = createSignal();
-  let isCaughtUp = false;
+  let inboxPosition;
 
   /** Changes what this device remembers, which browser tabs share. */
   const withMemory = (change) =>
@@ -33,27 +34,30 @@ export const createLocalPushChannel = ({ account, socket, clock, platform, lock 
     });
 
   const arrivals = inBatches(clock, async (items) => {
-    // Moving `since` on before the catch-up has come would skip what it brings.
-    const mayMoveOn = isCaughtUp;
     const unseen = await withMemory((memory) => {
       const known = new Set(memory.ids);
-      const fresh = items.filter(
-        (item) =>
-          timeOf(item) > memory.since - OVERLAP_MS && !known.has(item.id) && known.add(item.id),
-      );
+      const isNew = (item) => !known.has(keyOf(item)) && known.add(keyOf(item));
+      const fresh = items.filter((item) => timeOf(item) > memory.since - OVERLAP_MS && isNew(item));
       memory.ids = [...known].slice(-REMEMBERED_IDS);
-      if (mayMoveOn) memory.since = Math.max(memory.since, ...items.map(timeOf));
+      // The socket may have skipped items, so only the inbox shows that all older ones have come.
+      const synced = items.filter(({ isFromInbox }) => isFromInbox);
+      memory.since = Math.max(memory.since, ...synced.map(timeOf));
       return fresh;
     });
     if (unseen.length > 0) messages.emit(unseen);
   });
 
-  socket.on('notification:new', arrivals.add);
-  socket.on('connect', async () => {
-    isCaughtUp = false;
-    const reply = await client.request(CATCH_UP).catch(() => null);
-    isCaughtUp = Boolean(reply);
-    if (reply?.data.items.length > 0) arrivals.add(...reply.data.items.reverse());
+  socket.on('notification:new', async (item) => {
+    // Whoever is alerted to a task or a rejection may have lost the link by the time they open it.
+    if (item.trigger !== 'submission_received') await download.check();
+    arrivals.add(item);
+  });
+  const stopCatchingUp = download.subscribe(async () => {
+    const copy = download.status().isCurrent && (await reader.stored(inbox, {}));
+    if (!copy?.mark || copy.mark.position === inboxPosition) return;
+    inboxPosition = copy.mark.position;
+    const unread = copy.data.filter(({ read }) => !read).reverse();
+    if (unread.length > 0) arrivals.add(...unread.map((item) => ({ ...item, isFromInbox: true })));
   });
 
   return {
@@ -63,6 +67,9 @@ export const createLocalPushChannel = ({ account, socket, clock, platform, lock 
       return pushToken;
     },
     onMessage: messages.subscribe,
-    close: arrivals.stop,
+    close: () => {
+      stopCatchingUp();
+      arrivals.stop();
+    },
   };
 };

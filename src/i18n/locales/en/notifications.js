@@ -13,6 +13,8 @@ export default {
   markAllRead: 'Mark all as read',
   empty: 'No notifications yet. News of your tasks and submissions appears here.',
   several: {
+    task_assigned: '%{number} new tasks',
+    task_overdue: '%{number} tasks overdue',
     task_due: '%{number} tasks due soon',
     indicator_below: '%{number} indicators below their threshold',
     submission_received: '%{number} new submissions',
@@ -29,7 +31,7 @@ export default {
     rule: 'Notification rule',
     empty: 'No rules yet – add one to be reminded of tasks or warned of low indicators',
     builtIn:
-      'Even with no rule, officers hear of new submissions and authors hear of rejections. A rule can reword these and add people.',
+      'Even with no rule, people hear of their new and overdue tasks, officers of new submissions, and authors of rejections. A rule can reword the last two and add people.',
     confirmDelete: 'Delete this rule?',
     on: 'On',
     off: 'Off',

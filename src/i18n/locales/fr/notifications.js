@@ -10,6 +10,14 @@ export default {
     tooManyRules: 'Un projet compte au plus %{max} règles',
   },
   wording: {
+    task_assigned: {
+      title: 'Nouvelle tâche',
+      body: '« {task} » vous est confiée. Échéance : {dueDate}.',
+    },
+    task_overdue: {
+      title: 'Tâche en retard',
+      body: '« {task} » était à terminer pour le {dueDate}.',
+    },
     task_due: {
       title: 'Échéance proche',
       body: '« {task} » est à terminer pour le {dueDate}. Responsable : {assignee}.',
@@ -19,6 +27,10 @@ export default {
       body: '« {indicator} » est à {value} pour {period}, sous son seuil de {threshold}.',
     },
     submission_received: { title: 'Nouvel envoi', body: '{submitter} a envoyé « {form} ».' },
+    submissions_received: {
+      title: '{count} nouveaux envois',
+      body: '« {form} ». Le dernier vient de {submitter}.',
+    },
     submission_rejected: {
       title: 'Envoi rejeté',
       body: '{reviewer} a rejeté « {form} » : {reason}',
@@ -33,6 +45,8 @@ export default {
   markAllRead: 'Tout marquer comme lu',
   empty: 'Aucune notification. Les nouvelles de vos tâches et de vos envois s’affichent ici.',
   several: {
+    task_assigned: '%{number} nouvelles tâches',
+    task_overdue: '%{number} tâches en retard',
     task_due: '%{number} échéances proches',
     indicator_below: '%{number} indicateurs sous leur seuil',
     submission_received: '%{number} nouveaux envois',
@@ -50,7 +64,7 @@ export default {
     rule: 'Règle de notification',
     empty: 'Aucune règle – ajoutez-en une pour les échéances ou les indicateurs en baisse',
     builtIn:
-      'Même sans règle, les chargés de S&E sont avertis des nouveaux envois, et les auteurs des rejets. Une règle peut changer le message et ajouter des destinataires.',
+      'Même sans règle, chacun est averti de ses tâches nouvelles ou en retard, les chargés de S&E des nouveaux envois, et les auteurs des rejets. Une règle peut changer ces deux derniers messages et ajouter des destinataires.',
     confirmDelete: 'Supprimer cette règle ?',
     on: 'Active',
     off: 'Inactive',

@@ -1,24 +1,31 @@
-export default {
-  add: 'Ajouter une tâche',
-  edit: 'Modifier la tâche',
+const properties = {
   title: 'Titre',
   dueDate: 'Échéance',
   assigneeId: 'Responsable',
-  assigneeHint: 'Un membre de l’équipe du projet',
   nodeId: 'Élément du cadre logique',
   formId: 'Formulaire à remplir',
+};
+
+const status = {
+  todo: 'À faire',
+  in_progress: 'En cours',
+  done: 'Terminée',
+  blocked: 'Bloquée',
+  overdue: 'En retard',
+};
+
+export default {
+  ...properties,
+  add: 'Ajouter une tâche',
+  edit: 'Modifier la tâche',
+  assigneeHint: 'Un membre de l’équipe du projet',
   none: 'Aucun',
   noNode: 'Sans lien avec le cadre logique',
   whoAndWhen: '%{name} · pour le %{date}',
   filterAssignee: 'Attribuée à',
   filterStatus: 'Statut',
-  status: {
-    todo: 'À faire',
-    in_progress: 'En cours',
-    done: 'Terminée',
-    blocked: 'Bloquée',
-    overdue: 'En retard',
-  },
+  status,
+  conflict: { ...properties, status: 'Statut', values: status },
   move: { in_progress: 'Commencer', done: 'Terminer', blocked: 'Bloquer', resume: 'Reprendre' },
   fill: 'Remplir',
   actionOn: '%{action} : %{title}',
@@ -26,7 +33,11 @@ export default {
   empty: 'Pas encore de tâche – ajoutez-en une',
   noneForYou: 'Pas encore de tâche pour vous. Le responsable du projet les attribue.',
   noMatches: 'Aucune tâche ne correspond à ces filtres',
+  gone: 'La tâche que vous avez ouverte a été supprimée, ou confiée à quelqu’un d’autre.',
   sync: {
+    in_progress: 'Commencer : %{title}',
+    done: 'Terminer : %{title}',
+    blocked: 'Bloquer : %{title}',
     create: 'Nouvelle tâche : %{title}',
     change: 'Tâche modifiée : %{title}',
     delete: 'Tâche supprimée : %{title}',

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, todayOf } from '../../domain/calendar.js';
 import { eventually } from '../../tests/support/journey/eventually.js';
-import { bodiesOf, inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
+import { inboxOf, setRules, zoneAtMidday } from '../../tests/support/notifications.js';
 import { addTask } from '../../tests/support/planSeed.js';
 import { addPerson, seedTeam } from '../../tests/support/serverSeed.js';
 import { serverForFile, serverForTest } from '../../tests/support/serverTest.js';
@@ -10,6 +10,12 @@ import { serverForFile, serverForTest } from '../../tests/support/serverTest.js'
 const server = await serverForFile();
 
 const RULE = { trigger: 'task_due', daysBefore: 2, template: '{task} in {daysLeft}' };
+
+const dueItemsOf = async (person) =>
+  (await inboxOf(person)).filter(({ trigger }) => trigger === 'task_due');
+const bodiesOf = async (person) => (await dueItemsOf(person)).map(({ body }) => body);
+const noticesOf = async (person) =>
+  (await inboxOf(person)).map(({ title, details }) => `${title}: ${details.task}`).reverse();
 
 const seed = async (timeZone = zoneAtMidday()) => {
   const team = await seedTeam(server, { timeZone });
@@ -26,11 +32,12 @@ test('saving a rule reports the open tasks from today to its last day, to their 
   for (const days of [-1, 0, 2, 3]) await plan('Visit', days);
   await plan('Finished', 1, { status: 'done' });
   await plan('Stuck', 1, { status: 'blocked' });
-  assert.deepEqual(await inboxOf(field), []);
+  assert.deepEqual(await bodiesOf(field), []);
 
   await setRules(team, { ...RULE, recipientRoles: ['field'] });
   assert.deepEqual(await bodiesOf(field), ['Visit in 0', 'Stuck in 1', 'Visit in 2']);
-  assert.equal((await inboxOf(field))[0].link, `/app/projects/${project.id}/activities`);
+  const [{ link, entityId }] = await inboxOf(field);
+  assert.equal(link, `/app/projects/${project.id}/activities?taskId=${entityId}`);
   assert.deepEqual([await inboxOf(otherField), await inboxOf(manager)], [[], []]);
 });
 
@@ -88,4 +95,40 @@ test('on a later day, servers that start together report only what is new', asyn
   await eventually(async () => assert.deepEqual(await bodiesOf(field), expected));
   await Promise.all(others.map((other) => other.kill('SIGTERM')));
   assert.deepEqual(await bodiesOf(field), expected);
+});
+
+test('an assignee hears of a task that someone else gives them, unless a rule has just told them', async () => {
+  const team = await seed();
+  const { admin, officer, field, plan } = team;
+  await setRules(team, RULE);
+  const { id } = await plan('Later', 9);
+  await plan('Soon', 1);
+  await plan('Own', 9, { assigneeId: admin.id });
+  await admin.patch(`/tasks/${id}`, { title: 'Renamed' });
+  await admin.patch(`/tasks/${id}`, { assigneeId: officer.id });
+  assert.deepEqual(await Promise.all([field, officer, admin].map(noticesOf)), [
+    ['New task: Later', 'Task due soon: Soon'],
+    ['New task: Renamed'],
+    [],
+  ]);
+});
+
+test('with no rule, a task that has become overdue is told once, unless its project is closed', async (t) => {
+  const [open, closed] = [await seed('Pacific/Pago_Pago'), await seed('Pacific/Pago_Pago')];
+  for (const { admin, plan, project } of [closed, open]) {
+    await plan('Late', 0);
+    await plan('Finished', 0, { status: 'done' });
+    const status = project === open.project ? 'active' : 'closed';
+    await admin.patch(`/projects/${project.id}`, { timeZone: 'Pacific/Kiritimati', status });
+  }
+  await setRules(closed, { ...RULE, daysBefore: 9 });
+  await closed.plan('Soon', 5);
+
+  const first = await serverForTest(t, server.env);
+  const expected = ['New task: Late', 'Task overdue: Late'];
+  await eventually(async () => assert.deepEqual(await noticesOf(open.field), expected));
+  await first.kill('SIGTERM');
+  await setRules(open);
+  assert.deepEqual(await noticesOf(open.field), expected);
+  assert.deepEqual(await noticesOf(closed.field), ['New task: Late', 'New task: Soon']);
 });
