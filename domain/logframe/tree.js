@@ -37,7 +37,7 @@ export const positionAfterDrag = (rows, from, to) =>
     .filter(({ parentId }) => parentId === rows[from].parentId).length;
 
 /** The ids of a node and of everything under it. */
-const subtreeIds = (nodes, id) => {
+export const subtreeIds = (nodes, id) => {
   const children = childrenByParent(nodes);
   const ids = new Set([id]);
   for (const parentId of ids) children.get(parentId)?.forEach((child) => ids.add(child.id));

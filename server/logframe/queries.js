@@ -9,7 +9,7 @@ export const readLogframe = async (db, projectId) => ({
   nodes: await readRecords(db, 'logframeNodes', projectId),
 });
 
-const nodeOf = (given, index) => ({
+export const nodeOf = (given, index) => ({
   id: given.id ?? randomUUID(),
   parentId: given.parentId ?? null,
   level: given.level,
@@ -18,8 +18,13 @@ const nodeOf = (given, index) => ({
   assumptions: given.assumptions?.trim() ?? '',
 });
 
+export const checkNodes = (nodes) => {
+  const problems = findLogframeProblems(nodes).map(({ id = 'nodes', ...problem }) => [id, problem]);
+  refuseProblems('invalid_logframe', messages, Object.fromEntries(problems));
+};
+
 /** A delete must not take an indicator, with its values, that was added after the user agreed. */
-const refuseUnseenLosses = async (trx, projectId, { nodeIds, indicatorIds }) => {
+export const refuseUnseenLosses = async (trx, projectId, { nodeIds, indicatorIds }) => {
   const [deleted, seen] = [new Set(nodeIds), new Set(indicatorIds)];
   const indicators = await trx
     .selectFrom('indicators')
@@ -36,8 +41,7 @@ const refuseUnseenLosses = async (trx, projectId, { nodeIds, indicatorIds }) => 
 export const saveLogframe = async (trx, projectId, { revision, nodes: given, confirmed }) => {
   await advanceRevision(trx, 'logframeNodes', projectId, revision);
   const nodes = given.map(nodeOf);
-  const problems = findLogframeProblems(nodes).map(({ id = 'nodes', ...problem }) => [id, problem]);
-  refuseProblems('invalid_logframe', messages, Object.fromEntries(problems));
+  checkNodes(nodes);
   if (confirmed) await refuseUnseenLosses(trx, projectId, confirmed);
   await replaceRecords(trx, 'logframeNodes', projectId, nodes);
   return readLogframe(trx, projectId);

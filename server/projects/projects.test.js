@@ -19,7 +19,7 @@ test('a new project is planned, at 0%, with its creator on the team', async () =
   const project = await team.manager.post('/projects', projectIn(team, { sites }));
   assert.deepEqual(
     [project.status, project.progress, project.memberIds, project.sites, project.role],
-    ['planned', 0, [team.manager.id], sites, 'manager'],
+    ['planned', 0, [team.manager.id], [{ ...sites[0], id: project.sites[0].id }], 'manager'],
   );
 });
 

@@ -4,6 +4,7 @@ import { meanPercent } from '../../domain/indicators/progress.js';
 import { can } from '../../domain/roles.js';
 import { accessToOrg, accessToProject, visibleProjects } from '../access/roles.js';
 import { describeEmail } from '../accounts/users.js';
+import { requireUnchanged } from '../changes/conflicts.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { breaksRule, forbidden, hasProblems } from '../errors.js';
@@ -11,6 +12,7 @@ import { recountProject } from '../indicators/counting.js';
 import { readProgress } from '../indicators/reading.js';
 import { reflagClocks } from '../submissions/clock.js';
 import { changeProjectMembers, readProjectMembers } from './members.js';
+import { sitesJson } from './sites.js';
 
 /** Turns rows, each with the caller's role, into replies. */
 const describe = async (db, rows) => {
@@ -54,7 +56,7 @@ export const createProject = async (trx, userId, { memberIds, sites = [], ...det
   const { orgId } = await findRow(trx, 'portfolios', details.portfolioId);
   const project = { timeZone: 'UTC', status: 'planned', ...details, name: details.name.trim() };
   checkProject({ ...project, sites });
-  const row = { ...project, orgId, sites: JSON.stringify(sites), createdAt: now() };
+  const row = { ...project, orgId, sites: sitesJson(sites), createdAt: now() };
   const { id, created } = await insertOnce(trx, 'projects', row, ['orgId']);
   if (created) {
     await changeProjectMembers(trx, { id, orgId }, { memberIds, addMemberIds: [userId] });
@@ -80,11 +82,12 @@ const followCalendar = async (trx, before, after) => {
 };
 
 export const changeProject = async (trx, userId, id, changes) => {
-  const { memberIds, addMemberIds, removeMemberIds, sites, ...details } = changes;
+  const { memberIds, addMemberIds, removeMemberIds, sites, base, ...details } = changes;
   const before = await findRow(trx, 'projects', id);
+  requireUnchanged(before, { ...details, base });
   checkProject({ ...before, ...details, sites });
   if (details.portfolioId) await requireSameOrg(trx, before, details.portfolioId);
-  const row = { ...details, name: details.name?.trim(), sites: JSON.stringify(sites) };
+  const row = { ...details, name: details.name?.trim(), sites: sitesJson(sites) };
   await updateRow(trx, 'projects', id, row);
   await followCalendar(trx, before, { ...before, ...details });
   if (memberIds || addMemberIds || removeMemberIds)

@@ -5,12 +5,14 @@ import { address } from '../accounts/schemas.js';
 import { changing, creating } from '../http/replies.js';
 import * as is from '../http/schemas.js';
 import { changeProject, createProject, listProjects, readProject } from './queries.js';
+import { addSite, changeSite, deleteSite, MAX_SITES } from './sites.js';
 
-const MAX_SITES = 1000;
 // Room for that many sites with long names, when JSON spells each character in six bytes.
 const bodyLimit = 2_000_000;
 
-const site = is.object({ name: is.name, lat: is.number, lng: is.number }, { id: is.id });
+const place = { name: is.name, lat: is.number, lng: is.number };
+const site = is.object(place, { id: is.id });
+const bySite = is.object({ id: is.id, siteId: is.id });
 
 const essentials = { portfolioId: is.id, name: is.name, startDate: is.date, endDate: is.date };
 const extras = {
@@ -74,10 +76,52 @@ export default async (app) => {
           ...extras,
           addMemberIds: is.listOf(is.id),
           removeMemberIds: is.listOf(is.id),
+          base: is.anyObject,
         },
       ),
       response: { 200: project },
     },
     handler: changing(changeProject, readProject),
+  });
+
+  app.post('/projects/:id/sites', {
+    config: needs('editProject', inProject()),
+    schema: {
+      summary: 'Add one site',
+      params: is.byId,
+      body: site,
+      response: is.createdOrRepeated(site),
+    },
+    handler: (request, reply) =>
+      request.write(async (trx) => {
+        const outcome = await addSite(trx, request.params.id, request.body);
+        reply.code(outcome.created ? 201 : 200);
+        return outcome.site;
+      }),
+  });
+
+  app.patch('/projects/:id/sites/:siteId', {
+    config: needs('editProject', inProject()),
+    schema: {
+      summary: 'Change one site',
+      params: bySite,
+      body: is.object({}, { ...place, base: is.anyObject }),
+      response: { 200: site },
+    },
+    handler: (request) =>
+      request.write((trx) =>
+        changeSite(trx, request.params.id, request.params.siteId, request.body),
+      ),
+  });
+
+  app.delete('/projects/:id/sites/:siteId', {
+    config: needs('editProject', inProject()),
+    schema: {
+      summary: 'Remove one site, unless it is already gone',
+      params: bySite,
+      response: { 200: is.record({ id: is.id, deleted: is.flag }) },
+    },
+    handler: (request) =>
+      request.write((trx) => deleteSite(trx, request.params.id, request.params.siteId)),
   });
 };

@@ -1,6 +1,9 @@
-import { eachChange } from './previews.js';
+import { withNode, withNodeAt, withoutNode } from '../../domain/logframe/tree.js';
+import { valuesOf } from '../../domain/sync/edits.js';
+import { eachChange, withChange } from './previews.js';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/logframe`;
+const nodeUrlOf = (arg) => `${urlOf(arg)}/nodes/${arg.id}`;
 
 /** Previews a project that was made offline, whose documents the server cannot give yet. */
 export const startingAs =
@@ -8,7 +11,12 @@ export const startingAs =
   (data, { project }, { projectId }) =>
     data ?? (project.id === projectId ? empty : undefined);
 
-/** `{ revision, nodes }`. Under an unsent save, `onServer` keeps the nodes that it would replace. */
+const onNodes = (preview) => (data, change, arg) =>
+  data && change.projectId === arg.projectId
+    ? { ...data, nodes: preview(data.nodes, change) }
+    : data;
+
+/** `{ revision, nodes }`. */
 export const projectLogframe = {
   name: 'logframe.get',
   follows: ['logframe'],
@@ -16,24 +24,42 @@ export const projectLogframe = {
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'projects.create': startingAs({ revision: 0, nodes: [] }),
-    'logframe.save': (data, { projectId, revision, nodes, confirmed, unsent }, arg) =>
-      projectId === arg.projectId
-        ? { revision, nodes, confirmed, unsent, onServer: data?.onServer ?? data?.nodes }
-        : data,
+    'logframe.addNode': onNodes((nodes, { node, unsent }) => withNode(nodes, { ...node, unsent })),
+    'logframe.editNode': onNodes((nodes, { id, edit, unsent }) =>
+      withChange(nodes, { id, ...valuesOf(edit), unsent }),
+    ),
+    'logframe.moveNode': onNodes((nodes, { id, position, unsent }) =>
+      nodes.some((node) => node.id === id)
+        ? withChange(withNodeAt(nodes, id, position), { id, unsent })
+        : nodes,
+    ),
+    'logframe.deleteNode': onNodes((nodes, { id }) => withoutNode(nodes, id)),
+    // 0.1.0 saved the whole tree, and such a save may still wait in a device's queue.
+    'logframe.save': onNodes((_, { nodes }) => nodes),
   }),
 };
 
-/** `confirmed` names the deleted nodes, and the indicators that the user agreed to lose with them. */
-export const saveLogframe = {
-  name: 'logframe.save',
-  request: ({ revision, nodes, confirmed, ...arg }) => ({
-    method: 'PUT',
-    url: urlOf(arg),
-    data: { revision, nodes, confirmed },
-  }),
-  record: ({ projectId }) => `logframe:${projectId}`,
-  dependsOn: ({ projectId }) => [`project:${projectId}`],
-  document: urlOf,
-  merge: true,
-  title: () => ['logframe.sync.tree'],
+export const addNode = {
+  name: 'logframe.addNode',
+  request: (arg) => ({ method: 'POST', url: `${urlOf(arg)}/nodes`, data: arg.node }),
+  record: ({ node }) => `node:${node.id}`,
+  dependsOn: ({ projectId, node }) => [`project:${projectId}`, `node:${node.parentId}`],
+  title: ({ node: { narrative } }) => ['logframe.sync.addNode', { narrative }],
 };
+
+const nodeWrite = (action, method, dataOf) => ({
+  name: `logframe.${action}`,
+  request: (arg) => ({ method, url: nodeUrlOf(arg), data: dataOf(arg) }),
+  record: ({ id }) => `node:${id}`,
+  title: ({ narrative }) => [`logframe.sync.${action}`, { narrative }],
+  conflictTexts: 'logframe',
+});
+
+export const editNode = nodeWrite('editNode', 'PATCH', ({ edit }) => edit);
+
+export const moveNode = nodeWrite('moveNode', 'PATCH', ({ position }) => ({ position }));
+
+/** `nodeIds` and `indicatorIds` are all that the user agreed to lose. */
+export const deleteNode = nodeWrite('deleteNode', 'DELETE', ({ nodeIds, indicatorIds }) => ({
+  confirmed: { nodeIds, indicatorIds },
+}));

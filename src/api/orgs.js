@@ -2,6 +2,7 @@ import { eachChange, withChange, withRow } from './previews.js';
 
 export const myOrgs = {
   name: 'orgs.list',
+  sortsByName: true,
   follows: ['orgs'],
   kind: 'list',
   request: () => ({ url: '/orgs' }),
@@ -19,6 +20,7 @@ export const createOrg = {
 
 export const orgMembers = {
   name: 'orgs.members',
+  sortsByName: true,
   follows: ['members'],
   kind: 'list',
   request: ({ orgId }) => ({ url: `/orgs/${orgId}/members` }),

@@ -5,6 +5,7 @@ const EMPTY = { archived: false, projectCount: 0, shareOnTrack: null };
 /** Every portfolio that the user may see, in all their organisations. */
 export const myPortfolios = {
   name: 'portfolios.list',
+  sortsByName: true,
   follows: ['portfolios', 'projects', 'indicators'],
   kind: 'list',
   request: () => ({ url: '/portfolios' }),

@@ -25,6 +25,7 @@ export const formVersion = {
 /** A project's forms, without their questions. */
 export const projectForms = {
   name: 'forms.list',
+  sortsByName: true,
   follows: ['forms'],
   kind: 'list',
   request: ({ projectId }) => ({ url: '/forms', params: { projectId, summary: true } }),

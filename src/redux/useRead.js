@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { sortedByName } from '../../domain/typed/compareNames';
 import { isRefusal } from '../api/ApiError';
 import { changeOf } from '../services/queue/items';
 import { reads } from './reads';
@@ -57,13 +58,11 @@ const useRead = (read, arg = {}, { skip = false } = {}) => {
   const isLookingUp = stored.isFetching && stored.currentData === undefined && !result?.copy;
   const error = isSkipped || isLookingUp ? undefined : result?.error;
   const copy = error && isRefusal(error) ? undefined : (result?.copy ?? stored.currentData);
-  const data = useMemo(
-    () =>
-      isSkipped || isLookingUp
-        ? undefined
-        : withChanges({ read, arg: query.arg, copy, items, error }),
-    [isSkipped, isLookingUp, read, query, copy, items, error],
-  );
+  const data = useMemo(() => {
+    if (isSkipped || isLookingUp) return undefined;
+    const shown = withChanges({ read, arg: query.arg, copy, items, error });
+    return shown && read.sortsByName ? sortedByName(shown) : shown;
+  }, [isSkipped, isLookingUp, read, query, copy, items, error]);
   const paging = usePaging(query, fresh);
   const { refetch: fetchAgain } = fresh;
   const refetch = useCallback(

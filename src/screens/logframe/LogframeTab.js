@@ -26,7 +26,7 @@ const LogframeTab = () => {
   const close = () => setSheet(null);
   // An editor saves onto the plan that it opened on, so a colleague's later edit is seen as a conflict.
   const open = {
-    node: (node) => setSheet({ node, save: plan.saveNode }),
+    node: (node) => setSheet({ node }),
     childOf: (parent) => open.node({ parentId: parent?.id ?? null, level: levelUnder(parent) }),
     indicator: (indicator) => setSheet({ indicator, save: plan.saveIndicator }),
     value: (indicator) => setSheet({ valueFor: indicator }),

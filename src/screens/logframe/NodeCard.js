@@ -64,7 +64,7 @@ const NodeCard = ({ node, plan, open, handle }) => {
           {editable && <MenuButton name={title} items={actionsFor(node, plan, open)} />}
         </Inline>
       </Inline>
-      {node.level === 'goal' && (plan.logframe.unsent || plan.indicatorList.unsent) && (
+      {(node.unsent || (node.level === 'goal' && plan.indicatorList.unsent)) && (
         <Inline>
           <UnsentMark />
         </Inline>

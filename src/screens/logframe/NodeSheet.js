@@ -1,23 +1,29 @@
 import { useState } from 'react';
 import { findNodeProblems } from '../../../domain/logframe/findLogframeProblems';
+import { addNode, editNode } from '../../api/logframe';
 import FormSheet from '../../components/FormSheet';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
+import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { problemTexts } from '../../i18n/problemTexts';
+import useWrite from '../../redux/useWrite';
 import { newId } from '../../services/newId';
 
 /** Adds or edits a node. Its level follows from its parent, so there is none to choose. */
-const NodeSheet = ({ node, save, onClose }) => {
+const NodeSheet = ({ node, onClose }) => {
+  const { projectId } = useProject();
+  const [add, change] = [useWrite(addNode), useWrite(editNode)];
   const [id] = useState(() => node.id ?? newId());
   const { level, parentId, narrative = '', assumptions = '' } = node;
-  const { values, changed, typed } = useInputs({ narrative, assumptions });
+  const { values, changed, edit, typed } = useInputs({ narrative, assumptions });
 
   const attempt = useAttempt(async () => {
     checkInputs(problemTexts('logframe.problems', findNodeProblems(values)));
-    await save({ id, parentId, level, ...values });
+    if (!node.id) await add({ projectId, node: { id, parentId, level, ...values } });
+    else if (changed) await change({ projectId, id, narrative, edit });
     onClose();
   }, values);
 

@@ -21,26 +21,17 @@ const Conflict = ({ record, mine, theirs = [], nameOf, style }) => {
   );
 };
 
-/** Shows when someone else saved the log frame or the indicators first. */
-const PlanConflicts = ({ plan: { logframe, indicatorList }, style }) => {
+/** Shows when someone else saved the indicators first. */
+const PlanConflicts = ({ plan: { indicatorList }, style }) => {
   const { projectId } = useProject();
   return (
-    <>
-      <Conflict
-        record={`logframe:${projectId}`}
-        mine={logframe.nodes}
-        theirs={logframe.onServer}
-        nameOf={({ narrative }) => narrative}
-        style={style}
-      />
-      <Conflict
-        record={`indicators:${projectId}`}
-        mine={indicatorList.indicators}
-        theirs={indicatorList.onServer}
-        nameOf={({ name }) => name}
-        style={style}
-      />
-    </>
+    <Conflict
+      record={`indicators:${projectId}`}
+      mine={indicatorList.indicators}
+      theirs={indicatorList.onServer}
+      nameOf={({ name }) => name}
+      style={style}
+    />
   );
 };
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { definitionOf } from '../../../domain/indicators/definition';
-import { lossesFrom, withNode, withNodeAt, withoutNode } from '../../../domain/logframe/tree';
+import { lossesFrom, subtreeIds } from '../../../domain/logframe/tree';
 import { projectIndicators, saveIndicators } from '../../api/indicators';
-import { projectLogframe, saveLogframe } from '../../api/logframe';
+import { deleteNode, moveNode, projectLogframe } from '../../api/logframe';
 import { withoutRow, withRow } from '../../api/previews';
 import { projectTasks } from '../../api/tasks';
 import { confirm } from '../../components/confirm';
@@ -27,7 +27,8 @@ const usePlan = () => {
   const logframeRead = useRead(projectLogframe, { projectId });
   const indicatorsRead = useRead(projectIndicators, { projectId });
   const { data: tasks } = useRead(projectTasks, { projectId }, { skip: !allows('editLogframe') });
-  const writeLogframe = useWrite(saveLogframe);
+  const writeMove = useWrite(moveNode);
+  const writeDelete = useWrite(deleteNode);
   const writeIndicators = useWrite(saveIndicators);
 
   const { data: logframe } = logframeRead;
@@ -42,18 +43,6 @@ const usePlan = () => {
   }, [indicators]);
   const indicatorsOf = ({ id }) => indicatorsByNode.get(id) ?? NONE;
 
-  const saveNodes = (changed) => {
-    const kept = new Set(idsOf(changed));
-    const deleted = nodes.filter(({ id }) => !kept.has(id));
-    // This save replaces any that is unsent, so it answers for that one's deletes too.
-    const { nodeIds = [], indicatorIds = [] } = (logframe.unsent && logframe.confirmed) || {};
-    const confirmed = {
-      nodeIds: [...nodeIds, ...idsOf(deleted)],
-      indicatorIds: [...indicatorIds, ...idsOf(deleted.flatMap(indicatorsOf))],
-    };
-    return writeLogframe({ projectId, revision: logframe.revision, nodes: changed, confirmed });
-  };
-
   const saveIndicatorList = (changed) =>
     writeIndicators({
       projectId,
@@ -62,7 +51,7 @@ const usePlan = () => {
       nodeIds: idsOf(nodes),
     });
 
-  const deleteNode = async (node) => {
+  const confirmAndDeleteNode = async (node) => {
     const losses = describeLosses(lossesFrom(node.id, { nodes, indicators, tasks: tasks ?? NONE }));
     if (!tasks) losses.push(t('logframe.losses.unknownTasks'));
     const question = {
@@ -70,7 +59,12 @@ const usePlan = () => {
       message: [node.narrative, losses.join('\n')].join('\n\n').trim(),
       action: t('common.delete'),
     };
-    if (await confirm(question)) await saveNodes(withoutNode(nodes, node.id)).catch(toastError);
+    const { id, narrative } = node;
+    const nodeIds = [...subtreeIds(nodes, id)];
+    const indicatorIds = idsOf(indicators.filter(({ nodeId }) => nodeIds.includes(nodeId)));
+    if (await confirm(question)) {
+      await writeDelete({ projectId, id, narrative, nodeIds, indicatorIds }).catch(toastError);
+    }
   };
 
   const deleteIndicator = async ({ id, name }) => {
@@ -86,14 +80,13 @@ const usePlan = () => {
   return {
     // The tree waits for its indicators, so that a delete never undercounts what it takes.
     read: logframe && !indicatorList ? indicatorsRead : logframeRead,
-    logframe,
     indicatorList,
     nodes,
     indicatorsOf,
-    saveNode: (node) => saveNodes(withNode(nodes, node)),
     saveIndicator: (indicator) => saveIndicatorList(withRow(indicators, indicator)),
-    moveNode: ({ id }, position) => saveNodes(withNodeAt(nodes, id, position)).catch(toastError),
-    deleteNode,
+    moveNode: ({ id, narrative }, position) =>
+      writeMove({ projectId, id, narrative, position }).catch(toastError),
+    deleteNode: confirmAndDeleteNode,
     deleteIndicator,
   };
 };

@@ -2,7 +2,7 @@ import {
   findProjectProblems,
   PROJECT_STATUSES,
 } from '../../../domain/projects/findProjectProblems';
-import { changeProject } from '../../api/projects';
+import { editProject } from '../../api/projects';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Page from '../../components/Page';
@@ -11,6 +11,7 @@ import TextField from '../../components/TextField';
 import { toast } from '../../components/toast';
 import UnsentMark from '../../components/UnsentMark';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
+import useConfirmLeaving from '../../hooks/useConfirmLeaving';
 import useInputs from '../../hooks/useInputs';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
@@ -21,11 +22,12 @@ import SiteList from './SiteList';
 
 const SettingsTab = () => {
   const { project } = useProject();
-  const save = useWrite(changeProject);
+  const save = useWrite(editProject);
   const inputs = useInputs(project);
+  useConfirmLeaving(inputs.changed);
   const attempt = useAttempt(async () => {
     checkInputs(problemTexts('projects.problems', findProjectProblems(inputs.values)));
-    if (inputs.changed) await save({ id: project.id, name: project.name, change: inputs.changes });
+    if (inputs.changed) await save({ id: project.id, name: project.name, edit: inputs.edit });
     inputs.reset();
     toast(t('common.saved'));
   });

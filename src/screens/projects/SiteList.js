@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { changeProject } from '../../api/projects';
+import { editOf } from '../../../domain/sync/edits';
+import { addSite, editSite, removeSite } from '../../api/projects';
 import Button from '../../components/Button';
 import { confirm } from '../../components/confirm';
 import IconButton from '../../components/IconButton';
@@ -9,22 +10,26 @@ import Text from '../../components/Text';
 import { toastError } from '../../components/toast';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatPoint } from '../../i18n/format';
+import { formatFacts, formatPoint } from '../../i18n/format';
 import useWrite from '../../redux/useWrite';
+import { newId } from '../../services/newId';
 import SiteSheet from './SiteSheet';
 
 /** The places where a project works. Each change to them is saved at once. */
 const SiteList = () => {
-  const { project } = useProject();
-  const { id, name, sites } = project;
-  const save = useWrite(changeProject);
+  const { project, projectId } = useProject();
+  const { sites } = project;
+  const [add, change, drop] = [useWrite(addSite), useWrite(editSite), useWrite(removeSite)];
+  // The site as it was when its sheet opened, or an empty object for a new one.
   const [editing, setEditing] = useState(null);
-  const saveSites = (changed) => save({ id, name, change: { sites: changed } });
 
-  const put = (site) => saveSites([...sites.slice(0, editing), site, ...sites.slice(editing + 1)]);
-  const remove = async (site) => {
-    if (await confirm({ title: t('projects.removeSite', site), action: t('common.remove') })) {
-      saveSites(sites.filter((other) => other !== site)).catch(toastError);
+  const save = (site) =>
+    editing.name
+      ? change({ projectId, id: editing.id, name: site.name, edit: editOf(editing, site) })
+      : add({ projectId, site: { id: newId(), ...site } });
+  const remove = async ({ id, name }) => {
+    if (await confirm({ title: t('projects.removeSite', { name }), action: t('common.remove') })) {
+      drop({ projectId, id, name }).catch(toastError);
     }
   };
 
@@ -35,19 +40,22 @@ const SiteList = () => {
       </Text>
       {sites.length === 0 && <Text color='muted'>{t('projects.noSites')}</Text>}
       <View>
-        {sites.map((site, index) => (
+        {/* Sites stored by 0.1.0 have no id to change them by, until the first sync. */}
+        {sites.map((site) => (
           <Row
-            key={`${site.name} ${formatPoint(site)}`}
+            key={site.id ?? `${site.name} ${formatPoint(site)}`}
             icon='flag'
             title={site.name}
-            subtitle={formatPoint(site)}
-            onPress={() => setEditing(index)}
+            subtitle={formatFacts(formatPoint(site), site.unsent && t('common.unsent'))}
+            onPress={site.id && (() => setEditing(site))}
             trailing={
-              <IconButton
-                icon='delete-outline'
-                label={t('projects.removeSite', site)}
-                onPress={() => remove(site)}
-              />
+              site.id && (
+                <IconButton
+                  icon='delete-outline'
+                  label={t('projects.removeSite', site)}
+                  onPress={() => remove(site)}
+                />
+              )
             }
           />
         ))}
@@ -57,11 +65,9 @@ const SiteList = () => {
         compact
         icon='add'
         title={t('projects.addSite')}
-        onPress={() => setEditing(sites.length)}
+        onPress={() => setEditing({})}
       />
-      {editing !== null && (
-        <SiteSheet site={sites[editing]} onSave={put} onClose={() => setEditing(null)} />
-      )}
+      {editing && <SiteSheet site={editing} onSave={save} onClose={() => setEditing(null)} />}
     </>
   );
 };

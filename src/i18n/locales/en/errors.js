@@ -9,6 +9,8 @@ export default {
   serverDown: 'The server could not do this just now. Try again in a moment.',
   unseen_indicator:
     'Not deleted: somebody has since added an indicator there. Look at the log frame again first.',
+  second_goal: 'Somebody has since given this project its goal. Edit that one instead.',
+  unknown_parent: 'Not added: somebody has since deleted the entry above it.',
   unexpected: 'Something went wrong. Try again.',
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   timedOut: 'The connection is too slow or has dropped. Try again.',

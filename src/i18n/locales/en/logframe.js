@@ -59,7 +59,14 @@ export default {
     unknownTasks: 'Any linked tasks will be kept, without their link.',
   },
   wouldDelete: 'Keeping your version deletes these, with their indicator values: %{names}',
-  sync: { tree: 'Log frame', indicators: 'Indicators' },
+  sync: {
+    tree: 'Log frame',
+    addNode: 'New in the log frame: %{narrative}',
+    editNode: 'Reworded in the log frame: %{narrative}',
+    moveNode: 'Moved in the log frame: %{narrative}',
+    deleteNode: 'Deleted from the log frame: %{narrative}',
+    indicators: 'Indicators',
+  },
   problems,
   indicator: {
     one: 'Indicator',

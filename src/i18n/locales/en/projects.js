@@ -1,5 +1,7 @@
 import problems from '../../../../domain/projects/messages';
 
+const statuses = { planned: 'Planned', active: 'Active', closed: 'Closed' };
+
 export default {
   title: 'Projects',
   project: 'Project',
@@ -13,7 +15,7 @@ export default {
   portfolio: 'Portfolio',
   progress: 'Progress',
   status: 'Status',
-  statuses: { planned: 'Planned', active: 'Active', closed: 'Closed' },
+  statuses,
   timeZone: 'Time zone',
   timeZoneHint: 'Decides the project’s “today”, and the period that a submission counts in',
   sites: 'Sites',
@@ -26,5 +28,16 @@ export default {
   longitude: 'Longitude',
   longitudeHint: 'Decimal degrees; west is negative, as in -17.4467',
   sync: 'Project: %{name}',
+  syncSite: 'Site: %{name}',
+  conflict: {
+    name: 'Name',
+    startDate: 'Start date',
+    endDate: 'End date',
+    status: 'Status',
+    timeZone: 'Time zone',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    values: statuses,
+  },
   problems,
 };

@@ -10,6 +10,8 @@ export default {
   serverDown: 'Le serveur ne peut pas le faire pour le moment. Réessayez dans un instant.',
   unseen_indicator:
     'Suppression refusée : un indicateur y a été ajouté entre-temps. Consultez d’abord à nouveau le cadre logique.',
+  second_goal: 'Quelqu’un a défini l’objectif de ce projet entre-temps. Modifiez plutôt celui-ci.',
+  unknown_parent: 'Ajout impossible : quelqu’un a supprimé l’élément parent entre-temps.',
   unexpected: 'Un problème est survenu. Réessayez.',
   unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
   timedOut: 'La connexion est trop lente ou a été coupée. Réessayez.',

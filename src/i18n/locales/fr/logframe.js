@@ -58,7 +58,14 @@ export default {
     unknownTasks: 'Les tâches liées seront conservées, sans leur lien.',
   },
   wouldDelete: 'Garder votre version supprime ceci, avec les valeurs des indicateurs : %{names}',
-  sync: { tree: 'Cadre logique', indicators: 'Indicateurs' },
+  sync: {
+    tree: 'Cadre logique',
+    addNode: 'Ajout au cadre logique : %{narrative}',
+    editNode: 'Modification du cadre logique : %{narrative}',
+    moveNode: 'Déplacement dans le cadre logique : %{narrative}',
+    deleteNode: 'Suppression dans le cadre logique : %{narrative}',
+    indicators: 'Indicateurs',
+  },
   problems: {
     narrativeRequired: 'Décrivez ce qui doit être atteint',
     textTooLong: '%{max} caractères au plus',

@@ -1,3 +1,5 @@
+const statuses = { planned: 'Planifié', active: 'Actif', closed: 'Clôturé' };
+
 export default {
   title: 'Projets',
   project: 'Projet',
@@ -11,7 +13,7 @@ export default {
   portfolio: 'Portefeuille',
   progress: 'Avancement',
   status: 'Statut',
-  statuses: { planned: 'Planifié', active: 'Actif', closed: 'Clôturé' },
+  statuses,
   timeZone: 'Fuseau horaire',
   timeZoneHint: 'Détermine la date du jour du projet, et la période où compte un envoi',
   sites: 'Sites',
@@ -24,6 +26,17 @@ export default {
   longitude: 'Longitude',
   longitudeHint: 'Degrés décimaux ; l’ouest est négatif, comme -17,4467',
   sync: 'Projet : %{name}',
+  syncSite: 'Site : %{name}',
+  conflict: {
+    name: 'Nom',
+    startDate: 'Date de début',
+    endDate: 'Date de fin',
+    status: 'Statut',
+    timeZone: 'Fuseau horaire',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    values: statuses,
+  },
   problems: {
     nameNeeded: 'Saisissez un nom',
     dateNeeded: 'Saisissez une date',
