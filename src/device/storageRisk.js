@@ -5,3 +5,5 @@ export const checkStorage = async () => ({
   freeBytes: (await files.getFSInfo()).freeSpace,
   isKept: true,
 });
+
+export const installsSeparately = false;
