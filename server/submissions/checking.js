@@ -34,7 +34,7 @@ const readTime = (name, text) => {
 };
 
 /** Makes every check on a new record that needs no transaction. Gives a `CheckedRecord`, or throws. */
-export const checkRecord = async (db, userId, record) => {
+export const checkRecord = async (db, userId, record, authorId = userId) => {
   const capturedAt = readTime('capturedAt', record.capturedAt);
   const version = await requireVersion(db, userId, record);
   const row = {
@@ -43,7 +43,7 @@ export const checkRecord = async (db, userId, record) => {
     formId: record.formId,
     formVersion: record.formVersion,
     taskId: record.taskId ?? null,
-    submittedBy: userId,
+    submittedBy: authorId,
     revision: 0,
     capturedAt,
     capturedMs: Date.parse(capturedAt),

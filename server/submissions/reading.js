@@ -14,6 +14,7 @@ const nameOf = (eb, column) =>
 export const withNames = (query) =>
   query.select((eb) => [
     nameOf(eb, 'submittedBy').as('submittedByName'),
+    nameOf(eb, 'deliveredBy').as('deliveredByName'),
     nameOf(eb, 'reviewedBy').as('reviewedByName'),
     eb
       .selectFrom('formVersions')

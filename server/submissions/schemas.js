@@ -25,6 +25,8 @@ export const submission = is.record({
   revision: is.count,
   submittedBy: is.id,
   submittedByName: is.text,
+  deliveredBy: is.orNull(is.id),
+  deliveredByName: is.orNull(is.text),
   syncedAt: is.timestamp,
   lat: is.orNull(is.number),
   lng: is.orNull(is.number),

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '../../domain/limits.js';
 import { signedIn } from '../access/permissions.js';
-import { findRow, now, upsertRows } from '../db/rows.js';
-import { breaksRule, forbidden, notFound } from '../errors.js';
+import { findRow } from '../db/rows.js';
+import { forbidden, notFound } from '../errors.js';
 import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
-import { imageTypeOf } from './imageType.js';
-import { photoIdOf, photoPath, savePhoto } from './photoFolder.js';
-import { maySeeUpload, mayUpload, urlOfUpload } from './queries.js';
+import { photoPath } from './photoFolder.js';
+import { maySeeUpload, mayUpload } from './queries.js';
+import { storeUpload } from './storing.js';
 
 export default async (app) => {
   acceptFiles(app);
@@ -24,17 +24,9 @@ export default async (app) => {
       const { userId } = request;
       const { bytes } = await readUploadedFile(request, MAX_PHOTO_BYTES);
       if (!(await mayUpload(db, userId))) throw forbidden();
-      const contentType = imageTypeOf(bytes);
-      if (!contentType) {
-        throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
-      }
-      const id = photoIdOf(userId, bytes);
-      await savePhoto(settings.photosDir, id, bytes);
-      // Sending a photo again renews its date.
-      const upload = { id, userId, contentType, uploadedAt: now() };
-      await app.store.write((trx) => upsertRows(trx, 'uploads', ['id'], [upload]));
+      const url = await storeUpload(app, userId, bytes);
       reply.code(201);
-      return { url: urlOfUpload(id) };
+      return { url };
     },
   });
 

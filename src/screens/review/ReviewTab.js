@@ -62,6 +62,13 @@ const ReviewTab = ({ navigation }) => {
   return (
     <Page
       title={t('common.tabs.Review')}
+      actions={
+        <IconButton
+          icon='upload-file'
+          label={t('rescue.title')}
+          onPress={() => navigation.navigate('Rescue', { projectId })}
+        />
+      }
       scroll={false}
       footer={
         (chosen.length > 0 || approval.error) && (

@@ -41,6 +41,7 @@ const SubmissionFacts = ({ record }) => {
         {line('review.captured', capturedAt)}
         {howItWasFilled(record) ? <Text variant='small'>{howItWasFilled(record)}</Text> : null}
         {line('review.received', syncedAt)}
+        {record.deliveredBy && line('rescue.deliveredBy', syncedAt, record.deliveredByName)}
         {!unsent && line('review.reviewed', reviewedAt, record.reviewedByName)}
       </Card>
       {record.rejectReason && (

@@ -4,7 +4,6 @@ import { faults } from '../../../tests/support/queue/faults.js';
 import { fieldTrips } from '../../../tests/support/queue/fieldTrip.js';
 import { draftOn, submitDraft } from '../../../tests/support/queue/records.js';
 import { publishForm, seedProject } from '../../../tests/support/serverSeed.js';
-import { rescueFile } from '../rescueFile.js';
 
 const startTrip = fieldTrips();
 const onlyEntry = ({ app }) => {
@@ -162,17 +161,7 @@ test('a damaged item is kept and flagged, the rest send, and a file can rescue i
   await trip.rest();
   assert.deepEqual([await trip.villages(), trip.states()], [['B'], ['unreadable', 'refused']]);
 
-  const photoFiles = {
-    exists: async () => true,
-    readBase64: async (name) => device.photos.get(name).toString('base64'),
-  };
-  const { parts } = await rescueFile({
-    account: trip.app,
-    user: trip.person.user,
-    photoFiles,
-    now: 0,
-  });
-  const file = JSON.parse((await Promise.all(parts.map((part) => part.call?.() ?? part))).join(''));
+  const file = JSON.parse(await trip.rescueText());
   assert.equal(file.queue[0].unreadable, damaged.toString());
   assert.deepEqual(file.queue[1].body.answers, refused.answers);
   assert.equal(file.drafts[0].answers.village, 'D');

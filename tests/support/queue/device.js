@@ -1,17 +1,11 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import axios from 'axios';
-import { mySubmissions } from '../../../src/api/submissions.js';
 import { openAccount } from '../../../src/services/account.js';
 import { createLocks } from '../../../src/services/mutex.js';
 import { createSignal } from '../../../src/services/signal.js';
 import { createFakeClock } from './fakeClock.js';
 
 const ANDROID_ROW_BYTES = 2_000_000;
-const FIELD_KIT = {
-  lists: [],
-  projects: { name: 'projects.list', kind: 'list', request: () => ({ url: '/projects' }) },
-  perProject: [mySubmissions],
-};
 
 const forever = () => new Promise(() => {});
 
@@ -31,7 +25,7 @@ const storageOn = (disk) => {
   };
 };
 
-const photoFilesOn = (photos) => ({
+export const photoFilesOn = (photos) => ({
   exists: (name) => photos.has(name),
   uploadPart: (name) => new File([photos.get(name)], name, { type: 'image/jpeg' }),
   readBase64: (name) => photos.get(name).toString('base64'),
@@ -70,7 +64,7 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
   };
 
   device.launch = (person) => {
-    const app = { isAlive: true, refreshed: [] };
+    const app = { isAlive: true };
     app.tokens = { token: person.token, refreshToken: person.refreshToken };
     const death = new Promise((resolve) => {
       app.kill = () => {
@@ -129,8 +123,7 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
     const account = open({
       serverUrl: server.url,
       userId: person.id,
-      fieldKit: FIELD_KIT,
-      refreshReads: (names) => app.refreshed.push(names),
+      refreshReads: () => {},
       credentials: {
         get: () => app.tokens,
         replace: (_, tokens) => Object.assign(app, { tokens }),

@@ -1,8 +1,9 @@
 import { after, before } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
+import { rescueFiles } from '../../../src/services/rescueFile.js';
 import { startServer } from '../server.js';
 import { addPerson, publishForm, seedProject } from '../serverSeed.js';
-import { createDevice } from './device.js';
+import { createDevice, photoFilesOn } from './device.js';
 import { draftOn, submitDraft } from './records.js';
 
 /**
@@ -72,6 +73,17 @@ export const fieldTrips = () => {
           const fault = call.name === 'request' && choose(call.args[0]);
           return fault ? fault(call) : call.run();
         };
+      },
+      /** The text of the file of unsent work. */
+      rescueText: async () => {
+        const photoFiles = photoFilesOn(device.photos);
+        const [{ parts }] = await rescueFiles({
+          account: trip.app,
+          user: person.user,
+          photoFiles,
+          now: 0,
+        });
+        return (await Promise.all(parts.map((part) => part.call?.() ?? part))).join('');
       },
       requestsTo: (url) => device.requests.filter((request) => request.url === url),
       states: () => trip.app.queue.status().entries.map(({ state }) => state),

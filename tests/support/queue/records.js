@@ -35,6 +35,5 @@ export const renameDraft = {
   }),
   record: ({ id }) => `form:${id}`,
   document: ({ id }) => `/forms/${id}`,
-  refreshes: ['forms.list'],
   title: ({ name }) => ['sync.submission', { formName: name }],
 };

@@ -1,0 +1,5 @@
+export const up = (db) =>
+  db.schema
+    .alterTable('submissions')
+    .addColumn('deliveredBy', 'text', (column) => column.references('users.id'))
+    .execute();

@@ -1,0 +1,2 @@
+/** The text of a file that `pickFile` gave. */
+export const readPickedText = (file) => file.text();
