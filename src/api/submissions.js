@@ -4,7 +4,6 @@ import { afterReview, reviewSubmissions, submissionPages } from './review.js';
 
 const shared = {
   record: ({ id }) => `submission:${id}`,
-  refreshes: ['submissions.mine', 'submissions.one', 'submissions.list', 'map.points'],
   photos: ({ localPhotos }) => localPhotos,
 };
 

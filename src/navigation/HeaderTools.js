@@ -16,6 +16,7 @@ const HeaderTools = ({ extra = [] }) => {
           ...extra,
           { icon: 'domain', label: t('portfolios.organisations'), onPress: to('Organisations') },
           { icon: 'account-circle', label: t('common.account'), onPress: to('Account') },
+          { icon: 'switch-account', label: t('people.switch'), onPress: to('SwitchPerson') },
         ]}
       />
     </>

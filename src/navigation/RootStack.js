@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import useSession from '../redux/useSession';
+import { useSelector } from 'react-redux';
+import PinGate from '../screens/people/PinGate';
 import { colors } from '../themes';
 import { SCREENS } from './areas';
 import ProjectTabs from './ProjectTabs';
@@ -17,26 +18,35 @@ const OPTIONS = {
 
 const drawFrame = (props) => <ScreenFrame {...props} />;
 
+const drawOwnFrame = ({ children, ...props }) => (
+  <ScreenFrame {...props}>
+    <PinGate>{children}</PinGate>
+  </ScreenFrame>
+);
+
 /** The screens for somebody signed in, or signed out. A link opened too early waits for sign-in. */
 const RootStack = () => {
-  const { user } = useSession();
-  const allowed = SCREENS.filter(
-    ({ access }) => access === 'anyone' || (access === 'signedOut') === !user,
-  );
+  const owner = useSelector(({ session }) => session.current);
+  const hasPeople = useSelector(({ session }) => session.people.length > 0);
+  const isOpen = { anyone: true, signedIn: owner, signedOut: !owner, locked: !owner && hasPeople };
+  const allowed = SCREENS.filter(({ access = 'signedIn' }) => isOpen[access]);
+  // A new key closes one person's screens when another signs in over them.
+  const own = { navigationKey: owner, layout: drawOwnFrame };
   return (
     <Stack.Navigator
       screenOptions={OPTIONS}
       screenLayout={drawFrame}
       UNSTABLE_routeNamesChangeBehavior='lastUnhandled'
     >
-      {allowed.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {allowed.map(({ name, component, access }) => (
+        <Stack.Screen key={name} name={name} component={component} {...(!access && own)} />
       ))}
-      {user && (
+      {owner && (
         <Stack.Screen
           name='Project'
           component={ProjectTabs}
           getId={({ params }) => params.projectId}
+          {...own}
         />
       )}
     </Stack.Navigator>

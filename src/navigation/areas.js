@@ -5,16 +5,19 @@ import * as fill from '../screens/fill/routes';
 import * as logframe from '../screens/logframe/routes';
 import * as map from '../screens/map/routes';
 import * as notifications from '../screens/notifications/routes';
+import * as people from '../screens/people/routes';
 import * as portfolios from '../screens/portfolios/routes';
 import * as projects from '../screens/projects/routes';
 import * as reports from '../screens/reports/routes';
+import * as rescue from '../screens/rescue/routes';
 import * as review from '../screens/review/routes';
 import * as tasks from '../screens/tasks/routes';
 import * as team from '../screens/team/routes';
 
-// The first screen that a user may see is their home, so these two come first.
+// The first screen that a user may see is their home, so these three come first.
 const AREAS = [
   portfolios,
+  people,
   auth,
   account,
   builder,
@@ -24,6 +27,7 @@ const AREAS = [
   notifications,
   projects,
   reports,
+  rescue,
   review,
   tasks,
   team,
@@ -31,7 +35,8 @@ const AREAS = [
 
 /**
  * Every stack screen, as `{ name, path, component }` and optionally: `needs`, an action of the role
- * table; `parent`, where Back leads after a reload; `access`, 'signedOut' or 'anyone';
+ * table; `parent`, where Back leads after a reload; `access`, 'signedOut', 'anyone' or 'locked'
+ * (people are signed in, but none of them is using the device);
  * `steady`, for a page that the sync banner may move only when there is trouble.
  */
 export const SCREENS = AREAS.flatMap((area) => area.screens);

@@ -122,7 +122,7 @@ test('a sent record shows over an older list after a restart, until lists catch 
   const reader = await signInOn(trip);
 
   const copy = await reader.stored(mySubmissions, arg);
-  const later = trip.app.queue.ledger.all().filter(({ sent }) => sent > copy.asOf);
+  const later = trip.app.queue.items.all().filter(({ sent }) => sent > copy.asOf);
   const [shown] = mySubmissions.preview(copy.data, later.map(changeOf), arg);
   assert.deepEqual([shown.status, shown.answers], ['submitted', (await trip.rows())[0].answers]);
 

@@ -30,12 +30,15 @@ const parse = (name, text) => {
   }
 };
 
-const keysInFolder = async (storage, folder) =>
-  (await storage.getAllKeys()).filter((key) => key.startsWith(folder, key.indexOf('/') + 1));
+/** The keys in these folders, of every user of the device. */
+const keysIn = async (storage, folders) =>
+  (await storage.getAllKeys()).filter((key) =>
+    folders.some((folder) => key.startsWith(folder, key.indexOf('/') + 1)),
+  );
 
-/** Everyone on the device who has a record in this folder. */
-export const ownersWith = async (storage, folder) => {
-  const prefixes = (await keysInFolder(storage, folder)).map((key) => key.split('/', 1)[0]);
+/** Everyone on the device who has a record in one of these folders. */
+export const ownersWith = async (storage, folders) => {
+  const prefixes = (await keysIn(storage, folders)).map((key) => key.split('/', 1)[0]);
   return [...new Set(prefixes)].map(decodeURIComponent);
 };
 
@@ -96,7 +99,7 @@ export const createRecordStore = (storage, owner) => {
       if (!isFull(error)) await storage.setMany(entries);
       else if (!folder) throw error;
       else {
-        await removeAll(await keysInFolder(storage, folder));
+        await removeAll(await keysIn(storage, [folder]));
         await setMakingRoom(entries, others);
       }
     }

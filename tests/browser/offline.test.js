@@ -7,6 +7,7 @@ import { eventually, journey } from '#journey';
 import { driveApp } from '../support/browser/app.js';
 import { photoFile } from '../support/filling.js';
 import { leaveForTheField, submitVillages } from '../support/offline.js';
+import { addPerson, seedProject } from '../support/serverSeed.js';
 
 journey('two tabs share one queue, and send each record once', async ({ app, server }) => {
   const { fillPath, stored } = await leaveForTheField({ app, server });
@@ -57,7 +58,7 @@ journey('unsent work downloads as one file, photos included', async ({ app, serv
   assert.equal(Buffer.from(base64, 'base64').toString('hex', 0, 2), 'ffd8');
 });
 
-/** Puts a proxy before the server, which serves the app as another release once told to. */
+/** Puts a proxy before the server, which can serve another release, or fail to serve all of one. */
 const withReleases = async ({ startServer }) => {
   const server = await startServer();
   const release = { isNew: false };
@@ -67,6 +68,10 @@ const withReleases = async ({ startServer }) => {
   };
   const proxy = createServer((incoming, outgoing) => {
     const { url, method } = incoming;
+    if (release.isCutShort && url.startsWith('/app/index.html')) {
+      outgoing.destroy();
+      return;
+    }
     const edit = release.isNew && EDITS[url.split('?')[0]];
     const headers = edit ? {} : incoming.headers;
     const pass = async (reply) => {
@@ -108,6 +113,41 @@ journey(
   },
   { start: withReleases },
 );
+
+journey(
+  'there is no tick until the app is stored, and a failed install is tried again',
+  async ({ app, server, release }) => {
+    release.isCutShort = true;
+    await app.signIn(await addPerson(await seedProject(server), 'field'));
+    await app.press('sync-status');
+    await app.see(/Last synced/);
+    await app.see('Downloading for offline use');
+
+    release.isCutShort = false;
+    await app.see('This device is ready to work offline.');
+    await app.goOffline();
+    await app.restart();
+    await app.see('Sync: Offline');
+  },
+  { start: withReleases, storesAppAtOnce: true },
+);
+
+journey('a sign-out made offline ends the session once it can', async ({ app, server }) => {
+  const signIn = app.page.waitForResponse(/auth\/login/).then((reply) => reply.json());
+  const { field } = await leaveForTheField({ app, server });
+  const { refreshToken } = await signIn;
+  const renew = async () => (await field.send('POST', '/auth/refresh', { refreshToken })).status;
+  await app.open('account');
+  await app.press('Sign out');
+  await app.press('Sign out anyway');
+  await app.see('Password');
+  await app.restart();
+  assert.equal(await renew(), 200);
+
+  await app.see('Password');
+  await app.goOnline();
+  await eventually(async () => assert.equal(await renew(), 401));
+});
 
 journey(
   'the browser finds nothing against installing the app',

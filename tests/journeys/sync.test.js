@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { journey } from '#journey';
+import { reviewAndSubmit } from '../support/filling.js';
 import { leaveForTheField, submitVillages } from '../support/offline.js';
-import { addPerson } from '../support/serverSeed.js';
+import { addPerson, submit } from '../support/serverSeed.js';
 
 journey(
   'records refused for want of access stay listed, and go once it is back',
@@ -48,10 +49,18 @@ journey(
     await app.see('Sign in to send 2 items');
     await app.screenshot('sync-expired');
 
+    await app.goOffline();
+    await app.press('Sign in again');
+    await app.see(/With no signal, go on collecting/);
+    await app.screenshot('sync-sign-in-again');
+    await app.press(`Go on as ${field.name}`);
+    await submitVillages(app, 'Korogocho');
+
+    await app.goOnline();
     await app.press('Sign in again');
     await app.signIn({ ...field, password });
     await app.see('Sync: Everything is sent');
-    assert.equal((await stored()).length, 2);
+    assert.equal((await stored()).length, 3);
   },
 );
 
@@ -62,9 +71,12 @@ journey(
     const colleague = await addPerson(trip, 'field');
     await app.open(trip.fillPath);
     await submitVillages(app, 'Kibera', 'Mathare');
+    await app.type('Village', 'Only a draft');
+    await app.see('Draft saved');
     await app.open('account');
     await app.press('Sign out');
     await app.see(/2 items have not been sent/);
+    await app.see(/You cannot sign in again/);
     await app.screenshot('sync-sign-out');
     await app.press('Sign out anyway');
     await app.see('Password');
@@ -72,7 +84,7 @@ journey(
     await app.goOnline();
     await app.signIn(colleague, `${trip.projectPath}/mine`);
     await app.see(/Nothing here yet/);
-    await app.see('Sync: Everything is sent');
+    await app.see('Sync: Your work is sent. Others have 2 items here');
     assert.deepEqual(await trip.stored(), []);
 
     await app.open('account');
@@ -83,5 +95,36 @@ journey(
       (await trip.stored()).map(({ submittedBy }) => submittedBy),
       [trip.field.id, trip.field.id],
     );
+  },
+);
+
+journey(
+  'a correction shows the present decision, and can be dropped once it is needless',
+  async ({ app, server }) => {
+    const { admin, field, form, projectPath, stored } = await leaveForTheField({ app, server });
+    const { id } = await submit(field, form, { village: 'Kibra' });
+    const decide = (decision, reason) =>
+      admin.post(`/submissions/${id}/review`, { decision, reason });
+    await decide('reject', 'Check the spelling');
+    await app.goOnline();
+    await app.open(`${projectPath}/mine`);
+    await app.press('Correct and resend');
+    await app.type('Village', 'Kibera');
+    await decide('reject', 'It is the wrong village');
+    await app.see('Rejected: It is the wrong village');
+
+    await app.goOffline();
+    await reviewAndSubmit(app);
+    await app.see('Offline – 1 item queued');
+    await decide('approve');
+    await app.goOnline();
+    await app.press('1 needs attention');
+    await app.see(/has been approved meanwhile/);
+    await app.screenshot('sync-needless-correction');
+    await app.press('Drop the correction');
+    await app.see('Drop this correction?');
+    await app.press('Drop the correction');
+    await app.see('Everything is sent');
+    assert.equal((await stored())[0].answers.village, 'Kibra');
   },
 );

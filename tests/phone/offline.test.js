@@ -28,6 +28,7 @@ journey(
     await app.see('Photo 1 of “Photos” is no longer on this device.');
     await app.press('Retake: Well visit: Kibera');
     await app.see(/Not accepted/);
+    await app.see('Sync: 1 needs attention');
     await takePhoto(app, server);
     await reviewAndSubmit(app);
     await app.see('It has reached the server.');
@@ -38,6 +39,24 @@ journey(
     await eventually(() => assert.equal(readdirSync(folder).length, 0));
   },
 );
+
+journey('a record discarded over its Saved page is not called sent', async ({ app, server }) => {
+  const { fillPath } = await leaveForTheField({ app, server }, PHOTOS);
+  await app.open(fillPath);
+  await app.type('Village', 'Kibera');
+  await takePhoto(app, server);
+  await reviewAndSubmit(app);
+  await app.see('Offline – 1 item queued');
+  rmSync(`${app.phone.folder}/files/photos`, { recursive: true });
+
+  await app.goOnline();
+  await app.press('1 needs attention');
+  await app.press('Discard: Well visit: Kibera');
+  await app.press('Discard');
+  await app.see('Everything is sent');
+  await app.press('Close');
+  await app.see('Discarded');
+});
 
 journey(
   'a phone that is almost full says so, and can share its unsent work',

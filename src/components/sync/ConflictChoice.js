@@ -19,13 +19,12 @@ const confirmLoss = (choice) =>
  * sides. A whole document cannot, so there the user is asked before either side is lost.
  */
 const ConflictChoice = ({ item, onTakeTheirs }) => {
-  const { queue, refreshReads } = useAccount();
+  const { queue } = useAccount();
   const { run, error } = useAttempt(async (choice) => {
     if (item.document && !(await confirmLoss(choice))) return;
     if (choice === 'keepMine') await queue.keepMine(item.id);
     else {
       const serverCopy = await queue.takeTheirs(item.id);
-      refreshReads(item.refreshes);
       onTakeTheirs?.(serverCopy);
     }
   });

@@ -4,17 +4,16 @@ import { useDispatch } from 'react-redux';
 import { t } from '../../i18n';
 import { syncSheetOpened } from '../../redux/syncSheet';
 import useAccount from '../../redux/useAccount';
-import useSession from '../../redux/useSession';
 import useSyncStatus from '../../redux/useSyncStatus';
 import { sizes, space, tones } from '../../themes';
 import Button from '../Button';
 import Icon from '../Icon';
 import PageContext from '../PageContext';
 import Text from '../Text';
-import { toastError } from '../toast';
 import Touchable from '../Touchable';
 import { LOOKS, summaryOf } from './summary';
 import useStorageWarning from './useStorageWarning';
+import useSyncAction from './useSyncAction';
 
 // A save that goes through at once must not make the page jump.
 const QUIET_MS = 1500;
@@ -32,12 +31,13 @@ const useIsWorthShowing = ({ entries, state, pause }, steady) => {
     const timer = setTimeout(() => setLasting(!isEmpty), isEmpty || isTrouble ? 0 : QUIET_MS);
     return () => clearTimeout(timer);
   }, [isEmpty, isTrouble, steady]);
-  return state === 'signIn' || isTrouble || (!isEmpty && isLasting);
+  // A refused record that is a draft again needs no banner over the form that corrects it.
+  const hasReopened = state === 'attention' && !steady;
+  return state === 'signIn' || isTrouble || hasReopened || (!isEmpty && isLasting);
 };
 
 const Banner = () => {
-  const account = useAccount();
-  const { signOut } = useSession();
+  const action = useSyncAction(t('common.retry'));
   const status = useSyncStatus();
   const isWorthShowing = useIsWorthShowing(status, useContext(PageContext).steady);
   const warning = useStorageWarning(status.entries.length);
@@ -53,10 +53,6 @@ const Banner = () => {
     (warning === 'lowSpace' || (warning && isWorthShowing && state !== 'sending')) &&
       t(`sync.${warning}Short`),
   ].filter(Boolean);
-  const action =
-    state === 'signIn'
-      ? { title: t('sync.signIn'), onPress: signOut }
-      : { title: t('common.retry'), onPress: () => account.syncNow().catch(toastError) };
 
   if (!headline) return null;
   return (

@@ -2,14 +2,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import * as photoFiles from '../../device/photoFiles';
 import { shareFile } from '../../device/share';
 import useAttempt from '../../hooks/useAttempt';
-import { t } from '../../i18n';
+import { hasText, t } from '../../i18n';
 import { errorText } from '../../i18n/errorText';
 import { formatAge } from '../../i18n/format';
 import useAccount from '../../redux/useAccount';
 import useDrafts from '../../redux/useDrafts';
 import useSession from '../../redux/useSession';
 import useSyncStatus from '../../redux/useSyncStatus';
-import { rescueFile } from '../../services/rescueFile';
+import { rescueFiles } from '../../services/rescueFile';
 import { space } from '../../themes';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
@@ -17,10 +17,11 @@ import Notice from '../Notice';
 import ProgressBar from '../ProgressBar';
 import Sheet from '../Sheet';
 import Text from '../Text';
-import { toastError } from '../toast';
+import ReopenedRow from './ReopenedRow';
 import { LOOKS, summaryOf } from './summary';
 import SyncRow from './SyncRow';
 import useStorageWarning from './useStorageWarning';
+import useSyncAction from './useSyncAction';
 
 /** Items that need the user come first, so that they are not buried under a long queue. */
 const byUrgency = (entries) => [
@@ -39,6 +40,7 @@ const Overview = ({ status }) => {
         />
       )}
       {state === 'outdated' && <Text variant='small'>{errorText(download.error)}</Text>}
+      {hasText(`sync.about.${state}`) && <Text variant='small'>{t(`sync.about.${state}`)}</Text>}
       <Text variant='small' color='muted'>
         {download.syncedAt
           ? t('sync.lastSync', { age: formatAge(download.syncedAt) })
@@ -51,27 +53,21 @@ const Overview = ({ status }) => {
 /** Lists each unsent item with its state and fix, and offers a sync or a rescue file. */
 const SyncSheet = ({ onClose }) => {
   const account = useAccount();
-  const { user, signOut } = useSession();
+  const { user } = useSession();
   const status = useSyncStatus();
   const { drafts } = useDrafts();
-  const rescue = useAttempt(async () =>
-    shareFile(await rescueFile({ account, user, photoFiles, now: Date.now() })),
-  );
+  const rescue = useAttempt(async () => {
+    const files = await rescueFiles({ account, user, photoFiles, now: Date.now() });
+    for (const file of files) await shareFile(file);
+  });
 
   const { state, entries } = status;
   const warning = useStorageWarning(entries.length + drafts.length);
-  const main =
-    state === 'signIn'
-      ? { title: t('sync.signIn'), onPress: signOut }
-      : {
-          title: t(entries.length > 0 ? 'sync.retryAll' : 'sync.syncNow'),
-          busy: state === 'sending' || state === 'downloading',
-          onPress: () => account.syncNow().catch(toastError),
-        };
+  const action = useSyncAction(t(entries.length > 0 ? 'sync.retryAll' : 'sync.syncNow'));
   const footer = (
     <>
       <ErrorNotice error={rescue.error} />
-      <Button {...main} />
+      <Button {...action} busy={state === 'sending' || state === 'downloading'} />
       {entries.length + drafts.length > 0 && (
         <Button
           kind='plain'
@@ -90,7 +86,16 @@ const SyncSheet = ({ onClose }) => {
         data={byUrgency(entries)}
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: entry }) => <SyncRow entry={entry} onLeave={onClose} />}
-        ListHeaderComponent={<Overview status={status} />}
+        ListHeaderComponent={
+          <>
+            <Overview status={status} />
+            {drafts
+              .filter(({ refusal }) => refusal)
+              .map((draft) => (
+                <ReopenedRow key={draft.id} draft={draft} onLeave={onClose} />
+              ))}
+          </>
+        }
         ListFooterComponent={
           warning && <Notice tone='warning' text={t(`sync.${warning}`)} style={styles.notice} />
         }

@@ -5,8 +5,9 @@ import { errorText, fieldTexts } from '../../i18n/errorText';
 export const reasonText = (reason) => {
   const photo = reason.photo && { number: reason.photo.index + 1, question: reason.photo.label };
   if (reason.code === 'photoMissing') return t('sync.photoMissing', photo);
-  const details = [errorText(reason), ...fieldTexts(reason).map(([, text]) => text)];
-  return [...new Set([photo && t('sync.photoRefused', photo), ...details])]
+  const main = errorText(reason);
+  const details = fieldTexts(reason).flatMap(([, text]) => (main.includes(text) ? [] : [text]));
+  return [...new Set([photo && t('sync.photoRefused', photo), main, ...details])]
     .filter(Boolean)
     .join('\n');
 };

@@ -1,22 +1,22 @@
 import { useEffect, useState } from 'react';
-import { checkStorage } from '../../device/storageRisk';
+import { checkStorage, installsSeparately } from '../../device/storageRisk';
 
 // About ten records with five photos each.
 const LOW_BYTES = 50_000_000;
 
-/** `lowSpace`, or `notKept` while `count` unsent things are at risk. It looks again as they change. */
+/**
+ * What puts work on this device at risk, if anything, while it holds `count` unsent things:
+ * `lowSpace`, `notKept`, or on an iPhone's browser `installFirst` and later `sendFirst`.
+ */
 const useStorageWarning = (count) => {
-  const [warning, setWarning] = useState(null);
+  const [{ freeBytes, isKept }, setRisk] = useState({});
   useEffect(() => {
-    checkStorage().then(
-      ({ freeBytes, isKept }) => {
-        if (freeBytes < LOW_BYTES) setWarning('lowSpace');
-        else setWarning(isKept ? null : 'notKept');
-      },
-      () => setWarning(null),
-    );
+    checkStorage().then(setRisk, () => setRisk({}));
   }, [count]);
-  return warning === 'notKept' && count === 0 ? null : warning;
+
+  if (freeBytes < LOW_BYTES) return 'lowSpace';
+  if (installsSeparately) return count > 0 ? 'sendFirst' : 'installFirst';
+  return isKept === false && count > 0 ? 'notKept' : null;
 };
 
 export default useStorageWarning;

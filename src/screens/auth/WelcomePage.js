@@ -10,6 +10,7 @@ import usePageHeading from '../../hooks/usePageHeading';
 import { currentLanguage, LANGUAGES, t } from '../../i18n';
 import usePreferences from '../../redux/usePreferences';
 import { colors, space, widths } from '../../themes';
+import DeviceNotices from '../people/DeviceNotices';
 
 /** The frame of the screens that come before signing in. */
 const WelcomePage = ({ title, children }) => {
@@ -35,6 +36,7 @@ const WelcomePage = ({ title, children }) => {
             <Text ref={heading} variant='title' role='heading' aria-level={1}>
               {title}
             </Text>
+            <DeviceNotices />
             {children}
             <Chips
               label={t('auth.language')}

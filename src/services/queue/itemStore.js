@@ -14,7 +14,6 @@ const unreadableItem = (id, { text }) => ({
   order: 0,
   record: nameOf(id),
   dependsOn: [],
-  refreshes: [],
   photos: [],
   title: ['sync.unreadable'],
   refusal: { status: 0, code: 'unreadable' },
@@ -131,7 +130,6 @@ export const createItemStore = ({ store, tabs }) => {
       isBehind = false;
       return answer;
     },
-    reread: (ids) => tabs.lock('store', () => reread(ids)),
     /** Changes those of the items that are still unsent, and resolves to them. */
     update: (ids, change) =>
       transaction(async (trx) => {

@@ -73,7 +73,6 @@ export const toItem = (write, arg, queuedAt) => {
     bodyKeys,
     record: write.record(arg),
     dependsOn: write.dependsOn?.(arg) ?? [],
-    refreshes: write.refreshes ?? [],
     title: write.title(arg),
     creates: /post/i.test(request.method) ? data?.id : undefined,
     merges: Boolean(write.merge || write.document),

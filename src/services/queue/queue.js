@@ -62,8 +62,6 @@ export const createQueue = (parts) => {
   return {
     ...createFixes({ ...parts, items, merger, replies, sender }),
     items,
-    ledger: items,
-    onRest: idle.subscribe,
     load,
     subscribe: changed.subscribe,
     /** Calls back, with the number of items sent, whenever sending stops. */

@@ -12,7 +12,6 @@ const createForm = {
   request: (data) => ({ method: 'POST', url: '/forms', data: { ...data, fields: [] } }),
   record: ({ id }) => `form:${id}`,
   dependsOn: ({ projectId }) => [`project:${projectId}`],
-  refreshes: ['forms.list'],
   title: () => ['form'],
 };
 

@@ -9,9 +9,11 @@ import home from './home';
 import logframe from './logframe';
 import map from './map';
 import notifications from './notifications';
+import people from './people';
 import portfolios from './portfolios';
 import projects from './projects';
 import reports from './reports';
+import rescue from './rescue';
 import review from './review';
 import sync from './sync';
 import tables from './tables';
@@ -31,9 +33,11 @@ export default {
   logframe,
   map,
   notifications,
+  people,
   portfolios,
   projects,
   reports,
+  rescue,
   review,
   sync,
   tables,

@@ -7,13 +7,27 @@ export default {
     sending: 'Sending %{number} of %{total}',
     attention: { one: '1 needs attention', other: '%{count} need attention' },
     waiting: { one: '1 item queued', other: '%{count} items queued' },
+    othersWaiting: {
+      one: 'Your work is sent. Someone else has 1 item here',
+      other: 'Your work is sent. Others have %{count} items here',
+    },
   },
   idle: {
     signIn: 'Your sign-in has expired',
     offline: 'Offline',
     downloading: 'Downloading for offline use',
     outdated: 'Lists and forms may be out of date',
+    checking: 'Checking this device',
+    onlineOnly: 'Everything is sent, but the app cannot open offline',
     synced: 'Everything is sent',
+  },
+  about: {
+    downloading: 'Wait for the tick before you leave the network.',
+    othersWaiting:
+      'They go by themselves while their author is signed in. Do not clear or reset this device.',
+    onlineOnly:
+      'To open with no network, the app needs an https address and a window that is not private.',
+    synced: 'This device is ready to work offline.',
   },
   item: {
     sending: 'Sending',
@@ -79,7 +93,16 @@ export default {
   notKeptShort: 'Install the app to keep your work safe',
   notKept:
     'This browser may clear unsent work when the device runs short of space. Install the app from the browser’s menu, and avoid private windows.',
-  signOutQuestion: 'Sign out with unsent work?',
+  installFirst:
+    'Install the app before you collect: tap Share, then “Add to Home Screen”, and sign in there. It keeps your work safe, and shares nothing with this browser.',
+  installFirstShort: 'Add the app to the Home Screen before you collect',
+  sendFirst:
+    'Finish and send what is here first. Then tap Share and “Add to Home Screen”: the installed app keeps work safe, but cannot see what this browser holds.',
+  sendFirstShort: 'Send from here before you install the app',
+  signOutQuestion: 'Sign out?',
+  signOutWithUnsent: 'Sign out with unsent work?',
+  signOutOffline:
+    'There is no connection. You cannot sign in again, or open any form, until there is one. To lend the phone, use “Switch person” instead.',
   signOutKeeps: {
     one: '1 item has not been sent. It stays on this device until you sign in here again.',
     other:

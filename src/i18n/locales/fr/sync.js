@@ -13,13 +13,27 @@ export default {
     sending: 'Envoi de %{number} sur %{total}',
     attention: { one: '1 élément à vérifier', other: '%{count} éléments à vérifier' },
     waiting: { one: '1 élément en attente', other: '%{count} éléments en attente' },
+    othersWaiting: {
+      one: 'Votre travail est envoyé. Il reste 1 élément d’une autre personne',
+      other: 'Votre travail est envoyé. Il reste %{count} éléments d’autres personnes',
+    },
   },
   idle: {
     signIn: 'Votre connexion a expiré',
     offline: 'Hors ligne',
     downloading: 'Téléchargement pour le travail hors ligne',
     outdated: 'Les listes et formulaires ne sont peut-être pas à jour',
+    checking: 'Vérification de cet appareil',
+    onlineOnly: 'Tout est envoyé, mais l’application ne s’ouvre pas hors ligne',
     synced: 'Tout est envoyé',
+  },
+  about: {
+    downloading: 'Attendez la coche avant de quitter le réseau.',
+    othersWaiting:
+      'Ils partent tout seuls tant que leur auteur est connecté. N’effacez pas cet appareil.',
+    onlineOnly:
+      'Pour s’ouvrir sans réseau, l’application a besoin d’une adresse https, hors navigation privée.',
+    synced: 'Cet appareil est prêt à travailler hors ligne.',
   },
   item: {
     sending: 'Envoi en cours',
@@ -87,7 +101,16 @@ export default {
   notKeptShort: 'Installez l’application pour ne rien perdre',
   notKept:
     'Ce navigateur peut effacer le travail non envoyé si l’appareil manque d’espace. Installez l’application depuis le menu du navigateur et évitez la navigation privée.',
-  signOutQuestion: 'Se déconnecter sans tout envoyer ?',
+  installFirst:
+    'Installez l’application avant la collecte : touchez Partager, puis « Sur l’écran d’accueil », et connectez-vous-y. Elle protège votre travail et ne partage rien avec ce navigateur.',
+  installFirstShort: 'Ajoutez l’application à l’écran d’accueil avant la collecte',
+  sendFirst:
+    'Terminez et envoyez d’abord ce qui est ici. Touchez ensuite Partager et « Sur l’écran d’accueil » : l’application installée protège votre travail, mais ne voit pas ce que garde ce navigateur.',
+  sendFirstShort: 'Envoyez d’ici avant d’installer l’application',
+  signOutQuestion: 'Se déconnecter ?',
+  signOutWithUnsent: 'Se déconnecter sans tout envoyer ?',
+  signOutOffline:
+    'Il n’y a pas de réseau. Sans réseau, vous ne pourrez ni vous reconnecter ni ouvrir un formulaire. Pour prêter le téléphone, utilisez plutôt « Changer de personne ».',
   signOutKeeps: {
     one: '1 élément n’a pas été envoyé. Il reste sur cet appareil jusqu’à votre prochaine connexion ici.',
     other:

@@ -15,7 +15,7 @@ const isStored = () => {
   return !serviceWorker || (serviceWorker.ready && Boolean(serviceWorker.controller));
 };
 
-export default async ({ page }) => {
+export default async ({ app: { see }, page }) => {
   await page.addInitScript(reportFromFlag, FLAG);
   const setOffline = async (isOff) => {
     await page.context().setOffline(isOff);
@@ -26,6 +26,11 @@ export default async ({ page }) => {
     for (const tab of tabs) await tab.evaluate(announce, { flag: FLAG, isOff });
   };
   return {
+    /** The tick waits for the app to be stored, so waiting for the tick lets that happen. */
+    see: async (text, where) => {
+      if (/(Everything|work) is sent/.test(text)) await page.evaluate(isStored);
+      return see(text, where);
+    },
     /** Like a user, this leaves the network only once the app has had time to store itself. */
     goOffline: async () => {
       await page.waitForFunction(isStored);

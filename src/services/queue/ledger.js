@@ -1,1 +1,0 @@
-export { readCounter } from './itemStore.js';
