@@ -13,7 +13,7 @@ const TOO_COSTLY = new FormulaError('formulaTooCostly');
 
 /** Identifiers of the phone, and anything else that XLSForm calls metadata, read as blank. */
 const METADATA = new Map([
-  ['start', (interview) => interview.record.startedAt ?? interview.now()],
+  ['start', (interview) => interview.startedAt()],
   ['end', (interview) => interview.capturedAt.get() ?? interview.now()],
   ['today', (interview) => interview.today()],
   ['username', (interview) => interview.record.username],
@@ -75,6 +75,10 @@ export default class Interview {
 
   offset() {
     return this.zone.get();
+  }
+
+  startedAt() {
+    return this.record.startedAt ?? this.now();
   }
 
   now() {

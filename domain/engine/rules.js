@@ -15,7 +15,7 @@ import { oncePerObject } from '../memoize.js';
  * @property {boolean} needsDevice Whether it reads something that the server cannot read again.
  */
 
-const OF_THE_MOMENT = ['once', 'random', 'uuid', 'now'];
+const OF_THE_MOMENT = ['once', 'random', 'uuid', 'now', 'duration'];
 
 const readsDevice = (form) => (part) =>
   part.lastSaved ||

@@ -18,8 +18,7 @@ const DOUBLE_QUOTE = /(["“”])/;
 export const textLiteral = (text) => {
   const quoted = (piece) => (SINGLE_QUOTE.test(piece) ? `"${piece}"` : `'${piece}'`);
   const hasBothQuotes = SINGLE_QUOTE.test(text) && DOUBLE_QUOTE.test(text);
-  const pieces = text
-    .split(/(?<=\$)(?=\{)|(?<= )(?= )/)
+  const pieces = (text.match(/.*?(?:\$(?=\{)| (?= ))|.+/gs) ?? [''])
     .flatMap((piece) => (hasBothQuotes ? piece.split(DOUBLE_QUOTE).filter(Boolean) : piece))
     .map(quoted);
   return pieces.length > 1 ? `concat(${pieces.join(', ')})` : pieces[0];

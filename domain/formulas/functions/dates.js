@@ -6,6 +6,11 @@ const dateValue = (text, { record }) => text && { text, number: daysOf(text, rec
 const decimalTime = ({ record }, text) =>
   isTime(text) || text.includes('T') ? daysOf(text, record.offset()) % 1 : NaN;
 
+const SECONDS_IN_A_DAY = 86_400;
+
+const secondsSinceStart = ({ record }) =>
+  Math.round((daysOf(record.now()) - daysOf(record.startedAt())) * SECONDS_IN_A_DAY);
+
 const format = define('text', 'number text', formatDays);
 
 export default {
@@ -17,6 +22,7 @@ export default {
   ),
   'decimal-date-time': define('number', 'number', (days) => days),
   'decimal-time': define('number', 'context text', decimalTime),
+  duration: define('number', 'context', secondsSinceStart),
   'format-date': format,
   'format-date-time': format,
 };

@@ -47,6 +47,7 @@ export default {
   position: define('number', 'context nodes?', ({ position }, nodes) =>
     nodes ? (nodes[0]?.position() ?? NaN) : position,
   ),
+  index: define('number', 'context', ({ origin }) => origin.row.position()),
   last: define('number', 'context', ({ size }) => size),
   current: define('any', 'context', ({ origin }) => [origin]),
   name: nameOf,
