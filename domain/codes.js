@@ -1,6 +1,9 @@
 /** Crockford's base 32 has no letters that pass for digits, so a code can be read out or retyped. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
+/** That is 80 bits, so guessing one needs no throttle. */
+export const INVITATION_CODE_LENGTH = 16;
+
 /** The length of a collector's code: nine random characters, and one that checks them. */
 export const SIGN_IN_CODE_LENGTH = 10;
 

@@ -8,7 +8,11 @@ const HEADING =
 const LIST_MARK = /^(\d+\s*[.)-]\s*|[-*•]\s+)/;
 
 const hasLetter = (text) => /\p{L}/u.test(text);
-const tidy = (text) => text.replace(/\s+/g, ' ').replace(/^[ ",;]+|[ ",;]+$/g, '');
+const tidy = (text) =>
+  text
+    .replace(/\s+/g, ' ')
+    .replace(/^[ ,;]+|[ ,;]+$/g, '')
+    .replace(/^"([^"]*)"$/, '$1');
 
 /**
  * The names in a list typed by hand, or pasted from a spreadsheet or a message. Each line is a

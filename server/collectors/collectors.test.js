@@ -13,8 +13,7 @@ import {
   submit,
 } from '../../tests/support/serverSeed.js';
 import { idsOf, refused, serverForFile, serverForTest } from '../../tests/support/serverTest.js';
-import { openStore } from '../db/store.js';
-import { readSettings } from '../settings.js';
+import { changeStoredRow } from '../../tests/support/store.js';
 
 const server = await serverForFile();
 const nobody = clientFor(server);
@@ -79,7 +78,7 @@ test("a lost reply does not cost a device its code, and a lost phone's sessions 
   assert.equal((await signInWithCode(server, card.code)).id, userId);
 });
 
-test('a code ends when it is replaced, when it expires, and when its holder is removed', async (t) => {
+test('a code ends when it is replaced, when it expires, and when its holder is removed', async () => {
   const [replaced, expired, removed] = await addCollectors(team, 'One', 'Two', 'Three');
   const days = (Date.parse(expired.expiresAt) - Date.now()) / 86_400_000;
   assert.equal(Math.round(days), 14);
@@ -87,12 +86,8 @@ test('a code ends when it is replaced, when it expires, and when its holder is r
   await renew(manager, replaced.userId);
   await refused(tryCode(replaced.code), 401, 'wrong_code');
 
-  const store = await openStore(readSettings(server.env));
-  t.after(store.close);
   const past = { expiresAt: '2020-01-01T00:00:00.000Z' };
-  await store.write((trx) =>
-    trx.updateTable('signInCodes').set(past).where('id', '=', expired.userId).execute(),
-  );
+  await changeStoredRow(server, 'signInCodes', expired.userId, past);
   await refused(tryCode(expired.code), 401, 'code_expired');
   assert.equal((await statusOf(expired.userId)).codeState, 'expired');
 

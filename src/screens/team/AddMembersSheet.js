@@ -8,8 +8,7 @@ import Text from '../../components/Text';
 import useAttempt from '../../hooks/useAttempt';
 import useSearch from '../../hooks/useSearch';
 import { t } from '../../i18n';
-
-const wordsOf = ({ name, email }) => `${name} ${email}`;
+import { searchTextOf } from './searchTextOf';
 
 /** Picks, from the read of `everybody` in the organisation, people to join a project's `members`. */
 const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
@@ -20,10 +19,16 @@ const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
     () =>
       (everybody.data ?? [])
         .filter(({ status, userId }) => status === 'active' && !inside.has(userId))
-        .map(({ userId, name, email, role }) => ({ id: userId, name, email, role })),
+        .map(({ userId, name, email, role, isCollector }) => ({
+          id: userId,
+          name,
+          email,
+          role,
+          isCollector,
+        })),
     [everybody.data, inside],
   );
-  const { query, setQuery, found } = useSearch(others, wordsOf);
+  const { query, setQuery, found } = useSearch(others, searchTextOf);
 
   const attempt = useAttempt(async () => {
     const people = others.filter(({ id }) => chosen[id]);
@@ -45,7 +50,9 @@ const AddMembersSheet = ({ everybody, members, onAdd, onClose }) => {
                 <Choice
                   key={id}
                   label={name}
-                  hint={`${t(`common.roles.${role}`)} · ${email}`}
+                  hint={
+                    email ? `${t(`common.roles.${role}`)} · ${email}` : t('collectors.collector')
+                  }
                   checked={chosen[id]}
                   onChange={(checked) => setChosen({ ...chosen, [id]: checked })}
                 />

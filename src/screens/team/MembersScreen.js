@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { orgMembers } from '../../api/orgs';
+import Choice from '../../components/Choice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import RowList from '../../components/RowList';
@@ -7,23 +9,32 @@ import useOrg from '../../hooks/useOrg';
 import useSearch from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import useRead from '../../redux/useRead';
+import { space } from '../../themes';
+import UpgradeSheet from './collectors/UpgradeSheet';
 import InvitationsSheet from './InvitationsSheet';
 import InviteSheet from './InviteSheet';
 import MemberRow from './MemberRow';
+import ResetLinkSheet from './ResetLinkSheet';
+import { searchTextOf } from './searchTextOf';
 
-const wordsOf = ({ name, email }) => `${name ?? ''} ${email}`;
+/** An invitation that was withdrawn has no user, and cannot be brought back. */
+const wasMember = ({ status, userId }) => status === 'removed' && Boolean(userId);
 
 /** Everybody in an organisation, with the invitations that are still open. */
 const MembersScreen = ({ route: { params } }) => {
   const { org, allows } = useOrg(params.orgId);
   const members = useRead(orgMembers, { orgId: params.orgId });
+  const [withRemoved, setWithRemoved] = useState(false);
   const current = useMemo(
-    () => members.data?.filter(({ status }) => status !== 'removed'),
-    [members.data],
+    () =>
+      members.data?.filter(
+        (member) => member.status !== 'removed' || (withRemoved && wasMember(member)),
+      ),
+    [members.data, withRemoved],
   );
-  const search = useSearch(current, wordsOf);
-  const [inviting, setInviting] = useState(false);
-  const [renewed, setRenewed] = useState(null);
+  const search = useSearch(current, searchTextOf);
+  const [{ inviting, invitations, resetLink, upgrading }, setSheet] = useState({});
+  const onClose = () => setSheet({});
   const manages = allows('manageMembers');
 
   return (
@@ -32,7 +43,9 @@ const MembersScreen = ({ route: { params } }) => {
       subtitle={org?.name}
       search={{ ...search, label: t('team.search') }}
       scroll={false}
-      add={manages && { title: t('team.invitePeople'), onPress: () => setInviting(true) }}
+      add={
+        manages && { title: t('team.invitePeople'), onPress: () => setSheet({ inviting: true }) }
+      }
     >
       <RowList
         read={members}
@@ -40,16 +53,37 @@ const MembersScreen = ({ route: { params } }) => {
         empty={{ icon: 'search-off', text: t('common.noMatches') }}
         renderRow={(member) =>
           manages ? (
-            <MemberRow member={member} onInvited={setRenewed} />
+            <MemberRow member={member} onOpen={setSheet} />
           ) : (
             <Row title={member.name ?? member.email} subtitle={t(`common.roles.${member.role}`)} />
           )
         }
+        footer={
+          manages &&
+          members.data?.some(wasMember) && (
+            <Choice
+              label={t('team.showRemoved')}
+              checked={withRemoved}
+              onChange={setWithRemoved}
+              style={styles.removed}
+            />
+          )
+        }
       />
-      {inviting && <InviteSheet orgId={params.orgId} onClose={() => setInviting(false)} />}
-      {renewed && <InvitationsSheet invitations={renewed} onClose={() => setRenewed(null)} />}
+      {inviting && <InviteSheet orgId={params.orgId} onClose={onClose} />}
+      {invitations && <InvitationsSheet {...{ invitations, onClose }} />}
+      {resetLink && <ResetLinkSheet {...resetLink} onClose={onClose} />}
+      {upgrading && (
+        <UpgradeSheet
+          member={upgrading}
+          onInvited={(items) => setSheet({ invitations: items })}
+          onClose={onClose}
+        />
+      )}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ removed: { margin: space.lg } });
 
 export default MembersScreen;

@@ -1,85 +1,78 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { orgMembers } from '../../api/orgs';
-import { changeProject } from '../../api/projects';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
-import { confirm } from '../../components/confirm';
-import IconButton from '../../components/IconButton';
 import ListDivider from '../../components/ListDivider';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import RowList from '../../components/RowList';
 import { toastError } from '../../components/toast';
+import useAttempt from '../../hooks/useAttempt';
 import useProject from '../../hooks/useProject';
+import useSearch from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import useRead from '../../redux/useRead';
-import useWrite from '../../redux/useWrite';
 import { space } from '../../themes';
 import AddMembersSheet from './AddMembersSheet';
+import AddCollectorsSheet from './collectors/AddCollectorsSheet';
+import CardsSheet from './collectors/CardsSheet';
+import CollectorsCard from './collectors/CollectorsCard';
+import InvitationBadge from './InvitationBadge';
+import { searchTextOf } from './searchTextOf';
+import TeamRow from './TeamRow';
+import useTeam from './useTeam';
+
+const SEARCH_FROM = 10;
 
 const TeamTab = ({ navigation }) => {
   const { project, allows } = useProject();
-  const { id, name, orgId, members } = project;
+  const { orgId } = project;
   const edits = allows('editProjectTeam');
   const everybody = useRead(orgMembers, { orgId }, { skip: !edits });
   const pending = everybody.data?.filter(({ status }) => status === 'invited') ?? [];
-  const save = useWrite(changeProject);
-  const [adding, setAdding] = useState(false);
-  const saveTeam = (change, after) => save({ id, name, change, derived: { members: after } });
+  const team = useTeam();
+  const { members } = team;
+  const search = useSearch(members, searchTextOf);
+  const [sheet, setSheet] = useState({});
 
-  const add = (people) =>
-    saveTeam({ addMemberIds: people.map((person) => person.id) }, [
-      ...members,
-      ...people.map((person) => ({ ...person, unsent: true })),
-    ]);
-  const remove = async (member) => {
-    const agreed = await confirm({
-      title: t('team.removeMember', member),
-      message: t(member.role === 'admin' ? 'team.adminsSeeAll' : 'team.projectAccessEnds'),
-      action: t('common.remove'),
-    });
-    const others = members.filter((other) => other !== member);
-    if (agreed) saveTeam({ removeMemberIds: [member.id] }, others).catch(toastError);
-  };
+  const onClose = () => setSheet({});
+  const onShowCards = (cards) => setSheet({ cards });
+  const { run: onRenew } = useAttempt((people) => team.renew(people).then(onShowCards, toastError));
 
   return (
     <Page
       title={t('common.tabs.Team')}
       scroll={false}
-      add={edits && { title: t('team.addMembers'), onPress: () => setAdding(true) }}
+      search={
+        (members.length >= SEARCH_FROM || search.searching) && {
+          ...search,
+          label: t('team.search'),
+        }
+      }
+      add={edits && { title: t('team.addMembers'), onPress: () => setSheet({ adding: 'members' }) }}
     >
       <RowList
-        items={members}
-        empty={{ icon: 'group', text: t('team.empty') }}
-        renderRow={(member) => (
-          <Row
-            title={member.name}
-            subtitle={member.email}
-            unsent={member.unsent}
-            trailing={
-              edits && (
-                <IconButton
-                  icon='person-remove'
-                  label={t('team.removeFromProject', member)}
-                  onPress={() => remove(member)}
-                />
-              )
-            }
-          >
-            <Badge icon='badge' text={t(`common.roles.${member.role}`)} />
-          </Row>
-        )}
+        items={search.found}
+        empty={{ icon: 'group', text: t(search.searching ? 'common.noMatches' : 'team.empty') }}
+        renderRow={(member) => <TeamRow {...{ member, team, onShowCards, onRenew }} />}
+        header={
+          <CollectorsCard
+            {...{ members, onShowCards, onRenew }}
+            onAdd={() => setSheet({ adding: 'collectors' })}
+          />
+        }
         footer={
           <>
             {pending.length > 0 && <ListDivider title={t('team.pendingInvitations')} />}
             {pending.map((invitation) => (
               <Row
                 key={invitation.id}
-                icon='schedule'
+                icon='mail-outline'
                 title={invitation.email}
                 subtitle={t(`common.roles.${invitation.role}`)}
-              />
+              >
+                <InvitationBadge invitation={invitation} />
+              </Row>
             ))}
             {allows('manageMembers') && (
               <Button
@@ -93,14 +86,13 @@ const TeamTab = ({ navigation }) => {
           </>
         }
       />
-      {adding && (
-        <AddMembersSheet
-          everybody={everybody}
-          members={members}
-          onAdd={add}
-          onClose={() => setAdding(false)}
-        />
+      {sheet.adding === 'members' && (
+        <AddMembersSheet {...{ everybody, members, onClose }} onAdd={team.add} />
       )}
+      {sheet.adding === 'collectors' && (
+        <AddCollectorsSheet onAdded={onShowCards} onClose={onClose} />
+      )}
+      {sheet.cards && <CardsSheet cards={sheet.cards} onClose={onClose} />}
     </Page>
   );
 };

@@ -52,9 +52,23 @@ export default {
   invitation_needed: 'Il faut une invitation pour rejoindre ce serveur',
   invalid_reset: 'Ce lien a déjà servi ou a expiré. Demandez-en un nouveau.',
   no_mail:
-    'Ce serveur n’envoie pas d’e-mail. Demandez un lien de réinitialisation à la personne qui le gère.',
+    'Ce serveur n’envoie pas d’e-mails. Demandez un lien de réinitialisation à l’administrateur de votre organisation.',
   sso_refused: 'L’authentification unique a été annulée ou n’a pas pu être vérifiée. Recommencez.',
   sso_unavailable: 'Le fournisseur d’identité ne répond pas. Réessayez dans un instant.',
   sso_no_email:
     'Le fournisseur d’identité n’a pas transmis votre adresse e-mail. Prévenez votre administrateur.',
+  setup_needed:
+    'Le premier compte se crée avec le lien d’installation que le serveur a affiché à son démarrage.',
+  wrong_code: 'Ce code est inconnu. Vérifiez-le, ou demandez-en un nouveau à votre chef de projet.',
+  code_used: 'Ce code a déjà servi. Demandez-en un nouveau à votre chef de projet.',
+  code_expired: 'Ce code a expiré. Demandez-en un nouveau à votre chef de projet.',
+  collector_account: 'Un compte d’enquêteur ne peut ni créer ni rejoindre une autre organisation.',
+  collector_role:
+    'Pour changer de rôle, un enquêteur doit d’abord avoir un mot de passe ou l’authentification unique.',
+  not_your_collector:
+    'Cet enquêteur fait aussi partie d’un projet qui n’est pas le vôtre. Demandez à un administrateur.',
+  no_password:
+    'Cette personne ne se connecte pas avec un mot de passe : il n’y a rien à réinitialiser.',
+  shared_account:
+    'Ce compte appartient aussi à une autre organisation : seule la personne qui gère le serveur peut créer son lien de réinitialisation.',
 };
