@@ -23,7 +23,7 @@ const visitProvider = async ({ app, provider }, login, whileAway) => {
 };
 
 journey(
-  'single sign-on signs a new person in, after they first refuse',
+  'single sign-on signs a new person in, after they first refuse, and asks the next one',
   async (given) => {
     const { app } = given;
     await app.open();
@@ -40,6 +40,12 @@ journey(
     await app.see('one@example.org');
     await app.see('You use single sign-on');
     await app.notSee('Change password');
+
+    await app.press('Sign out');
+    await visitProvider(given, 'next');
+    await app.see('Organisation name');
+    await app.open('account');
+    await app.see('next@example.org');
   },
   WITH_PROVIDER,
 );

@@ -20,7 +20,7 @@ const AccountScreen = () => {
     <Page title={t('common.account')} width='narrow'>
       <Card>
         <Text variant='title'>{user.name}</Text>
-        <Text>{user.email}</Text>
+        <Text>{user.email ?? t('collectors.collector')}</Text>
         <Text variant='small'>{t('account.server', { serverUrl })}</Text>
       </Card>
       <Stack gap='sm'>
@@ -40,7 +40,7 @@ const AccountScreen = () => {
           onPress={() => setChanging(true)}
         />
       ) : (
-        <Text color='muted'>{t('account.noPassword')}</Text>
+        <Text color='muted'>{t(user.isCollector ? 'account.usesCode' : 'account.noPassword')}</Text>
       )}
       <Button icon='logout' title={t('account.signOut')} onPress={signOut} />
       {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { normalEmail } from '../../../domain/emails';
-import { askForResetLink } from '../../api/account';
+import { askForResetLink, readServerConfig } from '../../api/account';
 import { readServerUrl } from '../../api/auth';
 import Button from '../../components/Button';
 import EmailField, { problemWithEmail } from '../../components/EmailField';
@@ -12,11 +12,13 @@ import useInputs from '../../hooks/useInputs';
 import { currentLanguage, t } from '../../i18n';
 import useSession from '../../redux/useSession';
 import ServerField from '../auth/ServerField';
+import useOpenRead from '../auth/useOpenRead';
 import WelcomePage from '../auth/WelcomePage';
 
 const ForgotPasswordScreen = ({ navigation }) => {
   const { serverUrl, lastEmail } = useSession();
-  const { values, typed } = useInputs({ serverUrl, email: lastEmail });
+  const { values, typed } = useInputs({ serverUrl, email: lastEmail ?? '' });
+  const config = useOpenRead(readServerConfig, values.serverUrl).data;
   const [sentTo, setSentTo] = useState();
   const attempt = useAttempt(async () => {
     const email = normalEmail(values.email);
@@ -34,11 +36,17 @@ const ForgotPasswordScreen = ({ navigation }) => {
         <Notice tone='good' text={t('account.linkSent', { email: sentTo })} />
       ) : (
         <>
-          <Text>{t('account.resetHelp')}</Text>
+          {config?.mail && <Text>{t('account.resetHelp')}</Text>}
           <ServerField {...typed('serverUrl')} error={attempt.fields.serverUrl} />
-          <EmailField {...typed('email', attempt)} />
-          <ErrorNotice error={attempt.error} />
-          <Button title={t('account.sendLink')} busy={attempt.busy} onPress={attempt.run} />
+          {config?.mail === false ? (
+            <Notice text={t('errors.no_mail')} />
+          ) : (
+            <>
+              <EmailField {...typed('email', attempt)} />
+              <ErrorNotice error={attempt.error} />
+              <Button title={t('account.sendLink')} busy={attempt.busy} onPress={attempt.run} />
+            </>
+          )}
         </>
       )}
       <Button

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { INVITATION_CODE_LENGTH, readCode } from '../../../domain/codes';
+import { previewInvitation } from '../../api/account';
 import { acceptInvitation } from '../../api/orgs';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -10,12 +12,16 @@ import { t } from '../../i18n';
 import usePreferences from '../../redux/usePreferences';
 import useSession from '../../redux/useSession';
 import useWrite from '../../redux/useWrite';
+import InvitationNotice from './InvitationNotice';
+import useOpenRead from './useOpenRead';
 
 const AcceptInvitation = ({ code: linked = '', onJoined }) => {
-  const { user } = useSession();
+  const { user, serverUrl } = useSession();
   const { setOrgId } = usePreferences();
   const accept = useWrite(acceptInvitation);
   const [code, setCode] = useState(linked);
+  const isWhole = readCode(code).length === INVITATION_CODE_LENGTH;
+  const offer = useOpenRead(isWhole && previewInvitation, serverUrl, code);
   const attempt = useAttempt(async () => {
     checkInputs({ code: !code.trim() && t('auth.inviteCodeNeeded') });
     const { data } = await accept({ code });
@@ -24,7 +30,8 @@ const AcceptInvitation = ({ code: linked = '', onJoined }) => {
   });
   return (
     <Page title={t('auth.joinTitle')} width='narrow'>
-      <Text>{t('auth.joinAs', user)}</Text>
+      {!attempt.error && <InvitationNotice read={offer} />}
+      <Text>{t(user.isCollector ? 'errors.collector_account' : 'auth.joinAs', user)}</Text>
       <TextField
         label={t('auth.inviteCode')}
         value={code}

@@ -11,13 +11,13 @@ import SingleSignOnButton from '../account/SingleSignOnButton';
 import NewPasswordField, { problemWithPassword } from './NewPasswordField';
 import ServerField from './ServerField';
 
-/** Makes an account. An invitation link supplies the `code`; otherwise one may be typed. */
-const RegisterForm = ({ code, onRegistered }) => {
+/** Makes an account. An invitation link supplies `code` and `email`; otherwise a code may be typed. */
+const RegisterForm = ({ code, email = '', onRegistered }) => {
   const { register, serverUrl } = useSession();
   const { values, typed } = useInputs({
     serverUrl,
     name: '',
-    email: '',
+    email,
     password: '',
     inviteCode: code ?? '',
   });

@@ -49,6 +49,14 @@ const SignInForm = ({ code }) => {
         busy={attempt.busy}
         onPress={attempt.run}
       />
+      {!code && (
+        <Button
+          kind='tinted'
+          icon='qr-code-2'
+          title={t('auth.withCode')}
+          onPress={() => navigation.navigate('CodeSignIn')}
+        />
+      )}
       <SingleSignOnButton serverUrl={values.serverUrl} inviteCode={code} />
       <Button
         kind='plain'
