@@ -3,11 +3,12 @@ import { myOrgs } from '../api/orgs';
 import usePreferences from '../redux/usePreferences';
 import useRead from '../redux/useRead';
 
-/** The organisation with this id or, without one, the one that the user last chose. */
+/** The organisation with this id or, without one, the user's only one or the one last chosen. */
 const useOrg = (id) => {
-  const { orgId } = usePreferences();
+  const { orgId: chosenId } = usePreferences();
   const orgs = useRead(myOrgs);
-  const org = orgs.data?.find((each) => each.id === (id ?? orgId));
+  const usualId = orgs.data?.length === 1 ? orgs.data[0].id : chosenId;
+  const org = orgs.data?.find((each) => each.id === (id ?? usualId));
   return { orgs, org, allows: (action) => can(org?.role, action) };
 };
 

@@ -16,7 +16,7 @@ const renderLabel = (label, current) => (
 /** The left rail that takes the bottom bar's place on a wide screen. */
 const TabRail = ({ state, navigation, insets }) => {
   const { project } = useProject();
-  const { all, leave } = useProjectTabs();
+  const { all, leave, leavesForHome } = useProjectTabs();
   return (
     <View role='navigation' style={[styles.rail, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -24,7 +24,7 @@ const TabRail = ({ state, navigation, insets }) => {
           kind='plain'
           compact
           icon='arrow-back'
-          title={t('projects.title')}
+          title={t(leavesForHome ? 'home.title' : 'projects.title')}
           onPress={leave}
         />
         <Text variant='heading' numberOfLines={3} style={styles.project}>

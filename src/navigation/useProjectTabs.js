@@ -1,23 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import useProject from '../hooks/useProject';
 import { TABS } from './areas';
 
-const ROOM_IN_BAR = 6;
+/** On the smallest phones, six French labels would be cut short. */
+const roomInBar = (width) => (width < 360 ? 5 : 6);
 
 /** The tabs that the user may see, split by where a phone shows them, and the way out of them. */
 const useProjectTabs = () => {
   const { project, allows } = useProject();
   const navigation = useNavigation();
+  const room = roomInBar(useWindowDimensions().width);
+  // Field staff come straight from their own work, and go back to it.
+  const leavesForHome = project.role === 'field';
   return useMemo(() => {
     const all = TABS.filter(({ needs }) => allows(needs));
     return {
       all,
-      inBar: all.slice(0, ROOM_IN_BAR),
-      inMenu: all.slice(ROOM_IN_BAR),
-      leave: () => navigation.popTo('Projects', { portfolioId: project.portfolioId }),
+      inBar: all.slice(0, room),
+      inMenu: all.slice(room),
+      leavesForHome,
+      leave: () =>
+        leavesForHome
+          ? navigation.popTo('Portfolios')
+          : navigation.popTo('Projects', { portfolioId: project.portfolioId }),
     };
-  }, [allows, navigation, project.portfolioId]);
+  }, [allows, navigation, project.portfolioId, room, leavesForHome]);
 };
 
 export default useProjectTabs;

@@ -50,6 +50,8 @@ const visitAccountScreens = async (app, { screen, sheet }) => {
   await app.back();
   await app.signIn({ email: 'admin@example.org', password: 'anything' });
 
+  await app.press('Menu');
+  await app.press('Organisations');
   await screen('Organisations', 'Sample Water Alliance');
   await app.press('New organisation');
   await screen('Create organisation', 'Invite your team');

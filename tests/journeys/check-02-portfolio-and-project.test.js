@@ -6,8 +6,6 @@ journey('check 2: portfolio and project', async ({ app, server }) => {
   const admin = await signUp(server);
   await admin.post('/orgs', { name: 'Water Access Coalition' });
   await app.signIn(admin);
-  await app.screenshot('organisations');
-  await app.press(/Water Access Coalition/);
 
   await app.press('Add portfolio');
   await app.type('Portfolio name', 'Rural Health');

@@ -159,9 +159,8 @@ journey(
 );
 
 journey('a project made offline can be planned before it is sent', async ({ app, server }) => {
-  const { manager, org, portfolio, project } = await seedTeam(server);
+  const { manager, portfolio, project } = await seedTeam(server);
   await app.signIn(manager);
-  await app.press(org.name);
   await app.press(new RegExp(`^${portfolio.name}`));
   await app.see(project.name);
   await app.goOffline();

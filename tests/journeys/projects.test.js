@@ -3,10 +3,9 @@ import { eventually, journey } from '#journey';
 import { seedProject, signUp } from '../support/serverSeed.js';
 
 journey('a portfolio is renamed offline, archived and restored', async ({ app, server }) => {
-  const { admin, org } = await seedProject(server);
+  const { admin } = await seedProject(server);
   const stored = async () => (await admin.get('/portfolios')).items[0];
   await app.signIn(admin);
-  await app.press(new RegExp(org.name));
   await app.see('1 project');
 
   await app.goOffline();

@@ -47,18 +47,27 @@ journey(
   },
 );
 
-journey('an invitation link makes an account that is a member', async ({ app, server }) => {
-  const { admin, org } = await seedProject(server);
-  const invites = [{ email: 'new@example.org', role: 'field' }];
-  const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
-  await app.open(`join/${items[0].code}`);
-  await app.type('Your name', 'Test newcomer');
-  await app.type('Email', 'new@example.org');
-  await app.type('Password', PASSWORD);
-  await app.press('Create account');
-  await app.see(org.name);
-  await app.see('Field staff');
-});
+journey(
+  'an invitation link makes a member, who is told if they are removed',
+  async ({ app, server }) => {
+    const { admin, org } = await seedProject(server);
+    const invites = [{ email: 'new@example.org', role: 'field' }];
+    const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
+    await app.open(`join/${items[0].code}`);
+    await app.see(`You are invited to ${org.name}, with the role Field staff`);
+    await app.screenshot('invited');
+    await app.type('Your name', 'Test newcomer');
+    assert.equal(await app.valueOf('Email'), 'new@example.org');
+    await app.type('Password', PASSWORD);
+    await app.press('Create account');
+    await app.see('Ask a manager or an admin to add you to a project');
+
+    await admin.patch(`/memberships/${items[0].id}`, { status: 'removed' });
+    await app.restart();
+    await app.see(`An admin has removed you from ${org.name}`);
+    await app.screenshot('removed');
+  },
+);
 
 journey('somebody with an account joins by typing a code', async ({ app, server }) => {
   const { admin, org } = await seedProject(server);
@@ -94,23 +103,44 @@ journey('a manager adds and removes project members', async ({ app, server }) =>
   });
 });
 
-journey('an admin changes a role and removes a member', async ({ app, server }) => {
-  const { admin, org, field, officer, project } = await seedTeam(server);
-  await app.signIn(admin, `organisations/${org.id}/members`);
-  await app.press('Actions for Test field');
-  await app.screenshot('member-menu');
-  await app.press('Change role to Manager');
-  await eventually(async () => assert.equal((await field.get('/orgs')).items[0].role, 'manager'));
+journey(
+  'an admin changes roles, removes a member and makes a reset link',
+  async ({ app, server }) => {
+    const { admin, org, field, officer, project } = await seedTeam(server);
+    await app.signIn(admin, `organisations/${org.id}/members`);
+    await app.press('Actions for Test field');
+    await app.screenshot('member-menu');
+    await app.press('Change role to Manager');
+    await eventually(async () => assert.equal((await field.get('/orgs')).items[0].role, 'manager'));
 
-  await app.press('Actions for Test officer');
-  await app.press('Remove');
-  await app.see('Remove Test officer?');
-  await app.press('Remove');
-  await app.see('Test manager');
-  await app.notSee('Test officer');
-  await app.screenshot('members');
-  await eventually(() => assert.rejects(officer.get(`/projects/${project.id}`)));
-});
+    await app.press('Actions for Test officer');
+    await app.press('Remove');
+    await app.see('Remove Test officer?');
+    await app.press('Remove');
+    await app.see('Test manager');
+    await app.notSee('Test officer');
+    await app.screenshot('members');
+    await eventually(() => assert.rejects(officer.get(`/projects/${project.id}`)));
+
+    await app.press('Show removed members');
+    await app.press('Actions for Test officer');
+    await app.press('Bring back');
+    await eventually(async () => assert.equal((await officer.get('/orgs')).items.length, 1));
+
+    await app.press('Actions for Test admin');
+    await app.press('Change role to Field staff');
+    await app.see('Only another admin can undo this');
+    await app.press('Cancel');
+
+    await app.press('Actions for Test field');
+    await app.press('Make a password-reset link');
+    await app.see('Give this link only to Test field');
+    await app.screenshot('reset-link');
+    const [, code] = (await app.texts()).join('\n').match(/reset-password\/(\S+)/);
+    const reset = await admin.post('/auth/password/reset', { code, password: PASSWORD });
+    assert.equal(reset.email, field.email);
+  },
+);
 
 journey('inviting a list names the address that is already a member', async ({ app, server }) => {
   const { admin, org } = await seedProject(server);
@@ -119,4 +149,26 @@ journey('inviting a list names the address that is already a member', async ({ a
   await app.type('Email addresses', `new@example.org, ${admin.email}`);
   await app.press('Invite');
   await app.see(`${admin.email} is already a member`);
+});
+
+journey('an expired invitation says so, and can be replaced', async ({ app, server, load }) => {
+  const { admin, org } = await seedProject(server);
+  const invites = [{ email: 'late@example.org', role: 'field' }];
+  const { items } = await admin.post(`/orgs/${org.id}/invites`, { invites });
+  const { changeStoredRow } = await load('tests/support/store.js');
+  await changeStoredRow(server, 'memberships', items[0].id, {
+    codeExpiresAt: '2020-01-01T00:00:00.000Z',
+  });
+
+  await app.open(`join/${items[0].code}`);
+  await app.see('This invitation is unknown, used or expired');
+  await app.open('sign-in');
+  await app.signIn(admin, `organisations/${org.id}/members`);
+  await app.see('Invitation expired');
+  await app.press('Actions for late@example.org');
+  await app.see('Make a new link');
+  await app.notSee('Show the link');
+  await app.press('Make a new link');
+  await app.press('Done');
+  await app.see('Invited');
 });

@@ -1,20 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import useOrg from '../../hooks/useOrg';
-import OrganisationsScreen from './OrganisationsScreen';
-import PortfolioList from './PortfolioList';
+import WorkScreen from '../home/WorkScreen';
+import NoOrganisation from './NoOrganisation';
+import PortfoliosScreen from './PortfoliosScreen';
 
-/** The chosen organisation's portfolios. Before that, the way to choose or create one. */
-const HomeScreen = ({ navigation }) => {
+const isFieldStaff = ({ role }) => role === 'field';
+
+/** The first screen after signing in. Field staff open on their work, and others on portfolios. */
+const HomeScreen = (props) => {
   const { orgs, org } = useOrg();
-  const focused = useIsFocused();
-  const hasNone = orgs.data?.length === 0 && !orgs.isFetching;
-
-  useEffect(() => {
-    if (hasNone && focused) navigation.replace('CreateOrganisation');
-  }, [hasNone, focused, navigation]);
-
-  return org ? <PortfolioList org={org} /> : <OrganisationsScreen navigation={navigation} />;
+  if (orgs.data?.length === 0) return <NoOrganisation {...props} isCertain={!orgs.isFetching} />;
+  const opensOnWork = org ? isFieldStaff(org) : orgs.data?.every(isFieldStaff);
+  return opensOnWork ? <WorkScreen /> : <PortfoliosScreen {...props} />;
 };
 
 export default HomeScreen;

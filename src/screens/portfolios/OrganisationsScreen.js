@@ -8,12 +8,13 @@ import { t } from '../../i18n';
 import usePreferences from '../../redux/usePreferences';
 import { space } from '../../themes';
 
-const OrganisationsScreen = ({ navigation }) => {
+const OrganisationsScreen = ({ route, navigation }) => {
   const { orgs } = useOrg();
   const { setOrgId } = usePreferences();
   const choose = (org) => {
     setOrgId(org.id);
-    navigation.popTo('Portfolios');
+    // Elsewhere this list stands in for the portfolios, which now take its place.
+    if (route.name === 'Organisations') navigation.popTo('Portfolios');
   };
   return (
     <Page
