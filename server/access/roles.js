@@ -1,4 +1,4 @@
-import { can, ROLES, STAFF_ROLES } from '../../domain/roles.js';
+import { can, ROLES } from '../../domain/roles.js';
 
 export const rolesThatCan = (action) => ROLES.filter((role) => can(role, action));
 
@@ -57,12 +57,8 @@ export const accessToOrg = (db, userId, orgId) =>
     .executeTakeFirst();
 
 /**
- * A query with a row for each project and each `wanted` row of `memberships` that opens it, viewers
- * aside. A project with none has one row, of nulls.
+ * A query with a row for each project and each `wanted` row of `memberships` that opens it, those
+ * of viewers included. A project with none has one row, of nulls.
  */
 export const projectsWithMembers = (db, wanted) =>
-  db
-    .selectFrom('projects')
-    .leftJoin('memberships', (join) =>
-      join.on(opensProject).on('memberships.role', 'in', STAFF_ROLES).on(wanted),
-    );
+  db.selectFrom('projects').leftJoin('memberships', (join) => join.on(opensProject).on(wanted));
