@@ -162,7 +162,7 @@ journey('an expired invitation says so, and can be replaced', async ({ app, serv
 
   await app.open(`join/${items[0].code}`);
   await app.see('This invitation is unknown, used or expired');
-  await app.open('sign-in');
+  await app.press('I have an account');
   await app.signIn(admin, `organisations/${org.id}/members`);
   await app.see('Invitation expired');
   await app.press('Actions for late@example.org');
