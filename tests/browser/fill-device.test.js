@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { journey } from '#journey';
-import { openForm, reviewAndSubmit } from '../support/filling.js';
+import { openForm, photoFile, reviewAndSubmit } from '../support/filling.js';
 
 /** Runs in the page. Every watch first hears of an excellent fix from 20 minutes ago. */
 const offerOldFixFirst = () => {
@@ -67,3 +67,63 @@ journey(
   },
   { browser: { timezoneId: 'Asia/Kolkata' } },
 );
+
+/** Runs in the page. Each photo then takes until `window.finishPhoto()` to be read. */
+const slowPhotos = () => {
+  const decode = window.createImageBitmap.bind(window);
+  window.createImageBitmap = (file) =>
+    new Promise((resolve) => {
+      window.finishPhoto = () => resolve(decode(file));
+    });
+};
+
+journey('Submit and Back wait for a photo that a slow phone is still saving', async (context) => {
+  const { app, server } = context;
+  const { page } = app;
+  const { project, received } = await openForm(context);
+  await app.open(`projects/${project.id}/forms`);
+  await app.press('Fill Well visit');
+  await app.type('Village', 'Kati');
+  await page.evaluate(slowPhotos);
+  const leaveWhileSaving = async (leave) => {
+    await app.supplyPhotos(photoFile(server));
+    await app.press(/^Take (another )?photo$/);
+    await app.see('Saving the photo…');
+    await leave();
+    await app.see('Saving the photo…');
+    await page.evaluate(() => window.finishPhoto());
+  };
+
+  await leaveWhileSaving(() => app.press('Back'));
+  await app.press('Kati');
+  await leaveWhileSaving(() => page.evaluate(() => window.history.back()));
+  await app.press('Kati');
+  await leaveWhileSaving(() => reviewAndSubmit(app));
+  assert.equal((await received()).answers.photos.length, 3);
+});
+
+journey('advice fits a long search, and an installed app', async (context) => {
+  const { app } = context;
+  const { page } = app;
+  await page.clock.install();
+  await page.addInitScript(() =>
+    Object.defineProperties(navigator, {
+      standalone: { value: true },
+      maxTouchPoints: { value: 5 },
+    }),
+  );
+  await openForm(context);
+  await app.setLocation({ lat: 1, lng: 2, accuracyM: 300 });
+  await app.press('Get location');
+  await app.see('300 m');
+  await app.notSee('It is not getting better');
+  await page.clock.runFor(60_000);
+  await app.see('It is not getting better');
+  await app.screenshot('fill-gps-long');
+  await app.press('Close');
+
+  await app.deny('location');
+  await app.press('Get location');
+  await app.see('Open the device’s Settings');
+  await app.notSee('beside the address');
+});

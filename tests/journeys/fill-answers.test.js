@@ -136,6 +136,12 @@ journey('answers are read as people type them, and can be cleared', async ({ app
   await app.type('price', '1');
   await app.press('1,234');
   assert.equal(await app.valueOf('litres'), '1,234');
+  await app.type('goats', '0,0000005');
+  await app.type('price', '12.375');
+  await app.type('spare', '1');
+  await app.press('12375');
+  assert.equal(await app.valueOf('price'), '12375');
+  assert.equal(await app.valueOf('goats'), '0,0000005');
   await app.press('Vérifier');
   await app.see('2 réponses à corriger');
 });

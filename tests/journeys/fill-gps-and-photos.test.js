@@ -29,7 +29,7 @@ journey('a point worse than 50 m needs the override', async ({ app, server }) =>
 });
 
 journey('photos are checked when attached, and five is the most', async ({ app, server }) => {
-  const fields = ['pump', 'tank'].map((key) => ({ key, label: key, type: 'photo' }));
+  const fields = ['pump', 'tank', 'tap'].map((key) => ({ key, label: key, type: 'photo' }));
   const { received } = await openForm({ app, server }, { fields });
   const take = async (within, number) => {
     await app.supplyPhotos(photoFile(server));
@@ -48,6 +48,8 @@ journey('photos are checked when attached, and five is the most', async ({ app, 
   for (const number of [1, 2]) await take('tank', number);
   await app.see('A submission can hold 5 photos in all.');
   await app.notSee('Take another photo');
+  await app.see('To add one here, first remove one from:', { within: 'tap' });
+  await app.press('tank · 2 photos');
   await app.screenshot('fill-photos');
 
   await app.press('Photo 3');

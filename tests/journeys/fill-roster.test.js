@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { eventually, journey } from '#journey';
-import { openForm, photoFile } from '../support/filling.js';
-import { ROSTER_FILES, ROSTER_FORM } from '../support/rosterForm.js';
+import { openForm, photoFile, reviewAndSubmit } from '../support/filling.js';
+import { INCOME_FORM, ROSTER_FILES, ROSTER_FORM } from '../support/rosterForm.js';
+import { submit } from '../support/serverSeed.js';
 
 const fillVisit = async (app) => {
   await app.see('Nothing to choose from', { within: 'Village' });
@@ -155,3 +156,41 @@ journey(
     assert.match(String(roster), /Awa,34.*\s+.*Issa,3/);
   },
 );
+
+journey('hidden rows and a random draw outlast reopening and correcting', async (context) => {
+  const { app } = context;
+  const { admin, field, form, minePath, received } = await openForm(context, INCOME_FORM);
+  await app.type('Household size', '3');
+  await app.press('Next');
+  for (const [index, income] of [10, 20, 60].entries()) {
+    await app.press(`Next: Row ${index + 1}`);
+    await app.see(`${index + 1} of 3`);
+    await app.type('Income', income);
+  }
+  await app.press('Done');
+  await app.press('Previous');
+  await app.see('30', { within: 'Mean income' });
+  await app.type('Household size', '0');
+  await app.see('No answer', { within: 'Mean income' });
+  await app.type('Household size', '2');
+  await app.see('15', { within: 'Mean income' });
+  await app.see('Draft saved');
+  const draw = (await app.texts()).find((text) => /^0\.\d+$/.test(text));
+
+  await app.restart();
+  await app.open(minePath);
+  await app.press(/Household size: 2/);
+  await app.type('Household size', '3');
+  await app.see('30', { within: 'Mean income' });
+  await app.see(draw);
+
+  const capturedAt = '2025-03-01T10:00:00Z';
+  const sent = await submit(field, form, { size: 0, draw: 0.25 }, { capturedAt });
+  await admin.post(`/submissions/${sent.id}/review`, { decision: 'reject', reason: 'No date' });
+  await app.open(minePath);
+  await app.press('Correct and resend');
+  await app.press('Day collected: 1 Mar 2025');
+  await reviewAndSubmit(app);
+  await app.see('It has reached the server.');
+  assert.deepEqual((await received()).answers, { size: 0, draw: 0.25, day: '2025-03-01' });
+});

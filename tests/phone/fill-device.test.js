@@ -45,6 +45,7 @@ journey('the best fresh fix is kept, and each obstacle has its own message', asy
   await app.setLocation({ lat: 1, lng: 2, accuracyM: 18 });
   await app.setLocation({ lat: 1.2, lng: 2.2, accuracyM: 40 });
   await app.see('18 m');
+  await comeBackFromSettings(app);
   await app.press('Use this location');
   assert.equal(phone.receiver, undefined);
 
@@ -84,7 +85,7 @@ journey('being killed behind the camera, or losing the cache, loses nothing', as
   await app.restart();
   phone.cameraStaysOpen = false;
 
-  await app.see('The app was closed while the camera was open');
+  await app.see('The app was closed while the camera was open', { within: 'Photos' });
   assert.equal(await app.valueOf('Village'), 'Kati');
   await app.see('Photo 1');
   const [recovered] = keptPhotos();
@@ -115,3 +116,34 @@ journey('being killed behind the camera, or losing the cache, loses nothing', as
   assert.deepEqual(answers, { village: 'Kati', photos: photoUrls });
   assert.equal(photoUrls.length, 1);
 });
+
+journey(
+  'a photo taken in a row comes back to that row after the app is killed',
+  async (context) => {
+    const { app, server } = context;
+    const { received } = await openForm(context, {
+      sections: [{ key: 'pumps', title: 'Pumps', repeat: { min: 1 } }],
+      fields: [
+        { key: 'round', label: 'Round', type: 'number', default: 2 },
+        { key: 'plate', label: 'Its plate', type: 'photo', section: 'pumps' },
+      ],
+    });
+    await app.press('Next');
+    await app.press('Add another');
+    await app.supplyPhotos(photoFile(server));
+    app.phone.cameraStaysOpen = true;
+    await app.press('Take photo');
+    await eventually(async () => assert(app.phone.cameraIsOpen));
+    await app.restart();
+
+    await app.see('Row 2');
+    await app.see('Photo 1');
+    await app.back();
+    await app.press('Next: Row 1');
+    await app.press('Next: Row 2');
+    await app.press('Done');
+    await reviewAndSubmit(app);
+    const { answers, photoUrls } = await received();
+    assert.deepEqual(answers, { round: 2, pumps: [{}, { plate: [photoUrls[0]] }] });
+  },
+);

@@ -6,6 +6,7 @@ import { readTime } from '../../../domain/typed/readTime';
 import useTypedValue from '../../hooks/useTypedValue';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
+import { space } from '../../themes';
 import Button from '../Button';
 import CalendarButton from '../CalendarButton';
 import DateInput from '../DateInput';
@@ -73,12 +74,13 @@ const YearBox = ({ field, today, ...box }) => (
 );
 
 /** A record that is corrected on a later day has no "now" to offer. */
-const NowButton = ({ value, today, onPress, onLeave }) =>
+const NowButton = ({ value, today, onPress, onLeave, style }) =>
   !value &&
   today === deviceDate() && (
     <Button
       kind='tinted'
       title={t('fill.date.now')}
+      style={style}
       onPress={() => {
         onPress(deviceTimestamp());
         onLeave();
@@ -125,12 +127,11 @@ export const DateTimeAnswer = ({ field, value, error, today, onChange, onLeave }
           onChange={(clock) => change(date, clock)}
           onLeave={onLeave}
         />
-        <Stack style={styles.besideLabelled}>
-          <NowButton
-            {...{ value, today, onLeave }}
-            onPress={(now) => change(now.slice(0, 10), now.slice(11, 16))}
-          />
-        </Stack>
+        <NowButton
+          style={styles.besideLabelled}
+          {...{ value, today, onLeave }}
+          onPress={(now) => change(now.slice(0, 10), now.slice(11, 16))}
+        />
       </Inline>
       {/* The date's box words its own problems. */}
       <ProblemLine text={!date || isCalendarDate(date) ? error : undefined} />
@@ -190,7 +191,7 @@ export const MonthAnswer = ({ field, value, error, today, onChange, onLeave }) =
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
   box: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
-  besideLabelled: { paddingTop: 4 },
+  besideLabelled: { marginTop: space.xs },
   month: { flex: 3 },
   year: { flex: 2 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { labelAt } from '../../../components/answers/wording';
 import Button from '../../../components/Button';
 import { t } from '../../../i18n';
@@ -19,13 +19,16 @@ const AddNextRow = ({ interview, actions, namesList }) => {
   const repeat = useWatched(repeatToExtend, interview);
   if (!repeat) return null;
   return (
-    <Button
-      kind={namesList ? 'plain' : 'tinted'}
-      icon='add'
-      title={namesList ? t('fill.rows.addTo', { title: repeat.title }) : t('fill.rows.addAnother')}
-      onPress={() => actions.addRow(repeat.path)}
-      style={[styles.button, !namesList && styles.apart]}
-    />
+    <View style={[styles.button, !namesList && styles.apart]}>
+      <Button
+        kind={namesList ? 'plain' : 'tinted'}
+        icon='add'
+        title={
+          namesList ? t('fill.rows.addTo', { title: repeat.title }) : t('fill.rows.addAnother')
+        }
+        onPress={() => actions.addRow(repeat.path)}
+      />
+    </View>
   );
 };
 
