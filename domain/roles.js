@@ -1,7 +1,7 @@
 /** Each of these may do all that the roles before it may. */
 export const STAFF_ROLES = ['field', 'officer', 'manager', 'admin'];
 
-export const ROLES = [...STAFF_ROLES];
+export const ROLES = [...STAFF_ROLES, 'viewer'];
 
 /** Who may do what. The server enforces this table, and the app reads it to hide controls. */
 export const LOWEST_ROLE_FOR = {

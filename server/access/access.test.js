@@ -34,6 +34,7 @@ const task = await addTask(team, field);
 const [indicator] = await saveIndicators(team, indicatorOn((await seedLogframe(team)).output));
 
 const [collector] = await addCollectors(team, 'Test collector');
+team.viewer = await addPerson(team, 'viewer');
 
 const ID_UNDER = {
   orgs: org.id,
@@ -163,7 +164,7 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /^(POST|PATCH) \/(portfolios|memberships|orgs\/\{id\}\/invites)/],
-  ['officer', /review$|\.csv$|\/(members|team)$|\/report$| \/indicators\//],
+  ['officer', /review$|rescue$|\.csv$|\/(members|team)$|\/report$| \/indicators\//],
   ['manager', / \/rules|import|^DELETE |^(POST|PUT|PATCH) \/(projects|forms)/],
   ['field', /^GET |^(POST|PUT) \/submissions|^PATCH \/tasks/],
 ];
@@ -200,7 +201,7 @@ test('what can be read fits the schema that describes it', async () => {
 // This comes last, since the calls that it makes may change or delete the records.
 test('each role gets past the guard on its own routes, and none fails', async () => {
   const isAdmitted = (status) => status < 500 && status !== 401 && status !== 403;
-  for (const role of STAFF_ROLES) {
+  for (const role of ['viewer', ...STAFF_ROLES]) {
     const own = guarded.filter((call) => allows(role, call));
     assert.deepEqual(await surprises(team[role], own, isAdmitted), [], role);
   }
