@@ -35,75 +35,39 @@ export default {
   fileLacksColumn: 'The form needs a column “%{column}” in this file. It has: %{columns}.',
 
   // Rows that were left out.
-  calculation: 'Calculations are not supported.',
-  metadata: '“%{type}” is not recorded. Each submission has its own time and author.',
   unsupportedType: 'Questions of type “%{type}” are not supported.',
   notAType: '“%{type}” is not an XLSForm type.',
   noType: 'The row has no type.',
-  repeat: 'Repeats are not supported.',
-  inRepeat: 'It is inside the repeat “%{name}”, and repeats are not supported.',
-  disabled: 'The row is marked as disabled.',
-  neverShown: 'Its condition is always false, so it was never asked: %{source}',
-  missingList: 'The choices sheet has no list “%{list}”.',
-  emptyNote: 'The note has no text.',
   choiceWithoutName: 'The choice has no name.',
-  choiceWithoutList: 'The choice belongs to no list.',
-  otherLanguages: 'Only %{language} was imported. Left out: %{languages}.',
   entities: 'Entities are not supported, so submissions create and update none.',
   encryption: 'Submissions are not encrypted with this key.',
   misspeltColumn: 'This column was ignored. If it means “%{column}”, rename it and import again.',
   repeatedColumn: 'Two columns have this heading. Where both are filled, the first was used.',
-
-  // Rows that were changed.
-  conditionDropped:
-    'Its condition could not be carried, so it is optional and always shown: %{source}',
-  conditionWeakened:
-    'Part of its condition could not be carried, so it is optional and shown more often: %{source}',
-  groupCondition:
-    'The group’s condition could not be carried in full, so its questions are optional and shown more often: %{source}',
-  inWeakenedGroup:
-    'It is optional, because the condition of its group “%{name}” could not be carried.',
-  constraintDropped: 'Its constraint could not be carried, so it accepts more answers: %{source}',
-  constraintWeakened:
-    'Part of its constraint could not be carried, so it accepts more answers: %{source}',
-  checkSkipped:
-    'The comparison with “%{name}” is skipped when that is blank, hidden or a special value.',
-  requiredDropped: 'It is optional. It was required only when: %{source}',
-  requiredNote: 'A note cannot be required, so it no longer stops the form from being sent.',
-  tooManyPhotos:
-    'A submission holds %{limit} photos in all, and this question comes after that many. It is optional.',
-  changedToText: 'Questions of type “%{type}” are not supported. The answer is typed as text.',
-  changedToDate: 'It takes a date, without the time of day.',
-  changedToNote: 'It could not be answered, so it is now a note.',
-  externalChoices: 'Its choices are not in the choices sheet, so the answer is typed as text.',
-  choiceFilter: 'Choices cannot be filtered, so all of them are offered. The filter was: %{source}',
-  repeatedChoice: 'An earlier choice in the list has this name, so the two are one option.',
-  defaultDropped: 'It starts blank. Its starting value was: %{source}',
-  readOnlyDropped: 'It can always be answered. It was read-only when: %{source}',
-  settingDropped: 'This setting has no effect here: %{source}',
-  mediaDropped: 'Its picture, sound or video was left out.',
-  choiceMediaDropped: 'The pictures, sounds or videos of its choices were left out.',
-  guidanceDropped: 'Its guidance hint was left out.',
-  groupHintDropped: 'Sections have no hint, so this one was left out.',
-  referenceInText: 'Text cannot show other answers. Reword it where it reads %{names}.',
-  untranslated: 'Some of its text has no %{language} version, and is in another language.',
-  noLabel: 'It has no label, so its name stands in.',
-  renamed: 'Its name is missing, reserved, repeated or not a valid key. Its key is “%{key}”.',
-  unclosedGroup: 'It has no end row, so it runs to the end of the form.',
   strayEnd: 'This end row matches no open group or repeat, and was ignored.',
 
-  // Why part of an expression could not be carried.
-  syntax: 'It is not a well-formed expression.',
-  neverTrue: 'No answer can make it true. It may name a choice that the list does not have.',
-  tooComplex: 'It is too long or nests too deeply.',
-  unknownName: 'The form has no question “%{name}”.',
-  laterQuestion: 'It uses “%{name}”, which has not been asked by then.',
-  leftOutQuestion: 'It uses “%{name}”, which was left out or changed type.',
-  self: 'It uses the question’s own answer.',
-  function: 'It uses %{name}() in a way that is not supported.',
-  arithmetic: 'It does arithmetic with answers.',
-  lookup: 'It looks up other data.',
-  comparison: 'It makes a comparison that “%{name}” does not allow.',
-  size: 'It uses the length or the number of choices of “%{name}”.',
-  today: 'It compares with today’s date, which only a date’s earliest and latest can do.',
+  // Rows that were changed.
+  barcode: 'The code is typed, not scanned.',
+  soundDropped: 'Its sound or video was left out.',
+  choiceMediaDropped: 'The sounds and videos of this list’s choices were left out.',
+  unknownFunction: 'It stays blank, because there is no function %{name}() here: %{source}',
+  searchUnread: 'Its search() could not be turned into a list, so the answer is typed as text.',
+  fixedChoices: 'It offers only the rows of %{file}. Add its numbered choices to that file.',
+  defaultDropped: 'It starts blank, because its default is not a possible answer: %{source}',
+  settingDropped: 'This setting has no effect here: %{source}',
+  unclosedGroup: 'It has no end row, so it runs to the end of the form.',
+
+  // What is left to the author.
+  specialValue:
+    '%{value} was taken for a code such as “Don’t know”, so sums and averages leave it out.',
+  pictureMissing: 'Add the picture %{file}. The form can be published without it.',
+  inFormula: 'In “%{column}”, at character %{position}: %{excerpt}',
+
+  // What changes no question or answer, but is worth knowing.
+  disabled: 'The row is marked as disabled.',
+  choiceWithoutList: 'The choice belongs to no list.',
+  noStartPoint:
+    'No location is taken unseen when the form opens. Add a GPS question if you need one.',
+  noChoiceLabels: 'No column is headed “label”, so each choice shows its name.',
+  renamed: 'Its name is missing, reserved, repeated or not a valid key. Its key is “%{key}”.',
+  bareWord: '“%{word}” under “%{column}” is neither yes, no nor a formula, so it counts as blank.',
 };

@@ -60,6 +60,16 @@ const findDescriptions = async (trx, userId, hashes) => {
   return new Map(found.map(({ hash, description }) => [hash, JSON.parse(description)]));
 };
 
+/** Those of the `{ name, hash }` pairs that `claimFiles` would accept from this user. */
+export const findKnownFiles = async (trx, userId, files) => {
+  const descriptions = await findDescriptions(
+    trx,
+    userId,
+    files.map(({ hash }) => String(hash)),
+  );
+  return files.filter(({ hash }) => descriptions.has(hash));
+};
+
 /**
  * The whole entries for the `{ name, hash }` pairs that a draft is saved with. A hash may be that
  * of any form that the user edits, so a copy of a form needs no new upload.

@@ -26,8 +26,10 @@ const readList = async (db, { kind, hash }) => {
   return listsByHash.get(hash);
 };
 
-/** `contentOf`, with the rows of every list, as the engine takes a form. */
-export const loadContent = (db, row) => withListRows(contentOf(row), (file) => readList(db, file));
+/** A form with the rows of every list in place, as the engine takes it. */
+export const withFileRows = (db, form) => withListRows(form, (file) => readList(db, file));
+
+export const loadContent = (db, row) => withFileRows(db, contentOf(row));
 
 export const findVersion = (db, formId, version) =>
   db
@@ -57,6 +59,3 @@ export const findPublishedVersion = async (db, formId, version) => {
   }
   return published.get(key);
 };
-
-export const createVersionCache = (db) => (formId, version) =>
-  findPublishedVersion(db, formId, version);

@@ -23,7 +23,7 @@ const readSheetRows = (bytes) => {
     return opened.Sheets[first]?.['!data']?.length > 0 ? [first] : [first, ...rest];
   });
   for (const name of visibleIn(book)) {
-    const rows = filledRowsOf(book, name);
+    const rows = filledRowsOf(book, name, { keepsZeros: true });
     if (rows.length > 0) return rows;
   }
   return [];

@@ -59,18 +59,19 @@ const isoTextOf = (days, date1904) => {
   return format(Number.isInteger(days) ? 'yyyy-mm-dd' : 'yyyy-mm-dd"T"hh:mm:ss');
 };
 
-const numberTextOf = ({ v: number, z: format = 'General' }, date1904) => {
+const numberTextOf = ({ v: number, z: format = 'General' }, { date1904, keepsZeros }) => {
   if (number >= 0 && SheetJS.SSF.is_date(format)) return isoTextOf(number, date1904);
   // A format such as 000 is how a spreadsheet keeps a code's leading zeros.
-  if (/^00+$/.test(format) && Number.isInteger(number)) return SheetJS.SSF.format(format, number);
+  if (keepsZeros && /^00+$/.test(format) && Number.isInteger(number))
+    return SheetJS.SSF.format(format, number);
   // Spreadsheets show 15 digits of a fraction, which hides the noise of 0.1 + 0.2.
   return BigNumber(Number.isInteger(number) ? String(number) : number.toPrecision(15)).toFixed();
 };
 
-const textOf = (cell, date1904) => {
+const textOf = (cell, options) => {
   if (cell.t === 'b') return cell.v ? 'TRUE' : 'FALSE';
   if (cell.t === 'e') return SheetJS.utils.format_cell(cell);
-  return cell.t === 'n' ? numberTextOf(cell, date1904) : String(cell.v ?? '');
+  return cell.t === 'n' ? numberTextOf(cell, options) : String(cell.v ?? '');
 };
 
 /** A cell's text with plain spaces and line ends, and none around it. */
@@ -84,14 +85,14 @@ export const tidyCell = (text) =>
  * The rows of a sheet that hold anything. Each has its `number`, its `cells` as a sparse array of
  * texts, and `shown(index)`, which gives a cell as the author saw it: "50%" for 0.5.
  */
-export const filledRowsOf = (book, sheetName) => {
-  const date1904 = book.Workbook?.WBProps?.date1904;
+export const filledRowsOf = (book, sheetName, { keepsZeros } = {}) => {
+  const options = { date1904: book.Workbook?.WBProps?.date1904, keepsZeros };
   const rows = [];
   // `forEach` skips the gaps of a sparse array, so blank rows and columns cost next to nothing.
   book.Sheets[sheetName]?.['!data']?.forEach((row, index) => {
     const cells = [];
     row?.forEach((cell, at) => {
-      const text = cell && tidyCell(textOf(cell, date1904));
+      const text = cell && tidyCell(textOf(cell, options));
       if (text) cells[at] = text;
     });
     const isFormatted = (at) => row[at].t === 'n' && row[at].z !== 'General';

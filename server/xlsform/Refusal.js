@@ -1,10 +1,16 @@
+import formMessages from '../../domain/forms/messages.js';
 import { inEnglish } from '../../domain/problems.js';
 import messages from '../../domain/xlsform/messages.js';
 
-/** Why a workbook cannot be read or written at all. */
+const WORDING = { ...formMessages, ...messages };
+
+/** The English for a workbook's own problem, or for one that any form can have. */
+export const reasonFor = (problem) => inEnglish(WORDING, problem);
+
+/** Why a workbook or a table cannot be read or written at all. */
 export default class Refusal extends Error {
-  constructor(code, params = {}, message = inEnglish(messages, { code, params })) {
-    super(message);
+  constructor(code, params = {}) {
+    super(reasonFor({ code, params }));
     Object.assign(this, { code, params });
   }
 }

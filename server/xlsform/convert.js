@@ -59,7 +59,7 @@ export const convert = async (
   const order = { job, input, memoryMb };
   const { result, refusal, error } = await runConverter(order, seconds).finally(passTurn);
   if (error) throw error;
-  if (refusal) throw new Refusal(refusal.code, refusal.params, refusal.message);
+  if (refusal) throw new Refusal(refusal.code, refusal.params);
   return result;
 };
 

@@ -10,14 +10,14 @@ test('a job that runs out of time or memory is refused, and later ones still run
   const large = { bytes: workbookOf({ survey: [['type', 'name'], ...cells] }) };
   await assert.rejects(convert('import', small, { seconds: 0.001 }), { code: 'workbookTooSlow' });
   await assert.rejects(convert('import', large, { memoryMb: 16 }), { code: 'workbookTooLarge' });
-  assert.equal((await convert('import', small)).form.fields.length, 7);
+  assert.equal((await convert('import', small)).form.fields.length, 8);
 });
 
 test('memory outside the heap counts towards the cap', async () => {
   const padded = { bytes: Buffer.concat([small.bytes, Buffer.alloc(50_000_000)]) };
   const caps = { memoryMb: 160 };
   await assert.rejects(convert('import', padded, caps), { code: 'workbookTooLarge' });
-  assert.equal((await convert('import', small, caps)).form.fields.length, 7);
+  assert.equal((await convert('import', small, caps)).form.fields.length, 8);
 });
 
 test('jobs wait their turn, and a long queue is refused', async () => {

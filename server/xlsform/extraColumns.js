@@ -1,10 +1,11 @@
 /** Columns for what XLSForm cannot say. Other tools ignore them. */
 export const EXTRA = {
   type: 'fieldframe_type',
+  key: 'fieldframe_key',
   minPhotos: 'fieldframe_min_photos',
   maxPhotos: 'fieldframe_max_photos',
   specialValues: 'fieldframe_special_values',
-  checks: 'fieldframe_checks',
+  exact: 'fieldframe_exact',
   value: 'fieldframe_value',
 };
 

@@ -1,45 +1,42 @@
-/* XLSForm text may hold Markdown, some HTML and `${name}` references. A form's text is plain. */
+import { escapeRichText, readRichText } from '../../domain/forms/richText.js';
 
-// Unseen, but it stops a converter from recognising what it splits.
-const WORD_JOINER = '\u2060';
+// Our rich text is XLSForm's, but for escapes: other tools know a backslash only before \ * _ and #.
+// In a workbook, the other marks are broken up by a word joiner, which is not seen.
+const JOINER = '\u2060';
 
-const REFERENCE = /\$\{([^{}]*)\}/g;
-const ENTITIES = { nbsp: ' ', amp: '&', lt: '<', gt: '>', quot: '"' };
-const LINE_BREAK = /<br\s*\/?>|<\/(?:p|div|li|h[1-6])>/gi;
-const TAG =
-  /<\/?(?:span|font|b|i|u|em|strong|p|div|h[1-6]|ul|ol|li|sup|sub|small|big|center)(?:\s[^<>]*)?>/gi;
-// "# of children" is a number sign, not a heading.
-const HEADING = /^(?:#{2,6} *|#(?=\p{L}))/gmu;
-const STARS = /(?<![\\*])(\*{1,3})(?![\s*])([^*\n]*[^*\s\\])\1(?!\*)/g;
-const UNDERSCORES = /(?<![\\_\p{L}\p{N}])(_{1,2})(?![\s_])([^_\n]*[^_\s\\])\1(?![_\p{L}\p{N}])/gu;
+/** A workbook's text as rich text. */
+export const fromWorkbookText = (text) =>
+  text
+    .replace(/([$<&[])\u2060/g, '\\$1')
+    .replace(/\u2060\(/g, '\\(')
+    .replaceAll(JOINER, '');
 
-/** The names of the answers that a text would show. */
-export const referencesIn = (text) => [...text.matchAll(REFERENCE)].map(([, name]) => name);
+/** Rich text as a workbook holds it. */
+export const toWorkbookText = (rich) =>
+  rich.replace(/\\([\\$<&[(])/g, (escape, mark) => {
+    if (mark === '\\') return escape;
+    return mark === '(' ? JOINER + mark : mark + JOINER;
+  });
 
-/** Takes back what `defuse` put in. */
-export const undefuse = (text) => text.replaceAll(WORD_JOINER, '');
+/** Literal text as a workbook holds it. ODK, unlike us, reads marks inside a word, as in 2*3*4. */
+export const literalToWorkbookText = (literal) => {
+  const escaped = escapeRichText(literal);
+  const hasPair = escaped === literal && /\*.*\*/.test(literal);
+  return toWorkbookText(hasPair ? literal.replace(/[\\*]/g, '\\$&') : escaped);
+};
 
-/** XLSForm text without its formatting. A reference becomes its name in square brackets. */
-export const withoutMarkup = (text) =>
-  undefuse(
-    text
-      .replace(REFERENCE, '[$1]')
-      .replace(LINE_BREAK, '\n')
-      .replace(TAG, '')
-      .replace(/&(nbsp|amp|lt|gt|quot);/g, (_, name) => ENTITIES[name])
-      .replace(HEADING, '')
-      .replace(STARS, '$2')
-      .replace(UNDERSCORES, '$2')
-      .replace(/\\([\\*_#])/g, '$1'),
-  ).trim();
+/** Breaks up each `${` that starts no reference to a key that `isKnown`. pyxform refuses those. */
+export const breakStrayReferences = (text, isKnown) =>
+  text.replace(/\$(?=\{(?:(?:last-saved#)?([^{}]*)\})?)/g, (dollar, key) =>
+    isKnown(key) ? dollar : dollar + JOINER,
+  );
 
-/** Text in which no converter finds a reference, a tag or a lookup. */
-export const defuse = (text) =>
-  text.replace(/\$(?=\{)|<(?=[a-z/])|&(?=\w+;)|instance(?=\()/gi, `$&${WORD_JOINER}`);
+/** A label that shows nothing. Converters refuse a question that has none. */
+export const BLANK_LABEL = JOINER;
 
-/** Plain text, written so that no tool takes any of it for formatting or for a reference. */
-export const escapeMarkup = (text) => {
-  const inert = defuse(text);
-  const isSafe = withoutMarkup(inert) === text.trim() && !/^#/m.test(text);
-  return isSafe ? inert : inert.replace(/[\\*_#]/g, '\\$&');
+/** What rich text reads as, if it has no styles and quotes no answers. */
+export const asLiteral = (rich) => {
+  const spans = readRichText(rich);
+  const isPlain = spans.every((span) => Object.keys(span).join() === 'text');
+  return isPlain ? spans.map(({ text }) => text).join('') : undefined;
 };

@@ -1,4 +1,8 @@
+import { asksForFile } from '../../domain/xlsform/report.js';
 import { insertRows } from '../db/rows.js';
+
+/** An import makes a new form, so its report is about that form's first version. */
+const IMPORTED_VERSION = 1;
 
 /** Keeps an import's report with the form that it made. */
 export const keepReport = (trx, formId, report) =>
@@ -6,16 +10,25 @@ export const keepReport = (trx, formId, report) =>
     { formId, acknowledged: false, report: JSON.stringify(report) },
   ]);
 
-/** A form's import report. It is empty for a form that was not imported, or has been published. */
+/**
+ * A form's import report, which is empty if it was not imported. An entry that asks for a file goes
+ * once the version has that file.
+ */
 export const readReport = async (db, formId) => {
   const row = await db
     .selectFrom('importReports')
-    .innerJoin('forms', 'forms.id', 'importReports.formId')
-    .select(['report', 'acknowledged'])
-    .where('formId', '=', formId)
-    .where('publishedVersion', 'is', null)
+    .innerJoin('formVersions', 'formVersions.formId', 'importReports.formId')
+    .select(['report', 'acknowledged', 'extras'])
+    .where('importReports.formId', '=', formId)
+    .where('version', '=', IMPORTED_VERSION)
     .executeTakeFirst();
-  return { report: JSON.parse(row?.report ?? '[]'), acknowledged: Boolean(row?.acknowledged) };
+  if (!row) return { report: [], acknowledged: false };
+  const added = new Set(JSON.parse(row.extras).files?.map(({ name }) => name));
+  const isSettled = (entry) => asksForFile(entry) && added.has(entry.params.file);
+  return {
+    report: JSON.parse(row.report).filter((entry) => !isSettled(entry)),
+    acknowledged: row.acknowledged,
+  };
 };
 
 /** Records that someone has read a form's import report and accepts it. */

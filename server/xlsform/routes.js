@@ -1,10 +1,13 @@
 import { MAX_IMPORT_BYTES } from '../../domain/limits.js';
 import { exportFileName, MAX_LIST_BYTES, XLSX_TYPE } from '../../domain/xlsform/files.js';
+import { REPORT_EFFECTS } from '../../domain/xlsform/report.js';
 import { needs } from '../access/permissions.js';
 import { inProject, inProjectOf } from '../access/scopes.js';
 import { createForm } from '../forms/editing.js';
+import { describeFile, findKnownFiles } from '../forms/files.js';
 import { readForm } from '../forms/reading.js';
 import { form, table, versionParams } from '../forms/schemas.js';
+import { withFileRows } from '../forms/versions.js';
 import { acceptFiles, readUploadedFile, takesFile } from '../http/files.js';
 import * as is from '../http/schemas.js';
 import { convertOrRefuse } from './convert.js';
@@ -15,8 +18,9 @@ const report = is.listOf(
     sheet: is.text,
     row: is.count,
     name: is.text,
+    label: is.text,
     reason: is.text,
-    effect: is.oneOf(['leftOut', 'changed', 'mustFix']),
+    effect: is.oneOf(REPORT_EFFECTS),
     key: is.text,
   }),
 );
@@ -24,6 +28,22 @@ const keptReport = { 200: is.record({ report, acknowledged: is.flag }) };
 
 const importer = needs('editForms', inProject('query.projectId'));
 const editor = needs('editForms', inProjectOf('forms'));
+
+/** An export names its form's files by their hashes, so those that the user has here come along. */
+const storeImport = async (trx, userId, projectId, imported) => {
+  const newFiles = imported.listFiles.map(({ firstRows, ...list }) =>
+    describeFile({ kind: 'list', ...list }),
+  );
+  const named = [
+    ...(await findKnownFiles(trx, userId, imported.knownFiles)),
+    ...newFiles.map(({ entry }) => entry),
+  ];
+  const files = [...new Map(named.map((file) => [file.name, file])).values()];
+  const content = { ...imported.form, id: undefined, projectId, files: files[0] && files };
+  const { id } = await createForm(trx, userId, content, newFiles);
+  await keepReport(trx, id, imported.report);
+  return id;
+};
 
 export default async (app) => {
   acceptFiles(app);
@@ -53,13 +73,13 @@ export default async (app) => {
       const { language, fileName = filename } = query;
       const imported = await convertOrRefuse('import', { bytes, fileName, language });
       return request.write(async (trx) => {
-        const { id } = await createForm(trx, userId, {
-          ...imported.form,
-          projectId: query.projectId,
-        });
-        await keepReport(trx, id, imported.report);
+        const id = await storeImport(trx, userId, query.projectId, imported);
         reply.code(201);
-        return { ...imported, form: await readForm(trx, userId, id) };
+        return {
+          form: await readForm(trx, userId, id),
+          report: (await readReport(trx, id)).report,
+          language: imported.language,
+        };
       });
     },
   });
@@ -99,7 +119,7 @@ export default async (app) => {
   app.get('/forms/:id/import-report', {
     config: editor,
     schema: {
-      summary: 'Read the report of an imported form, until it is first published',
+      summary: 'Read the report of the import that made a form',
       params: is.byId,
       response: keptReport,
     },
@@ -125,7 +145,7 @@ export default async (app) => {
     },
     handler: async ({ userId, params }, reply) => {
       const version = await readForm(app.db, userId, params.id, params.n);
-      const bytes = await convertOrRefuse('export', version);
+      const bytes = await convertOrRefuse('export', await withFileRows(app.db, version));
       const fileName = encodeURIComponent(exportFileName(version));
       reply
         .type(XLSX_TYPE)

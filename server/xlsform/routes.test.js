@@ -1,8 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { publishForm, seedTeam, submit } from '../../tests/support/serverSeed.js';
+import { fileForm } from '../../tests/support/serverClient.js';
+import {
+  makeJpeg,
+  publishForm,
+  seedProject,
+  seedTeam,
+  submit,
+} from '../../tests/support/serverSeed.js';
 import { serverForFile } from '../../tests/support/serverTest.js';
-import { longQuestionnaire, sheetsOf, workbookOf } from '../../tests/support/workbooks.js';
+import {
+  choicesOf,
+  longQuestionnaire,
+  sheetsOf,
+  workbookOf,
+} from '../../tests/support/workbooks.js';
 
 const server = await serverForFile();
 const team = await seedTeam(server);
@@ -13,16 +25,16 @@ const send = (bytes, { as = team.manager, path = '/forms/import', query = '' } =
 const countForms = async () =>
   (await team.manager.get(`/forms?projectId=${team.project.id}`)).items.length;
 
-test('an import makes a draft whose report is kept until it is published', async () => {
+test('an import makes a draft whose report is kept with its version', async () => {
   const { manager } = team;
   const { status, body } = await send(WORKBOOK, { query: '&language=fr' });
   const { form, report } = body;
   assert.deepEqual([status, form.name, form.status, form.version], [201, 'Homes', 'draft', 1]);
   assert.match(form.fields[0].label, /^Quel est/);
-  const { sheet, row, name, reason } = report.at(-1);
+  const { sheet, row, name, label, effect } = report.at(-1);
   assert.deepEqual(
-    [sheet, row, name, reason],
-    ['survey', 10, 'total0', 'Calculations are not supported.'],
+    [sheet, row, name, label, effect],
+    ['survey', 4, 'members0', 'Quel est le members0 de ce ménage ?', 'toConfirm'],
   );
 
   const path = `/forms/${form.id}/import-report`;
@@ -31,7 +43,7 @@ test('an import makes a draft whose report is kept until it is published', async
   assert.deepEqual(await manager.get(path), { report, acknowledged: true });
 
   const published = await manager.post(`/forms/${form.id}/publish`);
-  assert.deepEqual((await manager.get(path)).report, []);
+  assert.deepEqual((await manager.get(path)).report, report);
   assert.equal((await submit(team.field, published, { asked0: 'no' })).status, 'submitted');
 });
 
@@ -81,4 +93,40 @@ test('each version exports as it stands', async () => {
     [first, second].map(({ bytes }) => sheetsOf(bytes).survey[0].label),
     ['Wells', 'Pumps'],
   );
+});
+
+test('the report asks for each missing file, and an export brings them back', async () => {
+  const { manager } = team;
+  const survey = [
+    { type: 'select_one_from_file wells.csv', name: 'well', label: 'Well', image: 'map.jpg' },
+    { type: 'select_one towns', name: 'town', label: 'Town' },
+  ];
+  const choices = choicesOf({ towns: Array.from({ length: 600 }, (_, at) => `town${at}`) });
+  const { form, report } = (await send(workbookOf({ survey, choices }))).body;
+  const askedIn = (entries) => entries.map(({ effect, params }) => `${effect} ${params.file}`);
+  assert.deepEqual(askedIn(report), ['mustFix wells.csv', 'info map.jpg']);
+  assert.deepEqual([form.files[0].name, form.files[0].rowCount], ['towns', 600]);
+
+  for (const [name, content] of [
+    ['wells.csv', 'name;label\n1;North'],
+    ['map.jpg', makeJpeg()],
+  ]) {
+    const { body, headers } = fileForm(content, name);
+    await manager.put(`/forms/${form.id}/files/${name}`, body, headers);
+  }
+  assert.deepEqual((await manager.get(`/forms/${form.id}/import-report`)).report, []);
+  const published = await manager.post(`/forms/${form.id}/publish`);
+  const answers = { well: '1', town: 'town599' };
+  assert.deepEqual((await submit(team.field, published, answers)).answers, answers);
+
+  const { bytes } = await manager.send('GET', `/forms/${form.id}/versions/1/xlsform`);
+  const again = (await send(bytes)).body;
+  assert.deepEqual([again.report, again.form.files], [[], published.files]);
+  assert.deepEqual([again.form.fields, again.form.lists], [published.fields, published.lists]);
+  const other = await seedProject(server);
+  const elsewhere = await other.admin.sendFile(
+    `/forms/import?projectId=${other.project.id}`,
+    bytes,
+  );
+  assert.deepEqual(askedIn(elsewhere.body.report), ['info map.jpg']);
 });

@@ -20,5 +20,5 @@ try {
   parentPort.postMessage({ result: JOBS[workerData.job](workerData.input) });
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
-  parentPort.postMessage({ refusal: { ...error, message: error.message } });
+  parentPort.postMessage({ refusal: { ...error } });
 }

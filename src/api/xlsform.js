@@ -1,5 +1,4 @@
 import { exportFileName, XLSX_TYPE } from '../../domain/xlsform/files.js';
-import { projectForms } from './publishedForms.js';
 
 const upload = (url, file, params) => {
   const data = new FormData();
@@ -7,18 +6,11 @@ const upload = (url, file, params) => {
   return { method: 'POST', url, params, data, headers: { 'Content-Type': 'multipart/form-data' } };
 };
 
-export const workbookLanguages = {
-  name: 'xlsform.languages',
-  request: ({ projectId, file }) => upload('/forms/import/languages', file, { projectId }),
-  needsConnection: true,
-};
-
 /** The file's name goes in the query too, because phones percent-encode the one in the body. */
 export const importWorkbook = {
   name: 'xlsform.import',
-  request: ({ projectId, file, language }) =>
-    upload('/forms/import', file, { projectId, language, fileName: file.name }),
-  refreshes: [projectForms.name],
+  request: ({ projectId, file }) =>
+    upload('/forms/import', file, { projectId, fileName: file.name }),
   needsConnection: true,
 };
 
@@ -45,6 +37,7 @@ export const storeListFile = {
 
 export const importReport = {
   name: 'xlsform.report',
+  follows: ['forms'],
   request: ({ id }) => ({ url: `/forms/${id}/import-report` }),
 };
 
@@ -55,7 +48,6 @@ export const acknowledgeReport = {
     url: `/forms/${id}/import-report/acknowledge`,
     data: {},
   }),
-  refreshes: [importReport.name],
   needsConnection: true,
 };
 

@@ -1,15 +1,21 @@
-import { comparisonsIn } from '../../../domain/forms/conditions.js';
 import { isSet } from '../../../domain/forms/values.js';
-import { codesOf } from '../expression/logic.js';
-import { joinAll, joinAny, numberLiteral, toXPath } from '../expression/toXPath.js';
-import { EXTRA, toJsonCell } from '../extraColumns.js';
-import { escapeMarkup } from '../markup.js';
+import { conditionToFormula } from '../../../domain/formulas/conditionToFormula.js';
+import { numberLiteral, textLiteral } from '../../../domain/formulas/literals.js';
+import { parseFormula } from '../../../domain/formulas/parseFormula.js';
 
 const BOUNDED = {
   number: '.',
   date: '.',
   text: 'string-length(.)',
   multiselect: 'count-selected(.)',
+};
+
+/** Joins formulas. Brackets go around each that is joined by the other operator. */
+const joined = (operator, formulas) => {
+  const parts = formulas.filter(Boolean);
+  const other = operator === 'and' ? 'or' : 'and';
+  const isLoose = (part) => parts.length > 1 && parseFormula(part).tree?.op === other;
+  return parts.map((part) => (isLoose(part) ? `(${part})` : part)).join(` ${operator} `);
 };
 
 const boundLiteral = (bound) => {
@@ -19,50 +25,27 @@ const boundLiteral = (bound) => {
 
 const boundsOf = ({ type, min, max }) => {
   const limit = (operator, bound) =>
-    BOUNDED[type] &&
-    isSet(bound) && { text: `${BOUNDED[type]} ${operator} ${boundLiteral(bound)}` };
-  return joinAll([limit('>=', min), limit('<=', max)]);
-};
-
-/** A check is skipped when a field that it compares with is blank or special. */
-const checkOf = (rule, scope) => {
-  const others = new Set(comparisonsIn(rule).flatMap(({ otherField }) => otherField ?? []));
-  others.delete(scope.self);
-  const skips = [...others].flatMap((key) =>
-    ["''", ...codesOf(scope.fieldOf(key)).map(numberLiteral)].map((value) => ({
-      text: `\${${key}} = ${value}`,
-    })),
-  );
-  return joinAny([...skips, toXPath(rule, scope)]);
+    BOUNDED[type] && isSet(bound) && `${BOUNDED[type]} ${operator} ${boundLiteral(bound)}`;
+  return joined('and', [limit('>=', min), limit('<=', max)]);
 };
 
 /** An exclusive option must stand alone, and is then exempt from the bounds. */
-const choiceRules = (field, scope) => {
-  const exclusive = (field.exclusiveOptions ?? []).filter((value) => field.options.includes(value));
-  const chosen = exclusive.map((value) => toXPath({ field: field.key, op: 'has', value }, scope));
-  const bounds = boundsOf(field);
+const limitsOf = (field) => {
+  const exclusive = field.type === 'multiselect' ? (field.exclusiveOptions ?? []) : [];
+  const chosen = exclusive.map((value) => `selected(., ${textLiteral(value)})`);
   return [
-    ...chosen.map(({ text }) => ({ text: `not(${text} and count-selected(.) > 1)` })),
-    field.min > 1 ? joinAny([...chosen, bounds]) : bounds,
+    ...chosen.map((one) => `not(${one} and count-selected(.) > 1)`),
+    field.min > 1 ? joined('or', [...chosen, boundsOf(field)]) : boundsOf(field),
   ];
 };
 
-const jsonCell = (list) => (list.length > 0 ? toJsonCell(list) : undefined);
-
-/** The cells that say which answers a field accepts. */
-export const constraintCells = (field, formScope) => {
-  if (field.type === 'note') return {};
-  const scope = { ...formScope, self: field.key };
-  const checks = (field.checks ?? []).map(({ rule, message }) => ({
-    ...checkOf(rule, scope),
-    message,
-  }));
-  const limits = field.type === 'multiselect' ? choiceRules(field, scope) : [boundsOf(field)];
-  const codes = codesOf(field).map((code) => ({ text: `. = ${numberLiteral(code)}` }));
-  return {
-    constraint: joinAny([joinAll([...limits, ...checks]), ...codes])?.text,
-    constraint_message: escapeMarkup(checks.map(({ message }) => message).join('\n')),
-    [EXTRA.checks]: jsonCell(checks.map(({ text, message }) => ({ constraint: text, message }))),
-    [EXTRA.specialValues]: jsonCell(codes.length > 0 ? field.specialValues : []),
-  };
+/** The one formula that accepts the answers which a field's limits and checks do. */
+export const constraintOf = (field, form) => {
+  const checks = (field.checks ?? []).map(({ rule }) =>
+    conditionToFormula(rule, form, { self: field.key, isCheck: true }),
+  );
+  const ordinary = joined('and', [...limitsOf(field), ...checks]);
+  const specials = field.type === 'number' ? (field.specialValues ?? []) : [];
+  const codes = specials.map(({ value }) => `. = ${numberLiteral(value)}`);
+  return ordinary && joined('or', [ordinary, ...codes]);
 };

@@ -1,113 +1,154 @@
-import { optionLabel } from '../../../domain/answers/values.js';
-import { hasOptions } from '../../../domain/forms/fieldTypes.js';
 import { findFormProblems } from '../../../domain/forms/findFormProblems.js';
-import { MAX_PHOTOS } from '../../../domain/limits.js';
-import { toXPath } from '../expression/toXPath.js';
+import { hasOptions } from '../../../domain/forms/fieldTypes.js';
+import { CONTENT_PROPERTIES } from '../../../domain/forms/format.js';
+import { isKnownKey } from '../../../domain/forms/formulaProblems.js';
+import { outlineOf } from '../../../domain/forms/outline.js';
+import { isSet, repeatsIn } from '../../../domain/forms/values.js';
+import { keysIn } from '../../../domain/formulas/references.js';
+import { tidyCell } from '../../tables/workbook.js';
+import { noteDifferences } from '../exactSettings.js';
 import { EXTRA, toJsonCell } from '../extraColumns.js';
-import { defuse, escapeMarkup } from '../markup.js';
+import { FORMULA_COLUMNS, isSelf, renameChoices, renameReferences } from '../formulas.js';
+import { readForm } from '../import/readForm.js';
+import { MAX_CELL_LENGTH } from '../limits.js';
+import { breakStrayReferences } from '../markup.js';
 import Refusal from '../Refusal.js';
-import { writeWorkbook } from '../workbook/writeWorkbook.js';
-import { constraintCells } from './constraints.js';
-import { choiceNamerFor, groupNamerFor } from './names.js';
+import { bookOf } from '../workbook/readWorkbook.js';
+import { tableOf, writeTables } from '../workbook/writeWorkbook.js';
+import { createLists } from './lists.js';
+import { rowNamesFor } from './names.js';
+import { rowsOf } from './surveyRows.js';
+import { headingIn, languagesOf } from './texts.js';
 
-const TYPES = { text: 'text', date: 'date', gps: 'geopoint', photo: 'image', note: 'note' };
-const YES_NO = [
-  { name: 'yes', label: 'Yes' },
-  { name: 'no', label: 'No' },
-];
+const ODK_METADATA =
+  /^(start|end|today|username|email|phonenumber|deviceid|simserial|subscriberid|start-geopoint)$/;
+const WRITTEN_APART = ['fields', 'sections', 'lists', 'files'];
 
-const COLUMNS = {
-  survey: [
-    'type',
-    'name',
-    'label',
-    'hint',
-    'required',
-    'relevant',
-    'constraint',
-    'constraint_message',
-  ],
-  choices: ['list_name', 'name', 'label'],
-  settings: ['form_title', 'form_id', 'version'],
-};
+const metadataRow = ({ key, source }) =>
+  ODK_METADATA.test(source) || (source === 'audit' && key === source)
+    ? { type: source, name: key }
+    : { type: 'hidden', name: key, [EXTRA.type]: source };
 
-/** Collects the choices sheet. Questions with the same choices share a list. */
-const createLists = (choiceName) => {
-  const rows = [];
-  const names = new Map();
-  const choicesOf = (field) =>
-    field.options.map((value) => ({
-      name: choiceName(value),
-      label: escapeMarkup(optionLabel(field, value)),
-      [EXTRA.value]: choiceName(value) === value ? undefined : toJsonCell(value),
-    }));
-  const listFor = (field) => {
-    const choices = hasOptions(field) ? choicesOf(field) : YES_NO;
-    const id = JSON.stringify(choices);
-    if (!names.has(id)) {
-      // A dot in a list's name would make it a file name.
-      const name = hasOptions(field)
-        ? `${field.key.replaceAll('.', '_')}_${names.size + 1}`
-        : 'yes_no';
-      names.set(id, name);
-      choices.forEach((choice) => rows.push({ list_name: name, ...choice }));
+/** Names the rows, and rewrites their cells wherever a key or a choice has had to be renamed. */
+const nameRows = (rows, form, choiceNames) => {
+  const quoted = keysIn(JSON.stringify([rows.map(({ cells }) => cells), form.recordName]));
+  const names = rowNamesFor(form, new Set(quoted));
+  const { nodeOf } = outlineOf(form);
+  const renamed = [...names].filter(
+    ([node, name]) => node.key !== name && nodeOf(node.key) === node,
+  );
+  const references = new Map(renamed.map(([{ key }, name]) => [key, name]));
+
+  for (const { node, cells } of rows.filter((row) => row.node)) {
+    const mayBeChoice = (tree) => {
+      const field = (isSelf(tree) ? node : nodeOf(tree.key))?.field;
+      return !field || hasOptions(field);
+    };
+    for (const [column, text] of Object.entries(cells).filter(
+      ([, cell]) => typeof cell === 'string',
+    )) {
+      const safe = FORMULA_COLUMNS.includes(column)
+        ? renameChoices(text, choiceNames, mayBeChoice)
+        : breakStrayReferences(text, (key) => isKnownKey(form, key));
+      cells[column] = renameReferences(safe, references);
     }
-    return names.get(id);
-  };
-  return { rows, listFor };
+    cells.name = names.get(node);
+    if (cells.name !== node.key) cells[EXTRA.key] = node.key;
+  }
+  return references;
 };
 
-const typeCells = (field, listFor) => {
-  const { type, min, max } = field;
-  if (type === 'number') return { type: field.integer ? 'integer' : 'decimal' };
-  if (type === 'select') return { type: `select_one ${listFor(field)}` };
-  if (type === 'multiselect') return { type: `select_multiple ${listFor(field)}` };
-  if (type === 'yesno') return { type: `select_one ${listFor(field)}`, [EXTRA.type]: type };
-  if (type !== 'photo') return { type: TYPES[type] };
-  return { type: TYPES[type], [EXTRA.minPhotos]: min, [EXTRA.maxPhotos]: max ?? MAX_PHOTOS };
+/** The form that importing these tables would give. */
+const readBack = (tables) => {
+  const rowsOfSheet = (name) =>
+    (tables[name] ? [tables[name].columns, ...tables[name].rows] : []).map((row, index) => ({
+      number: index + 1,
+      cells: row.map((cell) => (isSet(cell) ? tidyCell(String(cell)) : '')),
+    }));
+  return readForm(bookOf(Object.keys(tables), rowsOfSheet)).form;
 };
 
-const surveyRows = ({ fields, sections }, scope, listFor) => {
-  const sectionOf = new Map((sections ?? []).map((section) => [section.key, section]));
-  const groupName = groupNamerFor(fields);
-  const relevant = ({ showIf }) => showIf && toXPath(showIf, scope).text;
-  const begin = (section) => ({
-    type: 'begin_group',
-    name: groupName(section.key),
-    label: escapeMarkup(section.title),
-    relevant: relevant(section),
-  });
-
-  return fields.flatMap((field, index) => {
-    const isEdge = (neighbour) => field.section && neighbour?.section !== field.section;
-    return [
-      ...(isEdge(fields[index - 1]) ? [begin(sectionOf.get(field.section))] : []),
-      {
-        ...typeCells(field, listFor),
-        name: field.key,
-        label: escapeMarkup(field.label),
-        hint: escapeMarkup(field.hint ?? ''),
-        required: field.required && field.type !== 'note' ? 'yes' : undefined,
-        relevant: relevant(field),
-        ...constraintCells(field, scope),
-      },
-      ...(isEdge(fields[index + 1]) ? [{ type: 'end_group' }] : []),
-    ];
-  });
+/** A note that no cell can hold is left out. The other cells then give a form that behaves the same. */
+const noteCell = (note) => {
+  const cell = note && toJsonCell(note);
+  return cell?.length <= MAX_CELL_LENGTH ? cell : undefined;
 };
 
-/** A form version as the bytes of an .xlsx XLSForm. An unfinished draft has no valid one. */
-export const exportWorkbook = (form) => {
-  const [problem] = findFormProblems(form);
+const aboutForm = (form) =>
+  Object.fromEntries(
+    ['name', ...CONTENT_PROPERTIES]
+      .filter((property) => !WRITTEN_APART.includes(property))
+      .map((property) => [property, form[property]]),
+  );
+
+const refuseUnfinished = (form) => {
+  const lists = form.lists?.map(({ rows, ...list }) => (list.file ? list : { ...list, rows }));
+  const problem = findFormProblems({ ...form, lists }).find(
+    ({ code }) => code !== 'listFileMissing',
+  );
   if (problem) {
     throw new Refusal('unfinishedDraft', { name: problem.key || problem.section || form.name });
   }
-  const fieldsByKey = new Map(form.fields.map((field) => [field.key, field]));
-  const scope = { fieldOf: (key) => fieldsByKey.get(key), choiceName: choiceNamerFor(form.fields) };
-  const { rows: choices, listFor } = createLists(scope.choiceName);
-  const survey = surveyRows(form, scope, listFor);
-  const settings = [
-    { form_title: defuse(form.name), form_id: `form_${form.id}`, version: form.version },
+};
+
+/**
+ * A form version, with its lists' rows loaded, as the bytes of an .xlsx XLSForm. An unfinished draft
+ * has no valid one.
+ */
+export const exportWorkbook = (form) => {
+  refuseUnfinished(form);
+  const lists = createLists(form);
+  const rows = rowsOf(outlineOf(form).root, { form, lists });
+  const references = nameRows(rows, form, lists.choiceNames);
+  const choiceIds = lists.choices.map((choice) => `${choice.list_name} ${choice.name}`);
+  const settings = {
+    form_title: breakStrayReferences(form.name, () => false),
+    form_id: `form_${form.id}`,
+    version: form.version,
+    default_language: form.languages?.[0],
+    instance_name: form.recordName && renameReferences(form.recordName, references),
+    // pyxform straightens quotes before it compares names.
+    allow_choice_duplicates:
+      repeatsIn(choiceIds.map((id) => id.replace(/[‘’“”"]/g, "'"))).length > 0 ? 'yes' : undefined,
+  };
+
+  const inLanguages = (column) => languagesOf(form).map((language) => headingIn(column, language));
+  const survey = () =>
+    tableOf(
+      [
+        ...(form.metadata ?? []).map(metadataRow),
+        ...lists.declarations,
+        ...rows.map(({ cells }) => cells),
+      ],
+      [
+        ...['type', 'name', ...inLanguages('label'), ...inLanguages('hint')],
+        ...['required', 'relevant', 'constraint', ...inLanguages('constraint_message')],
+      ],
+    );
+  const tables = {
+    survey: survey(),
+    choices: tableOf(lists.choices, ['list_name', 'name', ...inLanguages('label')]),
+    settings: tableOf([settings], []),
+  };
+
+  const back = readBack(tables);
+  for (const { node, cells } of rows.filter((row) => row.node)) {
+    const twin = node.field ? back.fields[node.index] : outlineOf(back).sectionOf(node.key).section;
+    cells[EXTRA.exact] = noteCell(noteDifferences(node.field ?? node.section, twin));
+  }
+  const notes = [
+    ['form', noteDifferences(aboutForm(form), aboutForm(back))],
+    ...lists.notes.map((note) => ['list', note]),
+    ...(form.files ?? []).map(({ name, hash }) => ['file', { name, hash }]),
   ];
-  return writeWorkbook({ survey, choices, settings }, COLUMNS);
+  const fieldframe = {
+    columns: ['about', 'json'],
+    rows: notes.map(([about, note]) => [about, noteCell(note)]).filter(([, cell]) => cell),
+  };
+  return writeTables({
+    ...tables,
+    survey: survey(),
+    ...lists.sheets,
+    ...(fieldframe.rows.length > 0 && { fieldframe }),
+  });
 };

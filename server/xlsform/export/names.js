@@ -1,48 +1,69 @@
-import { firstFree, foldKey, isReservedKey, slugOf } from '../../../domain/forms/keys.js';
-import { YES_NO_CHOICES } from '../extraColumns.js';
+import { firstFree, slugOf } from '../../../domain/forms/keys.js';
+import { choicesOf, listNamed } from '../../../domain/forms/lists.js';
+import { outlineOf, pathNameOf } from '../../../domain/forms/outline.js';
+import { entryOf } from '../../../domain/memoize.js';
 
-// XLSForm splits a multiple choice at spaces, and has no way to escape a quote in an expression.
-const USABLE_NAME = /^[^\s'"‘’“”$<>&\p{C}]+$/u;
-
-/** Returns `(base) => name`, never giving the same name twice nor one of those `taken`. */
-const namer = (taken, fold) => {
-  const used = new Set(taken.map(fold));
-  const counts = new Map();
-  return (base) => {
-    // Starting from the last count keeps thousands of like names from searching the same run.
-    const start = counts.has(base) ? `${base}_${counts.get(base) + 1}` : base;
-    counts.set(base, (counts.get(base) ?? 0) + 1);
-    const name = firstFree(start, (one) => used.has(fold(one)));
-    used.add(fold(name));
-    return name;
-  };
-};
+// pyxform gives these names to elements of its own.
+const CONVERTER_NAMES = ['data', 'meta', 'instanceID', 'instanceName', 'entity'];
 
 /**
- * Returns `(value) => name`. An option's value is its name where XLSForm allows. A value has one
- * name throughout the form, so that two questions can still be compared.
+ * The name in the workbook of each field and section, as a Map from its outline node. That is its
+ * key, or the name that it was imported under, unless pyxform would refuse that: two rows may share
+ * a name only in different groups, and only while no formula has it among the `quotedKeys`.
  */
-export const choiceNamerFor = (fields) => {
-  const values = [...new Set(fields.flatMap(({ options }) => options ?? []))];
-  const unique = namer(
-    values.filter((value) => USABLE_NAME.test(value)),
-    (name) => name,
+export const rowNamesFor = (form, quotedKeys) => {
+  const { fields, sections, root } = outlineOf(form);
+  const repeats = sections.filter(({ isRepeat }) => isRepeat);
+  const counts = repeats
+    .filter(({ section }) => !/^(\$\{[^}]*\})?$/.test(section.repeat.count ?? ''))
+    .map((node) => `${pathNameOf(node)}_count`);
+  const refused = new Set([...CONVERTER_NAMES, ...counts]);
+  const holders = new Map((form.metadata ?? []).map(({ key }) => [key, [{ key, parent: root }]]));
+  const nodes = [...new Set([...fields, ...repeats, ...sections])];
+  const wanted = new Set(nodes.map(pathNameOf));
+
+  const standsAlone = ({ key, isRepeat }) => isRepeat || quotedKeys.has(key);
+  const mayHave = (node, name) =>
+    !refused.has(name) &&
+    (holders.get(name) ?? []).every(
+      (other) => other.parent !== node.parent && !standsAlone(other) && !standsAlone(node),
+    );
+  const isTaken = (name) => refused.has(name) || holders.has(name) || wanted.has(name);
+  return new Map(
+    nodes.map((node) => {
+      const name = mayHave(node, pathNameOf(node))
+        ? pathNameOf(node)
+        : firstFree(node.key, isTaken);
+      entryOf(holders, name, () => []).push(node);
+      return [node, name];
+    }),
   );
-  const names = new Map([
-    ...values.map((value) => [
-      value,
-      USABLE_NAME.test(value) ? value : unique(slugOf(value) || 'option'),
-    ]),
-    ...[...YES_NO_CHOICES].map(([name, value]) => [value, name]),
-  ]);
-  return (value) => names.get(value);
 };
 
-/** Returns `(sectionKey) => name`. Groups and questions share one set of names in XLSForm. */
-export const groupNamerFor = (fields) => {
-  const unique = namer(
-    fields.map(({ key }) => key),
-    foldKey,
+// A converter would trim these, close them up, or take them for a reference.
+const UNSAFE_IN_NAME = /^ | $| {2}|[^\S ]|\$\{|\p{C}/u;
+
+/**
+ * The choices whose stored value cannot be their name in a workbook, as a Map from value to name.
+ * XLSForm splits a multiple choice at spaces. A value has one name throughout the form, so that two
+ * questions can still be compared.
+ */
+export const choiceNamesFor = (form, isInWorkbook) => {
+  const [all, unusable] = [new Set(), new Set()];
+  for (const field of form.fields.filter(
+    ({ list }) => !list || isInWorkbook(listNamed(form, list)),
+  )) {
+    for (const { value } of choicesOf(form, field)) {
+      all.add(value);
+      const isSplit = field.type === 'multiselect' && value.includes(' ');
+      if (isSplit || UNSAFE_IN_NAME.test(value)) unusable.add(value);
+    }
+  }
+  return new Map(
+    [...unusable].map((value, index) => {
+      const name = firstFree(slugOf(value, 60) || `option_${index + 1}`, (one) => all.has(one));
+      all.add(name);
+      return [value, name];
+    }),
   );
-  return (key) => unique(isReservedKey(key) ? `${key}_section` : key);
 };

@@ -1,101 +1,103 @@
 import { findDraftProblem } from '../../../domain/forms/findDraftProblem.js';
 import { findFormProblems } from '../../../domain/forms/findFormProblems.js';
-import { MAX_NAME_LENGTH } from '../../../domain/limits.js';
-import { undefuse } from '../markup.js';
+import { findFormulaProblem } from '../../../domain/forms/formulaProblems.js';
+import { makeListFile } from '../../tables/listFile.js';
 import Refusal from '../Refusal.js';
 import { readWorkbook } from '../workbook/readWorkbook.js';
-import { choiceListsOf } from './choiceLists.js';
-import { createDraft, refuseForm } from './draft.js';
-import { NO_GROUP, openGroup } from './groups.js';
-import { chooseLanguage } from './languages.js';
-import { importQuestion } from './questions.js';
-import { createReport, headerOf } from './report.js';
-import { readFlag, readType } from './rowTypes.js';
+import { readForm } from './readForm.js';
+import { headerOf } from './report.js';
 
-/** The columns whose loss to a slip of the keyboard would change what a form does. */
-const NEAR_MISSES = {
-  relevant: /^rel[ae]v\w{1,5}$/,
-  constraint: /^cons?t?r\w{2,6}$/,
-  required: /^requi\w{1,4}$/,
+const EXCERPT_LENGTH = 60;
+
+/** The column that each part of a field's settings is read from. */
+const COLUMN_OF_PART = {
+  showIf: 'relevant',
+  requiredIf: 'required',
+  readOnlyIf: 'read_only',
+  checks: 'constraint',
+  formula: 'calculation',
+  trigger: 'calculation',
+  filter: 'choice_filter',
+  repeat: 'repeat_count',
+  default: 'default',
+  recordName: 'instance_name',
 };
 
-const importSurvey = (rows, context) => {
-  const { draft, report } = context;
-  let group = NO_GROUP;
-  for (const row of rows) {
-    const kind = readType(row.cells.type);
-    if (readFlag(row.cells.disabled)) {
-      report.leftOut(row, 'disabled');
-      draft.passOver(row.cells.name);
-    } else if (kind.begins) {
-      group = openGroup({ row, kind }, group, context);
-      draft.passOver(row.cells.name);
-    } else if (!kind.ends) {
-      importQuestion({ row, kind }, group, context);
-    } else if (kind.ends === group.begins) {
-      group = group.outer;
-    } else {
-      report.leftOut(row, 'strayEnd');
+/** Where in its cell a formula's problem is. */
+const placeInCell = (form, { cells }, { part }) => {
+  const column = COLUMN_OF_PART[part];
+  const at = cells[column] ? findFormulaProblem(form, cells[column])?.params.at : undefined;
+  if (at === undefined) return undefined;
+  const start = Math.max(0, at - EXCERPT_LENGTH);
+  const excerpt = (start > 0 ? '…' : '') + cells[column].slice(start, at + EXCERPT_LENGTH);
+  return {
+    code: 'inFormula',
+    params: { column, position: at + 1, excerpt: excerpt.toWellFormed() },
+  };
+};
+
+const reportProblems = (form, book, entries, report) => {
+  const rowsOf = (isWanted) =>
+    new Map(entries.filter(({ kind }) => isWanted(kind)).map(({ key, row }) => [key, row]));
+  const [fieldRows, sectionRows] = [rowsOf((kind) => kind.type), rowsOf((kind) => kind.begins)];
+  const rowUsing = (list) =>
+    fieldRows.get(form.fields.find((field) => field.list === list)?.key) ??
+    entries.find(({ row }) => row.texts.some((text) => text?.includes(list)))?.row;
+  const rowOf = ({ key, section, part, params }) => {
+    if (part === 'recordName') return book.settings.rows[0];
+    if (part === 'lists') return rowUsing(params.list);
+    return key ? fieldRows.get(key) : sectionRows.get(section);
+  };
+  const orHeader = (row) => row ?? headerOf(book.survey, 'type');
+
+  for (const problem of findFormProblems(form)) {
+    const row = orHeader(rowOf(problem));
+    report.mustFix(row, problem.code, problem.params, placeInCell(form, row, problem));
+  }
+
+  const pictures = new Map();
+  const need = (file, row) => file && !pictures.has(file) && pictures.set(file, row);
+  for (const { row } of entries) {
+    for (const { at, column } of row.headers) if (column === 'image') need(row.texts[at], row);
+  }
+  for (const { name, columns = [], rows } of form.lists) {
+    for (const [at, column] of columns.entries()) {
+      const row = /^picture($|::)/.test(column) && orHeader(rowUsing(name));
+      if (row) rows.forEach((cells) => need(cells[at], row));
     }
   }
-  for (; group.row; group = group.outer) report.changed(group.row, 'unclosedGroup');
-};
-
-const reportWorkbook = (book, { report, language, languages }) => {
-  const { survey, choices, settings, entities } = book;
-  const others = languages.filter((one) => one !== language).join(', ');
-  if (others) {
-    report.leftOut(headerOf(survey, 'label'), 'otherLanguages', { language, languages: others });
-  }
-  for (const [column, pattern] of Object.entries(NEAR_MISSES)) {
-    survey.columns
-      .filter((heading) => heading !== column && pattern.test(heading))
-      .forEach((heading) =>
-        report.leftOut(headerOf(survey, heading), 'misspeltColumn', { column }),
-      );
-  }
-  for (const sheet of [survey, choices]) {
-    sheet.repeated.forEach((column) => report.leftOut(headerOf(sheet, column), 'repeatedColumn'));
-  }
-  if (settings.rows[0]?.cells.public_key) {
-    report.leftOut({ ...settings.rows[0], cells: { name: 'public_key' } }, 'encryption');
-  }
-  entities.rows.forEach((row) => {
-    const name = row.cells.list_name ?? row.cells.dataset;
-    report.leftOut({ ...row, cells: { name } }, 'entities');
-  });
-};
-
-const nameOf = ({ settings }, fileName) => {
-  const { form_title: title, form_id: id } = settings.rows[0]?.cells ?? {};
-  const name = title ?? (fileName.replace(/\.\w+$/, '').trim() || id) ?? 'Imported form';
-  return undefuse(name).slice(0, MAX_NAME_LENGTH).toWellFormed();
+  pictures.forEach((row, file) => report.info(row, 'pictureMissing', { file }));
 };
 
 /**
- * Reads an XLSForm workbook as `{ form, report, language }`, in the given language or its default.
+ * Reads an XLSForm workbook as `{ form, report, language }`, with `language` or else the workbook's
+ * default as the form's first. `listFiles` are its long lists, to be stored as files of the version.
  * Throws a `Refusal` when the file is not an XLSForm, or makes a form that is past a limit.
  */
-export const importWorkbook = (bytes, { language, fileName = '' } = {}) => {
+export const importWorkbook = (bytes, options) => {
   const book = readWorkbook(bytes);
-  // A row with none of these is a comment.
-  const rows = book.survey.rows.filter(({ cells }) => cells.type ?? cells.name ?? cells.label);
-  if (rows.length === 0) throw new Refusal('noQuestions');
+  const { form: read, report, entries, knownFiles } = readForm(book, options);
+  const listFiles = read.lists
+    .filter(({ file, rows }) => file && rows)
+    .map((table) => ({ name: table.file, ...makeListFile({ table }) }));
+  const form = {
+    ...read,
+    lists: read.lists.map(({ columns, rows, ...list }) =>
+      list.file ? list : { ...list, columns, rows },
+    ),
+    files: listFiles.map(({ name, columns, rowCount }) => ({ name, columns, rowCount })),
+  };
 
-  const report = createReport();
-  const draft = createDraft(rows);
-  const context = { ...chooseLanguage(book, language), report, draft };
-  importSurvey(rows, { ...context, findList: choiceListsOf(book, context) });
-  reportWorkbook(book, context);
+  const pastLimit = findDraftProblem(form);
+  if (pastLimit) throw new Refusal(pastLimit.code, pastLimit.params);
+  reportProblems(form, book, entries, report);
 
-  const pastLimit = findDraftProblem(draft.form);
-  if (pastLimit) refuseForm(pastLimit);
-  for (const { code, params, key } of findFormProblems(draft.form)) {
-    report.mustFix(draft.rowOf(key) ?? headerOf(book.survey, 'type'), code, params);
-  }
+  const { lists, files, ...rest } = form;
   return {
-    form: { name: nameOf(book, fileName), ...draft.form },
+    form: lists.length > 0 ? { ...rest, lists } : rest,
     report: report.list(),
-    language: context.language,
+    language: form.languages?.[0] ?? 'default',
+    listFiles,
+    knownFiles,
   };
 };

@@ -1,63 +1,80 @@
 import { foldForSearch } from '../../../domain/typed/foldForSearch.js';
 import Refusal from '../Refusal.js';
 
-const TRANSLATED = ['label', 'hint', 'constraint_message'];
+/** The columns that may be given in several languages. */
+export const TEXT_COLUMNS = [
+  'label',
+  'hint',
+  'guidance_hint',
+  'constraint_message',
+  'required_message',
+  'image',
+];
 const UNNAMED = 'default';
 
 /** "English (en)" answers to that, to "english" and to "en". */
 const spellingsOf = (language) => {
-  const whole = foldForSearch(language);
   const [, name, code] = /^([^(]*)\(([^()]*)\)$/.exec(language) ?? [];
-  return name ? [whole, foldForSearch(name.trim()), foldForSearch(code)] : [whole];
+  const spellings = name ? [`${name.trim()} (${code})`, name.trim(), code] : [language];
+  return spellings.map(foldForSearch);
 };
 
 const findIn = (languages, wanted) =>
   languages.find((language) => language === wanted) ??
-  languages.find((language) => spellingsOf(language).includes(foldForSearch(wanted))) ??
-  languages.find((language) => spellingsOf(wanted).includes(foldForSearch(language)));
+  languages.find((language) => spellingsOf(language).includes(spellingsOf(wanted)[0])) ??
+  languages.find((language) => spellingsOf(wanted).includes(spellingsOf(language)[0]));
 
-const suffixesIn = (rows, columns) => [
-  ...new Set(
-    rows.flatMap(({ texts }) => columns.flatMap((one) => [...(texts.get(one)?.keys() ?? [])])),
-  ),
-];
+/** The languages named by those of a sheet's columns that hold any text. */
+const suffixesIn = ({ headers, rows }, columns) =>
+  headers
+    .filter(({ at, column }) => columns.includes(column) && rows.some(({ texts }) => texts[at]))
+    .map(({ language }) => language);
 
-/**
- * The languages that a workbook's questions are labelled in, and its default. Columns that name no
- * language are in the default one.
- */
-export const languagesOf = ({ survey, settings }) => {
-  const suffixes = suffixesIn(survey.rows, ['label']);
-  const named = suffixes.filter(Boolean);
+/** A workbook's languages, and its default. Columns that name no language are in the default one. */
+export const languagesOf = ({ survey, choices, settings }) => {
+  const ofLabels = suffixesIn(survey, ['label']);
+  const named = [...new Set(ofLabels)].filter(Boolean);
+  // A heading such as `hint::english` means a language that the labels spell another way.
+  for (const suffix of [...suffixesIn(survey, TEXT_COLUMNS), ...suffixesIn(choices, ['label'])]) {
+    if (suffix && !findIn(named, suffix)) named.push(suffix);
+  }
   const declared = settings.rows[0]?.cells.default_language;
   const match = declared && findIn(named, declared);
   if (match) return { languages: named, defaultLanguage: match };
-  const unnamed = suffixes.includes('') || named.length === 0 ? [declared ?? UNNAMED] : [];
+  const unnamed = ofLabels.includes('') || named.length === 0 ? [declared ?? UNNAMED] : [];
   const languages = [...new Set([...unnamed, ...named])];
   return { languages, defaultLanguage: languages[0] };
 };
 
 /**
- * Chooses the language to import. `textOf(row, column)` gives `{ text, isBorrowed }`, borrowing
- * from another language where the chosen one has nothing.
+ * The form's `languages`, with the `wanted` one or else the workbook's default first, and
+ * `textsOf(row, column)`, which gives a cell's text in each of them. The first always has a text if
+ * any has, since the others fall back on it.
  */
-export const chooseLanguage = (book, wanted) => {
-  const { languages, defaultLanguage } = languagesOf(book);
-  const language = wanted ? findIn(languages, wanted) : defaultLanguage;
-  if (!language) {
-    throw new Refusal('unknownLanguage', { language: wanted, languages: languages.join(', ') });
-  }
-  // Sheets often spell one language differently.
-  const suffixes = suffixesIn([...book.survey.rows, ...book.choices.rows], TRANSLATED);
-  const spelt = (one) => suffixes.filter((suffix) => suffix && findIn(languages, suffix) === one);
-  const own = [...spelt(language), ...(language === defaultLanguage ? [''] : [])];
-  const preferred = [...own, '', ...spelt(defaultLanguage)];
+export const readLanguages = (book, wanted) => {
+  const { languages: all, defaultLanguage } = languagesOf(book);
+  const first = wanted ? findIn(all, wanted) : defaultLanguage;
+  if (!first) throw new Refusal('unknownLanguage', { language: wanted, languages: all.join(', ') });
+  const languages = [...new Set([first, ...all])];
 
-  const textOf = (row, column) => {
-    const texts = row.texts.get(column);
-    if (!texts) return { text: '' };
-    const suffix = preferred.find((one) => texts.has(one)) ?? [...texts.keys()][0];
-    return { text: texts.get(suffix), isBorrowed: languages.length > 1 && !own.includes(suffix) };
+  const places = new Map();
+  const placesOf = ({ sheet, headers }, column) => {
+    const id = `${sheet} ${column}`;
+    if (places.has(id)) return places.get(id);
+    const own = headers.filter((header) => header.column === column);
+    const placesFor = (language) =>
+      [
+        ...own.filter((header) => header.language && findIn(all, header.language) === language),
+        ...own.filter((header) => !header.language && language === defaultLanguage),
+      ].map(({ at }) => at);
+    places.set(id, languages.map(placesFor));
+    return places.get(id);
   };
-  return { language, languages, textOf };
+  const textsOf = (row, column) => {
+    const texts = placesOf(row, column).map((own) => row.texts[own.find((at) => row.texts[at])]);
+    texts[0] ??= texts[languages.indexOf(defaultLanguage)] ?? texts.find(Boolean);
+    return texts;
+  };
+  const areNamed = languages.length > 1 || first !== UNNAMED;
+  return { languages, areNamed, textsOf };
 };

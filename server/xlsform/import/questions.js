@@ -1,115 +1,165 @@
-import { MAX_PHOTOS } from '../../../domain/limits.js';
-import { allOf } from '../expression/logic.js';
-import { kindSettings, refineKind } from './answerKind.js';
-import { constraintSettings } from './constraints.js';
-import { readRelevance } from './relevance.js';
-import { quote } from './report.js';
-import { readFlag } from './rowTypes.js';
-import { readTexts } from './texts.js';
-import { reportUnusedSettings } from './unusedSettings.js';
+import { OTHER_CHOICE } from '../../../domain/forms/lists.js';
+import { isValidKey } from '../../../domain/forms/keys.js';
+import { keysIn, referenceTo } from '../../../domain/formulas/references.js';
+import { EXTRA } from '../extraColumns.js';
+import { readChoices } from './choices.js';
+import { conditionFor } from './conditions.js';
+import { rangeOf, readConstraint } from './constraints.js';
+import { readDefault } from './defaults.js';
+import { ifRunnable } from './differences.js';
+import { readAppearance, readFlag, readFormula } from './rowTypes.js';
+import { SEARCH } from './search.js';
+import { richTextsOf, settleMarkup, translated } from './texts.js';
 
-/** A question that is shown more often than its author meant is marked with what was lost. */
-const conditionSettings = (row, { condition, cause }, group, report) => {
-  const source = row.cells.relevant;
-  if (cause) {
-    report.changed(
-      row,
-      condition === true ? 'conditionDropped' : 'conditionWeakened',
-      { source },
-      cause,
-    );
-  } else if (group.weakened) {
-    report.changed(row, 'inWeakenedGroup', { name: group.weakened.name });
+const withoutUnset = (entry) =>
+  Object.fromEntries(Object.entries(entry).filter(([, value]) => value !== undefined));
+
+const isWholeRange = (cells) => {
+  const { start, step } = rangeOf(cells);
+  return [start, step].every((number) => Number.isInteger(Number(number)));
+};
+
+/** A field's type, and the settings that come with it. */
+const typeSettings = ({ row: { cells }, kind }) => {
+  const integer = kind.integer || (kind.isRange && isWholeRange(cells)) || undefined;
+  const isComputed = Boolean(cells.calculation ?? cells.trigger);
+  if (kind.type === 'calculated') return { type: 'calculated' };
+  // With no label or hint, a row of any type only calculates.
+  if (isComputed && !(cells.label ?? cells.hint)) {
+    const resultType = ['number', 'date'].includes(kind.type) ? kind.type : 'text';
+    return { type: 'calculated', resultType, integer };
   }
-  const lost = cause ? source : group.weakened?.source;
+  if (kind.type === 'note' && isComputed) return { type: 'text', readOnly: true };
+
+  const looks = (word) => readAppearance(cells.appearance).includes(word);
+  if (kind.type === 'date' && (looks('year') || looks('month-year'))) {
+    return { type: 'date', precision: looks('year') ? 'year' : 'month' };
+  }
+  if (kind.type !== 'photo') return { type: kind.type, integer };
+  const [min, max] = [EXTRA.minPhotos, EXTRA.maxPhotos].map((column) => Number(cells[column]));
+  const drawn = looks('signature') || looks('draw') || undefined;
+  return { type: 'photo', min: min > 0 ? min : undefined, max: max > 0 ? max : 1, drawn };
+};
+
+/** A cell that says yes, no or when, as a flag and a condition. */
+const flagOrCondition = (cell, entry, context) => {
+  const flag = readFlag(cell);
+  return flag === undefined ? [false, conditionFor(cell, entry, context)] : [flag];
+};
+
+const answerSettings = (entry, { type, readOnly: isFixed }, context) => {
+  const { cells } = entry.row;
+  if (type === 'calculated') return {};
+  const [required, requiredIf] = flagOrCondition(cells.required, entry, context);
+  if (type === 'note') {
+    return { required: false, requiredIf: required ? { formula: 'true()' } : requiredIf };
+  }
+  const [readOnly, readOnlyIf] = flagOrCondition(cells.read_only, entry, context);
+  return { required, requiredIf, readOnly: isFixed || readOnly || undefined, readOnlyIf };
+};
+
+/** With a trigger, a calculation runs only when one of those answers changes. */
+const formulaSettings = (row, report) => {
+  const { calculation, trigger } = row.cells;
+  const formula = ifRunnable(readFormula(calculation), row, report);
+  if (!trigger) return { formula };
+  const on = trigger.includes('${') ? keysIn(trigger) : trigger.split(/[\s,]+/);
+  return { trigger: { on, formula: formula ?? '' } };
+};
+
+/** What fields and sections have alike. */
+const sharedSettings = (entry, context) => {
+  const { cells } = entry.row;
+  const relevant = readFormula(cells.relevant);
+  const isRenamed = !cells[EXTRA.key] && cells.name !== entry.key && isValidKey(cells.name);
   return {
-    ...(condition !== true && { showIf: condition }),
-    ...(lost && { lostCondition: quote(lost) }),
+    pathName: isRenamed ? cells.name : undefined,
+    showIf: relevant && relevant !== 'true()' ? conditionFor(relevant, entry, context) : undefined,
+    appearance: cells.appearance?.replace(SEARCH, '').trim() || undefined,
   };
 };
 
-const isRequired = (row, field, { draft, report }) => {
-  const source = row.cells.required;
-  const flag = readFlag(source);
-  if (flag === false) return false;
-  const refuse = (code, params) => {
-    report.changed(row, code, params);
-    return false;
+const sharedTexts = ({ row }, context) => ({
+  hint: richTextsOf(row, 'hint', context),
+  guidance: richTextsOf(row, 'guidance_hint', context),
+  picture: context.textsOf(row, 'image'),
+});
+
+/** A question's row as `{ field, values, guessed }`: its choices, and its unconfirmed special values. */
+export const readQuestion = (entry, context) => {
+  const { row, kind, key, parent } = entry;
+  const { languages } = context;
+  const typed = { key, label: '', ...typeSettings(entry) };
+  const isSelect = typed.type === 'select' || typed.type === 'multiselect';
+  const { settings, values, optionLabels } = isSelect ? readChoices(entry, context) : {};
+  const start = { ...typed, ...settings };
+
+  const isChecked = start.type !== 'calculated' && kind.type !== 'note';
+  const {
+    limits = {},
+    formula,
+    guessed = [],
+  } = isChecked ? readConstraint(entry, start, values) : {};
+  const message = richTextsOf(row, 'constraint_message', context);
+  const texts = {
+    label: richTextsOf(row, 'label', context),
+    ...sharedTexts(entry, context),
+    requiredMessage: richTextsOf(row, 'required_message', context),
+    limitMessage: Object.keys(limits).length > 0 ? message : undefined,
+    optionLabels,
   };
-  if (field.type === 'note') return refuse('requiredNote');
-  if (flag === undefined) return refuse('requiredDropped', { source });
-  const isRequiredPhoto = ({ type, required }) => type === 'photo' && required;
-  if (field.type === 'photo' && draft.form.fields.filter(isRequiredPhoto).length >= MAX_PHOTOS) {
-    return refuse('tooManyPhotos', { limit: MAX_PHOTOS });
-  }
-  return !field.lostCondition;
+  const field = withoutUnset({
+    ...start,
+    ...answerSettings(entry, start, context),
+    section: parent?.key,
+    ...sharedSettings(entry, context),
+    ...formulaSettings(row, context.report),
+    ...readDefault(entry, start, values, context),
+    ...limits,
+    checks: formula ? [{ rule: { formula }, ...translated({ message }, languages) }] : undefined,
+    ...translated(texts, languages),
+  });
+  return { field: settleMarkup(field), values, guessed };
 };
 
-/** The text question that `or_other` implies. */
-const addOther = ({ row, field, shownWhen }, group, draft) => {
-  const name = `${row.cells.name ?? field.key}_other`;
-  const op = field.type === 'select' ? 'eq' : 'has';
-  const showIf = { field: field.key, op, value: 'other' };
-  const other = {
-    key: draft.keyFor(name),
+/** The question that `or_other` adds after a select, worded as pyxform words it. */
+export const otherQuestionFor = (entry, context) => {
+  const isChosen = `selected(${referenceTo(entry.key)}, '${OTHER_CHOICE}')`;
+  return withoutUnset({
+    key: context.claimKey(`${entry.key}_other`, {}),
     label: 'Specify other.',
     type: 'text',
     required: false,
-    showIf,
-  };
-  draft.add({ row, name, field: other, shownWhen: allOf([shownWhen, showIf]) }, group);
+    section: entry.parent?.key,
+    showIf: conditionFor(isChosen, entry, context),
+  });
 };
 
-const addField = ({ row, kind, relevance }, group, context) => {
-  const { draft, report } = context;
-  const { name, type, constraint } = row.cells;
-  const columns = ['label', 'hint', ...(constraint ? ['constraint_message'] : [])];
-  const [label, hint, message] = readTexts(row, columns, context, kind.choiceList);
-  const key = draft.keyFor(name, kind.type);
-  if (key !== name && (name || kind.type !== 'note')) report.changed(row, 'renamed', { key });
-  if (!label && !hint) report.changed(row, 'noLabel');
-  if (kind.change) report.changed(row, kind.change, { type });
-
-  const field = {
-    key,
-    label: label || hint || name || key,
-    type: kind.type,
-    ...(label && hint && { hint }),
-    ...kindSettings(kind, row),
-    ...conditionSettings(row, relevance, group, report),
-  };
-  field.required = isRequired(row, field, context);
-  const shownWhen = allOf([group.condition, relevance.condition]);
-  const question = { row, name, field, choices: kind.choices, shownWhen };
-  if (kind.type !== 'note') {
-    Object.assign(
-      field,
-      constraintSettings({ row, kind, message }, draft.scopeOf(question), report),
-    );
-  }
-  reportUnusedSettings(row, kind.choiceList, report);
-
-  draft.add(question, group);
-  if (kind.hasOther) addOther(question, group, draft);
-  // A typed answer is not the code or the moment that expressions expect.
-  if (kind.change || kind.type === 'note') draft.passOver(name);
-  for (let owner = group; owner.row; owner = owner.outer) report.leadTo(owner.row, key);
-  report.leadTo(row, key);
+/** ODK names a repeat's rows by a label that quotes an answer: its own, or its only group's. */
+const rowTitlesOf = (entry, context) => {
+  const [child, second] = context.entries.filter(({ parent }) => parent === entry);
+  const candidates = child?.kind.begins === 'group' && !second ? [child, entry] : [entry];
+  const titled = candidates.find(({ row }) => row.cells.label?.includes('${'));
+  return titled && richTextsOf(titled.row, 'label', context);
 };
 
-/** Adds a question row to the draft, or reports why it is left out. */
-export const importQuestion = (entry, group, context) => {
-  const { draft, report, findList } = context;
-  const { row } = entry;
-  const leaveOut = (code, params) => {
-    report.leftOut(row, code, params);
-    draft.passOver(row.cells.name);
+/** A group's or a repeat's row as a section. */
+export const readSection = (entry, context) => {
+  const { row, kind, key, parent } = entry;
+  const isRepeat = kind.begins === 'repeat';
+  const texts = {
+    title: richTextsOf(row, 'label', context),
+    ...sharedTexts(entry, context),
+    rowTitle: isRepeat ? rowTitlesOf(entry, context) : undefined,
   };
-  if (group.leftOut) return leaveOut(...group.leftOut);
-  const kind = refineKind(entry, findList);
-  if (kind.leftOut)
-    return leaveOut(kind.leftOut, { type: row.cells.type ?? '', list: kind.list ?? '' });
-  const relevance = readRelevance(row, draft.scope);
-  if (relevance.condition === false) return leaveOut('neverShown', { source: row.cells.relevant });
-  return addField({ row, kind, relevance }, group, context);
+  return settleMarkup(
+    withoutUnset({
+      key,
+      title: '',
+      parent: parent?.key,
+      repeat: isRepeat ? withoutUnset({ count: row.cells.repeat_count }) : undefined,
+      ...sharedSettings(entry, context),
+      ...translated(texts, context.languages),
+    }),
+  );
 };

@@ -1,56 +1,68 @@
-import formMessages from '../../../domain/forms/messages.js';
-import { inEnglish } from '../../../domain/problems.js';
-import messages from '../../../domain/xlsform/messages.js';
+import { withoutMarks } from '../../../domain/forms/texts.js';
+import { REPORT_EFFECTS } from '../../../domain/xlsform/report.js';
 import { MAX_REPORT_ENTRIES } from '../limits.js';
-import Refusal from '../Refusal.js';
+import { fromWorkbookText } from '../markup.js';
+import Refusal, { reasonFor } from '../Refusal.js';
+
+/**
+ * @typedef {object} ReportEntry One thing that an import has to say about a row.
+ * @property {string} sheet The row's sheet.
+ * @property {number} row Its number.
+ * @property {string} name Its name.
+ * @property {string} [label] Its wording, in the form's first language.
+ * @property {'mustFix'|'toConfirm'|'changed'|'leftOut'|'info'} effect What it means for the form.
+ * @property {string} reason In English. `code` and `params` say the same for translation.
+ * @property {object} [cause] Where in its cell a formula's problem is, as `{ code, params }`.
+ * @property {string} [key] The field that the row became.
+ * @property {string} [section] The section that it became.
+ */
 
 const MAX_QUOTE_LENGTH = 300;
 const SHEET_ORDER = ['survey', 'choices', 'external_choices', 'settings', 'entities'];
 
-/** Workbook text, short enough to quote. */
-export const quote = (text) =>
-  text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH).toWellFormed()}…` : text;
+const quote = (text) =>
+  typeof text === 'string' && text.length > MAX_QUOTE_LENGTH
+    ? `${text.slice(0, MAX_QUOTE_LENGTH).toWellFormed()}…`
+    : text;
 
-const problem = ({ code, params = {} }) => ({
-  code,
-  params: Object.fromEntries(
-    Object.entries(params).map(([name, value]) => [name, quote(String(value))]),
-  ),
-});
-
-/**
- * Collects what an import left out or changed. Beside its English `reason`, an entry has its
- * `effect`, the problem and its `cause` as codes for translation, and the `key` of its field.
- */
-export const createReport = () => {
+/** Collects the entries. It has a method for each effect, which takes `(row, code, params)`. */
+export const createReport = ({ textsOf }) => {
   const entries = [];
-  const keys = new Map();
-  const add = (effect, wording) => (row, code, params, cause) => {
+  const places = new Map();
+
+  const labelOf = (row) => {
+    const [text] = row.cells.label ? textsOf(row, 'label') : [];
+    return text && quote(withoutMarks(fromWorkbookText(text)).replace(/\s+/g, ' ').trim());
+  };
+  const add = (effect) => (row, code, given, cause) => {
     if (entries.length >= MAX_REPORT_ENTRIES) {
       throw new Refusal('reportTooLong', { limit: MAX_REPORT_ENTRIES });
     }
-    const entry = { effect, ...problem({ code, params }), ...(cause && { cause: problem(cause) }) };
-    const reasons = [inEnglish(wording, entry), cause && inEnglish(messages, entry.cause)];
-    entries.push({ row, entry: { reason: reasons.filter(Boolean).join('\n'), ...entry } });
+    const params = Object.fromEntries(
+      Object.entries(given ?? {}).map(([name, value]) => [name, quote(value)]),
+    );
+    entries.push({
+      sheet: row.sheet,
+      row: row.number,
+      name: quote(row.cells.name ?? row.cells.type ?? ''),
+      ...(labelOf(row) && { label: labelOf(row) }),
+      reason: [{ code, params }, cause].filter(Boolean).map(reasonFor).join('\n'),
+      effect,
+      code,
+      params,
+      ...(cause && { cause }),
+    });
   };
-  const place = ({ sheet }) => SHEET_ORDER.indexOf(sheet);
+  const order = ({ sheet }) => SHEET_ORDER.indexOf(sheet);
 
   return {
-    leftOut: add('leftOut', messages),
-    changed: add('changed', messages),
-    mustFix: add('mustFix', formMessages),
-    /** Makes a row's entries lead to a field. */
-    leadTo: (row, key) => keys.has(row) || keys.set(row, key),
+    ...Object.fromEntries(REPORT_EFFECTS.map((effect) => [effect, add(effect)])),
+    /** Makes a survey row's entries lead to `{ key }` or `{ section }`. */
+    leadTo: ({ number }, place) => places.has(number) || places.set(number, place),
     list: () =>
       entries
-        .toSorted((a, b) => place(a.row) - place(b.row) || a.row.number - b.row.number)
-        .map(({ row, entry }) => ({
-          sheet: row.sheet,
-          row: row.number,
-          name: quote(row.cells.name ?? row.cells.type ?? ''),
-          ...entry,
-          ...(keys.has(row) && { key: keys.get(row) }),
-        })),
+        .toSorted((a, b) => order(a) - order(b) || a.row - b.row)
+        .map((entry) => ({ ...entry, ...(entry.sheet === 'survey' && places.get(entry.row)) })),
   };
 };
 

@@ -108,7 +108,7 @@ test('a misspelt or repeated column is reported', () => {
   const { report } = importWorkbook(workbookOf({ survey }));
   assert.deepEqual(
     report.map(({ name, code }) => `${name} ${code}`),
-    ['relevent misspeltColumn', 'label repeatedColumn'],
+    ['Label repeatedColumn', 'relevent misspeltColumn'],
   );
 });
 

@@ -48,7 +48,7 @@ export const writeTables = (tables) => {
 };
 
 /** Rows that are objects as a table, which has the `usualColumns` and then any in use. */
-const tableOf = (records, usualColumns) => {
+export const tableOf = (records, usualColumns) => {
   const used = new Set(usualColumns);
   for (const record of records) {
     for (const column of Object.keys(record)) if (isFilled(record[column])) used.add(column);
@@ -56,11 +56,3 @@ const tableOf = (records, usualColumns) => {
   const columns = [...used];
   return { columns, rows: records.map((record) => columns.map((column) => record[column])) };
 };
-
-/** Writes `{ sheetName: rows }` as an .xlsx, where a row is an object. */
-export const writeWorkbook = (sheets, usualColumns) =>
-  writeTables(
-    Object.fromEntries(
-      Object.entries(sheets).map(([name, rows]) => [name, tableOf(rows, usualColumns[name])]),
-    ),
-  );

@@ -8,21 +8,23 @@ export default {
   import: {
     title: 'Import an XLSForm',
     explanation:
-      'Choose a questionnaire made for ODK or KoboToolbox. You get a draft, with a report of everything that was left out or changed.',
-    limits:
-      'An .xlsx or .xls file of up to 10 MB. Calculations, repeats and choice filters are not carried over.',
+      'Choose a questionnaire made for ODK or KoboToolbox. You get a draft with its calculations, repeats, lists and languages, and a report of anything that was left out or changed.',
+    limits: 'An .xlsx or .xls file of up to 10 MB. You are asked for its lists and pictures next.',
     choose: 'Choose a workbook',
-    chooseAnother: 'Choose another workbook',
-    severalLanguages:
-      'A form has one language, and “%{name}” has several. Choose the one to import.',
-    language: 'Language',
-    unnamedLanguage: 'Main language',
-    action: 'Import',
     complete: 'Imported. Nothing was left out or changed.',
   },
-  effects: { all: 'All', mustFix: 'To fix', changed: 'Changed', leftOut: 'Left out' },
+  effects: {
+    all: 'All',
+    mustFix: 'To fix',
+    toConfirm: 'To confirm',
+    changed: 'Changed',
+    leftOut: 'Left out',
+    info: 'Note',
+  },
   counts: {
     mustFix: { one: '1 row to fix', other: '%{count} rows to fix' },
+    toConfirm: { one: '1 row to confirm', other: '%{count} rows to confirm' },
+    info: { one: '1 note', other: '%{count} notes' },
     changed: { one: '1 row changed', other: '%{count} rows changed' },
     leftOut: { one: '1 row left out', other: '%{count} rows left out' },
   },

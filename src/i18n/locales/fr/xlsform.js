@@ -39,21 +39,10 @@ export default {
     fileLacksColumn:
       'Le formulaire a besoin d’une colonne « %{column} » dans ce fichier. Il contient : %{columns}.',
 
-    calculation: 'Les calculs ne sont pas pris en charge.',
-    metadata: '« %{type} » n’est pas enregistré. Chaque envoi a sa propre date et son auteur.',
     unsupportedType: 'Les questions de type « %{type} » ne sont pas prises en charge.',
     notAType: '« %{type} » n’est pas un type XLSForm.',
     noType: 'La ligne n’a pas de type.',
-    repeat: 'Les répétitions ne sont pas prises en charge.',
-    inRepeat:
-      'Elle est dans la répétition « %{name} », et les répétitions ne sont pas prises en charge.',
-    disabled: 'La ligne est marquée comme désactivée.',
-    neverShown: 'Sa condition est toujours fausse, elle n’était donc jamais posée : %{source}',
-    missingList: 'La feuille choices n’a pas de liste « %{list} ».',
-    emptyNote: 'La note n’a pas de texte.',
     choiceWithoutName: 'Le choix n’a pas de nom.',
-    choiceWithoutList: 'Le choix n’appartient à aucune liste.',
-    otherLanguages: 'Seule la langue %{language} a été importée. Écartées : %{languages}.',
     entities:
       'Les entités ne sont pas prises en charge : les envois n’en créent ni n’en modifient.',
     encryption: 'Les envois ne sont pas chiffrés avec cette clé.',
@@ -61,67 +50,34 @@ export default {
       'Cette colonne a été ignorée. S’il s’agit de « %{column} », renommez-la et importez de nouveau.',
     repeatedColumn:
       'Deux colonnes portent cet en-tête. Quand les deux sont remplies, la première est retenue.',
+    strayEnd: 'Cette ligne de fin ne ferme ni groupe ni répétition, et a été ignorée.',
 
-    conditionDropped:
-      'Sa condition n’a pas pu être reprise : elle est facultative et toujours affichée. Condition : %{source}',
-    conditionWeakened:
-      'Une partie de sa condition n’a pas pu être reprise : elle est facultative et affichée plus souvent. Condition : %{source}',
-    groupCondition:
-      'La condition du groupe n’a pas pu être reprise en entier : ses questions sont facultatives et affichées plus souvent. Condition : %{source}',
-    inWeakenedGroup:
-      'Elle est facultative, car la condition de son groupe « %{name} » n’a pas pu être reprise.',
-    constraintDropped:
-      'Sa contrainte n’a pas pu être reprise, elle accepte donc plus de réponses : %{source}',
-    constraintWeakened:
-      'Une partie de sa contrainte n’a pas pu être reprise, elle accepte donc plus de réponses : %{source}',
-    checkSkipped:
-      'La comparaison avec « %{name} » est ignorée quand cette réponse est vide, masquée ou une valeur spéciale.',
-    requiredDropped: 'Elle est facultative. Elle n’était obligatoire que si : %{source}',
-    requiredNote:
-      'Une note ne peut pas être obligatoire : elle ne bloque plus l’envoi du formulaire.',
-    tooManyPhotos:
-      'Un envoi contient %{limit} photos en tout, et cette question vient après. Elle est facultative.',
-    changedToText:
-      'Les questions de type « %{type} » ne sont pas prises en charge. La réponse est saisie comme texte.',
-    changedToDate: 'Elle demande une date, sans l’heure.',
-    changedToNote: 'On ne pouvait pas y répondre : c’est désormais une note.',
-    externalChoices:
-      'Ses choix ne sont pas dans la feuille choices : la réponse est saisie comme texte.',
-    choiceFilter:
-      'Les choix ne peuvent pas être filtrés et sont tous proposés. Le filtre était : %{source}',
-    repeatedChoice:
-      'Un choix précédent de la liste porte ce nom : les deux forment une seule option.',
-    defaultDropped: 'Elle est vide au départ. Sa valeur initiale était : %{source}',
-    readOnlyDropped: 'On peut toujours y répondre. Elle était en lecture seule si : %{source}',
+    barcode: 'Le code est saisi, et non scanné.',
+    soundDropped: 'Son fichier audio ou vidéo a été écarté.',
+    choiceMediaDropped: 'Les sons et les vidéos des choix de cette liste ont été écartés.',
+    unknownFunction: 'Sa valeur reste vide, car la fonction %{name}() n’existe pas ici : %{source}',
+    searchUnread: 'Son search() n’a pas pu devenir une liste : la réponse est saisie en texte.',
+    fixedChoices:
+      'Elle ne propose que les lignes de %{file}. Ajoutez ses choix numérotés à ce fichier.',
+    defaultDropped:
+      'Elle commence vide, car sa valeur par défaut n’est pas une réponse possible : %{source}',
     settingDropped: 'Ce réglage est sans effet ici : %{source}',
-    mediaDropped: 'Son image, son audio ou sa vidéo a été écarté.',
-    choiceMediaDropped: 'Les images, sons ou vidéos de ses choix ont été écartés.',
-    guidanceDropped: 'Sa consigne (guidance_hint) a été écartée.',
-    groupHintDropped: 'Les sections n’ont pas de texte d’aide : celui-ci a été écarté.',
-    referenceInText:
-      'Un texte ne peut pas afficher d’autres réponses. Reformulez-le là où figure %{names}.',
-    untranslated:
-      'Une partie de son texte n’existe pas en %{language} et figure dans une autre langue.',
-    noLabel: 'Elle n’a pas de libellé : son nom en tient lieu.',
+    unclosedGroup: 'Il n’a pas de ligne de fin, et s’étend donc jusqu’à la fin du formulaire.',
+
+    specialValue:
+      '%{value} a été pris pour un code tel que « Ne sait pas » : les sommes et les moyennes l’ignorent.',
+    pictureMissing: 'Ajoutez l’image %{file}. Le formulaire peut être publié sans elle.',
+    inFormula: 'Dans « %{column} », au caractère %{position} : %{excerpt}',
+
+    disabled: 'La ligne est marquée comme désactivée.',
+    choiceWithoutList: 'Le choix n’appartient à aucune liste.',
+    noStartPoint:
+      'Aucune position n’est relevée en arrière-plan à l’ouverture. Ajoutez une question GPS s’il en faut une.',
+    noChoiceLabels: 'Aucune colonne ne s’intitule « label » : chaque choix affiche donc son nom.',
     renamed:
       'Son nom est absent, réservé, répété ou n’est pas une clé valide. Sa clé est « %{key} ».',
-    unclosedGroup: 'Il n’a pas de ligne de fin et s’étend donc jusqu’au bout du formulaire.',
-    strayEnd: 'Cette ligne de fin ne ferme aucun groupe ni aucune répétition et a été ignorée.',
-
-    syntax: 'L’expression est mal formée.',
-    neverTrue:
-      'Aucune réponse ne peut la rendre vraie. Elle cite peut-être un choix absent de la liste.',
-    tooComplex: 'Elle est trop longue ou trop imbriquée.',
-    unknownName: 'Le formulaire n’a pas de question « %{name} ».',
-    laterQuestion: 'Elle utilise « %{name} », qui n’a pas encore été posée à ce stade.',
-    leftOutQuestion: 'Elle utilise « %{name} », qui a été écartée ou a changé de type.',
-    self: 'Elle utilise la réponse à la question elle-même.',
-    function: 'Elle utilise %{name}() d’une manière non prise en charge.',
-    arithmetic: 'Elle fait des calculs sur les réponses.',
-    lookup: 'Elle consulte d’autres données.',
-    comparison: 'Elle fait une comparaison que « %{name} » ne permet pas.',
-    size: 'Elle utilise la longueur ou le nombre de choix de « %{name} ».',
-    today: 'Elle compare à la date du jour, ce que seules les bornes d’une date peuvent faire.',
+    bareWord:
+      '« %{word} » sous « %{column} » n’est ni yes, ni no, ni une formule, et compte donc comme vide.',
   },
   export: 'Exporter en XLSForm',
   exportUnsent:
@@ -129,21 +85,24 @@ export default {
   import: {
     title: 'Importer un XLSForm',
     explanation:
-      'Choisissez un questionnaire conçu pour ODK ou KoboToolbox. Vous obtenez un brouillon, avec un rapport de tout ce qui a été écarté ou modifié.',
+      'Choisissez un questionnaire conçu pour ODK ou KoboToolbox. Vous obtenez un brouillon avec ses calculs, ses répétitions, ses listes et ses langues, et un rapport de ce qui a été écarté ou modifié.',
     limits:
-      'Un fichier .xlsx ou .xls de 10 Mo au plus. Les calculs, les répétitions et les filtres de choix ne sont pas repris.',
+      'Un fichier .xlsx ou .xls de 10 Mo au plus. Ses listes et ses images vous sont demandées ensuite.',
     choose: 'Choisir un classeur',
-    chooseAnother: 'Choisir un autre classeur',
-    severalLanguages:
-      'Un formulaire a une seule langue, et « %{name} » en a plusieurs. Choisissez celle à importer.',
-    language: 'Langue',
-    unnamedLanguage: 'Langue principale',
-    action: 'Importer',
     complete: 'Importé. Rien n’a été écarté ni modifié.',
   },
-  effects: { all: 'Tout', mustFix: 'À corriger', changed: 'Modifiée', leftOut: 'Écartée' },
+  effects: {
+    all: 'Tout',
+    mustFix: 'À corriger',
+    toConfirm: 'À confirmer',
+    changed: 'Modifiée',
+    leftOut: 'Écartée',
+    info: 'Remarque',
+  },
   counts: {
     mustFix: { one: '%{count} ligne à corriger', other: '%{count} lignes à corriger' },
+    toConfirm: { one: '%{count} ligne à confirmer', other: '%{count} lignes à confirmer' },
+    info: { one: '%{count} remarque', other: '%{count} remarques' },
     changed: { one: '%{count} ligne modifiée', other: '%{count} lignes modifiées' },
     leftOut: { one: '%{count} ligne écartée', other: '%{count} lignes écartées' },
   },

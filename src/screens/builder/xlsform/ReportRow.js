@@ -12,21 +12,27 @@ import { reasonOf } from './wording';
 
 const BADGES = {
   mustFix: { tone: 'error' },
+  toConfirm: { tone: 'warning', icon: 'help-outline' },
   changed: { tone: 'warning' },
   leftOut: { tone: 'quiet', icon: 'block' },
+  info: { tone: 'info' },
 };
 
 /** What happened to one row of the workbook. With an `itemId`, it leads to that question. */
-const ReportRow = ({ row: { sheet, row, name, effect, entries }, itemId, onGoTo }) => {
+const ReportRow = ({ row: { sheet, row, name, label, effect, entries }, itemId, onGoTo }) => {
   const Frame = itemId ? Touchable : View;
   return (
     <Frame style={styles.row} {...(itemId && { onPress: () => onGoTo(itemId) })}>
       <Stack gap='xs' style={styles.words}>
-        {name ? <Text variant='strong'>{name}</Text> : null}
+        {label || name ? (
+          <Text variant='strong' numberOfLines={3}>
+            {label ?? name}
+          </Text>
+        ) : null}
         <Inline wrap>
           <Badge {...BADGES[effect]} text={t(`xlsform.effects.${effect}`)} />
           <Text variant='caption' color='muted'>
-            {t('xlsform.report.place', { sheet, row })}
+            {[t('xlsform.report.place', { sheet, row }), label && name].filter(Boolean).join(' · ')}
           </Text>
         </Inline>
         <Text variant='small'>{entries.map(reasonOf).join('\n')}</Text>

@@ -1,3 +1,4 @@
+import { REPORT_EFFECTS } from '../../../../domain/xlsform/report';
 import { hasText, t } from '../../../i18n';
 
 /** A workbook's own problem, or else one that any form can have. */
@@ -18,8 +19,7 @@ export const rethrowTranslated = (error) => {
 
 /** Such as "3 rows changed · 2 rows left out". */
 export const summaryOf = (rows) =>
-  ['mustFix', 'changed', 'leftOut']
-    .map((effect) => [effect, rows.filter((row) => row.effect === effect).length])
+  REPORT_EFFECTS.map((effect) => [effect, rows.filter((row) => row.effect === effect).length])
     .filter(([, count]) => count > 0)
     .map(([effect, count]) => t(`xlsform.counts.${effect}`, { count }))
     .join(' · ');
