@@ -2,6 +2,9 @@ import { isSet } from '../forms/values.js';
 import { numberLiteral } from '../formulas/literals.js';
 import { entryOf } from '../memoize.js';
 
+/** An import makes a new form, so its report is about that form's first version. */
+export const IMPORTED_VERSION = 1;
+
 /** What an entry of an import report can mean for the form, the most pressing first. */
 export const REPORT_EFFECTS = ['mustFix', 'toConfirm', 'changed', 'leftOut', 'info'];
 

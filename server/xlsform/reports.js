@@ -1,8 +1,5 @@
-import { asksForFile } from '../../domain/xlsform/report.js';
+import { asksForFile, IMPORTED_VERSION } from '../../domain/xlsform/report.js';
 import { insertRows } from '../db/rows.js';
-
-/** An import makes a new form, so its report is about that form's first version. */
-const IMPORTED_VERSION = 1;
 
 /** Keeps an import's report with the form that it made. */
 export const keepReport = (trx, formId, report) =>

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useCallback, useContext, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import Inline from '../../../components/Inline';
@@ -7,16 +7,38 @@ import Text from '../../../components/Text';
 import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
 import { colors, space } from '../../../themes';
+import { useEditor, useEditorState } from '../state/editorHooks';
 import ReportList from './ReportList';
+import ReportRow from './ReportRow';
 import { ImportReportContext } from './useImportReport';
 
 /** The import report: beside the draft on a wide screen, and over it on a phone. */
 const ReportPane = () => {
-  const { setOpen } = useContext(ImportReportContext);
+  const { rows, setOpen } = useContext(ImportReportContext);
   const wide = useIsWide();
   const title = t('xlsform.report.title');
   const close = () => setOpen(false);
+  const editor = useEditor();
+  const layout = useEditorState((state) => state.layout);
+  const ids = useMemo(
+    () => new Map(layout.map(({ kind, key, id }) => [`${kind} ${key}`, id])),
+    [layout],
+  );
+  const goTo = useCallback(
+    (id) => {
+      if (!wide) setOpen(false);
+      editor.select(id);
+    },
+    [editor, wide, setOpen],
+  );
 
+  const idOf = ({ key, section }) => ids.get(key ? `question ${key}` : `section ${section}`);
+  const list = (
+    <ReportList
+      rows={rows}
+      renderRow={(row) => <ReportRow row={row} itemId={idOf(row)} onGoTo={goTo} />}
+    />
+  );
   return wide ? (
     <View role='region' aria-label={title} style={styles.pane}>
       <Inline style={styles.top}>
@@ -25,11 +47,11 @@ const ReportPane = () => {
         </Text>
         <IconButton icon='close' label={t('xlsform.report.close')} onPress={close} />
       </Inline>
-      <ReportList />
+      {list}
     </View>
   ) : (
     <Sheet title={title} scroll={false} tall onClose={close}>
-      <ReportList />
+      {list}
     </Sheet>
   );
 };
