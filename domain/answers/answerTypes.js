@@ -31,7 +31,7 @@ export const dateBounds = ({ min, max }, today) => ({
   max: max === 'today' ? today : max,
 });
 
-/** A year or a month is stored as its first day, whichever of its days was sent. */
+/** A year or a month is within its bounds if any of its days is. */
 const firstDayOf = (date, { precision }) => {
   if (precision === 'year') return `${date.slice(0, 4)}-01-01`;
   return precision === 'month' ? `${date.slice(0, 7)}-01` : date;
@@ -101,10 +101,12 @@ export const ANSWER_TYPES = {
   date: {
     fits: isCalendarDate,
     misfit: (value) => typingProblem(readDate, value) ?? problem('notACalendarDate'),
-    tidy: firstDayOf,
     check: (date, { field, today }) => {
       const { min, max } = dateBounds(field, today());
-      return rangeProblem('date', date, { min: min && firstDayOf(min, field), max });
+      return rangeProblem('date', firstDayOf(date, field), {
+        min: min && firstDayOf(min, field),
+        max,
+      });
     },
   },
   time: {

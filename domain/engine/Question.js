@@ -17,7 +17,7 @@ const tidied = (question, held) => {
   }
   const { fits, tidy } = ANSWER_TYPES[field.type];
   if (isBlank(held) || !fits(held)) return undefined;
-  return tidy ? tidy(held, field) : held;
+  return tidy ? tidy(held) : held;
 };
 
 const computeResult = (question) => question.resultOf(question.rules.formula);
