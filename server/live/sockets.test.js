@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../../tests/support/journey/eventually.js';
 import { inboxOf, listenAs } from '../../tests/support/notifications.js';
+import { relayTo } from '../../tests/support/relay.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import {
   addPerson,
@@ -20,7 +21,7 @@ const seed = async () => {
   return { ...team, form: await publishForm(team) };
 };
 
-/** A socket hears in order, so once news of another project has come, nothing older is on its way. */
+/** A socket hears in order, so once an event of another project has come, nothing older is on its way. */
 const heardBeforeNow = async (person, socket) => {
   const org = await person.post('/orgs', { name: 'Own' });
   const portfolio = await person.post('/portfolios', { orgId: org.id, name: 'Own' });
@@ -41,7 +42,7 @@ test('a socket needs a live token', async (t) => {
   }
 });
 
-test('news goes to those who may see it, and to nobody else', async (t) => {
+test('events go to those who may see it, and to nobody else', async (t) => {
   const team = await seed();
   const { manager, officer, field, form, project } = team;
   const people = [officer, manager, field, await addPerson(team, 'field'), await signUp(server)];
@@ -118,7 +119,7 @@ test('the server stops cleanly with sockets open, and lets them reconnect', asyn
 
 const onPostgres = { skip: !process.env.DATABASE_URL && 'needs PostgreSQL' };
 
-test('news and sign-outs cross between server processes', onPostgres, async (t) => {
+test('events and sign-outs cross between server processes', onPostgres, async (t) => {
   const { officer, field, form } = await seed();
   const other = await serverForTest(t, server.env);
   const socket = await listenAs(t, other, officer);
@@ -131,3 +132,20 @@ test('news and sign-outs cross between server processes', onPostgres, async (t) 
   await officer.post('/auth/logout', { refreshToken: officer.refreshToken });
   assert.equal(await socket.closed, 'io server disconnect');
 });
+
+test(
+  'a socket is told of changes made while its process had lost PostgreSQL',
+  onPostgres,
+  async (t) => {
+    const { officer, field, form } = await seed();
+    const relay = await relayTo(t, server.env.DATABASE_URL);
+    const other = await serverForTest(t, { ...server.env, DATABASE_URL: relay.url });
+    other.expectsErrors = true;
+    const socket = await listenAs(t, other, officer);
+    await relay.cut();
+    await submit(field, form);
+    const { position } = await officer.get('/changes');
+    await relay.mend();
+    await eventually(() => assert.equal(socket.positions.at(-1), position));
+  },
+);

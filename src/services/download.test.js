@@ -5,9 +5,10 @@ import { review } from '../../tests/support/planSeed.js';
 import { faults } from '../../tests/support/queue/faults.js';
 import { fieldTrips } from '../../tests/support/queue/fieldTrip.js';
 import { draftOn } from '../../tests/support/queue/records.js';
-import { publishForm, recordFor, submit } from '../../tests/support/serverSeed.js';
+import { fileForm } from '../../tests/support/serverClient.js';
+import { makeJpeg, publishForm, recordFor, submit } from '../../tests/support/serverSeed.js';
 import { inbox } from '../api/notifications.js';
-import { formVersion, projectForms } from '../api/publishedForms.js';
+import { formFile, formVersion, projectForms } from '../api/publishedForms.js';
 import { submissionPages } from '../api/review.js';
 import { mySubmissions, submission } from '../api/submissions.js';
 import { changeOf } from './queue/items.js';
@@ -272,4 +273,24 @@ test('the forms of a lost project go too, when no unsent work needs them', async
     [isOnDisk(trip, trip.form.name), isOnDisk(trip, trip.project.name)],
     [false, false],
   );
+});
+
+test("a device is not ready until a form's lists and pictures are stored", async () => {
+  const trip = await startTrip();
+  const { admin, form } = trip;
+  const files = { 'villages.csv': 'name,label\nkibera,Kibera\n', 'well.jpg': makeJpeg() };
+  for (const [name, bytes] of Object.entries(files)) {
+    const { body, headers } = fileForm(bytes, name);
+    await admin.put(`/forms/${form.id}/files/${name}`, body, headers);
+  }
+  const [list, picture] = (await admin.post(`/forms/${form.id}/publish`)).files;
+  trip.onRequest(({ url }) => url.endsWith(picture.hash) && faults.dropped);
+  await signInOn(trip);
+  assert.equal(trip.app.download.status().hasForms, false);
+
+  trip.onRequest(() => {});
+  const reader = await signInOn(trip);
+  assert.equal(trip.app.download.status().hasForms, true);
+  assert.deepEqual((await reader.stored(formFile, list)).data.rows, [['kibera', 'Kibera']]);
+  assert.match((await reader.stored(formFile, picture)).data.uri, /^data:image\/jpeg;base64,\/9j/);
 });
