@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     top: -9,
-    left: space.sm,
+    start: space.sm,
     maxWidth: '90%',
     paddingHorizontal: space.xs,
     borderRadius: 2,

@@ -46,8 +46,8 @@ const Span = ({ text, bold, italic, heading, color, href }) => (
 
 /** Blank lines around a text are an author's way to space ODK's screens, and only waste ours. */
 const trimmed = (spans) => {
-  const shows = ({ text }) => text.trim() !== '';
-  const [first, last] = [spans.findIndex(shows), spans.findLastIndex(shows)];
+  const shows = spans.map(({ text }) => text.trim() !== '');
+  const [first, last] = [shows.indexOf(true), shows.lastIndexOf(true)];
   return spans.slice(first, last + 1).map((span, at) => {
     const text = at === 0 ? span.text.trimStart() : span.text;
     return { ...span, text: at === last - first ? text.trimEnd() : text };

@@ -40,7 +40,7 @@ const Blocks = ({ interview, page, row, visit, actions, isWide }) => {
   const isArriving = useDeferredValue(visit, null) !== visit;
   const shown = page.blocks.filter(({ id }) => ids.includes(id));
   const isVisited = ({ key }) => key === visit.path.at(-1);
-  const visited = shown.findLastIndex(({ nodes }) => nodes.some(isVisited));
+  const visited = shown.findIndex(({ kind, nodes }) => kind !== 'heading' && nodes.some(isVisited));
   const urgent = isArriving ? Math.max(visited, 0) + FIRST_DRAWN : 0;
 
   return shown

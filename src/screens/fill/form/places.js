@@ -1,5 +1,7 @@
 import { pagesIn } from '../../../../domain/answers/pages.js';
+import { pathText } from '../../../../domain/answers/paths.js';
 import { outlineOf } from '../../../../domain/forms/outline.js';
+import { entryOf } from '../../../../domain/memoize.js';
 
 // A place in a form is the path of a question, a repeat or a row, or else the summary.
 
@@ -26,11 +28,15 @@ export const placesIn = (form, filling) => {
   const hasQuestions = (rowPath) => allPages(rowPath).some((page) => showsAny(page, rowPath));
 
   /** A counted row that asks nothing, as when a module is for children only, is passed over. */
-  const listedRows = (repeatPath) => {
+  const findListedRows = (repeatPath) => {
     const rows = filling.rowsAt(repeatPath);
     const isCounted = Boolean(sectionOf(repeatPath.at(-1)).section.repeat.count);
     return isCounted ? rows.filter(({ path }) => hasQuestions(path)) : rows;
   };
+
+  const rowsByRepeat = new Map();
+  const listedRows = (path) =>
+    entryOf(rowsByRepeat, pathText(path), () => filling.derived(() => findListedRows(path))).value;
 
   const shows = ({ key, isRepeat }, rowPath) => {
     const path = [...rowPath, key];
