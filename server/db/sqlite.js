@@ -10,15 +10,17 @@ const KEPT_STATEMENTS = 500;
 const withBooleans = (statement) => {
   const bind = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
   if (!statement.reader) return { run: (values) => statement.run(bind(values)) };
-  const flags = statement.columns().filter(({ type }) => type === 'boolean');
-  const all = (values) => {
-    const rows = statement.all(bind(values));
-    for (const { name } of flags) {
-      for (const row of rows) if (row[name] !== null) row[name] = row[name] === 1;
-    }
-    return rows;
+  // Rows come as arrays, because the driver takes twice as long to make objects as this.
+  const columns = statement.raw().columns();
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  const toRow = (cells) => {
+    const row = { ...blank };
+    columns.forEach(({ name, type }, at) => {
+      if (cells[at] !== null) row[name] = type === 'boolean' ? cells[at] === 1 : cells[at];
+    });
+    return row;
   };
-  return { reader: true, all };
+  return { reader: true, all: (values) => statement.all(bind(values)).map(toRow) };
 };
 
 const kyselyOn = (connection) => {

@@ -135,7 +135,7 @@ test('calculations have columns, and each repeat has a file that joins to its re
 test('a number has no exponent, and a plain signed one no apostrophe', () => {
   assert.equal(
     csvLine([5e-7, -1.5e21, -3, '-12.5', '+254700000000', '-1+1', '-1\n']),
-    `0.0000005,-1500000000000000000000,-3,-12.5,+254700000000,'-1+1,"'-1\n"\r\n`,
+    `0.0000005,-1500000000000000000000,-3,-12.5,+254700000000,"'-1+1","'-1\n"\r\n`,
   );
 });
 

@@ -1,30 +1,31 @@
 import { Readable } from 'node:stream';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { plainDigits } from '../../domain/typed/plainDigits.js';
 
-const BYTE_ORDER_MARK = '\uFEFF';
-
-// Spreadsheets run a cell that starts with one of these, even after spaces or in full-width form.
-const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
-const SIGNED_NUMBER = /^[+-]\d+(\.\d+)?$/;
-
-const withoutFormula = (text) =>
-  FORMULA.test(text) && !SIGNED_NUMBER.test(text) ? `'${text}` : text;
+// Spreadsheets run a cell that starts with one of these signs, even after spaces or in full-width
+// form. A plain signed number is harmless.
+const FORMULA = /^(?![+-]\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
+// Spreadsheets in many countries also split on these.
+const OTHER_SEPARATOR = /[;\t]/;
 
 const FORMAT = {
-  record_delimiter: 'windows',
-  // Spreadsheets in many countries also split on semicolons.
-  quoted_match: /[;\t\r\n]/,
-  cast: { string: withoutFormula, number: plainDigits, boolean: String },
+  escapeFormulae: FORMULA,
+  quotes: (value) => typeof value === 'string' && OTHER_SEPARATOR.test(value),
 };
 
+const withoutExponent = (value) =>
+  typeof value === 'number' && !Number.isSafeInteger(value) ? plainDigits(value) : value;
+
 /** CSV lines for arrays of values. A number stays a number, and text can never run as a formula. */
-export const csvLines = (rows) => stringify(rows, FORMAT);
+export const csvLines = (rows) => {
+  const cells = rows.map((row) => row.map(withoutExponent));
+  return rows.length > 0 ? `${Papa.unparse(cells, FORMAT)}\r\n` : '';
+};
 
 export const csvLine = (values) => csvLines([values]);
 
 async function* withHeader(headings, chunks) {
-  yield BYTE_ORDER_MARK + csvLine(headings);
+  yield Papa.BYTE_ORDER_MARK + csvLine(headings);
   yield* chunks;
 }
 
