@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { signUp } from '../../tests/support/serverSeed.js';
+import { seedProject, signUp } from '../../tests/support/serverSeed.js';
 import { refused, serverForFile } from '../../tests/support/serverTest.js';
 
 const server = await serverForFile();
@@ -46,6 +47,15 @@ test('a body that is too deep or too wide is refused unparsed, whatever its text
   }
   const name = `\\"${'['.repeat(150)}\\`;
   assert.equal((await person.post('/orgs', { name })).name, name);
+});
+
+test('the largest log frame that the limits allow is saved, in any script', async () => {
+  const { admin, project } = await seedProject(server);
+  const texts = { narrative: '水'.repeat(2000), assumptions: '井'.repeat(2000) };
+  const goal = { id: randomUUID(), level: 'goal', ...texts };
+  const nodes = [goal, ...Array(999).fill({ level: 'outcome', parentId: goal.id, ...texts })];
+  const saved = await admin.put(`/projects/${project.id}/logframe`, { revision: 0, nodes });
+  assert.equal(saved.nodes.filter(({ narrative }) => narrative === texts.narrative).length, 1000);
 });
 
 test('a bad address gets the same shape of error', async () => {

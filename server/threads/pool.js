@@ -2,39 +2,53 @@ import { Readable } from 'node:stream';
 import { Piscina } from 'piscina';
 import jobs from './jobs.js';
 
-const THREADS = 2;
+const READING_THREADS = 2;
 
-const startPool = ({ databaseUrl, sqliteFile }) => {
+/** Threads start when they are needed, and end after an idle minute to give back their memory. */
+const startPool = (file, options) => {
   const pool = new Piscina({
-    filename: new URL('./worker.js', import.meta.url).href,
-    workerData: { databaseUrl, sqliteFile },
+    filename: new URL(file, import.meta.url).href,
     minThreads: 0,
-    maxThreads: THREADS,
     idleTimeout: 60_000,
     // Otherwise a thread sleeps between jobs, and never notices that its connection has closed.
     atomics: 'disabled',
     // Room for a few jobs' garbage. Unlimited, each thread would take 48 MB for it.
     resourceLimits: { maxYoungGenerationSizeMb: 24 },
+    ...options,
   });
-  const run = (name, ...args) =>
-    pool.run({ name, args }).catch((error) => {
+  const run = (task) =>
+    pool.run(task).catch((error) => {
       throw Object.assign(error, error.cause);
     });
   return { run, close: () => pool.close() };
 };
 
-/** Other threads cannot reach a database in memory. */
-const inThisThread = (db) => ({ run: (name, ...args) => jobs[name](db, ...args), close: () => {} });
-
 /**
- * Runs the long reads of `jobs.js` in other threads, each with a connection of its own, so that they
- * hold up no request. `run(name, ...args)` gives a job's result. `runOnPages(name, pages, ...args)`
- * runs it on each page, a few at once and only as fast as the results are taken, in order.
+ * @typedef {object} Threads The work that is done beside the main thread, to hold up no request.
+ * @property {(name: string, ...args: unknown[]) => Promise} run Runs a long read from `jobs.js`.
+ * @property {(name: string, pages: unknown[], ...args: unknown[]) => Readable} runOnPages Runs one on
+ *   each page, a few at once and only as fast as the results are taken. They come in order.
+ * @property {(userId: string, bytes: Buffer) => Promise<string>} savePhoto Gives a photo's id once
+ *   its file is on disk.
+ * @property {() => Promise} close Waits for the work under way.
  */
-export const openThreads = (settings, db) => {
-  const { run, close } =
-    settings.sqliteFile === ':memory:' ? inThisThread(db) : startPool(settings);
-  const runOnPages = (name, pages, ...args) =>
-    Readable.from(pages).map((page) => run(name, page, ...args), { concurrency: THREADS + 1 });
-  return { run, runOnPages, close };
+
+/** Gives the `Threads` of a server. Other threads cannot reach a database in memory, so `db` reads that. */
+export const openThreads = ({ databaseUrl, sqliteFile, photosDir }, db) => {
+  const workerData = { databaseUrl, sqliteFile };
+  const reading = startPool('./readingThread.js', { maxThreads: READING_THREADS, workerData });
+  // Photos mostly wait for the disk, and must never wait for an export.
+  const saving = startPool('./photoThread.js', { maxThreads: 1, concurrentTasksPerWorker: 32 });
+
+  const run = (name, ...args) =>
+    sqliteFile === ':memory:' ? jobs[name](db, ...args) : reading.run({ name, args });
+  return {
+    run,
+    runOnPages: (name, pages, ...args) =>
+      Readable.from(pages).map((page) => run(name, page, ...args), {
+        concurrency: READING_THREADS + 1,
+      }),
+    savePhoto: (userId, bytes) => saving.run({ photosDir, userId, bytes }),
+    close: () => Promise.all([reading.close(), saving.close()]),
+  };
 };

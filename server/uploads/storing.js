@@ -1,17 +1,15 @@
 import { now, upsertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 import { imageTypeOf } from './imageType.js';
-import { photoIdOf, savePhoto } from './photoFolder.js';
 import { urlOfUpload } from './queries.js';
 
 /** Stores a photo as this user's, and gives its url. The same bytes always give them the same url. */
-export const storeUpload = async ({ settings, store }, userId, bytes) => {
+export const storeUpload = async ({ store, threads }, userId, bytes) => {
   const contentType = imageTypeOf(bytes);
   if (!contentType) {
     throw breaksRule('not_an_image', 'The file is not a whole JPEG, PNG or WebP image', 'file');
   }
-  const id = photoIdOf(userId, bytes);
-  await savePhoto(settings.photosDir, id, bytes);
+  const id = await threads.savePhoto(userId, bytes);
   // Sending a photo again renews its date.
   const upload = { id, userId, contentType, uploadedAt: now() };
   await store.write((trx) => upsertRows(trx, 'uploads', ['id'], [upload]));
