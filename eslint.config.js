@@ -16,6 +16,12 @@ const NOT_ON_HERMES = [
   'Identifier[name=/^(structuredClone|TextDecoder)$/]',
 ].map((selector) => ({ selector, message: 'Hermes, the engine on phones, lacks this.' }));
 
+/** The build lowers syntax for the oldest supported browsers, but cannot supply these. */
+const NOT_IN_OLD_BROWSERS = [
+  'Literal[regex.pattern=/\\(\\?<[=!]/]',
+  'MemberExpression[property.name=/^(toReversed|toSpliced|withResolvers|isSubsetOf)$/]',
+].map((selector) => ({ selector, message: 'Chrome 93 or Safari 15.4 lacks this.' }));
+
 /** Forbids imports from the named top-level folders, to keep the layers pointing one way. */
 const neverImports = (files, folders, packages = []) => ({
   files,
@@ -90,16 +96,13 @@ export default [
   {
     files: [...APP, 'domain/**'],
     ignores: ['**/*.web.js', '**/*.test.js'],
-    rules: { 'no-restricted-syntax': ['error', ...OLD_SYNTAX, ...NOT_ON_HERMES] },
+    rules: {
+      'no-restricted-syntax': ['error', ...OLD_SYNTAX, ...NOT_ON_HERMES, ...NOT_IN_OLD_BROWSERS],
+    },
   },
   { files: NODE, languageOptions: { globals: globals.node } },
   {
-    files: [
-      '**/*.web.js',
-      'tests/support/{browser,webkit}/**',
-      'tests/{browser,webkit}/**',
-      'bench/**',
-    ],
+    files: ['**/*.web.js', 'tests/support/{browser,webkit}/**', 'tests/browser/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
   {
