@@ -54,7 +54,8 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
           ]}
         >
           <View style={styles.top}>
-            <Text variant='title' role='heading' aria-level={2} style={styles.title}>
+            {/* Unless an input asks for it, the focus starts here, where Enter closes nothing. */}
+            <Text variant='title' role='heading' aria-level={2} tabIndex={-1} style={styles.title}>
               {title}
             </Text>
             <IconButton icon='close' label={t('common.close')} onPress={onClose} />
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
   },
   tall: { height: 720 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingStart: space.lg },
-  title: { flex: 1, paddingVertical: space.sm },
+  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0, paddingVertical: space.sm },
   body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 });

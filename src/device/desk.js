@@ -3,6 +3,10 @@ const listenToNothing = () => () => {};
 
 export const hasShortcuts = false;
 export const focusAtEnd = (input) => input.focus();
+export const focusAt = (input, at) => {
+  input.focus();
+  input.setSelection(at, at);
+};
 export const setWindowTitle = () => {};
 export const setWindowLanguage = () => {};
 export const focusPage = listenToNothing;

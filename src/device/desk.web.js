@@ -15,15 +15,20 @@ const nameOf = ({ ctrlKey, metaKey, altKey, shiftKey, code = '', key = '' }) =>
     .filter(Boolean)
     .join('+');
 
-const OWN_KEYS = '[aria-modal], [data-own-keys]';
+// The focus leaves a dialog when the control that had it goes, so any open dialog counts.
+const hasOwnKeys = (target) =>
+  target.closest('[data-own-keys]') ?? document.querySelector('[aria-modal]');
 
 export const hasShortcuts = true;
 
-/** A browser would put the cursor before the text. */
-export const focusAtEnd = (input) => {
+/** Puts the cursor at an offset in an input's text. */
+export const focusAt = (input, at) => {
   input.focus();
-  input.setSelectionRange(input.value.length, input.value.length);
+  input.setSelectionRange(at, at);
 };
+
+/** A browser would put the cursor before the text. */
+export const focusAtEnd = (input) => focusAt(input, input.value.length);
 
 const isInView = (node) =>
   node?.isConnected && node !== document.body && !node.closest('[aria-hidden=true]');
@@ -54,7 +59,7 @@ export const focusPage = (heading) => {
 export const onShortcut = (actions) =>
   listen(window, 'keydown', (event) => {
     const name = nameOf(event);
-    if (!Object.hasOwn(actions, name) || event.target.closest(OWN_KEYS)) return;
+    if (!Object.hasOwn(actions, name) || hasOwnKeys(event.target)) return;
     event.preventDefault();
     event.stopPropagation();
     actions[name]();

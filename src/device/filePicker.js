@@ -1,13 +1,16 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 
+const PICTURES = ['jpg', 'jpeg', 'png', 'webp'];
+
+const typeOf = (extension) =>
+  PICTURES.includes(extension) ? types.images : (types[extension] ?? types.allFiles);
+
 /** Asks for a file with one of these extensions. Gives a FormData part, or nothing if cancelled. */
 export const pickFile = async (extensions) => {
-  const [picked] = await pick({ type: extensions.map((extension) => types[extension]) }).catch(
-    (error) => {
-      if (error.code === errorCodes.OPERATION_CANCELED) return [];
-      throw error;
-    },
-  );
+  const [picked] = await pick({ type: [...new Set(extensions.flatMap(typeOf))] }).catch((error) => {
+    if (error.code === errorCodes.OPERATION_CANCELED) return [];
+    throw error;
+  });
   if (!picked) return undefined;
 
   // A file in cloud storage is a stream of unknown length, which cannot be uploaded as it is.
