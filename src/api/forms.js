@@ -28,6 +28,7 @@ const ifSame =
 /** A form's newest version, whole: for a manager, the draft if there is one. */
 export const wholeForm = {
   name: 'forms.one',
+  follows: ['forms'],
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'forms.create': ifSame((form, change) => form ?? { ...NEW_FORM, ...change }),
@@ -37,6 +38,14 @@ export const wholeForm = {
       form?.version === form?.publishedVersion ? form : undefined,
     ),
   }),
+};
+
+/** The forms of all the user's projects, without their questions. */
+export const formsEverywhere = {
+  name: 'forms.everywhere',
+  kind: 'list',
+  follows: ['forms'],
+  request: () => ({ url: '/forms', params: { summary: true } }),
 };
 
 /** A project's forms, with the manager's unsent changes over them. */
@@ -58,12 +67,9 @@ export const listedForms = {
   }),
 };
 
-const refreshes = [wholeForm.name, listedForms.name];
-
 const formWrite = (action) => ({
   name: `forms.${action}`,
   record: ({ id }) => `form:${id}`,
-  refreshes,
   title: ({ name }) => [`builder.sync.${action}`, { name }],
 });
 
@@ -73,17 +79,27 @@ export const createForm = {
   dependsOn: ({ projectId }) => [`project:${projectId}`],
 };
 
+/** A save that undoes every edit since the published version leaves no draft. */
 export const saveDraft = {
   ...formWrite('saveDraft'),
-  request: ({ id, ...data }) => ({ method: 'PUT', url: `/forms/${id}/draft`, data }),
+  request: ({ id, ...data }) => ({
+    method: 'PUT',
+    url: `/forms/${id}/draft`,
+    data: { ...data, dropIfUnchanged: true },
+  }),
   document: urlOf,
   merge: true,
 };
 
-/** Discarding the draft of a form that was never published deletes the form. */
+/** Discards the draft that its author has seen, and with it a form that was never published. */
 export const discardDraft = {
   ...formWrite('discardDraft'),
-  request: ({ id }) => ({ method: 'DELETE', url: `/forms/${id}/draft` }),
+  request: ({ id, revision }) => ({
+    method: 'DELETE',
+    url: `/forms/${id}/draft`,
+    data: { revision },
+  }),
+  document: urlOf,
 };
 
 export const setRetired = {
@@ -103,6 +119,5 @@ export const publishForm = {
     url: `/forms/${id}/publish`,
     data: { revision },
   }),
-  refreshes,
   needsConnection: true,
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { journey } from '#journey';
-import { openBuilder, publish } from '../support/building.js';
+import { addQuestion, openBuilder, publish } from '../support/building.js';
 
 const DESK = { width: 'desktop' };
 const SETTINGS = { within: 'Settings' };
@@ -11,20 +11,15 @@ journey(
   async ({ app, server }) => {
     const { stored } = await openBuilder({ app, server });
     await app.screenshot('builder-empty');
-    const addQuestion = async (label, type) => {
-      await app.press('Add question');
-      await app.type('Label', label);
-      await app.press(type, { within: 'Type' });
-    };
     const addSection = async (title) => {
       await app.press('Add section');
       await app.type('Section title', title);
     };
 
     await addSection('Household');
-    await addQuestion('Has latrine', 'Yes/No');
-    await addQuestion('Members', 'Number');
-    await addQuestion('Children', 'Number');
+    await addQuestion(app, 'Has latrine', 'Yes/No');
+    await addQuestion(app, 'Members', 'Number');
+    await addQuestion(app, 'Children', 'Number');
     await app.type('Minimum', '0');
     await app.type('Maximum', '30');
     await app.press('Whole numbers only');
@@ -38,7 +33,7 @@ journey(
     await app.see('Accept only if “Children” is at most “Members”');
     await app.screenshot('builder-check');
 
-    await addQuestion('Water', 'Select many');
+    await addQuestion(app, 'Water', 'Select many');
     await app.press('Paste options');
     await app.type('Options to add', 'Well\nRiver\nNone');
     await app.press('Add 3 options');
@@ -46,7 +41,7 @@ journey(
     await app.press('Make exclusive, like “None”');
     await app.screenshot('builder-options');
 
-    await addQuestion('Shared with', 'Text');
+    await addQuestion(app, 'Shared with', 'Text');
     await app.press('Show only when…');
     await app.choose('Question', '1. Has latrine');
     await app.press('Add group');
@@ -65,7 +60,7 @@ journey(
     await app.press('Show only when…');
     await app.choose('Question', '1. Has latrine');
     await app.choose('Value', 'No');
-    await addQuestion('Why not', 'Text');
+    await addQuestion(app, 'Why not', 'Text');
     await app.see('The selected question shows once', PREVIEW);
     await app.press('1. Has latrine');
     await app.notSee('The selected question shows once', PREVIEW);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { journey } from '#journey';
-import { closeSettings, openBuilder, publish, textField } from '../support/building.js';
+import { act, closeSettings, openBuilder, publish, textField } from '../support/building.js';
 
 const layoutOf = ({ fields }) =>
   fields.map(({ key, section }) => (section ? `${section}:${key}` : key)).join(' ');
@@ -18,24 +18,20 @@ journey(
         sections: [{ key: 'house', title: 'House' }],
       },
     );
-    const act = async (name, action) => {
-      await app.press(`Actions for ${name}`);
-      await app.press(action);
-    };
 
-    await act('Floor', 'Move up');
-    await act('Name', 'Move to…');
+    await act(app, 'Floor', 'Move up');
+    await act(app, 'Name', 'Move to…');
     await app.press('After 2. Floor');
-    await act('Roof', 'Duplicate');
+    await act(app, 'Roof', 'Duplicate');
     await app.type('Label', 'Walls');
     await closeSettings(app);
-    await act('Floor', 'Insert question after');
+    await act(app, 'Floor', 'Insert question after');
     await app.type('Label', 'Door');
     await closeSettings(app);
-    await act('House', 'Delete section and its questions');
+    await act(app, 'House', 'Delete section and its questions');
     await app.see('Add the first question');
     await app.press('Undo');
-    await act('Name', 'Delete question');
+    await act(app, 'Name', 'Delete question');
     await app.press('Undo');
     await app.press('Redo');
     // The server may hold this layout from before the Undo, with later saves still to come.

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { eventually, journey } from '#journey';
-import { closeSettings, openBuilder, publish, textField } from '../support/building.js';
+import { act, closeSettings, openBuilder, publish, textField } from '../support/building.js';
 import {
   indicatorOn,
   reading,
@@ -104,31 +104,27 @@ journey(
   async (context) => {
     const { app } = context;
     const { admin, saved } = await openBuilder(context, { fields: FIELDS, published: true });
-    const act = async (name, action) => {
-      await app.press(`Actions for ${name}`);
-      await app.press(action);
-    };
 
     await app.press('Publish');
     await app.see('There is nothing new to publish.');
     await app.press('Close');
 
-    await act('This form', 'Rename');
+    await act(app, 'This form', 'Rename');
     await app.type('Form name', 'Pump visit');
     await app.press('Save');
     await saved(({ name, version }) => [name, version], ['Pump visit', 2]);
-    await act('This form', 'Discard draft');
+    await act(app, 'This form', 'Discard draft');
     await app.press('Discard draft');
     await saved(({ name, version }) => [name, version], ['Well visit', 1]);
 
-    await act('Well visit', 'Retire');
+    await act(app, 'Well visit', 'Retire');
     await app.press('Retire', { within: 'Retire “Well visit”?' });
     await app.see('Retired');
     await app.notSee('Fill Well visit');
-    await act('Well visit', 'Reopen');
+    await act(app, 'Well visit', 'Reopen');
     await app.see('Fill Well visit');
 
-    await act('Well visit', 'Duplicate');
+    await act(app, 'Well visit', 'Duplicate');
     await app.press('Create');
     await app.see('2. Households');
     await eventually(async () => {
@@ -138,7 +134,7 @@ journey(
         ['Copy of Well visit', 'draft', FIELDS],
       );
     });
-    await act('This form', 'Delete form');
+    await act(app, 'This form', 'Delete form');
     await app.press('Delete form');
     await app.see('Fill Well visit');
     await app.notSee('Copy of Well visit');
@@ -164,3 +160,80 @@ journey(
     await app.see('Households');
   },
 );
+
+journey(
+  'a reworded published option is asked about, and the summary gives old and new',
+  async (context) => {
+    const { app } = context;
+    const sex = {
+      type: 'select',
+      options: ['male', 'female'],
+      optionLabels: { male: 'Male', female: 'Female' },
+    };
+    const fields = [textField('Sex', sex), textField('Age', { type: 'number', max: 99 })];
+    const { saved } = await openBuilder(context, { fields, published: true });
+
+    await relabel(app, '2. Age', 'Years');
+    await saved(({ version }) => version, 2);
+    await app.press('Undo');
+    await saved(({ version, status }) => [version, status], [1, 'published']);
+
+    await act(app, 'Sex', 'Duplicate');
+    await app.type('Label', 'Speaker');
+    await app.type('Option 1', 'Women');
+    await app.type('Option 2', 'Men');
+    await closeSettings(app);
+    await app.press('1. Sex');
+    await app.type('Option 1', 'Man');
+    await app.screenshot('builder-reworded');
+    await app.press('The same answer');
+    await app.type('Option 2', 'Not said');
+    await app.press('A new answer');
+    await closeSettings(app);
+    await app.press('3. Age');
+    await app.type('Maximum', '120');
+    await closeSettings(app);
+    await saved(
+      (form) => form.fields.map(({ options }) => options?.join()),
+      ['male,not_said', 'women,men', undefined],
+    );
+
+    await app.press('Publish');
+    await app.see('Options reworded (1): “Male” is now “Man”');
+    await app.see('Options removed (1): Female');
+    await app.see('Before – Maximum: 99');
+    await app.see('Now – Maximum: 120');
+    await app.screenshot('builder-changes');
+  },
+);
+
+journey('a form is not deleted once a colleague has saved a newer draft', async (context) => {
+  const { app } = context;
+  const { admin, form, stored, saved } = await openBuilder(context, { fields: FIELDS });
+  const addElsewhere = async (label) => {
+    const { revision, name, fields } = await stored();
+    await admin.put(`/forms/${form.id}/draft`, {
+      revision,
+      name,
+      fields: [...fields, textField(label)],
+    });
+  };
+  const CONFIRMATION = { within: 'Delete “Well visit”?' };
+
+  await relabel(app, '1. Village', 'Hamlet');
+  await saved(labelsOf, ['Hamlet', 'Households']);
+  await addElsewhere('Pump');
+  await act(app, 'This form', 'Delete form');
+  await app.press('Delete form', CONFIRMATION);
+  await app.see('Pump – Question added');
+  await app.press('See their version');
+  await app.see('3. Pump');
+
+  await app.press('Back');
+  await act(app, 'Well visit', 'Delete form');
+  await addElsewhere('Depth');
+  await app.press('Delete form', CONFIRMATION);
+  await app.see('It now has 4 questions.');
+  await app.press('See their version');
+  await app.see('4. Depth');
+});

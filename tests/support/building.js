@@ -30,12 +30,29 @@ export const openBuilder = async ({ app, server }, { published, ...details } = {
   };
 };
 
-const isWide = (app) => app.page?.viewportSize().width >= 900;
+export const isWide = (app) => app.page?.viewportSize().width >= 900;
 
 /** Closes the settings of a question, which only a phone shows over the outline. */
 export const closeSettings = async (app) => {
   if (!isWide(app)) await app.press('Done');
 };
+
+/** Adds a question after the selected one or, on a phone, at the end, and leaves its settings open. */
+export const addQuestion = async (app, label, type) => {
+  await app.press('Add question');
+  await app.type('Label', label);
+  await app.press(type, { within: 'Type' });
+};
+
+/** Picks an action from the menu of a question, an option or the form. */
+export const act = async (app, name, action) => {
+  await app.press(`Actions for ${name}`);
+  await app.press(action);
+};
+
+/** Leaves the lists or the languages. */
+export const backToQuestions = (app) =>
+  isWide(app) ? app.press('Questions', { role: 'tab' }) : app.press('Back to the questions');
 
 export const publish = async (app, version) => {
   await app.press('Publish');

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import * as items from '../../domain/forms/editing/items.js';
+import { addLanguages, makeFirstLanguage } from '../../domain/forms/editing/languages.js';
+import { hasOwnOptions } from '../../domain/forms/editing/names.js';
 import { openDraft } from '../../domain/forms/editing/openDraft.js';
 import * as options from '../../domain/forms/editing/options.js';
+import {
+  addReadySection,
+  READY_SECTIONS,
+  translateReadyTexts,
+} from '../../domain/forms/editing/readySections/index.js';
+import { shareOptions } from '../../domain/forms/editing/sharedLists.js';
 import * as structure from '../../domain/forms/editing/structure.js';
 import { toForm } from '../../domain/forms/editing/toForm.js';
 import { FIELD_TYPES } from '../../domain/forms/fieldTypes.js';
@@ -28,8 +36,16 @@ const EDITS = {
     items.isQuestion(item) ? draft : structure.ungroupSection(draft, item.id),
   label: (draft, { id }, { text }) => items.setLabel(draft, id, text, []),
   settle: (draft, { id }) => items.settleItem(draft, id),
-  section: onQuestion((draft, { id }, { number }) =>
+  section: (draft, { id }, { number }) =>
     structure.moveToSection(draft, id, at([undefined, ...sectionsIn(draft)], number)?.id),
+  ready: (draft, { id }, { number }) =>
+    addReadySection(draft, id, { name: at(READY_SECTIONS, number) }, []),
+  french: (draft) =>
+    draft.settings.languages
+      ? makeFirstLanguage(draft, draft.settings.languages[1])
+      : translateReadyTexts(addLanguages(draft, ['en', 'fr'])),
+  share: onOption((draft, id) =>
+    hasOwnOptions(items.itemOf(draft, id)) ? shareOptions(draft, id) : draft,
   ),
   key: onQuestion((draft, { id }, { text }) => items.setKey(draft, id, text)),
   type: onQuestion((draft, { id }, { number }) =>

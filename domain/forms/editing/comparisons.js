@@ -1,4 +1,7 @@
-import { comparesFields, hasOptions, OPS_FOR_TYPE } from '../fieldTypes.js';
+import { partsOf } from '../conditions.js';
+import { comparesFields, OPS_FOR_TYPE } from '../fieldTypes.js';
+import { answerTypeOf } from '../resultType.js';
+import { isBlank } from '../values.js';
 
 /** A condition without the `not`s around it, and whether they turn it round. */
 export const unwrapNot = (condition, negated = false) =>
@@ -20,23 +23,33 @@ export const fromGroup = ({ join, negated, parts }) => {
   return negated ? { not: { [join]: parts } } : { [join]: parts };
 };
 
-/** Whether a condition, under its `not`s, is a group and not a single comparison. */
-export const isGroup = (condition) => !unwrapNot(condition).inner.op;
+/** Whether a condition, under its `not`s, is a group and not a single test. */
+export const isGroup = (condition) => Boolean(partsOf(unwrapNot(condition).inner));
 
-/** Whether a condition can read this item's answer. */
-export const isReadable = ({ kind, type }) => kind === 'question' && type !== 'note';
+/** Whether an op needs something to compare with. */
+export const takesOperand = (op) => !['answered', 'any', 'all'].includes(op);
 
-/** The likeliest comparison on a question. Only a yes/no has a likeliest value. */
-export const firstComparisonOn = (item) => {
-  if (!item) return { op: 'answered' };
-  const comparison = { field: item.id, op: OPS_FOR_TYPE[item.type][0] };
-  return item.type === 'yesno' ? { ...comparison, value: true } : comparison;
+/** Whether every picker and box of a condition has been filled in. */
+export const isFinished = (condition) => {
+  const { field, rows, where, op, value, otherField, formula } = condition;
+  if (partsOf(condition)) return partsOf(condition).every(isFinished);
+  if (!op) return !isBlank(formula);
+  const hasOperand = !takesOperand(op) || Boolean(otherField) || (value ?? '') !== '';
+  return Boolean(field || rows) && hasOperand && (!where || isFinished(where));
 };
 
-/** A comparison under another op, keeping what it compares with where that still makes sense. */
-export const withOp = ({ field, value, option, otherField }, op, item) => {
-  if (op === 'answered') return { field, op };
-  if (otherField && comparesFields(op)) return { field, op, otherField };
-  if (hasOptions(item)) return { field, op, option };
-  return { field, op, value: option ? undefined : value };
+/** The likeliest test of a question or a repeat, given as its node. Only a yes/no has a likeliest value. */
+export const firstComparisonOn = (form, node) => {
+  if (!node) return { op: 'answered' };
+  if (node.isRepeat) return { rows: node.key, op: 'any' };
+  const type = answerTypeOf(form, node.field);
+  return { field: node.key, op: OPS_FOR_TYPE[type][0], ...(type === 'yesno' && { value: true }) };
+};
+
+/** A test under another op, keeping what it compares with where that still makes sense. */
+export const withOp = ({ value, otherField, ...subject }, op) => {
+  if (!takesOperand(op)) return { ...subject, op };
+  return otherField && comparesFields(op)
+    ? { ...subject, op, otherField }
+    : { ...subject, op, value };
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findFormProblems } from '../findFormProblems.js';
+import { codesOf, fieldOf, idOf, open } from '../../../tests/support/drafts.js';
 import { itemOf, newIdIn, setKey, setLabel, settleItem, setType } from './items.js';
 import { openDraft } from './openDraft.js';
 import {
@@ -9,6 +9,7 @@ import {
   addOtherSpecify,
   removeOption,
   removeRepeatedOptions,
+  renewOption,
   updateOption,
 } from './options.js';
 import {
@@ -24,10 +25,6 @@ import { toForm } from './toForm.js';
 
 const text = (key, section) => ({ key, label: key, type: 'text', section });
 const sectionsOf = (...keys) => keys.map((key) => ({ key, title: key }));
-const open = (fields, rest) => openDraft({ name: 'Survey', fields, ...rest });
-const idOf = (draft, key) => draft.items.find((item) => item.key === key).id;
-const fieldOf = (draft, key) => toForm(draft).fields.find((field) => field.key === key);
-const codesOf = (draft) => findFormProblems(toForm(draft)).map(({ code }) => code);
 const layoutOf = (draft) =>
   toForm(draft)
     .fields.map(({ key, section }) => (section ? `${section}:${key}` : key))
@@ -72,12 +69,37 @@ test('conditions follow a key and an option value through any spelling on the wa
   });
 });
 
-test('rewording an option keeps its stored value', () => {
-  const { options, optionLabels } = fieldOf(
-    updateOption(WATER, SOURCE, WELL, { label: 'Dug well' }),
-    'source',
-  );
+const PUBLISHED = [{ value: 'well', label: 'well' }];
+
+test('a value follows its label until it is published', () => {
+  const reworded = (published) =>
+    updateOption(WATER, SOURCE, WELL, { label: 'Dug well' }, published);
+  assert.deepEqual(fieldOf(reworded([]), 'source').options, ['dug_well', 'tap']);
+  assert.equal(fieldOf(reworded([]), 'depth').showIf.value, 'dug_well');
+  const { options, optionLabels } = fieldOf(reworded(PUBLISHED), 'source');
   assert.deepEqual([options, optionLabels], [['well', 'tap'], { well: 'Dug well' }]);
+});
+
+test('a published option that becomes a new answer gets a new value, and its conditions are flagged', () => {
+  const reworded = updateOption(WATER, SOURCE, WELL, { label: 'River' }, PUBLISHED);
+  const renewed = renewOption(reworded, SOURCE, WELL, PUBLISHED);
+  assert.deepEqual(fieldOf(renewed, 'source').options, ['river', 'tap']);
+  assert.deepEqual(codesOf(renewed), ['conditionOptionMissing']);
+});
+
+test('values chosen by hand stay, but in a copy all follow their labels except codes', () => {
+  const optionLabels = { m: 'Male', female: 'Female', 99: 'Refused' };
+  const draft = open([
+    { ...text('sex'), type: 'select', options: ['m', 'female', '99'], optionLabels },
+  ]);
+  const retyped = (start, key) =>
+    ['Women', 'Men', 'Other'].reduce(
+      (next, label, at) => updateOption(next, idOf(start, key), `o${at}`, { label }),
+      start,
+    );
+  assert.deepEqual(fieldOf(retyped(draft, 'sex'), 'sex').options, ['m', 'men', '99']);
+  const copied = duplicateItem(draft, idOf(draft, 'sex'), []);
+  assert.deepEqual(fieldOf(retyped(copied, 'sex_2'), 'sex_2').options, ['women', 'men', '99']);
 });
 
 test('a condition on what was deleted is a problem, even once its name is used again', () => {
@@ -163,4 +185,31 @@ test('opening mends a split section, and keeps empty sections and unknown settin
     ['empty', 'X', 'X_2'],
   );
   assert.equal(fieldOf(draft, 'b').mark, 7);
+});
+
+const NESTED = open([text('a', 'X'), text('b', 'Y'), text('c', 'X'), text('d', 'Z')], {
+  sections: [
+    { key: 'X', title: 'X', repeat: {} },
+    { key: 'Y', title: 'Y', parent: 'X' },
+    ...sectionsOf('Z'),
+  ],
+});
+const treeOf = (draft, section) =>
+  draft.items
+    .filter((item) => item.section === section)
+    .map(({ id, key, kind }) => (kind === 'section' ? `${key}(${treeOf(draft, id)})` : key))
+    .join(' ');
+const inNested = (edit, key, ...rest) =>
+  treeOf(openDraft(toForm(edit(NESTED, idOf(NESTED, key), ...rest))));
+
+test('sections nest, and move, copy and go with all that they hold', () => {
+  assert.equal(treeOf(NESTED), 'X(a Y(b) c) Z(d)');
+  assert.equal(inNested(stepItem, 'Y', 1), 'X(a c Y(b)) Z(d)');
+  assert.equal(inNested(stepItem, 'Z', -1), 'Z(d) X(a Y(b) c)');
+  assert.equal(inNested(moveItem, 'Y', 0), 'Y(b) X(a c) Z(d)');
+  assert.equal(inNested(moveToSection, 'Z', idOf(NESTED, 'Y')), 'X(a Y(b Z(d)) c)');
+  assert.equal(inNested(moveToSection, 'X', idOf(NESTED, 'Y')), treeOf(NESTED));
+  assert.equal(inNested(ungroupSection, 'Y'), 'X(a b c) Z(d)');
+  assert.equal(inNested(removeItem, 'X'), 'Z(d)');
+  assert.equal(inNested(duplicateItem, 'X', []), 'X(a Y(b) c) x_2(a_2 y_2(b_2) c_2) Z(d)');
 });

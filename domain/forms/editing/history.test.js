@@ -3,12 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { editedForm, applyEdit, randomEdits } from '../../../tests/support/randomEdits.js';
 import { CAPTURED_AT, randomFormWithAnswers } from '../../../tests/support/randomForms.js';
-import { validateAnswers } from '../../answers/validateAnswers.js';
+import { validateAnswers } from '../../engine/index.js';
 import { diffVersions } from '../diffVersions.js';
 import { findDraftProblem } from '../findDraftProblem.js';
 import { findFormProblems } from '../findFormProblems.js';
 import { record, redo, startHistory, undo } from './history.js';
 import { openDraft } from './openDraft.js';
+import { applyPatch, patchBetween, textOfContent } from './patches.js';
 import { toForm } from './toForm.js';
 
 const RUNS = { seed: 3, numRuns: 200 };
@@ -64,6 +65,18 @@ test('any edited form that passes the publish checks validates any answers', () 
       fc.pre(findFormProblems(form).length === 0);
       const keys = form.fields.map(({ key }) => key);
       assert.ok(Object.keys(outcomeOf(form, answers).answers).every((key) => keys.includes(key)));
+    }),
+    RUNS,
+  );
+});
+
+test('the patch of any edits, once stored, turns the saved form into the edited one', () => {
+  const stored = (value) => JSON.parse(JSON.stringify(value));
+  fc.assert(
+    fc.property(editedForm, randomEdits, ({ form }, edits) => {
+      const edited = toForm(edits.reduce(applyEdit, openDraft(form)));
+      const patched = applyPatch(stored(form), stored(patchBetween(form, edited)));
+      assert.equal(textOfContent(patched), textOfContent(edited));
     }),
     RUNS,
   );

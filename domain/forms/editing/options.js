@@ -1,48 +1,18 @@
-import { slugOf } from '../keys.js';
-import { isBlank } from '../values.js';
 import { BLANK_OPTION, isEmptyOption, itemOf, newIdIn, updateItem } from './items.js';
+import { asWritten, linkTo } from './links.js';
+import { sameWording, valueSuggesterFor } from './optionValues.js';
 import { addItems } from './structure.js';
-
-const VALUE_LENGTH = 48;
-
-const sameWording = (label) => label.trim().toLowerCase();
-
-/**
- * Returns `(label) => value`. Labels that differ, such as "<5" and ">5", get values that differ.
- * A label that repeats gets the same value again, so that the repeat is reported.
- */
-const valueSuggesterFor = (rows) => {
-  const taken = new Set(rows.map(({ value }) => value));
-  const byLabel = new Map(rows.map(({ value, label }) => [sameWording(label), value]));
-  const lastCount = new Map();
-  return (label) => {
-    if (isBlank(label)) return '';
-    const wording = sameWording(label);
-    if (!byLabel.get(wording)) {
-      // A number is stored as typed: "-1" and "1.5" are not "1" and "1_5".
-      const isNumber = /^-?\d+(\.\d+)?$/.test(wording);
-      const base = isNumber ? wording : slugOf(label, VALUE_LENGTH) || 'option';
-      let value = base;
-      while (taken.has(value)) {
-        lastCount.set(base, (lastCount.get(base) ?? 1) + 1);
-        value = `${base}_${lastCount.get(base)}`;
-      }
-      taken.add(value);
-      byLabel.set(wording, value);
-    }
-    return byLabel.get(wording);
-  };
-};
+import { withChanges } from './translatedTexts.js';
 
 /** Option rows for `{ label, value? }` entries, to stand beside `existing` ones. */
 export const optionRowsFor = (entries, idAt, existing = []) => {
   const suggestValue = valueSuggesterFor([...existing, ...entries.filter(({ value }) => value)]);
-  return entries.map(({ label, value, exclusive = false }, offset) => ({
+  return entries.map((entry, offset) => ({
+    exclusive: false,
+    suggested: !entry.value,
+    ...entry,
     id: idAt(offset),
-    label,
-    value: value || suggestValue(label),
-    exclusive,
-    suggested: !value,
+    value: entry.value || suggestValue(entry.label),
   }));
 };
 
@@ -66,15 +36,42 @@ export const addOptions = (draft, id, entries, afterOptionId) =>
     return [...rows.slice(0, at), ...added, ...rows.slice(at)].filter((row) => !isEmptyOption(row));
   });
 
-/** Changes an option. Its value follows its label only while the value is still a suggestion. */
-export const updateOption = (draft, id, optionId, changes) =>
+/** A value for a row's label that no other row has, nor any of the `published` options. */
+const freeValueFor = (row, rows, published) =>
+  valueSuggesterFor([...published, ...rows.filter(({ id }) => id !== row.id)])(
+    asWritten(row.label),
+  );
+
+/**
+ * Changes an option. A suggested value follows its label, unless it is the value of one of the
+ * `published` options, each `{ value, label }`: stored answers have it.
+ */
+export const updateOption = (draft, id, optionId, changes, published = []) =>
   withOptions(draft, id, (rows) =>
     rows.map((row) => {
       if (row.id !== optionId) return row;
-      if ('value' in changes) return { ...row, ...changes, suggested: false };
-      if (!row.suggested || !('label' in changes)) return { ...row, ...changes };
-      const value = valueSuggesterFor(rows.filter((other) => other !== row))(changes.label);
-      return { ...row, ...changes, value };
+      const changed = withChanges(row, changes);
+      if ('value' in changes) return { ...changed, suggested: false, isNew: false };
+      const follows = row.suggested && 'label' in changes && !publishedAs(row, published);
+      // While it is typed, a new label may pass through a published one, and take its value.
+      return follows
+        ? { ...changed, value: freeValueFor(changed, rows, published), isNew: true }
+        : changed;
+    }),
+  );
+
+/** The published option that a row stands for, if any. */
+export const publishedAs = (row, published) =>
+  row.isNew ? undefined : published.find(({ value }) => value === row.value);
+
+/** Makes a reworded option a new answer. What read the old one no longer finds it, and says so. */
+export const renewOption = (draft, id, optionId, published) =>
+  withOptions({ ...draft, nextId: draft.nextId + 1 }, id, (rows) =>
+    rows.map((row) => {
+      if (row.id !== optionId) return row;
+      const { label, exclusive } = row;
+      const value = freeValueFor(row, rows, published);
+      return { ...BLANK_OPTION, id: newIdIn(draft), value, label, exclusive, isNew: true };
     }),
   );
 
@@ -103,16 +100,16 @@ export const removeRepeatedOptions = (draft, id) =>
 export const addOtherSpecify = (draft, id, wording, publishedKeys) => {
   const otherIn = (current) =>
     itemOf(current, id).options.find(
-      ({ value, label }) => value === 'other' || sameWording(label) === sameWording(wording.option),
+      (row) => row.value === 'other' || sameWording(row.label) === sameWording(wording.option),
     );
   const offered = otherIn(draft)
     ? draft
     : addOptions(draft, id, [{ value: 'other', label: wording.option }]);
   const { key, type } = itemOf(draft, id);
-  const showIf = { field: id, op: type === 'select' ? 'eq' : 'has', option: otherIn(offered).id };
+  const value = linkTo({ id, choice: otherIn(offered).id });
+  const showIf = { field: linkTo({ id }), op: type === 'select' ? 'eq' : 'has', value };
   const asksAlready = offered.items.some(
-    (item) =>
-      item.type === 'text' && item.showIf?.field === id && item.showIf.option === showIf.option,
+    (item) => item.type === 'text' && item.showIf?.value === value,
   );
   if (asksAlready) return offered;
   // The key comes from the first label, so that it names the question it belongs to.

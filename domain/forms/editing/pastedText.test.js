@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { readPastedOptions, readPastedQuestions } from './pastedText.js';
+import { optionsInTable, readPastedTable } from './pastedTable.js';
+import { readPastedQuestions } from './pastedText.js';
+
+const readPastedOptions = (text) => optionsInTable(readPastedTable(text, 3));
 
 const PAIRS = [
   { value: '1', label: 'Piped water' },
@@ -25,6 +28,23 @@ test('two columns are values and labels, in either order, with or without a head
     assert.deepEqual(readPastedOptions(text), PAIRS);
   }
   assert.deepEqual(readPastedOptions('ML01\tkayes'), [{ value: 'ML01', label: 'kayes' }]);
+});
+
+test('of code, district and village, the villages are the options, however the rows are parted', () => {
+  const rows = [
+    ['101', 'Kita', 'Badinko'],
+    ['102', 'Kita', 'Sebekoro'],
+    ['103', '', 'Toukoto'],
+  ];
+  for (const separator of ['\t', ';', ', ']) {
+    for (const header of [[], [['Code', 'District', 'Village']]]) {
+      const text = [...header, ...rows].map((cells) => cells.join(separator)).join('\n');
+      assert.deepEqual(
+        readPastedOptions(text),
+        rows.map(([value, , label]) => ({ value, label })),
+      );
+    }
+  }
 });
 
 test('a pasted questionnaire gives sections, questions and their options', () => {

@@ -3,14 +3,16 @@ import {
   BLANK_SECTION,
   indexOfItem,
   isQuestion,
+  itemOf,
   keySuggesterFor,
   newIdIn,
   updateItem,
 } from './items.js';
-import { mapItemComparisons } from './openDraft.js';
+import { linkTo, mapLinks } from './links.js';
+import { isNumberText } from './optionValues.js';
 
 /** The section that a question placed straight after `item` falls in. */
-const sectionAfter = (item) => (item && !isQuestion(item) ? item.id : item?.section);
+export const sectionAfter = (item) => (item && !isQuestion(item) ? item.id : item?.section);
 
 const inserted = (items, index, added) => [
   ...items.slice(0, index),
@@ -18,90 +20,139 @@ const inserted = (items, index, added) => [
   ...items.slice(index),
 ];
 
-/** Where an item starts and ends (exclusive) in the list. A section spans its questions. */
+/** A section's id and those of the sections around it, innermost first. */
+export const chainOf = (draft, sectionId) =>
+  sectionId ? [sectionId, ...chainOf(draft, itemOf(draft, sectionId).section)] : [];
+
+/** Where an item starts and ends (exclusive) in the list. A section spans all that it holds. */
 export const spanOf = (draft, id) => {
   const start = indexOfItem(draft, id);
+  const inside = new Set([id]);
   let end = start + 1;
-  while (draft.items[end]?.section === id) end += 1;
+  for (; inside.has(draft.items[end]?.section); end += 1) inside.add(draft.items[end].id);
   return { start, end };
+};
+
+/** An item and all that it holds. */
+export const itemsIn = (draft, id) => {
+  const { start, end } = spanOf(draft, id);
+  return draft.items.slice(start, end);
+};
+
+/** The place, as `{ index, section }`, just after an item and all that it holds. */
+export const placeAfter = (draft, id) => ({
+  index: spanOf(draft, id).end,
+  section: itemOf(draft, id).section,
+});
+
+/** Adds one question or heading at a place. It gets `newIdIn(draft)`. */
+export const addItemAt = (draft, { index, section }, entry, publishedKeys) => {
+  const blank = entry.kind === 'section' ? BLANK_SECTION : BLANK_QUESTION;
+  const item = { ...blank, ...entry, id: newIdIn(draft), section };
+  const key = keySuggesterFor(draft.items, publishedKeys)(item);
+  return {
+    ...draft,
+    items: inserted(draft.items, index, [{ ...item, key }]),
+    nextId: draft.nextId + 1,
+  };
 };
 
 /**
  * Adds questions and headings after `afterId`, or at the end. The first gets `newIdIn(draft)`.
- * A heading splits the run of questions that it lands in, and takes the rest of that run.
+ * A heading ends the section or the run of questions that it lands in, and takes the rest of it.
  */
 export const addItems = (draft, afterId, entries, publishedKeys) => {
   const index = afterId ? indexOfItem(draft, afterId) + 1 : draft.items.length;
   const suggestKeyFor = keySuggesterFor(draft.items, publishedKeys);
   const landedIn = sectionAfter(draft.items[index - 1]);
+  const parent = landedIn && itemOf(draft, landedIn).section;
   let section = landedIn;
 
   const added = entries.map((entry, offset) => {
     const id = newIdIn(draft, offset);
-    const blank = entry.kind === 'section' ? BLANK_SECTION : { ...BLANK_QUESTION, section };
-    if (entry.kind === 'section') section = id;
+    const isHeading = entry.kind === 'section';
+    const blank = isHeading
+      ? { ...BLANK_SECTION, section: parent }
+      : { ...BLANK_QUESTION, section };
+    if (isHeading) section = id;
     const item = { ...blank, ...entry, id };
     return { ...item, key: suggestKeyFor(item) };
   });
 
   const items = inserted(draft.items, index, added);
   for (let at = index + added.length; section !== landedIn && at < items.length; at += 1) {
-    if (!isQuestion(items[at]) || items[at].section !== landedIn) break;
-    items[at] = { ...items[at], section };
+    if (!landedIn && !isQuestion(items[at])) break;
+    if (items[at].section === landedIn) items[at] = { ...items[at], section };
   }
   return { ...draft, items, nextId: draft.nextId + added.length };
 };
 
-/** Copies a question, or a section with its questions. Conditions inside the copy read the copy. */
-export const duplicateItem = (draft, id, publishedKeys) => {
-  const { start, end } = spanOf(draft, id);
-  const originals = draft.items.slice(start, end);
+/**
+ * Puts copies of items, from this draft or another, at a place. Links among them lead to the
+ * copies. Each keeps its key if that is free. The first gets `newIdIn(draft)`.
+ */
+export const insertCopies = (draft, { index, section }, originals, publishedKeys) => {
   const copyIds = new Map(originals.map((item, offset) => [item.id, newIdIn(draft, offset)]));
-  const inCopy = (reference) => copyIds.get(reference) ?? reference;
+  const toCopy = (link) =>
+    copyIds.has(link.id) ? linkTo({ ...link, id: copyIds.get(link.id) }) : undefined;
   const suggestKeyFor = keySuggesterFor(draft.items, publishedKeys);
-
   const copies = originals.map((item) => ({
-    ...mapItemComparisons(item, (comparison) => ({
-      ...comparison,
-      field: inCopy(comparison.field),
-      otherField: inCopy(comparison.otherField),
-    })),
-    id: inCopy(item.id),
-    section: inCopy(item.section),
-    key: suggestKeyFor({ kind: item.kind, label: item.key }),
-    suggested: true,
+    ...mapLinks(item, toCopy),
+    id: copyIds.get(item.id),
+    section: copyIds.get(item.section) ?? section,
+    key: suggestKeyFor(item),
     published: false,
   }));
   return {
     ...draft,
-    items: inserted(draft.items, end, copies),
+    items: inserted(draft.items, index, copies),
     nextId: draft.nextId + copies.length,
   };
 };
 
-/** Deletes a question, or a section with its questions. */
-export const removeItem = (draft, id) => ({
-  ...draft,
-  items: draft.items.filter((item) => item.id !== id && item.section !== id),
+/** A copied option is about to be reworded, so its value follows its label, unless it is a code. */
+export const asCopiedOption = (row) => ({
+  ...row,
+  suggested: row.suggested || !isNumberText(row.value),
 });
 
-/** Deletes a section's heading and keeps its questions. */
-export const ungroupSection = (draft, id) => ({
-  ...draft,
-  items: draft.items
-    .filter((item) => item.id !== id)
-    .map((item) => (item.section === id ? { ...item, section: undefined } : item)),
-});
+/** Copies a question, or a section with all that it holds. Conditions inside the copy read the copy. */
+export const duplicateItem = (draft, id, publishedKeys) => {
+  const originals = itemsIn(draft, id).map((item) => ({
+    ...item,
+    suggested: item.label !== '',
+    ...(item.options && { options: item.options.map(asCopiedOption) }),
+  }));
+  return insertCopies(draft, placeAfter(draft, id), originals, publishedKeys);
+};
 
-const movedTo = (draft, { start, end }, index) => {
-  const rest = [...draft.items.slice(0, start), ...draft.items.slice(end)];
+/** Deletes a question, or a section with all that it holds. */
+export const removeItem = (draft, id) => {
+  const { start, end } = spanOf(draft, id);
+  return { ...draft, items: [...draft.items.slice(0, start), ...draft.items.slice(end)] };
+};
+
+/** Deletes a section's heading and keeps what it holds. */
+export const ungroupSection = (draft, id) => {
+  const { section } = itemOf(draft, id);
+  const kept = draft.items.filter((item) => item.id !== id);
+  return {
+    ...draft,
+    items: kept.map((item) => (item.section === id ? { ...item, section } : item)),
+  };
+};
+
+/** Moves an item, with all that it holds, to a place that is counted before the move. */
+export const moveTo = (draft, id, { index, section }) => {
+  const { start, end } = spanOf(draft, id);
   const at = index > start ? Math.max(start, index - (end - start)) : index;
-  return { ...draft, items: inserted(rest, at, draft.items.slice(start, end)) };
+  const items = inserted(removeItem(draft, id).items, at, draft.items.slice(start, end));
+  return updateItem({ ...draft, items }, id, { section });
 };
 
 /**
  * Moves an item to just before the one now at `index`. A question joins the section that it lands
- * in. A section takes its questions along, and passes over another section whole.
+ * in. A section may leave its parent so, but enters no other: it passes over that one whole.
  */
 export const moveItem = (draft, id, index) => {
   const span = spanOf(draft, id);
@@ -109,25 +160,30 @@ export const moveItem = (draft, id, index) => {
     return draft;
   }
   const [item, previous, next] = [span.start, index - 1, index].map((at) => draft.items[at]);
-  if (!isQuestion(item)) {
-    const host = next?.section ? spanOf(draft, next.section) : { start: index, end: index };
-    return movedTo(draft, span, index < span.start ? host.start : host.end);
+  if (isQuestion(item)) {
+    const staysPut = next && isQuestion(next) && next.section === item.section;
+    return moveTo(draft, id, { index, section: staysPut ? item.section : sectionAfter(previous) });
   }
-  const staysOutside = !item.section && next && isQuestion(next) && !next.section;
-  const section = staysOutside ? undefined : sectionAfter(previous);
-  return updateItem(movedTo(draft, span, index), id, { section });
+  const open = chainOf(draft, sectionAfter(previous));
+  const section = chainOf(draft, item.section).find((around) => open.includes(around));
+  const entered = chainOf(draft, next?.section).find((at) => itemOf(draft, at).section === section);
+  const host = entered ? spanOf(draft, entered) : { start: index, end: index };
+  return moveTo(draft, id, { index: index < span.start ? host.start : host.end, section });
 };
 
-/** Moves an item one place up (-1) or down (1). */
+/** Moves an item one place up (-1) or down (1). Down from the form's end is out of its section. */
 export const stepItem = (draft, id, direction) => {
   const { start, end } = spanOf(draft, id);
+  const { section } = draft.items[start];
+  if (direction > 0 && end === draft.items.length && section) {
+    return moveTo(draft, id, placeAfter(draft, section));
+  }
   return moveItem(draft, id, direction < 0 ? start - 1 : end + 1);
 };
 
-/** Puts a question at the end of a section or, with no section, just after its present one. */
+/** Puts an item at the end of a section or, with no section, just after all that are around it. */
 export const moveToSection = (draft, id, section) => {
-  const span = spanOf(draft, id);
-  const host = section ?? draft.items[span.start].section;
-  if (!host) return draft;
-  return updateItem(movedTo(draft, span, spanOf(draft, host).end), id, { section });
+  const host = section ?? chainOf(draft, itemOf(draft, id).section).at(-1);
+  if (!host || chainOf(draft, section).includes(id)) return draft;
+  return moveTo(draft, id, { index: spanOf(draft, host).end, section });
 };

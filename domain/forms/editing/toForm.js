@@ -1,88 +1,163 @@
 import { BOUNDS_FOR_TYPE, hasOptions } from '../fieldTypes.js';
-import { isBlank, isSet } from '../values.js';
-import { mapItemComparisons } from './openDraft.js';
+import { isSet } from '../values.js';
+import { hasOwnOptions, namesIn } from './names.js';
+import { formulaOf } from './recipes.js';
+import { mapTranslations, withOptionTranslations } from './translatedTexts.js';
 
-const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
-const onlySet = (object) =>
-  Object.fromEntries(Object.entries(object).filter(([, value]) => isSet(value)));
+const isType =
+  (...types) =>
+  ({ type }) =>
+    types.includes(type);
+const readsList = (item) => hasOptions(item) && Boolean(item.list);
 
-const optionsOf = ({ type, options }) => {
-  const rows = options.map(({ value, label }) => [value.trim(), label.trim()]);
-  const labels = rows.filter(([value, label]) => label !== '' && label !== value);
-  const exclusive = options.filter((row) => type === 'multiselect' && row.exclusive);
+/** An item keeps the settings of its former types, in case the change is taken back. A field does not. */
+const APPLIES = Object.entries({
+  min: ({ type }) => BOUNDS_FOR_TYPE[type],
+  max: ({ type }) => BOUNDS_FOR_TYPE[type],
+  integer: isType('number', 'calculated'),
+  specialValues: isType('number'),
+  precision: isType('date'),
+  drawn: isType('photo'),
+  resultType: isType('calculated'),
+  recipe: isType('calculated'),
+  checks: ({ type }) => type !== 'note',
+  exclusiveOptions: isType('multiselect'),
+  list: hasOptions,
+  choicesFrom: hasOptions,
+  filter: hasOptions,
+  shuffle: hasOptions,
+  orOther: hasOptions,
+  valueColumn: readsList,
+  labelColumn: readsList,
+});
+
+/** Trims texts, and leaves out the settings that say nothing: blank, false or an empty list. */
+export const tidied = (settings) =>
+  Object.fromEntries(
+    Object.entries(settings)
+      .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value])
+      .filter(([, value]) => isSet(value) && value.length !== 0)
+      .filter(([name, value]) => value !== false || name === 'default'),
+  );
+
+const optionsOf = (item) => {
+  const rows = item.options.map((row) => ({
+    ...row,
+    value: row.value.trim(),
+    label: row.label.trim(),
+  }));
+  const labels = rows.filter(({ value, label }) => label !== '' && label !== value);
   return {
-    options: rows.map(([value]) => value),
-    optionLabels: labels.length > 0 ? Object.fromEntries(labels) : undefined,
-    exclusiveOptions: unlessEmpty(exclusive.map(({ value }) => value.trim())),
+    options: rows.map(({ value }) => value),
+    optionLabels:
+      labels.length > 0 && Object.fromEntries(labels.map((row) => [row.value, row.label])),
+    exclusiveOptions: rows.filter(({ exclusive }) => exclusive).map(({ value }) => value),
+    ...withOptionTranslations(item, rows),
   };
 };
 
-/** An item keeps the settings of its former types, in case the change is taken back. A field does not. */
-const settingsOf = (item) => {
-  const { key, label, type, hint, required, integer, min, max, specialValues, extra } = item;
-  return onlySet({
+const fieldOf = (item, section) => {
+  const { id, kind, suggested, published, options, key, label, type, required, ...rest } = item;
+  const settings = { ...rest, ...(hasOwnOptions(item) && optionsOf(item)), section };
+  APPLIES.forEach(([name, applies]) => applies(item) || delete settings[name]);
+  return {
     key: key.trim(),
     label: label.trim(),
     type,
-    hint: isBlank(hint) ? undefined : hint.trim(),
-    required: required && type !== 'note',
-    ...(BOUNDS_FOR_TYPE[type] && { min, max }),
-    ...(type === 'number' && {
-      integer: integer || undefined,
-      specialValues: unlessEmpty(specialValues),
-    }),
-    ...(hasOptions(item) && optionsOf(item)),
-    ...extra,
-  });
+    required: Boolean(required) && type !== 'note' && type !== 'calculated',
+    ...tidied(settings),
+  };
 };
 
-const fieldsByItem = new WeakMap();
-
-/**
- * An edit replaces one item. The others keep their field objects, unless a key that they refer to
- * has changed, so that neither their thousands of options nor their preview are redone.
- */
-const fieldWith = (item, references) => {
-  const text = JSON.stringify(references);
-  if (fieldsByItem.get(item)?.text !== text) {
-    fieldsByItem.set(item, { text, field: { ...settingsOf(item), ...onlySet(references) } });
-  }
-  return fieldsByItem.get(item).field;
-};
-
-/** The form that a draft stands for: `{ name, fields, sections }`. */
-export const toForm = ({ name, items }) => {
-  const byId = new Map(items.map((item) => [item.id, item]));
-  // No field or option may be blank, so '' marks a reference to one that is gone.
-  const keyOf = (id) => id && (byId.get(id)?.key.trim() ?? '');
-
-  const withKeys = ({ field, op, value, option, otherField }) => {
-    const chosen = option && byId.get(field)?.options.find(({ id }) => id === option);
-    return onlySet({
-      field: keyOf(field),
-      op,
-      value: option ? (chosen?.value.trim() ?? '') : value,
-      otherField: keyOf(otherField),
-    });
-  };
-
-  const fieldOf = (item) => {
-    const { showIf, checks } = mapItemComparisons(item, withKeys);
-    return fieldWith(item, {
-      section: keyOf(item.section),
-      showIf,
-      checks: item.type === 'note' ? undefined : unlessEmpty(checks),
-    });
-  };
-
-  const sectionOf = (item) => {
-    const { key, label, showIf, extra } = mapItemComparisons(item, withKeys);
-    return onlySet({ key, title: label.trim(), showIf, ...extra });
-  };
-
+const sectionOf = (item, parent) => {
+  const { id, kind, suggested, published, section, rowCount, key, label, ...settings } = item;
   return {
-    name: name.trim(),
-    fields: items.filter(({ kind }) => kind === 'question').map(fieldOf),
-    sections: items.filter(({ kind }) => kind === 'section').map(sectionOf),
+    key: key.trim(),
+    title: label.trim(),
+    ...tidied({
+      ...settings,
+      ...mapTranslations(item, ({ label: title, ...texts }) => ({ title, ...texts })),
+      ...(item.repeat ? { repeat: tidied(item.repeat) } : { rowTitle: undefined }),
+      parent,
+    }),
   };
+};
+
+const entryOf = (item, names) =>
+  (item.kind === 'question' ? fieldOf : sectionOf)(names.spell(item), names.keyOf(item.section));
+
+const signatureOf = (item, names) => `${names.keyOf(item.section)}\n${names.signatureOf(item)}`;
+
+/** The entry for an item, with each setting that has not been edited spelled as it came. */
+const keepingUnedited = (item, names, { items, sources }) => {
+  const { item: first, source } = sources.get(item.id) ?? {};
+  if (!first || first.type !== item.type) return entryOf(item, names);
+  const firstNames = namesIn(items);
+  if (item === first && signatureOf(item, names) === signatureOf(first, firstNames)) return source;
+
+  const [before, after] = [entryOf(first, firstNames), entryOf(item, names)];
+  const isEdited = (name) =>
+    JSON.stringify(before[name]) !== JSON.stringify(after[name]) ||
+    (name === 'formula' && first.recipe && !item.recipe) ||
+    (name === 'repeat' && first.rowCount && !item.rowCount);
+  return Object.fromEntries(
+    Object.keys({ ...source, ...after })
+      .map((name) => [name, isEdited(name) ? after[name] : source[name]])
+      .filter(([, value]) => value !== undefined),
+  );
+};
+
+/** Gives what `make()` gave for this holder the last time, unless the `signature` has changed. */
+const remembering = () => {
+  const made = new WeakMap();
+  return (holder, signature, make) => {
+    if (!made.has(holder) || made.get(holder).signature !== signature) {
+      made.set(holder, { signature, value: make() });
+    }
+    return made.get(holder).value;
+  };
+};
+
+// An edit replaces one item. The others keep their field objects, unless a key that they refer to
+// has changed, so that neither their thousands of options nor their preview are redone.
+const [entryFor, recipeEntryFor] = [remembering(), remembering()];
+
+/** A recipe writes its formula anew, so that it heeds a special value that is added later. */
+const withRecipeFormula = (entry, item, names, form) => {
+  if (item.rowCount && entry.repeat) {
+    const count = formulaOf(names.spell(item.rowCount), form);
+    const make = () => ({ ...entry, repeat: tidied({ ...entry.repeat, count }) });
+    return count === entry.repeat.count ? entry : recipeEntryFor(entry, count, make);
+  }
+  if (!item.recipe || item.type !== 'calculated') return entry;
+  const formula = formulaOf(entry.recipe, form);
+  if (formula === entry.formula) return entry;
+  const { formula: old, ...others } = entry;
+  return recipeEntryFor(entry, formula, () => (formula ? { ...entry, formula } : others));
+};
+
+const buildForm = ({ name, items, settings, opened }) => {
+  const names = namesIn(items);
+  const formOf = (entries) => ({
+    name: name.trim(),
+    fields: entries.filter((_, at) => items[at].kind === 'question'),
+    sections: entries.filter((_, at) => items[at].kind === 'section'),
+    ...Object.fromEntries(
+      Object.entries(settings).map(([setting, value]) => [setting, names.spell(value)]),
+    ),
+  });
+  const entries = items.map((item) =>
+    entryFor(item, signatureOf(item, names), () => keepingUnedited(item, names, opened)),
+  );
+  const form = formOf(entries);
+  if (!items.some(({ recipe, rowCount }) => recipe ?? rowCount)) return form;
+  return formOf(entries.map((entry, at) => withRecipeFormula(entry, items[at], names, form)));
+};
+
+const formsByDraft = new WeakMap();
+
+/** The form that a draft stands for. */
+export const toForm = (draft) => {
+  if (!formsByDraft.has(draft)) formsByDraft.set(draft, buildForm(draft));
+  return formsByDraft.get(draft);
 };

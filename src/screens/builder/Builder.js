@@ -1,17 +1,25 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formVersion } from '../../api/publishedForms';
+import { LiveValueContext } from '../../components/formulas/FormulaBox';
 import Page from '../../components/Page';
 import ConflictNotice from '../../components/sync/ConflictNotice';
 import useIsWide from '../../hooks/useIsWide';
 import { t } from '../../i18n';
+import useRead from '../../redux/useRead';
 import { colors } from '../../themes';
 import ItemPane from './editor/ItemPane';
 import ItemSheet from './editor/ItemSheet';
+import FormSettingsPane from './FormSettingsPane';
+import LanguagesPane from './languages/LanguagesPane';
+import ListsPane from './lists/ListsPane';
 import Outline from './outline/Outline';
 import PhoneFooter from './PhoneFooter';
-import PreviewPane from './PreviewPane';
+import LiveValue from './preview/LiveValue';
+import PreviewPane from './preview/PreviewPane';
 import { EditorContext } from './state/editorHooks';
 import useEditingSession from './state/useEditingSession';
+import useNewerCopy from './state/useNewerCopy';
 import useShortcuts from './state/useShortcuts';
 import Toolbar from './Toolbar';
 import PublishSheet from './versions/PublishSheet';
@@ -21,12 +29,19 @@ import { ImportReportContext, useImportReport } from './xlsform/useImportReport'
 
 const THREE_PANES_FROM = 1200;
 
+const renderLiveValue = (formula) => <LiveValue {...formula} />;
+
+// Each of these takes the place of the outline and the settings.
+const PANES = { lists: ListsPane, languages: LanguagesPane, settings: FormSettingsPane };
+
 /**
  * Edits the form as it was `opened`; `form` is its latest known state. A desk shows the outline,
  * the selected item and the preview side by side, and a phone opens the last two over the first.
  */
-const Builder = ({ opened, form, onReplace }) => {
-  const { editor, autosave } = useEditingSession(opened);
+const Builder = ({ opened, journalEntry, form, onReplace }) => {
+  const { editor, autosave } = useEditingSession(opened, journalEntry);
+  const view = useSyncExternalStore(editor.subscribe, () => editor.getState().view);
+  const Pane = PANES[view];
   const wide = useIsWide();
   const fitsThree = useWindowDimensions().width >= THREE_PANES_FROM;
   const [previewing, setPreviewing] = useState(fitsThree);
@@ -34,11 +49,14 @@ const Builder = ({ opened, form, onReplace }) => {
   const report = useImportReport(form);
   useShortcuts(editor);
 
-  // A copy from the device may be out of date. Until the first edit, a newer one can replace it.
-  useEffect(() => {
-    const { canUndo, canRedo } = editor.getState();
-    if (form.revision > opened.revision && !canUndo && !canRedo && !publishing) onReplace(form);
-  }, [editor, form, opened, publishing, onReplace]);
+  useNewerCopy({ editor, autosave, opened, form, onReplace: publishing ? undefined : onReplace });
+
+  const { data: published } = useRead(
+    formVersion,
+    { formId: form.id, version: form.publishedVersion },
+    { skip: !form.publishedVersion },
+  );
+  useEffect(() => editor.set({ published }), [editor, published]);
 
   const takeTheirs = (theirs) => {
     autosave.cancel();
@@ -66,23 +84,26 @@ const Builder = ({ opened, form, onReplace }) => {
           footer={!wide && <PhoneFooter onPublish={publish} />}
         >
           <Toolbar
-            {...{ form, autosave }}
+            {...{ form, opened, autosave }}
             previewing={showsPreview}
             onTogglePreview={togglePreview}
             onPublish={publish}
           />
           <ConflictNotice record={`form:${form.id}`} onTakeTheirs={takeTheirs} />
           <ReportBar />
-          <View style={styles.panes}>
-            {(!wide || fitsThree || !(previewing || report.isOpen)) && (
-              <View style={wide ? styles.outline : styles.fill}>
-                <Outline />
-              </View>
-            )}
-            {wide ? <ItemPane /> : <ItemSheet />}
-            {report.isOpen && <ReportPane />}
-            {showsPreview && <PreviewPane onClose={() => setPreviewing(false)} />}
-          </View>
+          <LiveValueContext value={renderLiveValue}>
+            <View style={styles.panes}>
+              {Pane && <Pane />}
+              {!Pane && (!wide || fitsThree || !(previewing || report.isOpen)) && (
+                <View style={wide ? styles.outline : styles.fill}>
+                  <Outline />
+                </View>
+              )}
+              {!Pane && (wide ? <ItemPane /> : <ItemSheet />)}
+              {report.isOpen && <ReportPane />}
+              {showsPreview && <PreviewPane onClose={() => setPreviewing(false)} />}
+            </View>
+          </LiveValueContext>
           {publishing && (
             <PublishSheet {...{ form, autosave }} onClose={() => setPublishing(false)} />
           )}

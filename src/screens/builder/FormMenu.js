@@ -10,34 +10,40 @@ import NameSheet from './list/NameSheet';
 import useFormActions from './list/useFormActions';
 import PasteQuestionsSheet from './outline/PasteQuestionsSheet';
 import ShortcutList from './ShortcutList';
-import { add } from './state/commands';
 import { useEditor } from './state/editorHooks';
 
 /** The builder's actions on the form as a whole. */
-const FormMenu = ({ form, autosave }) => {
+const FormMenu = ({ form, opened, autosave }) => {
   const navigation = useNavigation();
   const editor = useEditor();
   const wide = useIsWide();
   const [sheet, setSheet] = useState(null);
   const isSaved = useSyncExternalStore(autosave.subscribe, autosave.getStatus).stage === 'saved';
   const close = () => setSheet(null);
-  const actions = useFormActions(form, () => {
-    autosave.cancel();
-    navigation.popTo(...toTab(form.projectId, 'Forms'));
+  const actions = useFormActions(form, {
+    stop: () => {
+      autosave.cancel();
+      return {
+        ...editor.formNow(),
+        revision: opened.revision,
+        publishedVersion: opened.publishedVersion,
+      };
+    },
+    leave: () => navigation.popTo(...toTab(form.projectId, 'Forms')),
   });
 
   const items = [
-    !wide && {
-      icon: 'playlist-add',
-      label: t('builder.addSection'),
-      onPress: () => add(editor, undefined, 'section'),
-    },
     {
       icon: 'content-paste',
       label: t('builder.pasteQuestions.title'),
       onPress: () => setSheet('paste'),
     },
     { icon: 'edit', label: t('common.rename'), onPress: () => setSheet('rename') },
+    {
+      icon: 'tune',
+      label: t('builder.formSettings.title'),
+      onPress: () => editor.show('settings'),
+    },
     actions.history,
     // The export is made from the server's copy.
     isSaved && actions.export,

@@ -3,10 +3,21 @@ import Button from '../../components/Button';
 import Inline from '../../components/Inline';
 import { t } from '../../i18n';
 import { addQuestion } from './state/commands';
-import { useEditor } from './state/editorHooks';
+import { useEditor, useEditorState } from './state/editorHooks';
 
 const PhoneFooter = ({ onPublish }) => {
   const editor = useEditor();
+  const view = useEditorState((state) => state.view);
+  if (view !== 'questions') {
+    return (
+      <Button
+        kind='outlined'
+        icon='arrow-back'
+        title={t('builder.backToQuestions')}
+        onPress={() => editor.set({ view: 'questions' })}
+      />
+    );
+  }
   return (
     <Inline>
       <Button

@@ -1,16 +1,20 @@
 import Row from '../../components/Row';
 import RowList from '../../components/RowList';
 import { t } from '../../i18n';
+import { formProblemText } from '../../i18n/formProblemText';
 import { useEditor, useEditorState } from './state/editorHooks';
-import { numberedName, problemText } from './wording';
+import { numberedName } from './wording';
+
+const VIEW_OF_PART = { lists: 'lists', languages: 'languages', recordName: 'settings' };
 
 /** The form's problems. Each leads to the setting at fault, after `onLeave` has closed the list. */
 const ProblemList = ({ header, onLeave }) => {
   const editor = useEditor();
   const problems = useEditorState(({ review }) => review.problems);
-  const goTo = ({ item, part }) => {
+  const goTo = ({ item, part, params }) => {
     onLeave();
     if (item) editor.select(item.id, { part: part ?? 'label' });
+    else editor.show(VIEW_OF_PART[part] ?? 'questions', params?.list);
   };
   return (
     <RowList
@@ -23,7 +27,7 @@ const ProblemList = ({ header, onLeave }) => {
           title={
             problem.item ? numberedName(problem.item, problem.index + 1) : t('builder.wholeForm')
           }
-          subtitle={problemText(problem)}
+          subtitle={formProblemText(problem)}
           onPress={() => goTo(problem)}
         />
       )}

@@ -4,8 +4,8 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { t } from '../../i18n';
 import { errorText } from '../../i18n/errorText';
+import { formProblemText } from '../../i18n/formProblemText';
 import useUnsent from '../../redux/useUnsent';
-import { problemText } from './wording';
 
 /** Says where the latest edits are. A failure gives its reason, and a tap tries again. */
 const SaveStatus = ({ formId, autosave }) => {
@@ -13,7 +13,7 @@ const SaveStatus = ({ formId, autosave }) => {
   const { unsent } = useUnsent(`form:${formId}`);
 
   if (stage === 'failed') {
-    const reason = problem ? problemText(problem) : errorText(error);
+    const reason = problem ? formProblemText(problem) : errorText(error);
     return (
       <Touchable onPress={autosave.flush} style={styles.status}>
         <Text variant='small' color='error' role='alert'>

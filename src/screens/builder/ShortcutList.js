@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { FIELD_TYPES } from '../../../domain/forms/fieldTypes';
 import Inline from '../../components/Inline';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { t } from '../../i18n';
-import { typeName } from './wording';
+import { MAIN_TYPES, typeName } from './wording';
 
 const KEYS = {
   next: 'Enter',
   add: 'Ctrl + Enter',
-  type: 'Ctrl + Shift + 1…9',
+  type: 'Ctrl + Shift + 0…9',
   required: 'Ctrl + B',
   duplicate: 'Ctrl + D',
   select: 'Alt + ↑ ↓',
@@ -18,7 +17,9 @@ const KEYS = {
 };
 
 const ShortcutList = () => {
-  const types = FIELD_TYPES.map((type, index) => `${index + 1}\u00a0${typeName(type)}`).join(', ');
+  const types = MAIN_TYPES.map((type, index) => `${(index + 1) % 10}\u00a0${typeName(type)}`).join(
+    ', ',
+  );
   return (
     <Stack>
       {Object.entries(KEYS).map(([action, keys]) => (

@@ -9,8 +9,9 @@ import FormMenu from './FormMenu';
 import ProblemsButton from './ProblemsButton';
 import SaveStatus from './SaveStatus';
 import { useEditor, useEditorState } from './state/editorHooks';
+import ViewTabs from './ViewTabs';
 
-const Toolbar = ({ form, autosave, previewing, onTogglePreview, onPublish }) => {
+const Toolbar = ({ form, opened, autosave, previewing, onTogglePreview, onPublish }) => {
   const editor = useEditor();
   const wide = useIsWide();
   const canUndo = useEditorState((state) => state.canUndo);
@@ -22,6 +23,7 @@ const Toolbar = ({ form, autosave, previewing, onTogglePreview, onPublish }) => 
   };
   return (
     <Inline style={[styles.bar, wide ? styles.roomy : styles.tight]}>
+      {wide && <ViewTabs />}
       <IconButton icon='undo' label={t('builder.undo')} disabled={!canUndo} onPress={editor.undo} />
       <IconButton icon='redo' label={t('builder.redo')} disabled={!canRedo} onPress={editor.redo} />
       <SaveStatus formId={form.id} autosave={autosave} />
@@ -31,7 +33,7 @@ const Toolbar = ({ form, autosave, previewing, onTogglePreview, onPublish }) => 
       ) : (
         <IconButton {...preview} />
       )}
-      <FormMenu form={form} autosave={autosave} />
+      <FormMenu {...{ form, opened, autosave }} />
       {wide && (
         <View>
           <Button compact title={t('builder.publish.open')} onPress={onPublish} />

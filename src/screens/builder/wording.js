@@ -1,6 +1,8 @@
 import { isQuestion } from '../../../domain/forms/editing/items';
+import { asWritten } from '../../../domain/forms/editing/links';
+import { plainTextIn } from '../../../domain/forms/texts';
+import { oncePerObject } from '../../../domain/memoize';
 import { t } from '../../i18n';
-import { formatNumber } from '../../i18n/format';
 
 export const TYPE_ICONS = {
   text: 'short-text',
@@ -12,15 +14,26 @@ export const TYPE_ICONS = {
   gps: 'place',
   photo: 'photo-camera',
   note: 'info-outline',
+  calculated: 'calculate',
+  time: 'schedule',
+  datetime: 'event',
 };
+
+/** The types that are offered side by side. The two with a time are kinds of Date there. */
+export const MAIN_TYPES = Object.keys(TYPE_ICONS).filter((type) => !type.endsWith('time'));
 
 export const typeName = (type) => t(`builder.types.${type}`);
 
 /** What to call a question or section, which may not have its label yet. */
-export const nameOf = (item) =>
-  item.label.trim() || t(isQuestion(item) ? 'builder.untitledQuestion' : 'builder.untitledSection');
+export const nameOf = oncePerObject(
+  (item) =>
+    plainTextIn({ label: asWritten(item.label), richText: item.richText }, 'label').trim() ||
+    ((item.unlabelled || item.type === 'calculated') && item.key) ||
+    t(isQuestion(item) ? 'builder.untitledQuestion' : 'builder.untitledSection'),
+);
 
-export const optionName = ({ label, value }) => label.trim() || value || t('builder.options.blank');
+export const optionName = ({ label, value }) =>
+  asWritten(label).trim() || value || t('builder.options.blank');
 
 /** The number of each question by id, counted through the whole form. */
 export const numberQuestions = (items) =>
@@ -29,9 +42,20 @@ export const numberQuestions = (items) =>
 export const numberedName = (item, number) =>
   number ? `${number}. ${nameOf(item)}` : nameOf(item);
 
-export const problemText = ({ code, params }) =>
-  t(`builder.problems.${code}`, {
-    ...params,
-    type: params?.type && typeName(params.type),
-    limit: params?.limit && formatNumber(params.limit),
-  });
+const ITEMS_NAMED = 10;
+
+/** Some of a draft's `items`, one to a line. */
+export const listItemNames = (items, some) => {
+  const numbers = numberQuestions(items);
+  const names = some.slice(0, ITEMS_NAMED).map((item) => numberedName(item, numbers.get(item.id)));
+  return [
+    ...names,
+    ...(some.length > ITEMS_NAMED
+      ? [t('builder.andMore', { count: some.length - ITEMS_NAMED })]
+      : []),
+  ].join('\n');
+};
+
+/** A picker's options, whose labels are the builder's texts under `group`. */
+export const wordedOptions = (group, values) =>
+  values.map((value) => ({ value, label: t(`builder.${group}.${value}`) }));

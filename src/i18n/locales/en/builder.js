@@ -1,9 +1,14 @@
 import problems from '../../../../domain/forms/messages';
+import content from './builderContent';
 import editing from './builderEditing';
+import logic from './builderLogic';
+import recipes from './builderRecipes';
 
 export default {
+  ...content,
   ...editing,
-  problems,
+  ...logic,
+  ...recipes,
   title: 'Form builder',
   formName: 'Form name',
   thisForm: 'This form',
@@ -56,6 +61,7 @@ export default {
     title: 'Preview',
     hide: 'Hide preview',
     storesNothing: 'Preview – answers are not stored',
+    value: 'In the preview: %{value}',
   },
   publish: {
     open: 'Publish',
@@ -82,12 +88,21 @@ export default {
     since: 'Changes since version %{version}',
     none: 'Nothing has changed.',
     more: 'Show more (%{count})',
-    added: { question: 'Question added', section: 'Section added' },
-    removed: { question: 'Question removed', section: 'Section removed' },
+    added: {
+      question: 'Question added',
+      section: 'Section added',
+      list: 'List added',
+    },
+    removed: {
+      question: 'Question removed',
+      section: 'Section removed',
+      list: 'List removed',
+    },
     changed: {
       question: 'Changed: %{parts}',
       section: 'Section changed: %{parts}',
-      form: 'Form renamed',
+      form: 'Form changed: %{parts}',
+      list: 'List changed: %{parts}',
     },
     was: 'Was “%{label}”',
     addedOptions: 'Options added (%{total}): %{names}',
@@ -104,7 +119,25 @@ export default {
       showIf: 'when it is shown',
       checks: 'checks',
       position: 'position',
+      source: 'where its options come from',
+      repeat: 'rows',
+      formula: 'calculation',
+      default: 'starting answer',
+      readOnly: 'read-only',
+      trigger: 'what sets it',
+      guidance: 'guidance',
+      picture: 'picture',
+      appearance: 'look',
+      languages: 'languages',
+      recordName: 'name of records',
+      size: 'contents',
+      translations: 'translations',
+      other: 'other settings',
     },
+    before: 'Before – %{text}',
+    after: 'Now – %{text}',
+    reworded: '“%{before}” is now “%{after}”',
+    rewordedOptions: 'Options reworded (%{total}): %{names}',
   },
   history: {
     title: 'Version history',
@@ -112,7 +145,11 @@ export default {
     version: 'Version',
     entry: 'Version %{version} – %{date}, %{name}',
     view: 'View',
-    views: { questions: 'Questions', changes: 'Changes', preview: 'Preview' },
+    views: {
+      questions: 'Questions',
+      changes: 'Changes',
+      preview: 'Preview',
+    },
     setting: '%{name}: %{value}',
   },
   shortcuts: {
@@ -132,5 +169,25 @@ export default {
     discardDraft: 'Discard the draft of %{name}',
     retire: 'Retire the form %{name}',
     reopen: 'Reopen the form %{name}',
+  },
+  problems: {
+    ...problems,
+    recipeUnfinished:
+      'The calculation is not finished, or uses a question that is no longer in the form.',
+    rowCountMissing: 'Choose the question that gives the number of rows.',
+  },
+  andMore: 'and %{count} more',
+  backToQuestions: 'Back to the questions',
+  views: {
+    questions: 'Questions',
+    lists: 'Lists',
+    languages: 'Languages',
+  },
+  notDiscarded: {
+    title: '“%{name}” was left as it is',
+    saved: 'Someone else has changed it since your screen was loaded.',
+    published: 'Someone else has since published it as version %{version}.',
+    size: { one: 'It now has 1 question.', other: 'It now has %{count} questions.' },
+    action: 'See their version',
   },
 };

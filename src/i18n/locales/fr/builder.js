@@ -1,9 +1,14 @@
+import content from './builderContent';
 import editing from './builderEditing';
+import logic from './builderLogic';
 import problems from './builderProblems';
+import recipes from './builderRecipes';
 
 export default {
+  ...content,
   ...editing,
-  problems,
+  ...logic,
+  ...recipes,
   title: 'Éditeur de formulaire',
   formName: 'Nom du formulaire',
   thisForm: 'Ce formulaire',
@@ -58,6 +63,7 @@ export default {
     title: 'Aperçu',
     hide: 'Masquer l’aperçu',
     storesNothing: 'Aperçu – les réponses ne sont pas gardées',
+    value: 'Dans l’aperçu : %{value}',
   },
   publish: {
     open: 'Publier',
@@ -88,12 +94,21 @@ export default {
     since: 'Modifications depuis la version %{version}',
     none: 'Rien n’a changé.',
     more: 'Afficher la suite (%{count})',
-    added: { question: 'Question ajoutée', section: 'Section ajoutée' },
-    removed: { question: 'Question supprimée', section: 'Section supprimée' },
+    added: {
+      question: 'Question ajoutée',
+      section: 'Section ajoutée',
+      list: 'Liste ajoutée',
+    },
+    removed: {
+      question: 'Question supprimée',
+      section: 'Section supprimée',
+      list: 'Liste supprimée',
+    },
     changed: {
       question: 'Modifié : %{parts}',
       section: 'Section modifiée : %{parts}',
-      form: 'Formulaire renommé',
+      form: 'Formulaire modifié : %{parts}',
+      list: 'Liste modifiée : %{parts}',
     },
     was: 'Avant : « %{label} »',
     addedOptions: 'Options ajoutées (%{total}) : %{names}',
@@ -110,7 +125,25 @@ export default {
       showIf: 'condition d’affichage',
       checks: 'contrôles',
       position: 'position',
+      source: 'origine des options',
+      repeat: 'lignes',
+      formula: 'calcul',
+      default: 'réponse de départ',
+      readOnly: 'lecture seule',
+      trigger: 'déclencheur',
+      guidance: 'consignes',
+      picture: 'image',
+      appearance: 'présentation',
+      languages: 'langues',
+      recordName: 'nom des fiches',
+      size: 'contenu',
+      translations: 'traductions',
+      other: 'autres réglages',
     },
+    before: 'Avant – %{text}',
+    after: 'Maintenant – %{text}',
+    reworded: '« %{before} » devient « %{after} »',
+    rewordedOptions: 'Options reformulées (%{total}) : %{names}',
   },
   history: {
     title: 'Historique des versions',
@@ -118,7 +151,11 @@ export default {
     version: 'Version',
     entry: 'Version %{version} – %{date}, %{name}',
     view: 'Affichage',
-    views: { questions: 'Questions', changes: 'Modifications', preview: 'Aperçu' },
+    views: {
+      questions: 'Questions',
+      changes: 'Modifications',
+      preview: 'Aperçu',
+    },
     setting: '%{name} : %{value}',
   },
   shortcuts: {
@@ -138,5 +175,28 @@ export default {
     discardDraft: 'Abandon du brouillon de %{name}',
     retire: 'Retrait du formulaire %{name}',
     reopen: 'Réouverture du formulaire %{name}',
+  },
+  problems: {
+    ...problems,
+    recipeUnfinished:
+      'Le calcul n’est pas terminé, ou utilise une question qui n’est plus dans le formulaire.',
+    rowCountMissing: 'Choisissez la question qui donne le nombre de lignes.',
+  },
+  andMore: 'et %{count} de plus',
+  backToQuestions: 'Retour aux questions',
+  views: {
+    questions: 'Questions',
+    lists: 'Listes',
+    languages: 'Langues',
+  },
+  notDiscarded: {
+    title: '« %{name} » a été laissé tel quel',
+    saved: 'Quelqu’un l’a modifié depuis le chargement de votre écran.',
+    published: 'Quelqu’un l’a publié entre-temps, en version %{version}.',
+    size: {
+      one: 'Il compte maintenant %{count} question.',
+      other: 'Il compte maintenant %{count} questions.',
+    },
+    action: 'Voir sa version',
   },
 };

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Choice from '../../../components/Choice';
 import DateInput from '../../../components/DateInput';
+import NumberInput from '../../../components/NumberInput';
 import { t } from '../../../i18n';
 import { addQuestion, change, typeIn } from '../state/commands';
 import { useEditor, useSetting } from '../state/editorHooks';
-import NumberInput from './NumberInput';
 
 /** The `min` or `max` of a question, worded for what it `bounds`. */
 const BoundInput = ({ id, name, bounds }) => {

@@ -5,8 +5,10 @@ import { space, widths } from '../../../themes';
 import ShowIfEditor from '../conditions/ShowIfEditor';
 import { useSetting } from '../state/editorHooks';
 import LabelInput from './LabelInput';
+import MoreSettings from './MoreSettings';
 import { RevealContext } from './Part';
 import QuestionSettings from './QuestionSettings';
+import RepeatEditor from './RepeatEditor';
 import ImportNotes from '../xlsform/ImportNotes';
 
 /** Every setting of one question or section, in a column that scrolls. */
@@ -34,7 +36,9 @@ const ItemEditor = ({ id }) => {
           {kind === 'question' && <ImportNotes id={id} />}
           {kind && <LabelInput id={id} />}
           {kind === 'question' && <QuestionSettings id={id} />}
+          {kind === 'section' && <RepeatEditor id={id} />}
           {kind === 'section' && <ShowIfEditor id={id} />}
+          {kind && <MoreSettings id={id} />}
         </RevealContext>
       </View>
     </ScrollView>

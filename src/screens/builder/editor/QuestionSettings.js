@@ -1,52 +1,52 @@
-import { BOUNDS_FOR_TYPE, FIELD_TYPES, hasOptions } from '../../../../domain/forms/fieldTypes';
-import Chips from '../../../components/Chips';
-import useIsWide from '../../../hooks/useIsWide';
-import { t } from '../../../i18n';
+import { BOUNDS_FOR_TYPE, hasOptions } from '../../../../domain/forms/fieldTypes';
+import CalculationEditor from '../calculations/CalculationEditor';
 import ChecksEditor from '../conditions/ChecksEditor';
 import ShowIfEditor from '../conditions/ShowIfEditor';
+import ChoiceSourceEditor from '../options/ChoiceSourceEditor';
 import OptionsEditor from '../options/OptionsEditor';
-import { changeType } from '../state/commands';
+import { addQuestion } from '../state/commands';
 import { useEditor, useSetting } from '../state/editorHooks';
-import { typeName } from '../wording';
 import BoundsEditor from './BoundsEditor';
 import FlagInput from './FlagInput';
-import HintInput from './HintInput';
 import KeyInput from './KeyInput';
-import NewKeyButton from './NewKeyButton';
 import Part from './Part';
-import SectionPicker from './SectionPicker';
 import SpecialValuesEditor from './SpecialValuesEditor';
+import TextSetting from './TextSetting';
+import TypePicker from './TypePicker';
 
 /** The settings below a question's label, the most used first. */
 const QuestionSettings = ({ id }) => {
   const editor = useEditor();
-  const wide = useIsWide();
-  const type = useSetting(id, 'type');
-  const takesAnswer = type !== 'note';
+  const [type, richText] = [useSetting(id, 'type'), useSetting(id, 'richText')];
+  const hasSource = [useSetting(id, 'list'), useSetting(id, 'choicesFrom')].some(
+    (source) => source !== undefined,
+  );
+  const isCalculated = type === 'calculated';
+  const takesAnswer = type !== 'note' && !isCalculated;
   return (
     <>
-      <Part id={id} part='type'>
-        <Chips
-          label={t('builder.type')}
-          options={FIELD_TYPES.map((value) => ({ value, label: typeName(value) }))}
-          value={type}
-          onChange={(chosen) => changeType(editor, id, chosen, { moveCursor: wide })}
-        />
-      </Part>
-      <NewKeyButton id={id} />
+      <TypePicker id={id} />
+      {isCalculated && <CalculationEditor id={id} />}
       {takesAnswer && (
         <Part id={id} part='required'>
           <FlagInput id={id} name='required' />
         </Part>
       )}
-      {hasOptions({ type }) && <OptionsEditor id={id} />}
+      {hasOptions({ type }) &&
+        (hasSource ? <ChoiceSourceEditor id={id} /> : <OptionsEditor id={id} />)}
       {BOUNDS_FOR_TYPE[type] && <BoundsEditor id={id} type={type} />}
       {type === 'number' && <SpecialValuesEditor id={id} />}
-      <HintInput id={id} />
+      {!isCalculated && (
+        <TextSetting
+          id={id}
+          name='hint'
+          quotes={richText}
+          onSubmitEditing={() => addQuestion(editor, id)}
+        />
+      )}
       <ShowIfEditor id={id} />
       {takesAnswer && <ChecksEditor id={id} />}
       <KeyInput id={id} />
-      <SectionPicker id={id} />
     </>
   );
 };

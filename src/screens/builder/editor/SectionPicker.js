@@ -1,5 +1,5 @@
 import { isQuestion } from '../../../../domain/forms/editing/items';
-import { moveToSection } from '../../../../domain/forms/editing/structure';
+import { itemsIn, moveToSection } from '../../../../domain/forms/editing/structure';
 import SelectField from '../../../components/SelectField';
 import { t } from '../../../i18n';
 import { useEditor, useEditorState, useSetting } from '../state/editorHooks';
@@ -8,7 +8,9 @@ import { nameOf } from '../wording';
 const SectionPicker = ({ id }) => {
   const editor = useEditor();
   const section = useSetting(id, 'section');
-  const sections = useEditorState(({ layout }) => layout).filter((item) => !isQuestion(item));
+  const items = useEditorState(({ layout }) => layout);
+  const own = new Set(itemsIn({ items }, id));
+  const sections = items.filter((item) => !isQuestion(item) && !own.has(item));
   if (sections.length === 0) return null;
   return (
     <SelectField

@@ -1,15 +1,16 @@
 /* eslint-disable react/no-array-index-key -- these rows have no ids, and their inputs follow their values */
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { replacedAt } from '../../../../domain/forms/editing/replacedAt';
+import { withChanges } from '../../../../domain/forms/editing/translatedTexts';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Inline from '../../../components/Inline';
+import NumberInput from '../../../components/NumberInput';
 import TextField from '../../../components/TextField';
 import { t } from '../../../i18n';
-import { replacedAt } from '../lists';
 import { change, typeIn } from '../state/commands';
 import { useEditor, useSetting } from '../state/editorHooks';
-import NumberInput from './NumberInput';
 import Part from './Part';
 
 /** Codes such as 99 for "Don't know". */
@@ -23,7 +24,7 @@ const SpecialValuesEditor = ({ id }) => {
   };
   const typeAt = (index, name) => (typed) =>
     typeIn(editor, id, `special ${name} ${index}`, {
-      specialValues: replacedAt(rows, index, { ...rows[index], [name]: typed }),
+      specialValues: replacedAt(rows, index, withChanges(rows[index], { [name]: typed })),
     });
 
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { compareNames } from '../../../../domain/typed/compareNames';
 import { listedForms } from '../../../api/forms';
 import Button from '../../../components/Button';
 import Inline from '../../../components/Inline';
@@ -21,7 +22,7 @@ const SEARCH_FROM = 7;
 
 const nameOf = ({ name }) => name;
 const openFirstThenByName = (one, other) =>
-  one.retired - other.retired || one.name.localeCompare(other.name);
+  one.retired - other.retired || compareNames(one.name, other.name);
 
 const FormsPage = ({ read }) => {
   const navigation = useNavigation();

@@ -5,8 +5,15 @@ import TextField from '../../../components/TextField';
 import useAttempt, { checkInputs } from '../../../hooks/useAttempt';
 import { t } from '../../../i18n';
 
-/** Asks for a form's name, and closes once `onSubmit(name)` has worked. */
-const NameSheet = ({ initial = '', onSubmit, onClose, children, ...sheet }) => {
+/** Asks for a form's name, or another with its own `label`, and closes once `onSubmit(name)` has worked. */
+const NameSheet = ({
+  label = t('builder.formName'),
+  initial = '',
+  onSubmit,
+  onClose,
+  children,
+  ...sheet
+}) => {
   const [name, setName] = useState(initial);
   const attempt = useAttempt(async () => {
     checkInputs({ name: !name.trim() && t('common.nameNeeded') });
@@ -16,7 +23,7 @@ const NameSheet = ({ initial = '', onSubmit, onClose, children, ...sheet }) => {
   return (
     <FormSheet {...sheet} attempt={attempt} changed={name !== initial} onClose={onClose}>
       <TextField
-        label={t('builder.formName')}
+        label={label}
         value={name}
         error={attempt.fields.name}
         maxLength={MAX_NAME_LENGTH}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { lazy, Suspense, useState } from 'react';
+import { contentOf } from '../../../../domain/forms/editing/patches';
 import { createForm, wholeForm } from '../../../api/forms';
 import Button from '../../../components/Button';
 import ReadState from '../../../components/ReadState';
@@ -24,8 +25,8 @@ const NewFormSheet = ({ original, onClose }) => {
 
   const submit = async (name) => {
     const id = newId();
-    const { fields = [], sections = [] } = source.data ?? {};
-    await create({ id, projectId, name, fields, sections });
+    const content = source.data ? contentOf(source.data) : { fields: [], sections: [] };
+    await create({ ...content, id, projectId, name });
     navigation.navigate('Builder', { projectId, formId: id });
   };
 

@@ -3,11 +3,29 @@ import { discardDraft, setRetired } from '../../../api/forms';
 import { confirm } from '../../../components/confirm';
 import { toastError } from '../../../components/toast';
 import { t } from '../../../i18n';
+import useAccount from '../../../redux/useAccount';
 import useWrite from '../../../redux/useWrite';
 import useExport from '../xlsform/useExport';
 
-/** Menu items for a whole form, each false where it does not apply. `onDiscard` runs just before. */
-const useFormActions = (form, onDiscard) => {
+/** What has happened to a form since it was `seen`, in words. */
+const newsOf = async (seen, theirs) => {
+  const words = (name, params) => t(`builder.notDiscarded.${name}`, params);
+  const opening =
+    theirs.publishedVersion === seen.publishedVersion
+      ? words('saved')
+      : words('published', { version: theirs.publishedVersion });
+  // The list of forms has no questions to compare.
+  if (!seen.fields) return `${opening} ${words('size', { count: theirs.fields.length })}`;
+  const { summarizeChanges } = await import('../versions/changeWording');
+  return [opening, ...summarizeChanges(seen, theirs)].join('\n');
+};
+
+/**
+ * Menu items for a whole form, each false where it does not apply. A builder gives its `session`:
+ * `stop()` ends its saving and gives the form as it shows it, and `leave()` follows a discard.
+ */
+const useFormActions = (form, session) => {
+  const { queue } = useAccount();
   const navigation = useNavigation();
   const writeRetired = useWrite(setRetired);
   const writeDiscard = useWrite(discardDraft);
@@ -22,6 +40,29 @@ const useFormActions = (form, onDiscard) => {
   };
   const toggleRetired = () => writeRetired({ id, name, retired: !retired });
   const discardWording = isPublished ? 'discardDraft' : 'deleteForm';
+  const discard = async () => {
+    const seen = { ...form, ...session?.stop() };
+    const { conflict } = await writeDiscard({
+      id,
+      name,
+      publishedVersion,
+      revision: seen.revision,
+    });
+    if (!conflict) {
+      session?.leave();
+      return;
+    }
+    const refused = queue.items
+      .unsent()
+      .find(({ write, arg }) => write === discardDraft.name && arg.id === id);
+    const opens = await confirm({
+      title: t('builder.notDiscarded.title', { name }),
+      message: await newsOf(seen, await queue.takeTheirs(refused.id)),
+      action: t('builder.notDiscarded.action'),
+      cancel: t('common.close'),
+    });
+    if (opens && !session) navigation.navigate('Builder', { projectId, formId: id });
+  };
 
   return {
     history: isPublished && {
@@ -41,10 +82,7 @@ const useFormActions = (form, onDiscard) => {
       icon: 'delete',
       danger: true,
       label: t(`builder.${discardWording}.action`),
-      onPress: confirmed(discardWording, () => {
-        onDiscard?.();
-        return writeDiscard({ id, name, publishedVersion });
-      }),
+      onPress: confirmed(discardWording, discard),
     },
   };
 };

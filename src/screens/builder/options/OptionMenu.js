@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { dependantsOf } from '../../../../domain/forms/editing/items';
 import { moveOption, removeOption, updateOption } from '../../../../domain/forms/editing/options';
 import ChoiceSheet from '../../../components/ChoiceSheet';
 import MenuButton from '../../../components/MenuButton';
 import { t } from '../../../i18n';
+import { deleteAfterAsking } from '../state/commands';
 import { useEditor } from '../state/editorHooks';
 import { optionName } from '../wording';
 
@@ -44,7 +46,13 @@ const OptionMenu = ({ id, row, number, mayExclude }) => {
       icon: 'delete',
       label: t('builder.options.delete'),
       danger: true,
-      onPress: () => apply(removeOption),
+      onPress: () =>
+        deleteAfterAsking(
+          editor,
+          optionName(row),
+          dependantsOf(editor.getState().draft, [id], row.id),
+          () => apply(removeOption),
+        ),
     },
   ];
 

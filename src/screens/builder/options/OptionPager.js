@@ -16,6 +16,7 @@ const OptionPager = ({ page: { shown, start, total, setStart, query, search } })
     <Inline wrap>
       <SearchBox
         label={t('builder.options.search')}
+        dataSet={{ ownKeys: true }}
         value={query}
         onChangeText={search}
         style={styles.search}

@@ -2,12 +2,15 @@ import { useMemo, useState } from 'react';
 import { removeRepeatedOptions } from '../../../../domain/forms/editing/options';
 import { repeatsIn } from '../../../../domain/forms/values';
 import Button from '../../../components/Button';
+import Choice from '../../../components/Choice';
+import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
 import Part from '../editor/Part';
 import { useEditor, useSetting } from '../state/editorHooks';
 import OptionActions from './OptionActions';
 import OptionPager from './OptionPager';
 import OptionRow from './OptionRow';
+import PasteOptionsSheet from './PasteOptionsSheet';
 import useOptionPage, { PAGE_SIZE } from './useOptionPage';
 
 const NO_OPTIONS = [];
@@ -18,6 +21,10 @@ const OptionsEditor = ({ id }) => {
   const mayExclude = useSetting(id, 'type') === 'multiselect';
   const page = useOptionPage(options);
   const [focusedId, setFocusedId] = useState(null);
+  const [pasted, setPasted] = useState(null);
+  // A phone needs the whole width for the label.
+  const wide = useIsWide();
+  const [showsValue, setShowsValue] = useState(false);
   // The row that Enter has just added is no mistake yet.
   const ignoredCode = options.some((row) => row.id === focusedId) && 'blankOption';
   const repeats = useMemo(
@@ -33,13 +40,23 @@ const OptionsEditor = ({ id }) => {
       {page.shown.map(({ row, number }) => (
         <OptionRow
           key={row.id}
-
+          onPasteTable={setPasted}
           onFocusChange={setFocusedId}
-          {...{ id, row, number, mayExclude }}
+          {...{ id, row, number, mayExclude, showsValue }}
           isRepeat={repeats.has(row.value.trim())}
         />
       ))}
-      <OptionActions id={id} />
+      <OptionActions id={id} onPaste={setPasted} />
+      {!wide && (
+        <Choice
+          label={t('builder.options.showValues')}
+          checked={showsValue}
+          onChange={setShowsValue}
+        />
+      )}
+      {pasted !== null && (
+        <PasteOptionsSheet id={id} pasted={pasted} onClose={() => setPasted(null)} />
+      )}
       {repeats.size > 0 && (
         <Button
           kind='outlined'

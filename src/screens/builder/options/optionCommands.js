@@ -1,17 +1,34 @@
-import { isEmptyOption, newIdIn } from '../../../../domain/forms/editing/items';
+import { isEmptyOption, itemOf, newIdIn } from '../../../../domain/forms/editing/items';
 import {
   addBlankOption,
   addOptions,
   addOtherSpecify,
   removeOption,
 } from '../../../../domain/forms/editing/options';
-import { readPastedOptions } from '../../../../domain/forms/editing/pastedText';
+import { choicesOf } from '../../../../domain/forms/lists';
+import { outlineOf } from '../../../../domain/forms/outline';
 import { MAX_OPTIONS } from '../../../../domain/limits';
+import { oncePerObject } from '../../../../domain/memoize';
 import { toast } from '../../../components/toast';
 import { t } from '../../../i18n';
 import { addQuestion } from '../state/commands';
 
+const NONE = [];
+const choicesIn = oncePerObject((form) =>
+  oncePerObject((field) => choicesOf(form, { ...field, richText: false })),
+);
+
 const atOption = (option) => ({ part: 'options', option });
+
+/** The `{ value, label }` options of a question that stored answers may hold. */
+export const publishedOptionsOf = ({ published, draft }, id) => {
+  const item = itemOf(draft, id);
+  if (!item?.published) return NONE;
+  // Until the published version has been read, all that the draft was opened with are taken to be in it.
+  if (!published) return draft.opened.sources.get(id)?.item.options ?? NONE;
+  const field = outlineOf(published).nodeOf(item.key)?.field;
+  return field ? choicesIn(published)(field) : NONE;
+};
 
 const rowsAround = (editor, id, optionId) => {
   const { options } = editor.item(id);
@@ -57,12 +74,10 @@ export const pasteOptions = (editor, id, entries, afterOptionId, view) =>
     : editor.tryEdit((draft) => addOptions(draft, id, entries, afterOptionId), view);
 
 /** Takes pasted lines as options after this one, and leaves the cursor in the last of them. */
-export const pasteIntoOption = (editor, id, optionId, text) => {
-  const entries = readPastedOptions(text);
+export const pasteIntoOption = (editor, id, optionId, entries) => {
   const focus = atOption(newIdIn(editor.getState().draft, entries.length - 1));
   const problem = pasteOptions(editor, id, entries, optionId, { focus });
   if (problem) editor.refuse(problem);
-  return true;
 };
 
 export const addOther = (editor, id) => {

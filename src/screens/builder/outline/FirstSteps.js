@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
 import AddButtons from './AddButtons';
 import PasteQuestionsSheet from './PasteQuestionsSheet';
 
 /** Stands in for the outline of a form that has nothing in it yet. */
 const FirstSteps = () => {
-  const wide = useIsWide();
   const [pasting, setPasting] = useState(false);
   return (
     <>
@@ -23,7 +21,7 @@ const FirstSteps = () => {
           />
         </EmptyState>
       </ScrollView>
-      {wide && <AddButtons />}
+      <AddButtons />
       {pasting && <PasteQuestionsSheet onClose={() => setPasting(false)} />}
     </>
   );

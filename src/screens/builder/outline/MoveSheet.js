@@ -1,24 +1,28 @@
 import { useMemo } from 'react';
 import { isQuestion } from '../../../../domain/forms/editing/items';
-import { moveItem, spanOf } from '../../../../domain/forms/editing/structure';
+import { itemsIn, moveTo, placeAfter } from '../../../../domain/forms/editing/structure';
 import ChoiceSheet from '../../../components/ChoiceSheet';
 import { t } from '../../../i18n';
 import { useEditor } from '../state/editorHooks';
 import { numberedName, numberQuestions } from '../wording';
 
-/** The places that an item can go, each with its index in the list as its value. */
+/** The places that an item can go, each with its `{ index, section }` as its value. */
 const placesFor = (draft, moved) => {
   const numbers = numberQuestions(draft.items);
-  const places = draft.items.flatMap((item, index) => {
-    // A section cannot go inside another.
-    if (item.id === moved.id || (item.section && !isQuestion(moved))) return [];
-    const name = numberedName(item, numbers.get(item.id));
-    if (isQuestion(item)) return { value: index + 1, label: t('builder.place.after', { name }) };
-    return isQuestion(moved)
-      ? { value: index + 1, label: t('builder.place.startOf', { name }) }
-      : { value: spanOf(draft, item.id).end, label: t('builder.place.after', { name }) };
+  const own = new Set(itemsIn(draft, moved.id));
+  const places = draft.items.flatMap((item, at) => {
+    if (own.has(item)) return [];
+    const place = (words, value) => ({
+      value,
+      label: t(`builder.place.${words}`, { name: numberedName(item, numbers.get(item.id)) }),
+    });
+    if (isQuestion(item)) return place('after', { index: at + 1, section: item.section });
+    return [
+      place('startOf', { index: at + 1, section: item.id }),
+      place('afterSection', placeAfter(draft, item.id)),
+    ];
   });
-  return [{ value: 0, label: t('builder.place.start') }, ...places];
+  return [{ value: { index: 0 }, label: t('builder.place.start') }, ...places];
 };
 
 const MoveSheet = ({ id, onClose }) => {
@@ -28,7 +32,7 @@ const MoveSheet = ({ id, onClose }) => {
     <ChoiceSheet
       title={t('builder.moveTo')}
       options={places}
-      onChange={(index) => editor.edit((draft) => moveItem(draft, id, index), { select: id })}
+      onChange={(place) => editor.edit((draft) => moveTo(draft, id, place), { select: id })}
       onClose={onClose}
     />
   );

@@ -7,7 +7,6 @@ import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import Inline from '../../../components/Inline';
 import SearchBox from '../../../components/SearchBox';
-import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
 import { space } from '../../../themes';
 import { useEditor } from '../state/editorHooks';
@@ -38,7 +37,6 @@ const useRevealedRow = (index, height) => {
 /** The form's sections and questions in order, to search, select and rearrange. */
 const Outline = () => {
   const editor = useEditor();
-  const wide = useIsWide();
   const { rows, selectedId, search, toggle, all } = useOutlineRows();
   // Rows of one known height let the list jump anywhere in a long form.
   const height = Math.ceil(ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
@@ -68,6 +66,7 @@ const Outline = () => {
       <Inline gap='xs' style={styles.top}>
         <SearchBox
           label={t('builder.outline.search')}
+          dataSet={{ ownKeys: true }}
           value={search.query}
           onChangeText={search.setQuery}
           style={styles.outline}
@@ -93,7 +92,7 @@ const Outline = () => {
         ListEmptyComponent={<EmptyState icon='search-off' text={t('common.noMatches')} />}
         {...scrolling}
       />
-      {wide && <AddButtons />}
+      <AddButtons />
     </View>
   );
 };

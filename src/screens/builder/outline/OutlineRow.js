@@ -12,30 +12,46 @@ import { useEditor, useEditorState } from '../state/editorHooks';
 import { nameOf, numberedName, TYPE_ICONS, typeName } from '../wording';
 import ItemMenu from './ItemMenu';
 
+const INDENT = 10;
+const DEEPEST_SHOWN = 5;
+
 const factsOf = (item, size) =>
   [
     isQuestion(item) ? typeName(item.type) : t('builder.questionCount', { count: size }),
-    item.extra.lostCondition && t('xlsform.mark.short'),
-    item.required && item.type !== 'note' && t('builder.outline.required'),
+    item.repeat && t('builder.outline.repeats'),
+    item.lostCondition && t('xlsform.mark.short'),
+    item.required &&
+      item.type !== 'note' &&
+      item.type !== 'calculated' &&
+      t('builder.outline.required'),
     item.showIf && t('builder.outline.conditional'),
   ]
     .filter(Boolean)
     .join(' · ');
 
-/** A question, which has a `number`, or a section heading, which has a `size`. */
-const OutlineRow = ({ item, number, size, isCollapsed, height, handle, onToggle }) => {
+/** A question, which has a `number`, or a section heading, which has a `size`, inside `depth` sections. */
+const OutlineRow = ({ item, number, size, depth, isCollapsed, height, handle, onToggle }) => {
   const editor = useEditor();
   const wide = useIsWide();
   const { id } = item;
   const isSelected = useEditorState(({ selectedId }) => wide && selectedId === id);
   const hasProblem = useEditorState(({ review }) => review.problemsById.has(id));
 
+  const edges = Array.from(
+    { length: Math.min(depth, DEEPEST_SHOWN) },
+    (_, level) => level * INDENT,
+  );
   const title = numberedName(item, number);
   const facts = factsOf(item, size);
-  const icon = hasProblem ? 'error' : TYPE_ICONS[item.type];
+  const icon = hasProblem ? 'error' : (TYPE_ICONS[item.type] ?? (item.repeat && 'repeat'));
   return (
     <View
-      style={[styles.row, { height }, !number && styles.heading, isSelected && styles.selected]}
+      style={[
+        styles.row,
+        { height, paddingLeft: Math.max(0, edges.length - 1) * INDENT },
+        !number && styles.heading,
+        isSelected && styles.selected,
+      ]}
     >
       {handle ?? <View style={styles.margin} />}
       <Touchable
@@ -69,7 +85,9 @@ const OutlineRow = ({ item, number, size, isCollapsed, height, handle, onToggle 
         />
       )}
       <ItemMenu id={id} name={nameOf(item)} isSection={!number} />
-      {item.section && <View style={styles.sectionEdge} />}
+      {edges.map((left) => (
+        <View key={left} style={[styles.sectionEdge, { left }]} />
+      ))}
     </View>
   );
 };

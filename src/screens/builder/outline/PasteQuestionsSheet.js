@@ -1,26 +1,56 @@
-import { newIdIn } from '../../../../domain/forms/editing/items';
+import { useMemo, useState } from 'react';
 import { readPastedQuestions } from '../../../../domain/forms/editing/pastedText';
 import { addItems } from '../../../../domain/forms/editing/structure';
 import { MAX_FIELDS } from '../../../../domain/limits';
-import useIsWide from '../../../hooks/useIsWide';
-import PasteSheet from '../PasteSheet';
-import { useEditor } from '../state/editorHooks';
+import FormSheet from '../../../components/FormSheet';
+import Text from '../../../components/Text';
+import useAttempt, { checkInputs } from '../../../hooks/useAttempt';
+import { t } from '../../../i18n';
+import { formProblemText } from '../../../i18n/formProblemText';
+import PasteBox from '../PasteBox';
+import useInsert from '../state/useInsert';
 
-/** Adds a pasted questionnaire after the selected item or, on a phone, at the end. */
+const words = (name, params) => t(`builder.pasteQuestions.${name}`, params);
+
+/** Adds a pasted questionnaire. */
 const PasteQuestionsSheet = ({ onClose }) => {
-  const editor = useEditor();
-  const wide = useIsWide();
-  const add = (entries) => {
+  const insert = useInsert();
+  const [text, setText] = useState('');
+  const entries = useMemo(() => readPastedQuestions(text), [text]);
+  const count = entries.filter(({ kind }) => kind !== 'section').length;
+  const attempt = useAttempt(() => {
+    checkInputs({ text: entries.length === 0 && t('builder.nothingPasted') });
     // Refused before any work is spent on keys.
-    if (entries.length > 2 * MAX_FIELDS)
-      return { code: 'tooManyFields', params: { limit: MAX_FIELDS } };
-    const { draft, selectedId } = editor.getState();
-    const written = entries.map((entry) => ({ ...entry, suggested: false }));
-    const added = addItems(draft, wide ? selectedId : undefined, written, editor.publishedKeys);
-    return editor.tryEdit(() => added, { select: newIdIn(draft) });
-  };
+    checkInputs({
+      text:
+        count > MAX_FIELDS &&
+        formProblemText({ code: 'tooManyFields', params: { limit: MAX_FIELDS } }),
+    });
+    insert(
+      addItems,
+      entries.map((entry) => ({ ...entry, suggested: false })),
+    );
+    onClose();
+  });
   return (
-    <PasteSheet wording='pasteQuestions' read={readPastedQuestions} onAdd={add} onClose={onClose} />
+    <FormSheet
+      title={words('title')}
+      action={count > 0 ? words('add', { count }) : t('common.add')}
+      {...{ attempt, onClose }}
+      changed={text !== ''}
+    >
+      <Text variant='small' color='muted'>
+        {words('help')}
+      </Text>
+      <PasteBox
+        label={words('input')}
+        placeholder={words('example')}
+        numberOfLines={9}
+        error={attempt.fields.text}
+        value={text}
+        onChange={setText}
+      />
+    </FormSheet>
   );
 };
 

@@ -2,13 +2,25 @@ import { useCallback, useMemo, useState } from 'react';
 import { isQuestion } from '../../../../domain/forms/editing/items';
 import useSearch from '../../../hooks/useSearch';
 import { useEditorState } from '../state/editorHooks';
-import { numberQuestions } from '../wording';
+import { nameOf, numberQuestions } from '../wording';
 
-const textOf = ({ label, key }) => `${label} ${key}`;
+const textOf = (item) => `${nameOf(item)} ${item.key}`;
 
-const sizesOfSections = (items) => {
+/** By id, the ids of the sections around each item. */
+const sectionsAround = (items) => {
+  const around = new Map();
+  items.forEach(({ id, section }) =>
+    around.set(id, section ? [...around.get(section), section] : []),
+  );
+  return around;
+};
+
+const sizesOfSections = (items, around) => {
   const sizes = new Map();
-  items.forEach(({ section }) => sizes.set(section, (sizes.get(section) ?? 0) + 1));
+  items
+    .filter(isQuestion)
+    .flatMap(({ id }) => around.get(id))
+    .forEach((id) => sizes.set(id, (sizes.get(id) ?? 0) + 1));
   return sizes;
 };
 
@@ -17,6 +29,7 @@ const useOutlineRows = () => {
   const items = useEditorState((state) => state.layout);
   const selectedId = useEditorState((state) => state.selectedId);
   const search = useSearch(items, textOf);
+  const around = useMemo(() => sectionsAround(items), [items]);
   const [collapsed, setCollapsed] = useState(() => new Set());
 
   const toggle = useCallback(
@@ -29,25 +42,31 @@ const useOutlineRows = () => {
     [],
   );
 
-  // A newly selected question opens its section.
+  // A newly selected question opens the sections around it.
   const [revealedId, setRevealedId] = useState(selectedId);
   if (revealedId !== selectedId) {
     setRevealedId(selectedId);
-    const section = items.find(({ id }) => id === selectedId)?.section;
-    if (collapsed.has(section)) toggle(section);
+    around
+      .get(selectedId)
+      ?.filter((id) => collapsed.has(id))
+      .forEach(toggle);
   }
 
   const rows = useMemo(() => {
     const numbers = numberQuestions(items);
-    const sizes = sizesOfSections(items);
+    const sizes = sizesOfSections(items, around);
     return search.found
-      .filter(({ section }) => search.searching || !collapsed.has(section))
-      .map((item) =>
-        isQuestion(item)
-          ? { id: item.id, number: numbers.get(item.id) }
-          : { id: item.id, size: sizes.get(item.id) ?? 0, isCollapsed: collapsed.has(item.id) },
-      );
-  }, [items, search.found, search.searching, collapsed]);
+      .filter(
+        ({ id }) => search.searching || !around.get(id).some((section) => collapsed.has(section)),
+      )
+      .map(({ id, kind }) => ({
+        id,
+        depth: around.get(id).length,
+        ...(isQuestion({ kind })
+          ? { number: numbers.get(id) }
+          : { size: sizes.get(id) ?? 0, isCollapsed: collapsed.has(id) }),
+      }));
+  }, [items, around, search.found, search.searching, collapsed]);
 
   const sectionIds = items.filter((item) => !isQuestion(item)).map(({ id }) => id);
   const areAllCollapsed = sectionIds.every((id) => collapsed.has(id));

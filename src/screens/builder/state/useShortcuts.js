@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { isQuestion } from '../../../../domain/forms/editing/items';
-import { FIELD_TYPES } from '../../../../domain/forms/fieldTypes';
 import { onShortcut } from '../../../device/desk';
+import { MAIN_TYPES } from '../wording';
 import { addQuestion, change, changeType, duplicate, selectNeighbour, step } from './commands';
 
 const actionsFor = (editor) => {
   const selected = () => editor.item(editor.getState().selectedId);
-  const onItem = (act) => () => selected() && act(selected());
+  const onItem = (act) => () =>
+    editor.getState().view === 'questions' && selected() && act(selected());
   const onQuestion = (act) => onItem((item) => isQuestion(item) && act(item));
   return {
     'Ctrl+Enter': () => addQuestion(editor, selected()?.id),
@@ -21,8 +22,8 @@ const actionsFor = (editor) => {
     'Alt+Shift+ArrowUp': onItem(({ id }) => step(editor, id, -1)),
     'Alt+Shift+ArrowDown': onItem(({ id }) => step(editor, id, 1)),
     ...Object.fromEntries(
-      FIELD_TYPES.map((type, index) => [
-        `Ctrl+Shift+${index + 1}`,
+      MAIN_TYPES.map((type, index) => [
+        `Ctrl+Shift+${(index + 1) % 10}`,
         onQuestion(({ id }) => changeType(editor, id, type, { moveCursor: true })),
       ]),
     ),

@@ -7,9 +7,9 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { t } from '../../../i18n';
 import { colors } from '../../../themes';
+import { detailsOfChange, titleOfChange } from './changeWording';
 
 const STEP = 50;
-const OPTIONS_NAMED = 8;
 
 const LOOKS = {
   added: { name: 'add-circle-outline', color: colors.good },
@@ -17,25 +17,8 @@ const LOOKS = {
   changed: { name: 'edit', color: colors.muted },
 };
 
-const optionsLine = (key, labels) =>
-  labels?.length > 0 &&
-  t(`builder.changes.${key}`, {
-    total: labels.length,
-    names: labels.slice(0, OPTIONS_NAMED).join(', ') + (labels.length > OPTIONS_NAMED ? '…' : ''),
-  });
-
-const detailsOf = ({ change, kind, parts = [], oldLabel, addedOptions, removedOptions }) =>
-  [
-    t(`builder.changes.${change}.${kind}`, {
-      parts: parts.map((part) => t(`builder.changes.parts.${part}`)).join(', '),
-    }),
-    parts.includes('label') && t('builder.changes.was', { label: oldLabel }),
-    optionsLine('addedOptions', addedOptions),
-    optionsLine('removedOptions', removedOptions),
-  ].filter(Boolean);
-
-/** The entries of `diffVersions`, in words. */
-const ChangeList = ({ changes }) => {
+/** The entries of `diffVersions`, in words. `forms` are the two versions. */
+const ChangeList = ({ changes, forms }) => {
   const [shown, setShown] = useState(STEP);
   if (changes.length === 0) return <Text color='muted'>{t('builder.changes.none')}</Text>;
   return (
@@ -45,10 +28,10 @@ const ChangeList = ({ changes }) => {
           <Icon size={22} {...LOOKS[entry.change]} />
           <View style={styles.words}>
             <Text variant='strong' numberOfLines={3} style={styles.text}>
-              {entry.label}
+              {titleOfChange(entry)}
             </Text>
             <Text variant='small' color='muted'>
-              {detailsOf(entry).join('\n')}
+              {detailsOfChange(entry, forms).join('\n')}
             </Text>
           </View>
         </Inline>

@@ -16,7 +16,9 @@ const ChangesSince = ({ formId, version, form }) => {
       <Text variant='heading' role='heading' aria-level={3}>
         {t('builder.changes.since', { version })}
       </Text>
-      <ReadState read={read}>{() => <ChangeList changes={changes} />}</ReadState>
+      <ReadState read={read}>
+        {() => <ChangeList changes={changes} forms={[read.data, form]} />}
+      </ReadState>
     </>
   );
 };

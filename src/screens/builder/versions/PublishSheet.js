@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { textOfContent } from '../../../../domain/forms/editing/patches';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
@@ -24,11 +25,16 @@ const PublishSheet = ({ form, autosave, onClose }) => {
   const navigation = useNavigation();
   const { form: content, problems } = useEditorState(({ review }) => review);
   const acknowledgement = useAcknowledgement();
-  const canUndo = useEditorState((state) => state.canUndo);
+  const published = useEditorState((state) => state.published);
   const publish = usePublishing(form, content, autosave);
   const { warnings, isChecking } = useIndicatorWarnings(form, content.fields);
   // As it was on opening, since the form moves on a moment before the sheet closes.
   const [{ id, projectId, publishedVersion, version: newest }] = useState(form);
+  const [isUnchanged] = useState(() =>
+    [newest === publishedVersion && form, published].some(
+      (old) => old && textOfContent(old) === textOfContent(content),
+    ),
+  );
   const version = (publishedVersion ?? 0) + 1;
 
   const attempt = useAttempt(async () => {
@@ -40,9 +46,12 @@ const PublishSheet = ({ form, autosave, onClose }) => {
     navigation.popTo(...toTab(projectId, 'Forms'));
   });
 
-  if (newest === publishedVersion && !canUndo) {
+  if (isUnchanged) {
     return (
-      <Sheet title={t('builder.version.published', { version: newest })} onClose={onClose}>
+      <Sheet
+        title={t('builder.version.published', { version: publishedVersion })}
+        onClose={onClose}
+      >
         <Text>{t('builder.publish.nothingNew')}</Text>
       </Sheet>
     );
