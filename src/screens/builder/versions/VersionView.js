@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formVersion } from '../../../api/publishedForms';
+import Button from '../../../components/Button';
 import Chips from '../../../components/Chips';
 import Inline from '../../../components/Inline';
 import ReadState from '../../../components/ReadState';
@@ -11,7 +12,7 @@ import FormPreview from '../../fill/FormPreview';
 import ChangesSince from './ChangesSince';
 import QuestionSummaries from './QuestionSummaries';
 import useExport from '../xlsform/useExport';
-import Button from '../../../components/Button';
+import VersionReport from '../xlsform/VersionReport';
 
 /** One published version: its questions, what it changed, or how it looks when filled. */
 const VersionView = ({ formId, version }) => {
@@ -41,6 +42,7 @@ const VersionView = ({ formId, version }) => {
               title={t('xlsform.export')}
               onPress={() => exportForm({ ...form, id: formId, version })}
             />
+            <VersionReport form={form} />
           </Inline>
           {view === 'questions' && <QuestionSummaries form={form} />}
           {view === 'preview' && <FormPreview form={form} />}

@@ -16,10 +16,11 @@ const ImportNotes = ({ id }) => {
   const editor = useEditor();
   const { rows } = useContext(ImportReportContext);
   const key = useSetting(id, 'key');
-  const { lostCondition: source, ...extra } = useSetting(id, 'extra') ?? {};
+  const source = useSetting(id, 'lostCondition');
   const entries = rows.filter((row) => row.key === key).flatMap((row) => row.entries);
   const reasons = entries.filter(isWorthRepeating).map(reasonOf).join('\n');
-  const removeMark = () => editor.edit((draft) => updateItem(draft, id, { extra }));
+  const removeMark = () =>
+    editor.edit((draft) => updateItem(draft, id, { lostCondition: undefined }));
 
   return (
     <>
