@@ -48,6 +48,7 @@ export const rootNodeOf = oncePerObject((list) => {
   });
   root.itemsWhere = (column, value) => {
     const read = isNumeric(value) ? toNumber : toText;
+    if (!Array.isArray(value)) return findRows(list, column, value, read).map(itemAt);
     const found = [...new Set(toScalars(value))].flatMap((one) =>
       findRows(list, column, one, read),
     );
