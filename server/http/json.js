@@ -3,7 +3,7 @@ import { malformed, tooLarge } from '../errors.js';
 // Parsing holds up the whole process, and these shapes take far longer than their bytes suggest.
 const MAX_DEPTH = 100;
 const MAX_PROPERTIES = 20_000;
-const MAX_CONTAINERS = 1_000_000;
+const MAX_PARTS = 1_000_000;
 const QUOTED_LENGTH = 80;
 
 // PostgreSQL cannot store a NUL or half a surrogate pair, and neither means anything to a reader.
@@ -20,23 +20,24 @@ const closingQuote = (text, opening) => {
 /** Says, without parsing it, which limit on its shape a JSON text passes. */
 const findExcess = (text) => {
   const open = [];
-  let containers = 0;
+  let parts = 0;
   for (let at = 0; at < text.length; at += 1) {
     const sign = text[at];
     if (sign === '"') at = closingQuote(text, at);
     else if (sign === '}' || sign === ']') open.pop();
     else if (sign === '{' || sign === '[') {
-      containers += 1;
-      if (containers > MAX_CONTAINERS) return `over ${MAX_CONTAINERS} objects and lists`;
+      parts += 1;
       if (open.push({ start: at, properties: 0 }) > MAX_DEPTH) return `over ${MAX_DEPTH} levels`;
     } else if (sign === ':' && open.length > 0) {
       const object = open.at(-1);
+      parts += 1;
       object.properties += 1;
       if (object.properties > MAX_PROPERTIES) {
         const start = text.slice(object.start, object.start + QUOTED_LENGTH);
         return `an object of over ${MAX_PROPERTIES} properties: ${start}…`;
       }
     }
+    if (parts > MAX_PARTS) return `over ${MAX_PARTS} properties, objects and lists`;
   }
   return undefined;
 };
