@@ -91,9 +91,12 @@ test('a code ends when it is replaced, when it expires, and when its holder is r
   await refused(tryCode(expired.code), 401, 'code_expired');
   assert.equal((await statusOf(expired.userId)).codeState, 'expired');
 
+  const invites = [{ email: 'three@example.org', role: 'field', collectorId: removed.userId }];
+  const [offer] = (await admin.post(`/orgs/${org.id}/invites`, { invites })).items;
   const { id } = await membershipOf(removed.userId);
   await admin.patch(`/memberships/${id}`, { status: 'removed' });
   await refused(tryCode(removed.code), 401, 'wrong_code');
+  await refused(nobody.send('POST', '/auth/invitation', offer), 422, 'invalid_invitation');
 });
 
 test('a manager reaches only collectors who are wholly within their projects', async () => {
@@ -169,7 +172,7 @@ test('guessing is held back, but a roomful of real cards is not', async (t) => {
   const codes = cards.map(({ code }) => code);
   assert.deepEqual(await statuses('/auth/code', codes), Array(29).fill(200));
   assert.deepEqual(await statuses('/auth/code', codes), Array(29).fill(401));
-  assert.deepEqual(await statuses('/auth/code/preview', names.slice(0, 6)), Array(6).fill(401));
+  assert.deepEqual(await statuses('/auth/code/preview', names.slice(0, 16)), Array(16).fill(401));
   assert.deepEqual(await statuses('/auth/code', names.slice(0, 6)), [401, 401, 401, 401, 429, 429]);
   await refused(send('/auth/code', last.code), 429, 'too_many_attempts');
 });

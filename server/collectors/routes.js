@@ -18,7 +18,8 @@ import {
 } from './signInCodes.js';
 import { readTeamStatus } from './team.js';
 
-const MAX_WRONG_CODES = 10;
+// More than for a password, since a whole team may share one address.
+const MAX_WRONG_CODES = 20;
 
 const manages = needs('manageCollectors', inProject());
 const batchOf = (item) => is.listOf(item, { minItems: 1, maxItems: MAX_NEW_COLLECTORS });

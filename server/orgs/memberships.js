@@ -53,6 +53,14 @@ const leaveProjects = (trx, { orgId, userId }) =>
     .where('projectId', 'in', trx.selectFrom('projects').select('id').where('orgId', '=', orgId))
     .execute();
 
+/** An invitation that would take over a collector's account would also bring them back. */
+const withdrawUpgrades = (trx, { orgId, userId }) =>
+  trx
+    .updateTable('memberships')
+    .set({ status: 'removed' })
+    .where((eb) => eb.and({ orgId, collectorId: userId, status: 'invited' }))
+    .execute();
+
 /** Changes a role, removes a member or an invitation, or brings back a removed member. */
 export const changeMembership = async (trx, id, { role, status }) => {
   const membership = await findRow(trx, 'memberships', id);
@@ -67,5 +75,8 @@ export const changeMembership = async (trx, id, { role, status }) => {
   }
   await updateRow(trx, 'memberships', id, { role, status });
   await requireAnAdmin(trx, membership.orgId);
-  if (userId && status === 'removed') await leaveProjects(trx, membership);
+  if (userId && status === 'removed') {
+    await leaveProjects(trx, membership);
+    await withdrawUpgrades(trx, membership);
+  }
 };
