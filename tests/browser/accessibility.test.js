@@ -42,7 +42,10 @@ const visitAccountScreens = async (app, { screen, sheet }) => {
   await app.open();
   await screen('Welcome', 'Forgot your password?');
   await app.press('Forgot your password?');
-  await screen('Reset your password', 'Send the link');
+  await screen('Reset your password', 'sends no email');
+  await app.back();
+  await app.press('Sign in with a code');
+  await screen('Sign in with a code', 'Sign-in code');
   await app.back();
   await app.press('Create an account');
   await app.press('Create account');
@@ -142,6 +145,23 @@ const visitWideLayouts = async (app, { inspect, screen, sheet }) => {
   await sheet('New form', 'Form name');
 };
 
+const visitCollectorScreens = async (app, { screen, inspect }) => {
+  await app.press('Team', { role: 'tab' });
+  await app.press('Add collectors');
+  await app.type('Names', 'East monitor');
+  await inspect('1 name');
+  await app.press('Make cards');
+  await inspect('Print cards');
+  const code = (await app.texts()).find((text) => /^\w{5}-\w{5}$/.test(text));
+  await app.open('account');
+  await app.press('Sign out');
+  await app.see('Welcome');
+  await app.open(`code/${code}`);
+  await screen('Welcome, East monitor', 'Sign in as East monitor');
+  await app.press('Sign in as East monitor');
+  await screen('My work', 'Forms to fill');
+};
+
 journey(
   'no screen or main sheet has a serious accessibility fault',
   async ({ app }) => {
@@ -156,6 +176,7 @@ journey(
     await visitProjectTabs(app, tour, openTab);
     await visitFormScreens(app, tour, openTab);
     await visitWideLayouts(app, tour);
+    await visitCollectorScreens(app, tour);
     assert.deepEqual(tour.faults, []);
   },
   { start },

@@ -9,6 +9,7 @@ import {
   seedProject,
   seedTeam,
   signInWithCode,
+  signUp,
   submit,
 } from '../support/serverSeed.js';
 
@@ -135,9 +136,11 @@ journey(
     const team = await seedTeam(server);
     const [card] = await addCollectors(team, 'North collector', 'South collector');
     const lostPhone = await signInWithCode(server, card.code);
+    await lostPhone.get('/changes');
     await app.signIn(team.manager, `projects/${team.project.id}/team`);
     await app.see('Signed in: 1 of 2');
     await app.see('Not signed in yet');
+    assert.match((await app.texts()).join('|'), /North collector\|Collector\|Synced /);
     await app.screenshot('team-collectors');
 
     await app.press('Actions for North collector');
@@ -157,4 +160,57 @@ journey(
     assert.equal((await signInWithCode(server, code)).id, card.userId);
   },
   { width: 'both' },
+);
+
+journey(
+  'a second card joins a phone, and a used card leads back to its holder',
+  async ({ app, server }) => {
+    const [first, second] = await addCollectors(
+      await seedProject(server),
+      'First collector',
+      'Second collector',
+    );
+    const choosePin = async (pin) => {
+      await app.type('New PIN', pin);
+      await app.type('New PIN again', pin);
+    };
+    await app.open(`code/${first.code}`);
+    await app.press('Sign in as First collector');
+    await app.see('My work');
+
+    await app.open(`code/${second.code}`);
+    await app.see('New PIN');
+    await app.screenshot('second-card');
+    await choosePin('2580');
+    await app.press('Sign in as Second collector');
+    await choosePin('7391');
+    await app.see('My work');
+    await app.see('Second collector');
+    await app.screenshot('home-shared');
+
+    await app.open(`code/${first.code}`);
+    await app.see('Add a person');
+    await app.press(/First collector/);
+    await app.type('PIN', '2580');
+    await app.see('My work');
+    await app.see('First collector');
+  },
+);
+
+journey(
+  'an admin gives a collector an account with email and a higher role',
+  async ({ app, server }) => {
+    const team = await seedProject(server);
+    const [{ userId }] = await addCollectors(team, 'Test collector');
+    await app.signIn(team.admin, `organisations/${team.org.id}/members`);
+    await app.press('Actions for Test collector');
+    await app.press('Give an account with email');
+    await app.type('Email', 'promoted@example.org');
+    await app.choose('Role', 'M&E officer');
+    await app.screenshot('upgrade');
+    await app.press('Invite');
+    await app.see('promoted@example.org · M&E officer');
+    const [, inviteCode] = (await app.texts()).join('\n').match(/Code: (\S+)/);
+    assert.equal((await signUp(server, { inviteCode })).id, userId);
+  },
 );

@@ -6,6 +6,7 @@ journey('a portfolio is renamed offline, archived and restored', async ({ app, s
   const { admin } = await seedProject(server);
   const stored = async () => (await admin.get('/portfolios')).items[0];
   await app.signIn(admin);
+  await app.see('Water');
   await app.see('1 project');
 
   await app.goOffline();
@@ -57,4 +58,17 @@ journey('another organisation’s project says that there is no access', async (
   const { project } = await seedProject(server);
   await app.signIn(await signUp(server), `projects/${project.id}/forms`);
   await app.see("You don't have access to this project");
+});
+
+journey('leaving project settings asks about unsaved edits', async ({ app, server }) => {
+  const { admin, project } = await seedProject(server);
+  await app.signIn(admin, `projects/${project.id}/settings`);
+  await app.type('Project name', 'Town wells');
+  await app.press('Back');
+  await app.press('Keep editing');
+  assert.equal(await app.valueOf('Project name'), 'Town wells');
+  await app.press('Back');
+  await app.press('Discard');
+  await app.see('Search projects');
+  await app.see(project.name);
 });

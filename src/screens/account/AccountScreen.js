@@ -11,7 +11,7 @@ import usePreferences from '../../redux/usePreferences';
 import useSession from '../../redux/useSession';
 import ChangePasswordSheet from './ChangePasswordSheet';
 
-const AccountScreen = () => {
+const AccountScreen = ({ navigation }) => {
   const { user, serverUrl } = useSession();
   const { setLanguage } = usePreferences();
   const signOut = useSignOut();
@@ -42,6 +42,12 @@ const AccountScreen = () => {
       ) : (
         <Text color='muted'>{t(user.isCollector ? 'account.usesCode' : 'account.noPassword')}</Text>
       )}
+      <Button
+        kind='outlined'
+        icon='switch-account'
+        title={t('people.switch')}
+        onPress={() => navigation.navigate('SwitchPerson')}
+      />
       <Button icon='logout' title={t('account.signOut')} onPress={signOut} />
       {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}
     </Page>

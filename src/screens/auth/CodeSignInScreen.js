@@ -5,7 +5,9 @@ import ErrorNotice from '../../components/ErrorNotice';
 import ReadState from '../../components/ReadState';
 import { canChooseServer } from '../../device/serverAddress';
 import { t } from '../../i18n';
+import usePeople from '../../redux/usePeople';
 import useSession from '../../redux/useSession';
+import AfterPin from '../people/AfterPin';
 import CodeForm from './CodeForm';
 import ScannedCard from './ScannedCard';
 import useGoHome from './useGoHome';
@@ -14,28 +16,38 @@ import WelcomePage from './WelcomePage';
 
 /** Where a collector's card leads, and where its code is typed. */
 const CodeSignInScreen = ({ route: { params = {} }, navigation }) => {
-  const { user, expired, serverUrl: usual } = useSession();
+  const { user, serverUrl: usual } = useSession();
+  const { people } = usePeople();
+  const choiceOfPerson = user ? 'SwitchPerson' : 'People';
   const goHome = useGoHome();
   const { code } = params;
   const serverUrl = (canChooseServer && params.server) || usual;
   const card = useOpenRead(code && previewCode, serverUrl, code);
   const holder = card.data;
 
-  // People scan their card again to get back to the app.
-  const isAlreadyIn =
-    Boolean(holder) && holder.userId === user?.id && !expired && holder.state !== 'ready';
+  // People scan their used card to get back to the app, also on a phone that they share.
+  const isUsed = Boolean(holder) && holder.state !== 'ready';
+  const isSignedIn =
+    isUsed && people.some((person) => person.user.id === holder.userId && person.tokens);
+  const isCurrent = Boolean(user) && user.id === holder?.userId;
+  const wayBack = isSignedIn && (isCurrent ? 'Portfolios' : choiceOfPerson);
   useEffect(() => {
-    if (isAlreadyIn) goHome();
-  }, [isAlreadyIn, goHome]);
+    if (wayBack) navigation.reset({ routes: [{ name: wayBack }] });
+  }, [wayBack, navigation]);
 
-  const leave = (
-    <Button kind='plain' title={t(user ? 'common.back' : 'auth.withEmail')} onPress={goHome} />
-  );
   if (!code) {
     return (
       <WelcomePage title={t('auth.withCode')}>
-        <CodeForm serverUrl={serverUrl} onSignedIn={goHome} />
-        {leave}
+        <AfterPin>
+          <CodeForm serverUrl={serverUrl} onSignedIn={goHome} />
+        </AfterPin>
+        {!user && (
+          <Button
+            kind='plain'
+            title={t('auth.withEmail')}
+            onPress={() => navigation.popTo('SignIn')}
+          />
+        )}
       </WelcomePage>
     );
   }
@@ -45,7 +57,7 @@ const CodeSignInScreen = ({ route: { params = {} }, navigation }) => {
         <ErrorNotice error={card.error} />
       ) : (
         <ReadState read={card}>
-          {() => <ScannedCard {...{ holder, serverUrl, code }} onSignedIn={goHome} />}
+          {() => <ScannedCard {...{ holder, serverUrl, code, isCurrent }} onSignedIn={goHome} />}
         </ReadState>
       )}
       <Button
@@ -53,7 +65,6 @@ const CodeSignInScreen = ({ route: { params = {} }, navigation }) => {
         title={t('auth.anotherCode')}
         onPress={() => navigation.setParams({ code: undefined })}
       />
-      {user && leave}
     </WelcomePage>
   );
 };

@@ -7,10 +7,11 @@ import { openPage } from '../../device/systemBrowser';
 import useAttempt from '../../hooks/useAttempt';
 import useIsWide from '../../hooks/useIsWide';
 import { t } from '../../i18n';
+import AfterPin from '../people/AfterPin';
 import useCodeSignIn from './useCodeSignIn';
 
 /** Whose card this is, with the button that uses it. Nothing is used up until that is pressed. */
-const ScannedCard = ({ holder, serverUrl, code, onSignedIn }) => {
+const ScannedCard = ({ holder, serverUrl, code, isCurrent, onSignedIn }) => {
   const signIn = useCodeSignIn(onSignedIn);
   const attempt = useAttempt(() => signIn({ serverUrl, code }));
   const wide = useIsWide();
@@ -21,7 +22,7 @@ const ScannedCard = ({ holder, serverUrl, code, onSignedIn }) => {
   const openApp = () =>
     openPage(`fieldframe://app/code/${code}?server=${encodeURIComponent(serverUrl)}`);
 
-  return (
+  const offer = (
     <>
       <Text>{t('auth.cardFrom', holder)}</Text>
       {canChooseServer && <Text variant='small'>{t('account.server', { serverUrl })}</Text>}
@@ -32,6 +33,7 @@ const ScannedCard = ({ holder, serverUrl, code, onSignedIn }) => {
       )}
     </>
   );
+  return isCurrent ? offer : <AfterPin>{offer}</AfterPin>;
 };
 
 export default ScannedCard;

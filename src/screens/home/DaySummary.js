@@ -6,7 +6,7 @@ import { formatNumber } from '../../i18n/format';
 import { space } from '../../themes';
 
 /** The three counts that a supervisor asks a collector for. */
-const DaySummary = ({ work: { collectedToday, waiting, rejected } }) => {
+const DaySummary = ({ work: { hasRecords, collectedToday, waiting, rejected } }) => {
   const figures = [
     { label: t('home.today'), count: collectedToday.length },
     { label: t('home.waiting'), count: waiting.length },
@@ -17,7 +17,7 @@ const DaySummary = ({ work: { collectedToday, waiting, rejected } }) => {
       {figures.map(({ label, count, needsUser }) => (
         <View key={label} role='group' aria-label={label} style={styles.figure}>
           <Text variant='display' color={needsUser && count > 0 ? 'error' : 'ink'}>
-            {formatNumber(count)}
+            {hasRecords ? formatNumber(count) : '–'}
           </Text>
           <Text variant='small' style={styles.label}>
             {label}

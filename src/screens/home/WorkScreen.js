@@ -5,6 +5,7 @@ import { sortedByName } from '../../../domain/typed/compareNames';
 import { myProjects } from '../../api/projects';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import Inline from '../../components/Inline';
 import Page from '../../components/Page';
 import ReadState from '../../components/ReadState';
@@ -14,6 +15,7 @@ import useSearch from '../../hooks/useSearch';
 import { t } from '../../i18n';
 import { toTab } from '../../navigation/places';
 import useDrafts from '../../redux/useDrafts';
+import usePeople from '../../redux/usePeople';
 import useRead from '../../redux/useRead';
 import useSession from '../../redux/useSession';
 import { space, widths } from '../../themes';
@@ -33,6 +35,7 @@ const nameOf = ({ name }) => name;
 const WorkScreen = () => {
   const navigation = useNavigation();
   const { user } = useSession();
+  const isShared = usePeople().people.length > 1;
   const read = useRead(myProjects);
   const projects = useMemo(
     () => sortedByName(read.data?.filter(({ role }) => role === 'field') ?? []),
@@ -122,6 +125,15 @@ const WorkScreen = () => {
       title={t('home.title')}
       subtitle={user?.name}
       scroll={false}
+      actions={
+        isShared && (
+          <IconButton
+            icon='switch-account'
+            label={t('people.switch')}
+            onPress={() => navigation.navigate('SwitchPerson')}
+          />
+        )
+      }
       search={
         (forms.length > ROOM_FOR_FORMS + 1 || search.searching) && {
           ...search,

@@ -31,6 +31,7 @@ const gather = (projects, lists) => {
     tasks: fromOpen('tasks')
       .filter(({ status }) => status !== 'done')
       .sort((one, other) => one.dueDate.localeCompare(other.dueDate)),
+    hasRecords: projects.every(({ id }) => lists[id]?.records),
     rejected: records.filter(({ status }) => status === 'rejected'),
     waiting: records.filter(({ status }) => status === 'queued'),
     collectedToday: records.filter(
