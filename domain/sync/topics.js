@@ -2,7 +2,8 @@ import { can } from '../roles.js';
 
 /**
  * The kinds of change that a device hears of. Each names the action that a role needs to hear of
- * other people's rows. Everyone hears of their own.
+ * other people's rows. Everyone hears of their own. A read that follows a topic also follows its
+ * parts, which are named after a dot.
  */
 const ACTION_FOR_TOPIC = {
   orgs: 'viewPlan',
@@ -12,6 +13,7 @@ const ACTION_FOR_TOPIC = {
   logframe: 'viewPlan',
   indicators: 'viewPlan',
   forms: 'viewProject',
+  'forms.drafts': 'editForms',
   tasks: 'viewAllTasks',
   submissions: 'viewAllSubmissions',
   rules: 'editRules',

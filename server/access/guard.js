@@ -1,5 +1,5 @@
 import { can } from '../../domain/roles.js';
-import { ApiError, refusalFor } from '../errors.js';
+import { ApiError, notAllowed, refusalFor } from '../errors.js';
 import { PUBLIC } from './permissions.js';
 
 const authenticate = async (request) => {
@@ -15,6 +15,9 @@ const authorise = async (request) => {
   for (const scope of scopes) {
     const access = await scope.find(request.server.db, request);
     if (access) {
+      if (!access.role && !access.projectId) {
+        throw notAllowed('not_in_organisation', 'You are not a member of this organisation');
+      }
       if (!can(access.role, permission)) throw refusalFor(access.role);
       request.access = access;
     }

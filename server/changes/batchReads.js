@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto';
 import { text } from 'node:stream/consumers';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { malformed } from '../errors.js';
 
 // On a slow link, a reply that breaks off should not cost more than about this much.
 const ENOUGH_CHARACTERS = 1_000_000;
+const ENOUGH_MS = 5000;
 const ABOUT_BODIES = /^(content-|accept-encoding|transfer-encoding|range|if-)/;
 
 const NOT_JSON = JSON.stringify({
@@ -33,14 +35,17 @@ const readOne = async ({ server, headers, socket }, { url, digest: known }) => {
   return digest === known ? '{"status":304}' : `{"status":200,"digest":"${digest}","body":${body}}`;
 };
 
-/** Answers the first reads of a batch, as JSON: all of them, unless the reply grows large. */
+/** Answers the first reads of a batch, as JSON: all of them, unless that gets large or slow. */
 export const readBatch = async (request) => {
   const items = [];
+  const deadline = performance.now() + ENOUGH_MS;
   let size = 0;
   for (const wanted of request.body.items) {
     items.push(await readOne(request, wanted));
     size += items.at(-1).length;
-    if (size >= ENOUGH_CHARACTERS) break;
+    if (size >= ENOUGH_CHARACTERS || performance.now() > deadline) break;
+    // SQLite answers without waiting, so other requests would otherwise get no turn.
+    await nextTurn();
   }
   return `{"items":[${items}]}`;
 };

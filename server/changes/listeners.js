@@ -1,11 +1,6 @@
 import { hearsAllOf } from '../../domain/sync/topics.js';
 import { projectsWithMembers } from '../access/roles.js';
 
-export const readLastPosition = async (db) => {
-  const last = db.selectFrom('changes').select((eb) => eb.fn.max('seq').as('position'));
-  return (await last.executeTakeFirst()).position ?? 0;
-};
-
 /** The ids of the users who hear of any change after one position of the log, up to another. */
 export const findListeners = async (db, after, upTo) => {
   const recent = db.selectFrom('changes').where('seq', '>', after).where('seq', '<=', upTo);

@@ -6,16 +6,19 @@ import { visibleProjects } from '../access/roles.js';
 
 // Past this many, it is cheaper for a device to read its lists again than to be told each row.
 const MAX_IDS = 1000;
+const QUICK_ROWS = 20_000;
+
+const lastPosition = (db) =>
+  db.selectFrom('changes').select((eb) => eb.fn.max('seq').as('position'));
 
 /**
  * The log's last position, and the user's role in each project at that position. They come from
  * one statement, so that no write can fall between them.
  */
 const readPresent = async (db, userId) => {
-  const last = db.selectFrom('changes').select((eb) => eb.fn.max('seq').as('position'));
   const visible = visibleProjects(db, userId, 'viewPlan').select(['projects.id', 'role']);
   const rows = await db
-    .selectFrom(last.as('last'))
+    .selectFrom(lastPosition(db).as('last'))
     .leftJoin('changes', 'changes.seq', 'last.position')
     .leftJoin(visible.as('visible'), (join) => join.onTrue())
     .select(['position', 'loggedMs', 'visible.id', 'visible.role'])
@@ -118,3 +121,10 @@ export const readChanges = async (db, userId, cursor) => {
   if (!(await readCursor(db, cursor))) return reset;
   return { ...present, ...(rolesDigest !== since.rolesDigest && { roles }), changes };
 };
+
+export const readLastPosition = async (db) =>
+  (await lastPosition(db).executeTakeFirst()).position ?? 0;
+
+/** Whether reading on from a cursor would hold up other requests. */
+export const isFarBehind = async (db, cursor) =>
+  (await readLastPosition(db)) - parseInt(cursor, 10) > QUICK_ROWS;

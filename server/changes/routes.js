@@ -4,7 +4,7 @@ import { noteSync } from '../collectors/lastSync.js';
 import * as is from '../http/schemas.js';
 import { readBatch } from './batchReads.js';
 import { expireChangesRegularly } from './expiry.js';
-import { readChanges } from './log.js';
+import { isFarBehind, readChanges } from './log.js';
 import { installTriggers } from './triggers.js';
 
 const change = is.record({
@@ -35,9 +35,12 @@ export default async (app) => {
         }),
       },
     },
-    handler: (request) => {
+    handler: async (request) => {
+      const { userId, query } = request;
       noteSync(request);
-      return readChanges(app.db, request.userId, request.query.cursor);
+      return (await isFarBehind(app.db, query.cursor))
+        ? app.threads.run('readChanges', userId, query.cursor)
+        : readChanges(app.db, userId, query.cursor);
     },
   });
 

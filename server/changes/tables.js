@@ -25,9 +25,10 @@ export const LOGGED = {
   portfolios: { topic: 'portfolios', orgId: 'orgId' },
   projects: { topic: 'projects', projectId: 'id' },
   projectMembers: inProject('members', { userId: 'userId' }),
-  forms: inProject('forms'),
-  formVersions: { topic: 'forms', projectId: through('forms', 'formId') },
-  importReports: { topic: 'forms', projectId: through('forms', 'formId') },
+  // The builder saves every few seconds, which must not cost each collector a sync.
+  forms: inProject('forms', { columns: ['publishedVersion', 'retired'] }),
+  formVersions: { topic: 'forms.drafts', projectId: through('forms', 'formId') },
+  importReports: { topic: 'forms.drafts', projectId: through('forms', 'formId') },
   submissions: inProject('submissions', { userId: 'submittedBy', recordId: 'id' }),
   documentRevisions: inProject('logframe'),
   logframeNodes: inProject('logframe'),

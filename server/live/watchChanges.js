@@ -1,4 +1,5 @@
-import { findListeners, readLastPosition } from '../changes/listeners.js';
+import { findListeners } from '../changes/listeners.js';
+import { readLastPosition } from '../changes/log.js';
 import { repeatWhileServing } from '../upkeep/repeat.js';
 import { disconnectSignedOut } from './delivery.js';
 

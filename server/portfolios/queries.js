@@ -1,7 +1,8 @@
 import { percentOnTrack } from '../../domain/indicators/progress.js';
 import { rolesThatCan, visibleProjects } from '../access/roles.js';
+import { requireUnchanged } from '../changes/conflicts.js';
 import { oldestFirst, readPage } from '../db/paging.js';
-import { insertOnce, now, updateRow } from '../db/rows.js';
+import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { forbidden } from '../errors.js';
 import { readProgress } from '../indicators/reading.js';
 
@@ -57,5 +58,8 @@ export const createPortfolio = (trx, userId, { id, orgId, name }) => {
   return insertOnce(trx, 'portfolios', row, ['orgId']);
 };
 
-export const changePortfolio = (trx, userId, id, { name, archived }) =>
-  updateRow(trx, 'portfolios', id, { name: name?.trim(), archived });
+export const changePortfolio = async (trx, userId, id, { name, archived, base }) => {
+  const changes = { name: name?.trim(), archived };
+  if (name) requireUnchanged(await findRow(trx, 'portfolios', id), { name: changes.name, base });
+  await updateRow(trx, 'portfolios', id, changes);
+};

@@ -40,7 +40,7 @@ export default async (app) => {
     schema: {
       summary: 'Rename, archive or restore a portfolio',
       params: is.byId,
-      body: is.object({}, { name: is.name, archived: is.flag }),
+      body: is.object({}, { name: is.name, archived: is.flag, base: is.anyObject }),
       response: { 200: portfolio },
     },
     handler: changing(changePortfolio, readPortfolio),

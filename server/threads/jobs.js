@@ -1,3 +1,4 @@
+import { readChanges } from '../changes/log.js';
 import { csvLinesOf } from '../exports/submissionsCsv.js';
 import { readTables } from '../exports/tables.js';
 import { readMap } from '../map/points.js';
@@ -7,4 +8,4 @@ import { listSubmissionKeys } from '../submissions/filters.js';
  * The long reads that `app.threads` runs by name. Each is a function `(db, ...args)` that only
  * reads, and whose arguments and result are plain data.
  */
-export default { csvLinesOf, listSubmissionKeys, readMap, readTables };
+export default { csvLinesOf, listSubmissionKeys, readChanges, readMap, readTables };

@@ -1,3 +1,4 @@
+import { valuesOf } from '../../domain/sync/edits.js';
 import { eachChange, withChange, withRow } from './previews.js';
 
 const EMPTY = { archived: false, projectCount: 0, shareOnTrack: null };
@@ -13,6 +14,8 @@ export const myPortfolios = {
     'portfolios.create': (portfolios, made) => withRow(portfolios, { ...EMPTY, ...made }),
     'portfolios.change': (portfolios, { id, change, unsent }) =>
       withChange(portfolios, { id, ...change, unsent }),
+    'portfolios.rename': (portfolios, { id, edit, unsent }) =>
+      withChange(portfolios, { id, ...valuesOf(edit), unsent }),
   }),
 };
 
@@ -30,4 +33,11 @@ export const changePortfolio = {
   request: ({ id, change }) => ({ method: 'PATCH', url: `/portfolios/${id}`, data: change }),
   record: ({ id }) => `portfolio:${id}`,
   title: ({ name }) => ['portfolios.sync.portfolio', { name }],
+};
+
+export const renamePortfolio = {
+  ...changePortfolio,
+  name: 'portfolios.rename',
+  request: ({ id, edit }) => ({ method: 'PATCH', url: `/portfolios/${id}`, data: edit }),
+  conflictTexts: 'common',
 };

@@ -10,6 +10,9 @@ const queryFor = ({ owner, reader, feed, download }, read, arg) => {
 
   const fetch = async ({ copy: shown }) => {
     if (shown && read.permanent) return { copy: shown };
+    // The sync may be fetching this very list, or the forms, which must not share the link with it.
+    if (!shown && (read.waitsForSync || (read.byRow && read.kind === 'list')))
+      await download.settled();
     await feed.load();
     const mark = markOf(feed.log());
     try {

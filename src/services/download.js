@@ -31,9 +31,9 @@ export const createDownload = (parts) => {
   // The marks at which the forms, and the whole kit, were last complete.
   let last = {};
   let status = { isRunning: true, hasForms: false, isCurrent: false, error: null };
-  let failures = 0;
+  let waitMs = FIRST_WAIT_MS;
   let isStopped = false;
-  let isAsking = false;
+  let asking = 0;
   let lacksCopies = false;
   let cancelRetry = () => {};
 
@@ -62,12 +62,7 @@ export const createDownload = (parts) => {
     return queue.forgetSent(last.asOf ?? 0, (item) => !item.batch && isRecent(item));
   };
 
-  const sync = async () => {
-    isAsking = true;
-    await feed.ask().finally(() => {
-      isAsking = false;
-    });
-    refreshReads();
+  const storeKit = sharedRuns(async () => {
     const log = feed.log();
     const pass = startKitPass(parts, () => {
       lacksCopies = true;
@@ -80,34 +75,54 @@ export const createDownload = (parts) => {
     await pass.dropTheRest(drafts.formsInUse);
     await forgetReceipts(log);
     await remember({ kitMark: markOf(log), asOf: log.asOf, syncedAt: clock.now() });
+  });
+
+  /** Asking does not wait for a download under way, so screens stay current during a long one. */
+  const sync = async () => {
+    asking += 1;
+    await feed.ask().finally(() => {
+      asking -= 1;
+    });
+    refreshReads();
+    await storeKit();
   };
 
-  const check = sharedRuns(async () => {
-    cancelRetry();
+  /** Runs a sync or a part of one, reports how it ended, and tries again later if it failed. */
+  const attempt = async (work) => {
     if (isStopped) return;
-    const error = await sync().then(
+    const error = await work().then(
       () => null,
       (cause) => cause,
     );
-    failures = error ? failures + 1 : 0;
-    if (error && !isStopped && !needsTheUser(error)) {
-      const waitMs = Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS);
-      cancelRetry = clock.after(waitMs, check);
+    cancelRetry();
+    if (!error) waitMs = FIRST_WAIT_MS;
+    else if (!isStopped && !needsTheUser(error)) {
+      cancelRetry = clock.after(waitMs, () => {
+        waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
+        attempt(sync);
+      });
     }
     report({ isRunning: false, error });
     if (!error || error.code === 'storageFull') refreshReads();
-  });
+  };
 
   queue.onIdle((sent) => sent > 0 && remember({ syncedAt: clock.now() }));
 
   return {
     /** Syncs, and shows that only if there is something to download. It never rejects. */
-    check,
+    check: () => attempt(sync),
     /** Syncs, and shows it. */
     run: () => {
       report({ isRunning: true });
-      return check();
+      return attempt(sync);
     },
+    /** Resolves once the field kit is current, or nothing more is on its way. */
+    settled: () =>
+      new Promise((resolve) => {
+        const look = () => (status.isCurrent || !status.isRunning) && resolve(unsubscribe());
+        const unsubscribe = changed.subscribe(look);
+        look();
+      }),
     subscribe: changed.subscribe,
     /** @returns {DownloadStatus} The same object until something changes. */
     status: () => status,
@@ -119,7 +134,7 @@ export const createDownload = (parts) => {
       feed.subscribe(() => {
         report();
         refreshReads();
-        if (!isAsking) check();
+        if (asking === 0) attempt(storeKit);
       });
     },
     stop: () => {

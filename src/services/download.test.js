@@ -294,3 +294,17 @@ test("a device is not ready until a form's lists and pictures are stored", async
   assert.deepEqual((await reader.stored(formFile, list)).data.rows, [['kibera', 'Kibera']]);
   assert.match((await reader.stored(formFile, picture)).data.uri, /^data:image\/jpeg;base64,\/9j/);
 });
+
+test('a long history goes on from where the link dropped, with what has changed meanwhile', async () => {
+  const trip = await startTrip();
+  for (let batch = 0; batch < 3; batch += 1) await submitMany(trip, trip.person, 100);
+  trip.onRequest((request) => urlsOf(request).join().includes('cursor=') && faults.dropped);
+  const reader = await signInOn(trip);
+  assert.equal(trip.app.download.status().isCurrent, false);
+
+  await review(trip.admin, (await trip.rows())[0], 'approve');
+  const received = await receivedDuring(trip, trip.app.download.check);
+  assert.equal(received.match(/"village":"V/g).length, 51);
+  const { data } = await reader.stored(mySubmissions, { projectId: trip.project.id });
+  assert.deepEqual(data, await trip.rows());
+});

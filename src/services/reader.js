@@ -53,15 +53,24 @@ export const createReader = (parts) => {
     // Rows fetched by id hold only those of the user's writes that the log has heard of.
     const isByRow = base && ids && read.byRow;
     const asOf = isByRow ? Math.max(log.asOf, base.asOf) : counter;
-    const content = await fetchContent(get, read, arg, { base, ids, isShown }).catch(
-      async (error) => {
-        // What the user may no longer see must not live on in a copy.
-        const isGone = [403, 404, 410].includes(error.status);
-        if (isGone) await removeCopies(store, [nameOf(read, arg)]).catch(ignore);
-        throw error;
-      },
-    );
-    return { ...content, mark: markOf(log), interest, asOf, savedAt: clock.now() };
+    const asCopy = (content) => ({
+      ...content,
+      mark: markOf(log),
+      interest,
+      asOf,
+      savedAt: clock.now(),
+    });
+    try {
+      return asCopy(await fetchContent(get, read, arg, { base, ids, isShown }));
+    } catch (error) {
+      const name = nameOf(read, arg);
+      // What the user may no longer see must not live on in a copy.
+      if ([403, 404, 410].includes(error.status)) await removeCopies(store, [name]).catch(ignore);
+      else if (error.partial && read.byRow && read.kind === 'list') {
+        await saveCopy(parts, name, { ...asCopy(error.partial), isPartial: true }).catch(ignore);
+      }
+      throw error;
+    }
   };
 
   /**

@@ -47,6 +47,12 @@ journey('open tabs follow what colleagues do', async ({ app, server }) => {
   await arrive(100, 'Mathare');
   await app.see(/Select all 1[6-8]0/);
   await app.see('Approve 50');
+
+  await app.open(`${path}/review?formId=${form.id}`);
+  await app.see('Select all 50');
+  await app.goOffline();
+  await app.press('Load more');
+  await app.see('The server cannot be reached');
 });
 
 journey(

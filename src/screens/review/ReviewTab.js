@@ -21,9 +21,9 @@ import SubmissionList from './SubmissionList';
 /** A tick is for the answers that were there when it was made, so a correction clears it. */
 const tickOf = ({ id, revision }) => `${id} ${revision}`;
 
-const ReviewTab = ({ navigation }) => {
+const ReviewList = ({ navigation, formId }) => {
   const { project, projectId } = useProject();
-  const [filters, setFilters] = useState({ status: 'submitted' });
+  const [filters, setFilters] = useState({ status: 'submitted', formId });
   const [ticked, setTicked] = useState({});
   const pages = useRead(submissionPages, { projectId, ...filters });
   const review = useWrite(reviewSubmissions);
@@ -105,6 +105,11 @@ const ReviewTab = ({ navigation }) => {
     </Page>
   );
 };
+
+/** A notification of new submissions opens this afresh, on their form. */
+const ReviewTab = ({ navigation, route: { params } }) => (
+  <ReviewList key={params?.formId} navigation={navigation} formId={params?.formId} />
+);
 
 const styles = StyleSheet.create({
   tick: { marginHorizontal: space.md },

@@ -38,7 +38,7 @@ const bearsOn = (entry, { projectId, follows, rowId }) => {
   if (projectId && entry.projectId && entry.projectId !== projectId) return false;
   if (!entry.topic) return true;
   if (rowId && entry.ids && !entry.ids.includes(rowId)) return false;
-  return follows ? follows.includes(entry.topic) : entry.topic !== 'notifications';
+  return follows ? follows.includes(entry.topic.split('.')[0]) : entry.topic !== 'notifications';
 };
 
 /**

@@ -12,7 +12,7 @@ import { changesSince } from './changeLog.js';
  * @property {number} savedAt When it was last known to be current.
  * @property {string} [digest] The server's digest of the reply.
  * @property {string[]} [needs] The names of the permanent copies that it is useless without.
- * @property {boolean} [isPartial] Whether some of those could not be had.
+ * @property {boolean} [isPartial] Whether some of those, or of its own pages, are still to come.
  */
 
 /** Copies without which nobody can collect. A full device never drops these to make room. */

@@ -5,6 +5,8 @@ import ApiError from '../../api/ApiError.js';
 // one request, alone or in a batch.
 
 export const PAGE_SIZE = 50;
+// For lists of records, which can be long: little enough to get through between two drops of a link.
+const LIST_PAGE_SIZE = 250;
 // Few enough to keep the address under the 8 kB that proxies allow.
 const IDS_PER_REQUEST = 100;
 const MAX_PUSHED_ROWS = 1000;
@@ -22,6 +24,20 @@ const withNextPage = async (get, request, { data, next }, limit) => {
   const repeated = new Set(page.data.map(({ id }) => id));
   const earlier = data.filter(({ id }) => !id || !repeated.has(id));
   return { ...page, data: [...earlier, ...page.data], digest: undefined };
+};
+
+/** Adds pages while `needsMore`. An error carries the pages so far, as `partial`. */
+const withPagesWhile = async (get, request, first, limit, needsMore) => {
+  let content = first;
+  try {
+    while (content.next && needsMore(content))
+      content = await withNextPage(get, request, content, limit);
+  } catch (error) {
+    throw Object.assign(new ApiError({ ...error, message: error.message, cause: error }), {
+      partial: content,
+    });
+  }
+  return content;
 };
 
 /** A paged read's content with one more page. */
@@ -45,24 +61,20 @@ const fetchWhole = async (get, read, arg, { base, isShown }) => {
   }
   const wanted =
     read.kind === 'list' ? Infinity : Math.max(PAGE_SIZE, isShown ? base.data.length : 0);
-  const limit = Math.min(wanted, MAX_PAGE_SIZE);
+  const limit = Math.min(wanted, read.byRow ? LIST_PAGE_SIZE : MAX_PAGE_SIZE);
   const first = await get(withParams(request, { limit }), base?.digest);
   if (first.isUnchanged) return base;
-  let content = pageIn(first);
-  const needsMore = () =>
+  const needsMore = (content) =>
     content.data.length < wanted ||
     (isShown && fallsShortOf(base, content, read.byRow?.order(arg)));
-  while (content.next && needsMore()) {
-    content = await withNextPage(get, request, content, limit);
-  }
-  return content;
+  return withPagesWhile(get, request, pageIn(first), limit, needsMore);
 };
 
 /**
  * A list's rows once those with `ids` are replaced by the ones `found`. Rows that sort after the
  * last page loaded are left for their own page.
  */
-export const mergeRows = ({ data, lastRow }, ids, found, order) => {
+const mergeRows = ({ data, lastRow }, ids, found, order) => {
   const changed = new Set(ids);
   const inReach = found.filter((row) => !lastRow || order(row, lastRow) <= 0);
   const added = new Map(inReach.map((row) => [row.id, row]));
@@ -85,8 +97,10 @@ const fetchRows = async (get, read, arg, base, ids) => {
   }
   const data = mergeRows(base, ids, found, read.byRow.order(arg));
   const content = data === base.data ? base : { ...base, data, digest: undefined };
-  const isThin = content.next && data.length < PAGE_SIZE / 2;
-  return isThin ? fetchMore(get, read, arg, content) : content;
+  // A whole list goes on from where its download broke off. A paged one is topped up once thin.
+  const [limit, wanted] =
+    read.kind === 'list' ? [LIST_PAGE_SIZE, Infinity] : [PAGE_SIZE, PAGE_SIZE / 2];
+  return withPagesWhile(get, read.request(arg), content, limit, (it) => it.data.length < wanted);
 };
 
 /** A read's present content, by the cheapest way from `base`, given the `ids` that have changed. */

@@ -14,24 +14,37 @@ export const createPermanentCopies = ({ client, store, clock }) => {
   const lock = createLocks();
   // What each copy brings, so that a large form is not opened at every sync to find out.
   const broughtBy = new Map();
+  const underWay = new Map();
 
+  /** Gives `{ copy, saving }` as soon as the copy has arrived. */
   const download = async (get, read, arg) => {
-    const { data } = await fetchContent(get, read, arg);
-    return { data, savedAt: clock.now() };
+    const copy = { data: (await fetchContent(get, read, arg)).data, savedAt: clock.now() };
+    return { copy, saving: savePermanentCopy(store, nameOf(read, arg), copy) };
+  };
+
+  /** The stored copy, or else one request for it, which screens and the sync share. */
+  const getAlone = (read, arg) => {
+    const name = nameOf(read, arg);
+    if (!underWay.has(name)) {
+      const getting = readCopy(store, name).then((copy) =>
+        copy ? { copy } : download(client.request, read, arg),
+      );
+      const forget = () => underWay.delete(name);
+      getting.then(({ saving }) => saving).then(forget, forget);
+      underWay.set(name, getting);
+    }
+    return underWay.get(name);
   };
 
   const bringOne = async (get, present, read, arg) => {
     const name = nameOf(read, arg);
     if (present.has(name) && (!read.brings || broughtBy.has(name))) return;
-    let copy = present.has(name) && (await readCopy(store, name));
-    if (!copy) {
-      // Files can be large, so they come one at a time.
-      copy = await (read.decode
-        ? lock('file', () => download(client.request, read, arg))
-        : download(get, read, arg));
-      await savePermanentCopy(store, name, copy);
-      present.add(name);
-    }
+    // Files can be large, so they come one at a time, and never in a batch.
+    const { copy, saving } = await (present.has(name) || read.decode
+      ? lock(read.name, () => getAlone(read, arg))
+      : download(get, read, arg));
+    await saving;
+    present.add(name);
     broughtBy.set(name, read.brings?.(copy.data) ?? []);
   };
 
@@ -53,13 +66,6 @@ export const createPermanentCopies = ({ client, store, clock }) => {
   return {
     bring,
     /** For a screen: the stored copy, or else the server's, even if there is no room to keep it. */
-    fetch: async (read, arg) => {
-      const name = nameOf(read, arg);
-      const stored = await readCopy(store, name);
-      if (stored) return stored;
-      const copy = await download(client.request, read, arg);
-      savePermanentCopy(store, name, copy).catch(() => {});
-      return copy;
-    },
+    fetch: async (read, arg) => (await getAlone(read, arg)).copy,
   };
 };
