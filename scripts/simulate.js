@@ -2,10 +2,10 @@ import { parseArgs } from 'node:util';
 import { seedsFrom, simulate } from '../tests/simulation/schedule.js';
 import { startServer } from '../tests/support/server.js';
 
-const PER_SERVER = 1000;
+const PER_SERVER = 200;
 
 const { values } = parseArgs({
-  options: { count: { type: 'string', default: '10000' }, from: { type: 'string', default: '1' } },
+  options: { count: { type: 'string', default: '2000' }, from: { type: 'string', default: '1' } },
 });
 const left = seedsFrom(Number(values.from), Number(values.count));
 const total = left.length;

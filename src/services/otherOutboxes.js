@@ -22,6 +22,8 @@ export const createOtherOutboxes = ({ except, device, credentialsOf }) => {
   let counts;
   let isClosed = false;
 
+  const all = () => outboxes ?? [];
+
   const recount = () => {
     const next = outboxes.map((outbox) => [outbox.owner, countUnsent(outbox)]);
     if (next.some(([, count]) => count === undefined)) return;
@@ -57,10 +59,11 @@ export const createOtherOutboxes = ({ except, device, credentialsOf }) => {
     subscribe: changed.subscribe,
     /** The number of unsent things by owner, or nothing until all have been read. */
     counts: () => counts,
-    resume: () => outboxes?.forEach(({ queue }) => queue.restart()),
+    all,
+    resume: () => all().forEach(({ queue }) => queue.restart()),
     close: () => {
       isClosed = true;
-      outboxes?.forEach((outbox) => outbox.close());
+      all().forEach((outbox) => outbox.close());
     },
   };
 };

@@ -1,16 +1,21 @@
 import assert from 'node:assert/strict';
+import { mapAnswers } from '../../domain/answers/paths.js';
+import { sendable } from '../../src/services/queue/order.js';
+import { diskOf } from './watch.js';
 
-const checkRecord = async (admin, record, rows) => {
-  const { photos: _, ...answers } = record.answers;
-  const copies = rows.filter((row) => row.answers.village === answers.village);
-  assert.ok(copies.length <= 1, `${answers.village} is on the server ${copies.length} times`);
-  assert.ok(copies.length === 1 || !record.isSafe, `${answers.village} was lost`);
-  if (copies.length === 0) return;
-  const { photos: urls = [], ...stored } = copies[0].answers;
-  assert.equal(copies[0].submittedBy, record.author, `${answers.village} has the wrong author`);
-  assert.deepEqual(stored, answers, `${answers.village} has the wrong answers`);
-  const photos = await Promise.all(urls.map(async (url) => (await admin.send('GET', url)).bytes));
-  assert.deepEqual(photos, record.photos, `${answers.village} has the wrong photos`);
+const checkRecord = async ({ admin, form }, { answers, author, isSafe }, rows) => {
+  const { village } = answers;
+  const [row, ...others] = rows.filter((one) => one.answers.village === village);
+  assert.equal(others.length, 0, `${village} is on the server more than once`);
+  assert.ok(row || !isSafe, `${village} was lost`);
+  if (!row) return;
+  assert.equal(row.submittedBy, author, `${village} has the wrong author`);
+  const download = async (url) => [url, (await admin.send('GET', url)).bytes];
+  const files = new Map(await Promise.all(row.photoUrls.map(download)));
+  const stored = mapAnswers(form, row.answers, 'photo', (urls) =>
+    urls.map((url) => files.get(url)),
+  );
+  assert.deepEqual(stored, answers, `${village} has the wrong answers or photos`);
 };
 
 const checkOrder = (arrived) =>
@@ -36,9 +41,43 @@ const checkDocument = async (admin, document, saves) => {
 };
 
 /** Throws unless the server holds exactly what the diary says that people were promised. */
-export const checkServer = async ({ admin, form, users, diary, arrivals }) => {
+export const checkServer = async ({ office, world, people: { diary } }) => {
+  const { admin, form, users } = office;
   const { items: rows } = await admin.get(`/submissions?formId=${form.id}&limit=1000`);
-  for (const record of diary.records.values()) await checkRecord(admin, record, rows);
-  checkOrder(arrivals.map((id) => diary.records.get(id)).filter(Boolean));
+  for (const record of diary.records.values()) await checkRecord(office, record, rows);
+  checkOrder(world.arrivals.map((id) => diary.records.get(id)).filter(Boolean));
   for (const { id, document } of users) await checkDocument(admin, document, diary.saves.get(id));
+  for (const [title, { isSafe, wasAsked, wasApplied }] of diary.taskEdits) {
+    assert.ok(!isSafe || wasAsked || wasApplied, `${title} was lost`);
+  }
+};
+
+/** A user's unsent items as they are on the disk, in order. */
+export const unsentOnDisk = async (parts, user) => {
+  const disk = diskOf(parts, user);
+  return (await disk.readMany(await disk.namesIn('queue/')))
+    .filter((item) => item && item.state !== 'sent')
+    .sort((one, other) => one.order - other.order);
+};
+
+/** Throws if anyone who is signed in has something left that needs no decision of theirs. */
+export const checkSentByItself = async (parts) => {
+  for (const user of parts.office.users.filter(({ id }) => parts.phone.tokens.get(id))) {
+    const items = await unsentOnDisk(parts, user);
+    const left = [
+      ...sendable(items, () => false),
+      ...items.filter((it) => it.state === 'noAccess'),
+    ];
+    assert.ok(left.length === 0, `A ${left[0]?.state} ${left[0]?.write} did not go without a tap`);
+  }
+};
+
+/** Throws unless a tab's stored copies are what the server would give its user now. */
+export const checkCopies = async (copies, user) => {
+  for (const { read, arg, data } of copies) {
+    const { url, params } = read.request(arg);
+    const fresh = await user.get(`${url}?${new URLSearchParams(params)}`);
+    const expected = ['list', 'pages'].includes(read.kind) ? fresh.items : fresh;
+    assert.deepEqual(data, expected, `The copy of ${read.name} is stale`);
+  }
 };

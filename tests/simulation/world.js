@@ -24,6 +24,8 @@ export const createDice = (seed) => {
 export const createWorld = (server, dice, open) => {
   const device = createDevice(server, { open });
   const world = { device, networkOdds: 0, storageOdds: 0, arrivals: [], tally: {} };
+  /** Hears of each request that the server has answered, and whether the app will hear too. */
+  world.onAnswer = async () => {};
   let waiting = [];
 
   world.count = (event) => {
@@ -36,12 +38,13 @@ export const createWorld = (server, dice, open) => {
     });
 
   /** Notes the order in which the server stored records, whether or not the app hears of it. */
-  const watched = (call) => ({
+  const watched = (call, isHeard) => ({
     ...call,
     run: async () => {
       // A request that has left the device arrives even if the app gives up on it.
       delete call.args[0].signal;
       const reply = await call.run();
+      await world.onAnswer({ app: call.app, request: call.args[0], reply, isHeard });
       const outcomes = reply.data?.items ?? [{ id: reply.data?.id, status: reply.status }];
       world.arrivals.push(
         ...outcomes.filter(({ id, status }) => id && status === 201).map(({ id }) => id),
@@ -60,21 +63,25 @@ export const createWorld = (server, dice, open) => {
         waiting.push({ name: 'lateArrival', run, resolve: (done) => done.catch(() => {}) });
       return;
     }
-    const outcome = fault ? fault(watched(call)) : watched(call).run();
+    const outcome = fault ? fault(watched(call)) : watched(call, true).run();
     await outcome.catch(() => {});
     call.resolve(outcome);
   };
 
-  /** Lets one waiting call happen. It gives false when none is waiting. */
-  world.step = async () => {
+  /** The names of the calls that an app is waiting for. */
+  world.callsOf = (app) => waiting.flatMap((call) => (call.app === app ? [call.name] : []));
+
+  /** Runs a `check`, then lets one waiting call happen. It gives false when none is waiting. */
+  world.step = async (check) => {
     await settle();
+    await check();
     waiting = waiting.filter(({ app }) => !app || app.isAlive);
     if (waiting.length === 0) return false;
     const [call] = waiting.splice(dice.below(waiting.length), 1);
     if (call.name === 'request') await request(call);
     else if (STORAGE_WRITES.includes(call.name) && dice.chance(world.storageOdds)) {
       world.count('failedStorageWrite');
-      call.resolve(Promise.reject(new Error('Disk full')));
+      call.resolve(Promise.reject(new Error(dice.pick(['Disk full', 'Database locked']))));
     } else {
       const outcome = call.run();
       await outcome.catch(() => {});

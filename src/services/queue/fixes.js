@@ -1,4 +1,4 @@
-import { resolveConflicts } from '../../../domain/sync/edits.js';
+import { resolveConflicts, valuesOf } from '../../../domain/sync/edits.js';
 import { newId } from '../newId.js';
 import { createSignal } from '../signal.js';
 import { asWaiting, bodyOf, isConflict } from './items.js';
@@ -40,16 +40,18 @@ export const createFixes = ({ client, tabs, items, merger, replies, sender }) =>
 
   const serverCopy = async (id) => (await client.request({ url: items.get(id).document })).data;
 
-  /** Queues an edit again with one side's values. A changed request needs a new key. */
+  /** Queues an edit again with one side's values, under a new key since its request has changed. */
   const settleEdit = async (id, side) => {
     await items.transaction(async (trx) => {
       const [item] = await trx.reread([id]);
       if (!item || !isConflict(item)) return;
-      const settled = (edit) => edit && resolveConflicts(edit, item.refusal.conflicts, side);
+      const { conflicts } = item.refusal;
+      const hasMore = Object.keys(valuesOf(bodyOf(item))).length > conflicts.length;
+      const settled = (edit) => edit && resolveConflicts(edit, conflicts, side);
       const arg = { ...item.arg, edit: settled(item.arg.edit) };
       const request = { ...item.request, data: settled(bodyOf(item)) };
       const again = { ...asWaiting(item), id: newId(), arg, request, bodyKeys: [] };
-      await trx.commit({ put: [again], remove: [id] });
+      await trx.commit({ put: side === 'mine' || hasMore ? [again] : [], remove: [id] });
     });
     await sender.restart();
   };

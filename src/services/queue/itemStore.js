@@ -115,8 +115,6 @@ export const createItemStore = ({ store, tabs }) => {
     return sorted;
   };
 
-  tabs.listen(({ queueItems }) => queueItems && tabs.lock('store', () => reread(queueItems)));
-
   return {
     all,
     transaction,
@@ -130,6 +128,7 @@ export const createItemStore = ({ store, tabs }) => {
       isBehind = false;
       return answer;
     },
+    reread: (ids) => tabs.lock('store', () => reread(ids)),
     /** Changes those of the items that are still unsent, and resolves to them. */
     update: (ids, change) =>
       transaction(async (trx) => {

@@ -9,6 +9,9 @@ import { createSender } from './sender.js';
 import { describeQueue } from './status.js';
 import { createWaiters } from './waiters.js';
 
+// A tab sends its own writes, so that its screens hear the replies. But it may be closed first.
+const TAKE_OVER_MS = 30_000;
+
 /**
  * One user's queue of writes. Every write is stored before it is sent, and stays until the server
  * confirms it or the user discards it. items.js describes what is stored.
@@ -17,7 +20,7 @@ import { createWaiters } from './waiters.js';
  * `isOffline`) and its `clock` as arguments, so tests can fail or delay any of them.
  */
 export const createQueue = (parts) => {
-  const { clock } = parts;
+  const { clock, tabs } = parts;
   const items = createItemStore(parts);
   const merger = createMerger(items);
   const waiters = createWaiters(clock);
@@ -27,6 +30,8 @@ export const createQueue = (parts) => {
   let status = null;
   let loading = null;
   let isLoaded = false;
+  let rereads = 0;
+  let cancelTakeOver = () => {};
 
   const onChange = () => {
     status = null;
@@ -48,6 +53,18 @@ export const createQueue = (parts) => {
   const access = createAccessCheck({ ...parts, items, onAllowed: sender.wake });
   items.subscribe(onChange);
 
+  const followOtherTab = async (ids) => {
+    rereads += 1;
+    onChange();
+    await items.reread(ids);
+    rereads -= 1;
+    onChange();
+    cancelTakeOver();
+    const isLeft = items.all().some(({ state }) => state === 'waiting');
+    if (isLeft) cancelTakeOver = clock.after(TAKE_OVER_MS, sender.wake);
+  };
+  tabs.listen(({ queueItems }) => queueItems && followOtherTab(queueItems));
+
   // The account that this user had open a moment ago may still be storing a record.
   const afterWritesUnderWay = () => items.transaction(async () => {});
 
@@ -67,7 +84,7 @@ export const createQueue = (parts) => {
     /** Calls back, with the number of items sent, whenever sending stops. */
     onIdle: idle.subscribe,
     status: () => {
-      status ??= { ...describeQueue(items, sender), isLoaded };
+      status ??= { ...describeQueue(items, sender), isLoaded: isLoaded && rereads === 0 };
       return status;
     },
     isSending: () => Boolean(sender.round()),

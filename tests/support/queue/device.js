@@ -10,7 +10,7 @@ const ANDROID_ROW_BYTES = 2_000_000;
 const forever = () => new Promise(() => {});
 
 /** AsyncStorage over a Map. As on Android, it stores UTF-8, and a 2 MB row cannot be read back. */
-const storageOn = (disk) => {
+export const storageOn = (disk) => {
   const get = (key) => {
     if (disk.get(key)?.length > ANDROID_ROW_BYTES) throw new Error('Row too big for CursorWindow');
     return disk.get(key)?.toString() ?? null;
@@ -52,7 +52,9 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
   const underWay = new Set();
   const transport = (request) => {
     if (device.isOffline) return Promise.reject(new Error('No network'));
-    const reply = axios({ ...request, proxy: false }).finally(() => underWay.delete(reply));
+    const reply = axios({ ...request, proxy: false, maxRedirects: 0 }).finally(() =>
+      underWay.delete(reply),
+    );
     underWay.add(reply);
     return reply;
   };
@@ -63,7 +65,7 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
     while (underWay.size > 0);
   };
 
-  device.launch = (person) => {
+  device.launch = (person, credentials) => {
     const app = { isAlive: true };
     app.tokens = { token: person.token, refreshToken: person.refreshToken };
     const death = new Promise((resolve) => {
@@ -120,21 +122,22 @@ export const createDevice = (server, { open = openAccount, clock = createFakeClo
       return cancel;
     };
 
+    app.device = {
+      joinTabs,
+      clock: { now: clock.now, after },
+      storage: performed(storageOn(device.disk)),
+      photoFiles: performed(photoFilesOn(device.photos)),
+      transport: perform('request', transport),
+      isOffline: () => device.isOffline,
+    };
     const account = open({
       serverUrl: server.url,
       userId: person.id,
+      device: app.device,
       refreshReads: () => {},
-      credentials: {
+      credentials: credentials ?? {
         get: () => app.tokens,
         replace: (_, tokens) => Object.assign(app, { tokens }),
-      },
-      device: {
-        joinTabs,
-        clock: { now: clock.now, after },
-        storage: performed(storageOn(device.disk)),
-        photoFiles: performed(photoFilesOn(device.photos)),
-        transport: perform('request', transport),
-        isOffline: () => device.isOffline,
       },
     });
     return Object.assign(app, account);

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { makeJpeg } from '../serverSeed.js';
 
-/** A draft of a published form, with new photos put on the device. */
-export const draftOn = (device, form, answers = {}, photoCount = 0, photoBytes = 500) => {
-  const photos = Array.from({ length: photoCount }, () => {
+/** Puts new photos on the device, and gives the answer that holds them. */
+export const photosOn = (device, count, bytes = 500) =>
+  Array.from({ length: count }, () => {
     const name = `${randomUUID()}.jpg`;
-    device.photos.set(name, makeJpeg(photoBytes));
+    device.photos.set(name, makeJpeg(bytes));
     return `local:${name}`;
   });
+
+/** A draft of a published form, with new photos. */
+export const draftOn = (device, form, answers = {}, photoCount = 0, photoBytes = 500) => {
+  const photos = photosOn(device, photoCount, photoBytes);
   return {
     id: randomUUID(),
     projectId: form.projectId,

@@ -1,3 +1,5 @@
+import { finishStoring } from '../readPage.js';
+
 const putInDatabases = async ({ storage, photos }) => {
   const outcome = (request, event) =>
     new Promise((resolve) => {
@@ -20,5 +22,8 @@ const putInDatabases = async ({ storage, photos }) => {
 
 export default ({ page }) => ({
   /** Gives the device these `storage` texts by key, and these `photos` in base64 by name. */
-  putInStorage: (content) => page.evaluate(putInDatabases, content),
+  putInStorage: async (content) => {
+    await page.evaluate(finishStoring);
+    await page.evaluate(putInDatabases, content);
+  },
 });
