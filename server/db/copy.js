@@ -50,6 +50,8 @@ const advanceCounters = async (postgres, tables) => {
 /** Copies every row between two transactions on the same schema. Gives the count by table. */
 export const copyToPostgres = async (sqlite, postgres) => {
   const tables = await tablesOf(sqlite);
+  // A server that was only started on the new database has left its set-up code there.
+  await postgres.deleteFrom('setupCodes').execute();
   for (const table of tables) {
     if ((await countRows(postgres, table)) > 0) {
       throw new Error(`The PostgreSQL database is not empty: it has ${table}. Nothing was copied.`);
