@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
-import { changePortfolio, createPortfolio } from '../../api/portfolios';
+import { createPortfolio, renamePortfolio } from '../../api/portfolios';
 import FormSheet from '../../components/FormSheet';
 import TextField from '../../components/TextField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
@@ -11,12 +11,12 @@ import { newId } from '../../services/newId';
 /** Names a portfolio: a new one, when it has no id yet. */
 const PortfolioSheet = ({ portfolio: { id, orgId, name: before = '' }, onClose }) => {
   const create = useWrite(createPortfolio);
-  const rename = useWrite(changePortfolio);
-  const { values, changed, typed } = useInputs({ name: before });
+  const rename = useWrite(renamePortfolio);
+  const { values, changed, edit, typed } = useInputs({ name: before });
   const attempt = useAttempt(async () => {
     const name = values.name.trim();
     checkInputs({ name: !name && t('common.nameNeeded') });
-    await (id ? rename({ id, name, change: { name } }) : create({ id: newId(), orgId, name }));
+    await (id ? rename({ id, name, edit }) : create({ id: newId(), orgId, name }));
     onClose();
   });
   return (
