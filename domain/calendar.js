@@ -108,10 +108,10 @@ const monthNumber = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(
 const firstOfMonth = (number) =>
   `${String(Math.floor(number / 12)).padStart(4, '0')}-${String((number % 12) + 1).padStart(2, '0')}-01`;
 
-/** The first day of the calendar month, quarter or year that holds a date. */
-export const periodStartOf = (date, frequency) => {
+/** The first day of the month, quarter or year that holds a date. A year may start in any month. */
+export const periodStartOf = (date, frequency, yearStartMonth = 1) => {
   const month = monthNumber(date);
-  return firstOfMonth(month - (month % MONTHS_IN[frequency]));
+  return firstOfMonth(Math.max(month - ((month + 13 - yearStartMonth) % MONTHS_IN[frequency]), 0));
 };
 
 /** The first day of the period so many periods later, or earlier for a negative number. */
@@ -119,12 +119,15 @@ export const addPeriods = (periodStart, frequency, count) =>
   firstOfMonth(monthNumber(periodStart) + count * MONTHS_IN[frequency]);
 
 /** The last day of a period. */
-export const periodEndOf = (periodStart, frequency) =>
-  addDays(addPeriods(periodStart, frequency, 1), -1);
+export const periodEndOf = (periodStart, frequency) => {
+  const next = addPeriods(periodStart, frequency, 1);
+  // Programs write "no end" as the year 9999, which has no next one.
+  return next.length > 10 ? '9999-12-31' : addDays(next, -1);
+};
 
 /** The first days of all periods that touch the dates `from` to `to`, oldest first. */
-export const periodsBetween = (from, to, frequency) => {
-  const first = periodStartOf(from, frequency);
+export const periodsBetween = (from, to, frequency, yearStartMonth = 1) => {
+  const first = periodStartOf(from, frequency, yearStartMonth);
   const count = Math.floor((monthNumber(to) - monthNumber(first)) / MONTHS_IN[frequency]) + 1;
   return Array.from({ length: Math.max(count, 0) }, (_, n) => addPeriods(first, frequency, n));
 };

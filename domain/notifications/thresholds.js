@@ -1,5 +1,6 @@
-import { addPeriods, periodStartOf } from '../calendar.js';
-import { buildsUp } from '../indicators/periodValues.js';
+import { addPeriods } from '../calendar.js';
+import { buildsUp } from '../indicators/definition.js';
+import { periodOf } from '../indicators/periods.js';
 
 /** Null means that there is no value, which is not the same as 0. */
 const isUnder = ({ threshold }, value) => threshold !== null && value !== null && value < threshold;
@@ -18,5 +19,5 @@ export const changeDropsUnder = (indicator, { before, after, earlier }) =>
     : dropsUnder(indicator, before ?? earlier, after);
 
 /** The first day of the last period that has ended. */
-export const lastFinishedPeriod = ({ frequency }, today) =>
-  addPeriods(periodStartOf(today, frequency), frequency, -1);
+export const lastFinishedPeriod = (indicator, today) =>
+  addPeriods(periodOf(indicator, today), indicator.frequency, -1);

@@ -12,6 +12,8 @@ const ACTION_FOR_TOPIC = {
   projects: 'viewPlan',
   logframe: 'viewPlan',
   indicators: 'viewPlan',
+  // Every approval moves these, which must not cost each collector a download.
+  results: 'viewReports',
   forms: 'viewProject',
   'forms.drafts': 'editForms',
   tasks: 'viewAllTasks',

@@ -164,12 +164,17 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /^(POST|PATCH) \/(portfolios|memberships|orgs\/\{id\}\/invites)/],
+  [
+    'manager',
+    /^PATCH \/indicators\/\{id\}(\/targets|$)|\/indicators\/(deleted|preview)$|\{indicatorId\}/,
+  ],
+  ['officer', /\/(report.docx|tracking.xlsx|results)$|^GET .*\/closings$/],
   ['officer', /review$|rescue$|\.csv$|\/(members|team)$|\/report$| \/indicators\//],
   ['manager', / \/rules|import|^DELETE |^(POST|PUT|PATCH) \/(projects|forms)/],
   ['field', /^GET |^(POST|PUT) \/submissions|^PATCH \/tasks/],
 ];
 const FOR_VIEWERS =
-  /^GET \/(portfolios|projects(\/\{id\}(\/(logframe|indicators(.csv)?|report(.docx)?|tracking.xlsx|closings))?)?|indicators\/\{id\}\/values)$/;
+  /^GET \/(portfolios(\/\{id\}\/results)?|projects(\/\{id\}(\/(logframe|indicators(.csv)?|report(.docx)?|tracking.xlsx|closings))?)?|indicators\/\{id\}\/(values|history))$/;
 const allows = (role, { route }) => {
   if (role === 'viewer') return FOR_VIEWERS.test(route);
   const [lowest] =

@@ -1,11 +1,13 @@
 import { periodEndOf } from '../../domain/calendar.js';
-import { valuesWithin } from '../../domain/indicators/report.js';
+import { periodOf, within } from '../../domain/indicators/periods.js';
 import { readRecords } from '../db/documents.js';
 import { inChunks } from '../db/rows.js';
-import { csvLine } from '../http/csv.js';
-import { byIndicator, describedValues } from './values.js';
+import { csvLines } from '../http/csv.js';
+import { describeValues } from './reading.js';
+import { readResults } from './results.js';
+import { findIndicators } from './stored.js';
 
-const INDICATORS_PER_READ = 50;
+const INDICATORS_PER_READ = 20;
 
 export const COLUMNS = [
   'indicatorId',
@@ -24,7 +26,7 @@ export const COLUMNS = [
   'narrative',
 ];
 
-const lineOf = (indicator, node, entry) => {
+const rowOf = (indicator, node, entry) => {
   const cells = {
     ...node,
     ...indicator,
@@ -33,21 +35,19 @@ const lineOf = (indicator, node, entry) => {
     periodEnd: periodEndOf(entry.periodStart, indicator.frequency),
     enteredBy: entry.enteredByName,
   };
-  return csvLine(COLUMNS.map((column) => cells[column]));
+  return COLUMNS.map((column) => cells[column]);
 };
 
-/** A CSV line for each of a project's indicator values whose period touches the `range` of dates. */
-export async function* valueLines(db, projectId, range) {
-  const indicators = await readRecords(db, 'indicators', projectId);
+/** A CSV line for each of a project's indicator values whose period touches a range of dates. */
+export async function* valueLines(db, access, { from, to }) {
+  const { projectId } = access;
+  const indicators = await findIndicators(db, 'projectId', [projectId]);
   const nodes = new Map((await readRecords(db, 'logframeNodes', projectId)).map((n) => [n.id, n]));
+  const rowsOf = (results) =>
+    within(describeValues(results, access), { from: from && periodOf(results, from), to })
+      .filter(({ value }) => value !== null)
+      .map((entry) => rowOf(results, nodes.get(results.nodeId), entry));
   for (const some of inChunks(indicators, INDICATORS_PER_READ)) {
-    const values = await byIndicator(describedValues(db), some);
-    yield some
-      .flatMap((indicator) =>
-        valuesWithin(values.get(indicator.id), indicator.frequency, range).map((entry) =>
-          lineOf(indicator, nodes.get(indicator.nodeId), entry),
-        ),
-      )
-      .join('');
+    yield csvLines((await readResults(db, some)).flatMap(rowsOf));
   }
 }

@@ -142,7 +142,10 @@ test('a report says how many submissions gave a value, and how many await review
   }
   const [{ values, awaitingReview }] = (await officer.get(`/projects/${project.id}/report`))
     .indicators;
-  assert.deepEqual(values, [{ periodStart: MARCH, value: 10, submissions: 2 }]);
+  assert.deepEqual(
+    values.map(({ periodStart, value, submissions }) => [periodStart, value, submissions]),
+    [[MARCH, 10, 2]],
+  );
   assert.equal(awaitingReview, 1);
 
   const [forField] = (await field.get(url)).indicators;

@@ -1,17 +1,31 @@
 import { needs } from '../access/permissions.js';
 import { inProject, inProjectOf } from '../access/scopes.js';
-import { readPage } from '../db/paging.js';
-import { sendCsv } from '../http/csv.js';
+import { MAX_DOCUMENT_BYTES } from '../db/documents.js';
+import { isFromFirstApp } from '../forms/olderApps.js';
 import * as is from '../http/schemas.js';
-import { COLUMNS, valueLines } from './csv.js';
-import { readIndicators, readReport } from './reading.js';
-import { saveIndicators } from './saving.js';
+import { emptyBinRegularly, listDeleted } from './deleting.js';
+import { checkPreview } from './preview.js';
+import { readIndicator, readIndicators } from './reading.js';
+import { recountInBackground, writeAndRecount } from './recounting.js';
+import {
+  changeIndicator,
+  createIndicator,
+  removeIndicator,
+  requireFirstFormat,
+  restoreIndicator,
+  saveIndicators,
+  setTarget,
+} from './saving.js';
 import * as shapes from './schemas.js';
-import { describedValues, enterValue, removeValue } from './values.js';
+import { addValueRoutes } from './valueRoutes.js';
 
-const BY_PERIOD = { by: { periodStart: 'string' }, direction: 'asc' };
+const oneInProject = is.object({ id: is.id, indicatorId: is.id });
 
 export default async (app) => {
+  recountInBackground(app);
+  emptyBinRegularly(app);
+  addValueRoutes(app);
+
   app.get('/projects/:id/indicators', {
     config: needs('viewPlan', inProject()),
     schema: {
@@ -24,78 +38,125 @@ export default async (app) => {
 
   app.put('/projects/:id/indicators', {
     config: needs('editIndicators', inProject()),
+    bodyLimit: MAX_DOCUMENT_BYTES,
     schema: {
-      summary: 'Replace the indicators. One that is left out is deleted, with its values',
+      summary: 'Replace the indicators. One that is left out is deleted',
       params: is.byId,
       body: shapes.indicatorSave,
       response: { 200: shapes.indicatorList },
     },
+    handler: (request) => {
+      const { userId, params, body, access } = request;
+      const save = async (trx) => {
+        if (isFromFirstApp(request)) await requireFirstFormat(trx, params.id);
+        await saveIndicators(trx, userId, params.id, body);
+      };
+      return writeAndRecount(request, save, (db) => readIndicators(db, access));
+    },
+  });
+
+  app.post('/projects/:id/indicators', {
+    config: needs('editIndicators', inProject()),
+    schema: {
+      summary: 'Add an indicator',
+      params: is.byId,
+      body: shapes.newIndicator,
+      response: is.createdOrRepeated(shapes.indicator),
+    },
+    handler: (request, reply) => {
+      const { userId, params, body, access } = request;
+      const create = async (trx) => {
+        const { id, created } = await createIndicator(trx, userId, params.id, body);
+        reply.code(created ? 201 : 200);
+        return id;
+      };
+      return writeAndRecount(request, create, (db, id) => readIndicator(db, access, id));
+    },
+  });
+
+  app.post('/projects/:id/indicators/preview', {
+    config: needs('editIndicators', inProject()),
+    schema: {
+      summary: 'Work out a definition on the latest approved records, without saving it',
+      params: is.byId,
+      body: shapes.indicatorEdit,
+      response: { 200: shapes.preview },
+    },
+    handler: async ({ params, body }) =>
+      app.threads.run('previewIndicator', await checkPreview(app.db, params.id, body)),
+  });
+
+  app.patch('/indicators/:id', {
+    config: needs('editIndicators', inProjectOf('indicators')),
+    schema: {
+      summary: 'Change some properties of an indicator',
+      params: is.byId,
+      body: shapes.indicatorEdit,
+      response: { 200: shapes.indicator },
+    },
+    handler: (request) => {
+      const { userId, params, body, access } = request;
+      const change = (trx) => changeIndicator(trx, userId, params.id, body);
+      return writeAndRecount(request, change, (db) => readIndicator(db, access, params.id));
+    },
+  });
+
+  app.patch('/indicators/:id/targets/:periodStart', {
+    config: needs('editIndicators', inProjectOf('indicators')),
+    schema: {
+      summary: "Set one period's target, or remove it with null",
+      params: is.object({ id: is.id, periodStart: is.date }),
+      body: shapes.targetEdit,
+      response: { 200: is.record({ periodStart: is.date, value: is.orNull(is.number) }) },
+    },
     handler: (request) =>
       request.write(async (trx) => {
-        await saveIndicators(trx, request.params.id, request.body);
-        return readIndicators(trx, request.access);
+        const { userId, params, body } = request;
+        await setTarget(trx, userId, params, body);
+        return { periodStart: params.periodStart, value: body.value };
       }),
   });
 
-  app.get('/projects/:id/report', {
-    config: needs('viewReports', inProject()),
+  app.delete('/projects/:id/indicators/:indicatorId', {
+    config: needs('editIndicators', inProject()),
     schema: {
-      summary: "Read a project's indicators with all their period values",
-      params: is.byId,
-      response: { 200: shapes.report },
+      summary: 'Delete an indicator. It can be restored for 30 days',
+      params: oneInProject,
+      response: { 200: is.record({ id: is.id, deleted: is.flag }) },
     },
-    handler: ({ params }) => readReport(app.db, params.id),
+    handler: (request) =>
+      request.write(async (trx) => {
+        const { userId, params } = request;
+        await removeIndicator(trx, userId, params.id, params.indicatorId);
+        return { id: params.indicatorId, deleted: true };
+      }),
   });
 
-  app.get('/projects/:id/indicators.csv', {
-    config: needs('viewReports', inProject()),
+  app.get('/projects/:id/indicators/deleted', {
+    config: needs('editIndicators', inProject()),
     schema: {
-      summary: 'Export indicator values, one row for each period',
-      params: is.byId,
-      querystring: is.object({}, { from: is.date, to: is.date }),
-      response: { 200: is.fileOf('text/csv') },
-    },
-    handler: ({ params, query }, reply) =>
-      sendCsv(reply, 'indicators.csv', COLUMNS, valueLines(app.db, params.id, query)),
-  });
-
-  app.get('/indicators/:id/values', {
-    config: needs('viewReports', inProjectOf('indicators')),
-    schema: {
-      summary: "List an indicator's period values, oldest first",
+      summary: 'List the deleted indicators that can still be restored',
       params: is.byId,
       querystring: is.listQuery(),
-      response: { 200: is.pageOf(shapes.value) },
+      response: { 200: is.pageOf(shapes.deletedIndicator) },
     },
-    handler: ({ params, query }) =>
-      readPage(describedValues(app.db).where('indicators.id', '=', params.id), query, BY_PERIOD),
+    handler: ({ params, query }) => listDeleted(app.db, params.id, query),
   });
 
-  app.post('/indicators/:id/values', {
-    config: needs('enterIndicatorValue', inProjectOf('indicators')),
+  app.post('/projects/:id/indicators/:indicatorId/restore', {
+    config: needs('editIndicators', inProject()),
     schema: {
-      summary: "Enter a period's value by hand, or replace it",
-      params: is.byId,
-      body: is.object({ periodStart: is.text, value: is.orNull(is.number) }, { id: is.id }),
-      response: is.createdOrRepeated(shapes.value),
+      summary: 'Restore a deleted indicator. If its node has gone, it goes on the goal',
+      params: oneInProject,
+      body: is.object({}, { nodeId: is.id }),
+      response: { 200: shapes.indicator },
     },
-    handler: (request, reply) =>
-      request.write(async (trx) => {
-        const { userId, access, params, body } = request;
-        const { entered, replaced } = await enterValue(trx, { userId, ...access }, params.id, body);
-        reply.code(replaced ? 200 : 201);
-        return entered;
-      }),
-  });
-
-  app.delete('/indicators/:id/values/:periodStart', {
-    config: needs('enterIndicatorValue', inProjectOf('indicators')),
-    schema: {
-      summary: 'Take back a value that was entered by hand',
-      params: is.object({ id: is.id, periodStart: is.date }),
-      response: { 200: shapes.value },
+    handler: (request) => {
+      const { userId, params, body, access } = request;
+      const restore = (trx) => restoreIndicator(trx, userId, params.id, params.indicatorId, body);
+      return writeAndRecount(request, restore, (db) =>
+        readIndicator(db, access, params.indicatorId),
+      );
     },
-    handler: (request) =>
-      request.write((trx) => removeValue(trx, request.params.id, request.params.periodStart)),
   });
 };

@@ -1,87 +1,184 @@
 import { randomUUID } from 'node:crypto';
 import {
+  changedProperties,
   countsTheSame,
   definitionOf,
-  findIndicatorProblems,
-  findSourceProblems,
-  MAX_INDICATORS,
+  withTarget,
 } from '../../domain/indicators/definition.js';
 import messages from '../../domain/indicators/messages.js';
-import { advanceRevision, readRecords, replaceRecords } from '../db/documents.js';
-import { findRow } from '../db/rows.js';
-import { refuseProblems } from '../errors.js';
-import { contentOf, findVersion } from '../forms/versions.js';
-import { recount } from './counting.js';
+import { findIndicatorProblems, MAX_INDICATORS } from '../../domain/indicators/problems.js';
+import { valuesOf } from '../../domain/sync/edits.js';
+import { requireUnchanged } from '../changes/conflicts.js';
+import { advanceRevision, readRevision } from '../db/documents.js';
+import { findRows } from '../db/rows.js';
+import { breaksRule, conflict, refuseProblems } from '../errors.js';
+import { followClosing } from './closings.js';
+import { startRecounts } from './counts.js';
+import { deleteIndicators, takeOutOfBin } from './deleting.js';
+import { definitionChanges, logChanges } from './history.js';
+import { checkSource } from './sources.js';
+import {
+  COLUMNS,
+  findIndicators,
+  idsOf,
+  requireIndicator,
+  stampFigures,
+  storeIndicators,
+} from './stored.js';
+import { hasEnteredValues } from './values.js';
 
 const refuse = (problems, name) => refuseProblems('invalid_indicator', messages, problems, name);
 
-/** The type of every question that a form of this project has, or has ever published. */
-const readFieldTypes = async (trx, projectId, formId) => {
-  const form = await findRow(trx, 'forms', formId);
-  if (form?.projectId !== projectId) return undefined;
-  const { fields } = contentOf(await findVersion(trx, formId, form.newestVersion));
-  const published = Object.entries(JSON.parse(form.publishedTypes));
-  return new Map([...fields.map(({ key, type }) => [key, type]), ...published]);
+const requireRoomFor = (count) => {
+  const problem = { code: 'tooManyIndicators', params: { max: MAX_INDICATORS } };
+  if (count > MAX_INDICATORS) refuse({ indicators: problem });
 };
 
-const hasManualValues = (trx, indicatorId) =>
-  trx
-    .selectFrom('indicatorValues')
-    .select('id')
-    .where((eb) => eb.and({ indicatorId, origin: 'manual' }))
-    .limit(1)
-    .executeTakeFirst();
+const findFrequencyLock = async (trx, before, after) => {
+  if (before.project.closedThrough) return 'frequencyClosed';
+  if (await hasEnteredValues(trx, before.id)) return 'frequencyHasValues';
+  const keepsTargets = changedProperties(before, after, ['targets']).length === 0;
+  return keepsTargets && after.targets.length > 0 && 'frequencyHasTargets';
+};
 
-const checkDefinitions = async (trx, projectId, indicators) => {
-  if (indicators.length > MAX_INDICATORS) {
-    refuse({ indicators: { code: 'tooManyIndicators', params: { max: MAX_INDICATORS } } });
+/** Only a changed source is checked, so a form's later edits never block a new name or target. */
+const checkIndicator = async (trx, project, before, after) => {
+  const { name, frequency, formId } = after;
+  const lock =
+    before && before.frequency !== frequency && (await findFrequencyLock(trx, before, after));
+  if (lock) refuse({ frequency: { code: lock } }, name);
+  refuse(findIndicatorProblems(after, project), name);
+  if (formId && !(before && countsTheSame(before, after))) {
+    refuse(await checkSource(trx, project.id, after), name);
   }
-  const nodes = trx.selectFrom('logframeNodes').select('id').where('projectId', '=', projectId);
-  const nodeIds = new Set((await nodes.execute()).map(({ id }) => id));
-  const seen = new Set();
+};
+
+/** Counts these stored indicators afresh, and closes their past if that is done at once. */
+const recount = async (trx, ids, earlier) => {
+  const indicators = await findIndicators(trx, 'id', ids);
+  await startRecounts(trx, indicators, earlier);
+  await followClosing(trx, indicators);
+};
+
+/** Checks and stores definitions, each with its `position`. The one way in for every route. */
+const save = async (trx, userId, projectId, indicators) => {
+  const earlier = await findIndicators(trx, 'id', idsOf(indicators));
+  if (earlier.some((indicator) => indicator.projectId !== projectId)) {
+    throw conflict('id_taken', 'Another record has this id');
+  }
+  const stored = new Map(earlier.map((indicator) => [indicator.id, indicator]));
+  const [project] = (await findRows(trx, 'projects', [projectId], ['yearStartMonth'])).values();
+  const nodeIds = indicators.map(({ nodeId }) => nodeId);
+  const nodes = await findRows(trx, 'logframeNodes', nodeIds, ['projectId']);
   for (const indicator of indicators) {
     const { id, nodeId, name } = indicator;
-    if (seen.has(id)) refuse({ id: { code: 'repeatedId' } }, name);
-    if (!nodeIds.has(nodeId)) refuse({ nodeId: { code: 'unknownNode' } }, name);
-    refuse(findIndicatorProblems(indicator), name);
-    seen.add(id);
+    if (nodes.get(nodeId)?.projectId !== projectId)
+      refuse({ nodeId: { code: 'unknownNode' } }, name);
+    await checkIndicator(trx, project, stored.get(id), indicator);
   }
-};
-
-/** Only changed sources are checked, so a form's later edits never block other indicators' saves. */
-const checkNewSources = async (trx, projectId, changed, stored) => {
-  const types = new Map();
-  for (const indicator of changed) {
-    const { id, name, formId, frequency } = indicator;
-    if (stored.get(id)?.frequency !== frequency && (await hasManualValues(trx, id))) {
-      refuse({ frequency: { code: 'frequencyHasValues' } }, name);
-    }
-    if (formId) {
-      if (!types.has(formId)) types.set(formId, await readFieldTypes(trx, projectId, formId));
-      refuse(findSourceProblems(indicator, types.get(formId)), name);
-    }
-  }
+  await storeIndicators(trx, projectId, indicators);
+  const changes = indicators.flatMap((one) => definitionChanges(stored.get(one.id), one));
+  await logChanges(trx, userId, changes);
+  const isCounted = (one) => stored.has(one.id) && countsTheSame(stored.get(one.id), one);
+  await recount(trx, idsOf(indicators.filter((one) => !isCounted(one))), earlier);
+  await stampFigures(trx, projectId);
 };
 
 /**
- * Replaces a project's indicators, and recounts those that now read other answers. With `nodeIds`,
- * the save covers only those log frame nodes: indicators on a node that the user did not see stay.
+ * Replaces a project's indicators. With `nodeIds`, the save covers only those log frame nodes:
+ * indicators on a node that the caller did not see stay.
  */
-export const saveIndicators = async (trx, projectId, { revision, indicators: given, nodeIds }) => {
+export const saveIndicators = async (trx, userId, projectId, { revision, nodeIds, ...body }) => {
   await advanceRevision(trx, 'indicators', projectId, revision);
-  const before = await readRecords(trx, 'indicators', projectId);
-  const stored = new Map(before.map((indicator) => [indicator.id, indicator]));
-  const unseen = nodeIds ? before.filter(({ nodeId }) => !nodeIds.includes(nodeId)) : [];
-  const kept = unseen.filter(({ id }) => !given.some((indicator) => indicator.id === id));
-  const indicators = [...given, ...kept].map((indicator) =>
-    definitionOf({ id: randomUUID(), ...indicator }),
+  const given = body.indicators.map((indicator) => ({ id: randomUUID(), ...indicator }));
+  const ids = new Set();
+  for (const { id, name } of given) {
+    if (ids.has(id)) refuse({ id: { code: 'repeatedId' } }, name);
+    ids.add(id);
+  }
+  const others = (await findIndicators(trx, 'projectId', [projectId])).filter(
+    ({ id }) => !ids.has(id),
   );
-  await checkDefinitions(trx, projectId, indicators);
+  const unseen = others.filter(({ nodeId }) => nodeIds && !nodeIds.includes(nodeId));
+  const indicators = [...given, ...unseen].map((one, position) => ({
+    ...definitionOf(one),
+    position,
+  }));
+  requireRoomFor(indicators.length);
+  await deleteIndicators(
+    trx,
+    userId,
+    others.filter((one) => !unseen.includes(one)),
+  );
+  await save(trx, userId, projectId, indicators);
+};
 
-  const changed = indicators.filter(
-    (indicator) => !stored.has(indicator.id) || !countsTheSame(stored.get(indicator.id), indicator),
-  );
-  await checkNewSources(trx, projectId, changed, stored);
-  await replaceRecords(trx, 'indicators', projectId, indicators);
-  await recount(trx, changed, await findRow(trx, 'projects', projectId));
+/** A program that read the whole list before this write must read it again before it saves. */
+const outdateList = async (trx, projectId) =>
+  advanceRevision(trx, 'indicators', projectId, await readRevision(trx, 'indicators', projectId));
+
+const nextPosition = (indicators) =>
+  Math.max(-1, ...indicators.map(({ position }) => position)) + 1;
+
+/** Adds one indicator, and gives `{ id, created }`. An id that the project has is a repeat. */
+export const createIndicator = async (trx, userId, projectId, { id = randomUUID(), ...given }) => {
+  const others = await findIndicators(trx, 'projectId', [projectId]);
+  if (idsOf(others).includes(id)) return { id, created: false };
+  requireRoomFor(others.length + 1);
+  const indicator = { ...definitionOf({ id, ...given }), position: nextPosition(others) };
+  await save(trx, userId, projectId, [indicator]);
+  await outdateList(trx, projectId);
+  return { id, created: true };
+};
+
+const saveEdit = async (trx, userId, { projectId, position, ...stored }, values) => {
+  await save(trx, userId, projectId, [{ ...definitionOf({ ...stored, ...values }), position }]);
+  await outdateList(trx, projectId);
+};
+
+/** Changes the properties that an edit names. See domain/sync/edits.js for its `base`. */
+export const changeIndicator = async (trx, userId, id, edit) => {
+  const stored = await requireIndicator(trx, id);
+  requireUnchanged(stored, edit);
+  await saveEdit(trx, userId, stored, valuesOf(edit));
+};
+
+/** Sets one period's target, or removes it with null. */
+export const setTarget = async (trx, userId, { id, periodStart }, edit) => {
+  const stored = await requireIndicator(trx, id);
+  requireUnchanged(stored.targets.find((one) => one.periodStart === periodStart) ?? {}, edit);
+  const targets = withTarget(stored.targets, { periodStart, value: edit.value });
+  await saveEdit(trx, userId, stored, { targets });
+};
+
+/** Deletes one indicator. One that is gone already is no fault. */
+export const removeIndicator = async (trx, userId, projectId, id) => {
+  const found = await findIndicators(trx, 'id', [id]);
+  if (found[0]?.projectId !== projectId) return;
+  await deleteIndicators(trx, userId, found);
+  await outdateList(trx, projectId);
+};
+
+/** Brings back a deleted indicator, with its values, closed figures, comments and history. */
+export const restoreIndicator = async (trx, userId, projectId, id, { nodeId }) => {
+  const others = await findIndicators(trx, 'projectId', [projectId]);
+  if (idsOf(others).includes(id)) return;
+  requireRoomFor(others.length + 1);
+  await takeOutOfBin(trx, userId, { projectId, id }, { nodeId, position: nextPosition(others) });
+  await recount(trx, [id]);
+  await stampFigures(trx, projectId);
+  await outdateList(trx, projectId);
+};
+
+/** The first release's app saves the whole list, and would strip the properties that it lacks. */
+export const requireFirstFormat = async (trx, projectId) => {
+  const isPlain = (indicator) => {
+    const known = definitionOf(Object.fromEntries(COLUMNS.map((name) => [name, indicator[name]])));
+    return changedProperties(indicator, known).length === 0;
+  };
+  if ((await findIndicators(trx, 'projectId', [projectId])).every(isPlain)) return;
+  // That app shows this sentence as it is, whichever of its two languages it is in.
+  const message =
+    'Update Fieldframe to edit indicators. Mettez Fieldframe à jour pour les modifier.';
+  throw breaksRule('app_too_old', message);
 };

@@ -1,144 +1,91 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { todayOf } from '../../domain/calendar.js';
-import { findValueProblems } from '../../domain/indicators/definition.js';
+import { tidyEntry } from '../../domain/indicators/entered.js';
 import messages from '../../domain/indicators/messages.js';
-import { summarise, summaryAfter } from '../../domain/indicators/progress.js';
-import { findRow, now, upsertRows } from '../db/rows.js';
-import { notFound, refuseProblems } from '../errors.js';
-import { tellOfChangedValues } from '../notifications/lowIndicators.js';
+import { findValueProblems } from '../../domain/indicators/problems.js';
+import { findConflicts } from '../../domain/sync/edits.js';
+import { editConflict, requireUnchanged } from '../changes/conflicts.js';
+import { now, upsertRows } from '../db/rows.js';
+import { refuseProblems } from '../errors.js';
+import { notifyOfChangedValues } from '../notifications/lowIndicators.js';
+import { logChanges } from './history.js';
+import { entryOf } from './results.js';
+import { requireIndicator, stampFigures } from './stored.js';
 
-const KEY = ['indicatorId', 'origin', 'periodStart'];
+const rowsOf = (db, table, which) => db.selectFrom(table).where((eb) => eb.and(which));
 
-/** Manual values are kept while an indicator reads a form, and count again if it is switched back. */
-const valuesInUse = (db) =>
-  db
-    .selectFrom('indicators')
-    .innerJoin('indicatorValues', (join) =>
-      join
-        .onRef('indicatorId', '=', 'indicators.id')
-        .on((eb) =>
-          eb('origin', '=', eb.case('source').when('form').then('computed').else('manual').end()),
-        ),
-    );
-
-/** A query on the values in use, as replies show them. */
-export const describedValues = (db) =>
-  valuesInUse(db)
-    .leftJoin('users', 'users.id', 'enteredBy')
-    .select(['indicatorValues.id', ...KEY, 'value', 'submissions', 'enteredBy', 'enteredAt'])
-    .select('users.name as enteredByName');
-
-/** Runs a query on values, and gives each indicator's, oldest first, by its id. */
-export const byIndicator = async (query, indicators) => {
-  const groups = new Map(indicators.map(({ id }) => [id, []]));
-  if (groups.size === 0) return groups;
-  const rows = await query
-    .where('indicators.id', 'in', [...groups.keys()])
-    .orderBy('periodStart')
-    .execute();
-  for (const row of rows) groups.get(row.indicatorId).push(row);
-  return groups;
-};
-
-export const storeValues = (trx, rows) =>
-  upsertRows(
-    trx,
-    'indicatorValues',
-    KEY,
-    rows.map((row) => ({ id: randomUUID(), ...row })),
-  );
-
-export const deleteValues = (trx, which) =>
+const deleteRows = (trx, table, which) =>
   trx
-    .deleteFrom('indicatorValues')
+    .deleteFrom(table)
     .where((eb) => eb.and(which))
     .execute();
 
-const storeSummaries = (trx, summaries) =>
-  upsertRows(
-    trx,
-    'indicatorSummaries',
-    ['indicatorId'],
-    summaries.map(([indicatorId, summary]) => ({ indicatorId, summary: JSON.stringify(summary) })),
-  );
+/** Such values are kept while an indicator reads a form, and count again if it is switched back. */
+export const hasEnteredValues = (db, indicatorId) =>
+  rowsOf(db, 'indicatorValues', { indicatorId }).select('id').limit(1).executeTakeFirst();
 
-/** Makes these indicators' summaries afresh, from all their values. */
-export const refreshSummaries = async (trx, indicators) => {
-  const query = valuesInUse(trx).select(['indicatorId', 'periodStart', 'value']);
-  const groups = [...(await byIndicator(query, indicators))];
-  await storeSummaries(
-    trx,
-    groups.map(([id, values]) => [id, summarise(values)]),
-  );
-};
-
-const adjustSummaries = async (trx, changes) => {
-  const rows = await trx
-    .selectFrom('indicatorSummaries')
-    .selectAll()
-    .where('indicatorId', 'in', [...new Set(changes.map(({ indicator }) => indicator.id))])
-    .execute();
-  const summaries = new Map(rows.map((row) => [row.indicatorId, JSON.parse(row.summary)]));
-  for (const change of changes) {
-    const { id } = change.indicator;
-    summaries.set(id, summaryAfter(summaries.get(id), change));
-  }
-  await storeSummaries(trx, [...summaries]);
+/** An entry on one line, for the person who must choose between two. */
+const labelOf = (entry) => {
+  if (!entry) return undefined;
+  const { value, top, bottom, parts = {}, comment } = entry;
+  const groups = Object.values(parts ?? {}).flatMap((byGroup) => Object.entries(byGroup));
+  const number = bottom ? `${top}/${bottom}` : String(value);
+  return [number, ...groups.map((group) => group.join(' ')), comment].filter(Boolean).join(' · ');
 };
 
 /**
- * The one way in which an entry or a review moves values. A change is `{ indicator, periodStart,
- * before, after, columns }`, where a null `before` or `after` means that the period has no data.
+ * Sets what was entered by hand for a period, or removes it with a null `entry`. With `base`, it is
+ * refused if someone else has changed it meanwhile. Gives whether the period had a value before.
  */
-export const changeValues = async (trx, changes) => {
-  const rows = [];
-  for (const { indicator, periodStart, before, after, columns } of changes) {
-    const place = { indicatorId: indicator.id, periodStart, origin: columns.origin };
-    if (after !== null) rows.push({ ...place, ...columns, value: after });
-    else if (before !== null) await deleteValues(trx, place);
-  }
-  await storeValues(trx, rows);
-  // When a period loses its value, an older one that the summary does not hold may become recent.
-  if (rows.length < changes.length)
-    await refreshSummaries(
-      trx,
-      changes.map(({ indicator }) => indicator),
-    );
-  else if (rows.length > 0) await adjustSummaries(trx, changes);
-  await tellOfChangedValues(trx, changes);
-};
-
-const findManualValue = (db, indicatorId, periodStart) =>
-  describedValues(db)
-    .where((eb) => eb.and({ indicatorId, origin: 'manual', periodStart }))
+export const setValue = async (trx, userId, indicatorId, { periodStart, entry, base, id }) => {
+  const indicator = await requireIndicator(trx, indicatorId);
+  const place = { indicatorId, origin: 'manual', periodStart };
+  const stored = await rowsOf(trx, 'indicatorValues', place)
+    .leftJoin('users', 'users.id', 'enteredBy')
+    .select(['value', 'details', 'users.name'])
     .executeTakeFirst();
+  const [before, after] = [stored ? entryOf(stored) : null, entry && tidyEntry(entry)];
+  if (indicator.source === 'manual' && isDeepStrictEqual(before, after)) return Boolean(stored);
 
-const requireIndicator = async (db, id) => {
-  const indicator = await findRow(db, 'indicators', id);
-  if (!indicator) throw notFound('indicator');
-  return indicator;
-};
+  const given = { ...(entry ?? { value: 0 }), periodStart };
+  const problems = findValueProblems(indicator, given, todayOf(indicator.project));
+  const code = problems.periodStart?.code === 'periodClosed' ? 'period_closed' : 'invalid_value';
+  refuseProblems(code, messages, problems);
+  const [clash] = findConflicts({ entry: before }, { entry: after, base });
+  if (clash) {
+    const labels = { yoursLabel: labelOf(after), theirsLabel: labelOf(before) };
+    throw editConflict([{ ...clash, ...labels }], stored?.name);
+  }
 
-/** Stores a period's manual value. Gives it as `entered`, and the one that it `replaced`, if any. */
-export const enterValue = async (trx, { userId, timeZone }, indicatorId, given) => {
-  const indicator = await requireIndicator(trx, indicatorId);
-  const problems = findValueProblems(indicator, given, todayOf({ timeZone }));
-  refuseProblems('invalid_value', messages, problems);
-  const { periodStart, value: after, ...ownId } = given;
-  const replaced = await findManualValue(trx, indicatorId, periodStart);
-  const before = replaced?.value ?? null;
-  const columns = { ...ownId, origin: 'manual', enteredBy: userId, enteredAt: now() };
-  await changeValues(trx, [{ indicator, periodStart, before, after, columns }]);
-  return { entered: await findManualValue(trx, indicatorId, periodStart), replaced };
-};
-
-/** Takes back a manual value, and gives it as it was. */
-export const removeValue = async (trx, indicatorId, periodStart) => {
-  const removed = await findManualValue(trx, indicatorId, periodStart);
-  if (!removed) throw notFound('value');
-  const indicator = await requireIndicator(trx, indicatorId);
-  await changeValues(trx, [
-    { indicator, periodStart, before: removed.value, after: null, columns: { origin: 'manual' } },
+  if (after) {
+    const { value, ...details } = after;
+    const row = { ...place, value, details: JSON.stringify(details), enteredBy: userId };
+    const rows = [{ id: id ?? randomUUID(), ...row, enteredAt: now() }];
+    await upsertRows(trx, 'indicatorValues', Object.keys(place), rows);
+  } else await deleteRows(trx, 'indicatorValues', place);
+  await stampFigures(trx, indicator.projectId);
+  await logChanges(trx, userId, [{ indicatorId, kind: 'entered', periodStart, before, after }]);
+  await notifyOfChangedValues(trx, [
+    { indicator, periodStart, before: before?.value ?? null, after: after?.value ?? null },
   ]);
-  return removed;
+  return Boolean(stored);
+};
+
+/** Sets the comment on an indicator's variance for a range of dates or, with none, for the project. */
+export const setComment = async (trx, userId, indicatorId, { from = '', to = '', ...edit }) => {
+  const { projectId } = await requireIndicator(trx, indicatorId);
+  const place = { indicatorId, to, from };
+  const stored = await rowsOf(trx, 'indicatorComments', place)
+    .leftJoin('users', 'users.id', 'userId')
+    .select(['text', 'users.name'])
+    .executeTakeFirst();
+  const [before, text] = [stored?.text ?? null, edit.text?.trim() || null];
+  if (text === before) return;
+  requireUnchanged({ text: before }, { ...edit, text }, { by: stored?.name });
+  if (text) {
+    await upsertRows(trx, 'indicatorComments', Object.keys(place), [{ ...place, text, userId }]);
+  } else await deleteRows(trx, 'indicatorComments', place);
+  await stampFigures(trx, projectId);
+  await logChanges(trx, userId, [{ indicatorId, kind: 'comment', from, to, before, after: text }]);
 };

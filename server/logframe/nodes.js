@@ -4,6 +4,7 @@ import { requireUnchanged } from '../changes/conflicts.js';
 import { advanceRevision } from '../db/documents.js';
 import { insertOnce, updateRow } from '../db/rows.js';
 import { breaksRule, notFound } from '../errors.js';
+import { deleteIndicatorsOn } from '../indicators/deleting.js';
 import { checkNodes, nodeOf, readLogframe, refuseUnseenLosses } from './queries.js';
 
 // These change one node, so they never conflict with a change to another. Each moves the log
@@ -62,7 +63,7 @@ export const changeNode = async (trx, projectId, id, { base, position, ...texts 
 };
 
 /** Deletes a node and all under it. `confirmed` names what the caller knows that they will lose. */
-export const deleteNode = async (trx, { projectId }, id, confirmed) => {
+export const deleteNode = async (trx, { userId, projectId }, id, confirmed) => {
   const { revision, nodes } = await readLogframe(trx, projectId);
   if (!nodes.some((node) => node.id === id)) return;
   const nodeIds = [...subtreeIds(nodes, id)];
@@ -72,6 +73,7 @@ export const deleteNode = async (trx, { projectId }, id, confirmed) => {
     }
     await refuseUnseenLosses(trx, projectId, confirmed);
   }
+  await deleteIndicatorsOn(trx, userId, nodeIds);
   await trx.deleteFrom(TABLE).where('id', 'in', nodeIds).execute();
   await advanceRevision(trx, TABLE, projectId, revision);
 };

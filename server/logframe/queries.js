@@ -3,6 +3,7 @@ import { findLogframeProblems } from '../../domain/logframe/findLogframeProblems
 import messages from '../../domain/logframe/messages.js';
 import { advanceRevision, readRecords, readRevision, replaceRecords } from '../db/documents.js';
 import { breaksRule, refuseProblems } from '../errors.js';
+import { deleteIndicatorsOn } from '../indicators/deleting.js';
 
 export const readLogframe = async (db, projectId) => ({
   revision: await readRevision(db, 'logframeNodes', projectId),
@@ -37,12 +38,24 @@ export const refuseUnseenLosses = async (trx, projectId, { nodeIds, indicatorIds
   }
 };
 
-/** Replaces the tree. Foreign keys delete the indicators of removed nodes and unlink their tasks. */
-export const saveLogframe = async (trx, projectId, { revision, nodes: given, confirmed }) => {
+/** Replaces the tree. The indicators of removed nodes are deleted, and their tasks unlinked. */
+export const saveLogframe = async (
+  trx,
+  userId,
+  projectId,
+  { revision, nodes: given, confirmed },
+) => {
   await advanceRevision(trx, 'logframeNodes', projectId, revision);
   const nodes = given.map(nodeOf);
   checkNodes(nodes);
   if (confirmed) await refuseUnseenLosses(trx, projectId, confirmed);
+  const kept = new Set(nodes.map(({ id }) => id));
+  const stored = await readRecords(trx, 'logframeNodes', projectId);
+  await deleteIndicatorsOn(
+    trx,
+    userId,
+    stored.map(({ id }) => id).filter((id) => !kept.has(id)),
+  );
   await replaceRecords(trx, 'logframeNodes', projectId, nodes);
   return readLogframe(trx, projectId);
 };

@@ -32,7 +32,7 @@ export default async (app) => {
       response: { 200: logframe },
     },
     handler: (request) =>
-      request.write((trx) => saveLogframe(trx, request.params.id, request.body)),
+      request.write((trx) => saveLogframe(trx, request.userId, request.params.id, request.body)),
   });
 
   app.post('/projects/:id/logframe/nodes', {

@@ -4,7 +4,7 @@ import { requireUnchanged } from '../changes/conflicts.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { forbidden } from '../errors.js';
-import { readProgress } from '../indicators/reading.js';
+import { readProgress } from '../indicators/progress.js';
 
 /** Whoever may create projects needs every portfolio. Others see those that hold one of theirs. */
 const portfoliosOf = (db, userId) =>

@@ -8,9 +8,8 @@ import { requireUnchanged } from '../changes/conflicts.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, insertOnce, now, updateRow } from '../db/rows.js';
 import { breaksRule, forbidden, hasProblems } from '../errors.js';
-import { recountProject } from '../indicators/counting.js';
-import { readProgress } from '../indicators/reading.js';
-import { reflagClocks } from '../submissions/clock.js';
+import { followCalendar } from '../indicators/calendar.js';
+import { readProgress } from '../indicators/progress.js';
 import { changeProjectMembers, readProjectMembers } from './members.js';
 import { sitesJson } from './sites.js';
 
@@ -71,14 +70,6 @@ const requireSameOrg = async (trx, { orgId }, portfolioId) => {
   if ((await findRow(trx, 'portfolios', portfolioId))?.orgId === orgId) return;
   const message = 'A project can move only within its organisation';
   throw breaksRule('other_organisation', message, 'portfolioId');
-};
-
-/** The time zone, and the clock flag that hangs on the start date, decide a submission's period. */
-const followCalendar = async (trx, before, after) => {
-  const isRezoned = after.timeZone !== before.timeZone;
-  if (!isRezoned && after.startDate === before.startDate) return;
-  const reflagged = await reflagClocks(trx, before, after);
-  if (isRezoned || reflagged > 0) await recountProject(trx, after);
 };
 
 export const changeProject = async (trx, userId, id, changes) => {

@@ -2,8 +2,9 @@ import { PROJECT_STATUSES } from '../../domain/projects/findProjectProblems.js';
 import { needs } from '../access/permissions.js';
 import { ifGiven, inOrg, inOrgOf, inProject } from '../access/scopes.js';
 import { address } from '../accounts/schemas.js';
-import { changing, creating } from '../http/replies.js';
+import { creating } from '../http/replies.js';
 import * as is from '../http/schemas.js';
+import { writeAndRecount } from '../indicators/recounting.js';
 import { changeProject, createProject, listProjects, readProject } from './queries.js';
 import { addSite, changeSite, deleteSite, MAX_SITES } from './sites.js';
 
@@ -17,6 +18,7 @@ const bySite = is.object({ id: is.id, siteId: is.id });
 const essentials = { portfolioId: is.id, name: is.name, startDate: is.date, endDate: is.date };
 const extras = {
   timeZone: is.name,
+  yearStartMonth: { type: 'integer', minimum: 1, maximum: 12 },
   status: is.oneOf(PROJECT_STATUSES),
   memberIds: is.listOf(is.id),
   sites: is.listOf(site, { maxItems: MAX_SITES }),
@@ -29,6 +31,7 @@ const project = is.record({
   members: is.listOf(is.record({ id: is.id, name: is.text, ...address, role: is.role })),
   role: is.role,
   progress: is.number,
+  closedThrough: is.orNull(is.date),
 });
 
 export default async (app) => {
@@ -81,7 +84,11 @@ export default async (app) => {
       ),
       response: { 200: project },
     },
-    handler: changing(changeProject, readProject),
+    handler: (request) => {
+      const { userId, params, body } = request;
+      const change = (trx) => changeProject(trx, userId, params.id, body);
+      return writeAndRecount(request, change, (db) => readProject(db, userId, params.id));
+    },
   });
 
   app.post('/projects/:id/sites', {

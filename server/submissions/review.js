@@ -3,7 +3,7 @@ import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { distinct, now } from '../db/rows.js';
 import { breaksRule, conflict, notFound, refusalFor } from '../errors.js';
-import { followReviews } from '../indicators/counting.js';
+import { followRecords } from '../indicators/counting.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 
 export const AWAITING_REVIEW = {
@@ -54,7 +54,11 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
     const keys = altered.map(({ seq }) => seq);
     await trx.updateTable('submissions').set(review).where('seq', 'in', keys).execute();
     const reviewed = altered.map((row) => ({ ...row, ...review, previousStatus: row.status }));
-    await followReviews(trx, reviewed);
+    await followRecords(
+      trx,
+      userId,
+      altered.map((before, index) => ({ before, after: reviewed[index] })),
+    );
     await notifyOfSubmissions(trx, reviewed);
   }
   return rows.map(({ id }) => ({ id, status }));

@@ -1,11 +1,22 @@
 import { readChanges } from '../changes/log.js';
 import { csvLinesOf } from '../exports/submissionsCsv.js';
 import { readTables } from '../exports/tables.js';
+import { previewIndicator } from '../indicators/preview.js';
 import { readMap } from '../map/points.js';
+import { makeTrackingWorkbook, makeWordReport } from '../reports/files.js';
 import { listSubmissionKeys } from '../submissions/filters.js';
 
 /**
  * The long reads that `app.threads` runs by name. Each is a function `(db, ...args)` that only
  * reads, and whose arguments and result are plain data.
  */
-export default { csvLinesOf, listSubmissionKeys, readChanges, readMap, readTables };
+export default {
+  csvLinesOf,
+  listSubmissionKeys,
+  readChanges,
+  makeTrackingWorkbook,
+  makeWordReport,
+  previewIndicator,
+  readMap,
+  readTables,
+};

@@ -1,126 +1,90 @@
-import { countsTheSame } from '../../domain/indicators/definition.js';
-import { byPeriod } from '../../domain/indicators/periodValues.js';
+import { withTarget } from '../../domain/indicators/definition.js';
+import { valuesOf } from '../../domain/sync/edits.js';
 import { startingAs } from './logframe.js';
 import { eachChange } from './previews.js';
 
 const urlOf = ({ projectId }) => `/projects/${projectId}/indicators`;
 
-const inProject =
-  (preview) =>
-  (data, change, { projectId }) =>
-    change.projectId === projectId ? preview(data, change) : data;
+/** A preview that changes the `indicators` of a project's list or report. */
+const onList =
+  (change) =>
+  (data, write, { projectId }) =>
+    data && write.projectId === projectId
+      ? { ...data, indicators: change(data.indicators, write) }
+      : data;
 
-const byId = (data) => new Map(data?.indicators.map((indicator) => [indicator.id, indicator]));
+/** The same, for the one indicator that a write names. */
+export const onIndicator = (change) =>
+  onList((list, write) => list.map((one) => (one.id === write.id ? change(one, write) : one)));
 
-// Deleting a log frame node deletes its indicators.
-const onRemainingNodes = inProject((data, { nodes }) => {
-  const ids = new Set(nodes.map(({ id }) => id));
-  return data && { ...data, indicators: data.indicators.filter(({ nodeId }) => ids.has(nodeId)) };
+/** How writes to definitions show in a list. `shown(indicator, before)` gives one that has changed. */
+export const definitionPreviews = (shown) => ({
+  'logframe.save': onList((list, { nodes }) =>
+    list.filter(({ nodeId }) => nodes.some(({ id }) => id === nodeId)),
+  ),
+  'logframe.deleteNode': onList((list, { nodeIds }) =>
+    list.filter(({ nodeId }) => !nodeIds.includes(nodeId)),
+  ),
+  'indicators.create': onList((list, { indicator, unsent }) =>
+    list.some(({ id }) => id === indicator.id) ? list : [...list, shown({ ...indicator, unsent })],
+  ),
+  'indicators.change': onIndicator((before, { edit, unsent }) =>
+    shown({ ...before, ...valuesOf(edit), unsent }, before),
+  ),
+  'indicators.setTarget': onIndicator((before, { periodStart, edit: { value }, unsent }) =>
+    shown(
+      { ...before, targets: withTarget(before.targets, { periodStart, value }), unsent },
+      before,
+    ),
+  ),
+  'indicators.delete': onList((list, write) => list.filter(({ id }) => id !== write.id)),
 });
 
-/** `{ revision, indicators }`. Under an unsent save, `onServer` keeps those it would replace. */
+/** `{ revision, indicators }`. The server's `progress` does not hold for one with an unsent edit. */
 export const projectIndicators = {
   name: 'indicators.list',
+  follows: ['indicators', 'results', 'logframe'],
+  permission: 'viewPlan',
   request: (arg) => ({ url: urlOf(arg) }),
   preview: eachChange({
     'projects.create': startingAs({ revision: 0, indicators: [] }),
-    'logframe.save': onRemainingNodes,
-    'indicators.save': inProject((data, { revision, indicators, nodeIds, unsent }) => {
-      const known = byId(data);
-      // The server's progress still holds for an indicator that the save leaves as it was.
-      const unlessEdited = (indicator) => {
-        const before = known.get(indicator.id);
-        const isSame = Object.entries(indicator).every(([key, value]) => before?.[key] === value);
-        return isSame ? before : indicator;
-      };
-      const onServer = data?.onServer ?? data?.indicators ?? [];
-      return {
-        revision,
-        indicators: indicators.map(unlessEdited),
-        unsent,
-        onServer: onServer.filter(({ nodeId }) => nodeIds.includes(nodeId)),
-      };
-    }),
+    ...definitionPreviews(({ progress, ...indicator }) => indicator),
   }),
 };
 
-const withValues = (indicatorId, change) => (data) =>
-  data && {
-    indicators: data.indicators.map((indicator) =>
-      indicator.id === indicatorId ? { ...indicator, values: change(indicator.values) } : indicator,
-    ),
-  };
-
-const otherThan = (periodStart) => (values) =>
-  values.filter((entry) => entry.periodStart !== periodStart);
-
-/** `{ indicators }`, each with its `values` and how many submissions are `awaitingReview`. */
-export const projectReport = {
-  name: 'indicators.report',
-  request: ({ projectId }) => ({ url: `/projects/${projectId}/report` }),
-  preview: eachChange({
-    'projects.create': startingAs({ revision: 0, indicators: [] }),
-    'logframe.save': onRemainingNodes,
-    'indicators.save': inProject((data, { indicators }) => {
-      if (!data) return data;
-      const known = byId(data);
-      return {
-        indicators: indicators.map((indicator) => {
-          const before = known.get(indicator.id);
-          if (before && countsTheSame(before, indicator)) return { ...before, ...indicator };
-          return { ...indicator, values: [], uncounted: indicator.source === 'form' };
-        }),
-      };
-    }),
-    'indicators.enterValue': (data, { indicatorId, periodStart, value, unsent }) =>
-      withValues(indicatorId, (values) =>
-        [...otherThan(periodStart)(values), { periodStart, value, unsent }].sort(byPeriod),
-      )(data),
-    'indicators.removeValue': (data, { indicatorId, periodStart }) =>
-      withValues(indicatorId, otherThan(periodStart))(data),
-  }),
+export const createIndicator = {
+  name: 'indicators.create',
+  request: ({ indicator, ...arg }) => ({ method: 'POST', url: urlOf(arg), data: indicator }),
+  record: ({ indicator }) => `indicator:${indicator.id}`,
+  dependsOn: ({ projectId, indicator }) => [`project:${projectId}`, `node:${indicator.nodeId}`],
+  title: ({ indicator: { name } }) => ['indicators.sync.create', { name }],
 };
 
-const refreshes = ['indicators.list', 'indicators.report', 'projects.list', 'portfolios.list'];
-
-/** `nodeIds` names the log frame as the user saw it: indicators elsewhere are not theirs to drop. */
-export const saveIndicators = {
-  name: 'indicators.save',
-  request: ({ revision, indicators, nodeIds, ...arg }) => ({
-    method: 'PUT',
-    url: urlOf(arg),
-    data: { revision, indicators, nodeIds },
-  }),
-  record: ({ projectId }) => `indicators:${projectId}`,
-  dependsOn: ({ projectId }) => [`project:${projectId}`, `logframe:${projectId}`],
-  document: urlOf,
-  merge: true,
-  refreshes,
-  title: () => ['logframe.sync.indicators'],
+/** `edit` holds only what the user changed; see domain/sync/edits.js. */
+export const changeIndicator = {
+  name: 'indicators.change',
+  request: ({ id, edit }) => ({ method: 'PATCH', url: `/indicators/${id}`, data: edit }),
+  record: ({ id }) => `indicator:${id}`,
+  conflictTexts: 'indicators.properties',
+  title: ({ name }) => ['indicators.sync.change', { name }],
 };
 
-const valueWrite = {
-  record: ({ indicatorId, periodStart }) => `value:${indicatorId}:${periodStart}`,
-  dependsOn: ({ projectId }) => [`indicators:${projectId}`],
-  refreshes,
-  title: ({ name }) => ['reports.sync.value', { name }],
+export const deleteIndicator = {
+  name: 'indicators.delete',
+  request: (arg) => ({ method: 'DELETE', url: `${urlOf(arg)}/${arg.id}` }),
+  record: ({ id }) => `indicator:${id}`,
+  title: ({ name }) => ['indicators.sync.delete', { name }],
 };
 
-export const enterValue = {
-  ...valueWrite,
-  name: 'indicators.enterValue',
-  request: ({ indicatorId, periodStart, value }) => ({
-    method: 'POST',
-    url: `/indicators/${indicatorId}/values`,
-    data: { periodStart, value },
-  }),
+export const deletedIndicators = {
+  name: 'indicators.deleted',
+  kind: 'list',
+  follows: ['indicators'],
+  request: (arg) => ({ url: `${urlOf(arg)}/deleted` }),
 };
 
-export const removeValue = {
-  ...valueWrite,
-  name: 'indicators.removeValue',
-  request: ({ indicatorId, periodStart }) => ({
-    method: 'DELETE',
-    url: `/indicators/${indicatorId}/values/${periodStart}`,
-  }),
+export const restoreIndicator = {
+  name: 'indicators.restore',
+  needsConnection: true,
+  request: (arg) => ({ method: 'POST', url: `${urlOf(arg)}/${arg.id}/restore`, data: {} }),
 };

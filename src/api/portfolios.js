@@ -7,7 +7,7 @@ const EMPTY = { archived: false, projectCount: 0, shareOnTrack: null };
 export const myPortfolios = {
   name: 'portfolios.list',
   sortsByName: true,
-  follows: ['portfolios', 'projects', 'indicators'],
+  follows: ['portfolios', 'projects', 'indicators', 'results'],
   kind: 'list',
   request: () => ({ url: '/portfolios' }),
   preview: eachChange({

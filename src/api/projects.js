@@ -14,7 +14,7 @@ const onSites = (preview) => (projects, change) =>
 export const myProjects = {
   name: 'projects.list',
   sortsByName: true,
-  follows: ['projects', 'members', 'indicators'],
+  follows: ['projects', 'members', 'indicators', 'results'],
   kind: 'list',
   request: () => ({ url: '/projects' }),
   preview: eachChange({

@@ -5,7 +5,14 @@ import ErrorNotice from './ErrorNotice';
 import Sheet from './Sheet';
 
 /** A sheet of inputs whose button runs an `attempt`. It asks before losing what was `changed`. */
-const FormSheet = ({ title, action = t('common.save'), attempt, changed, onClose, children }) => {
+const FormSheet = ({
+  action = t('common.save'),
+  attempt,
+  changed,
+  onClose,
+  children,
+  ...sheet
+}) => {
   const close = async () => {
     const question = {
       title: t('common.discardChanges'),
@@ -16,7 +23,7 @@ const FormSheet = ({ title, action = t('common.save'), attempt, changed, onClose
   };
   return (
     <Sheet
-      title={title}
+      {...sheet}
       onClose={close}
       footer={
         <>

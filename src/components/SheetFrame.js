@@ -13,9 +13,13 @@ import ToastHost from './ToastHost';
 
 /** A tap beside a sheet that has only just opened is the rest of the one that opened it. */
 const DOUBLE_TAP_MS = 500;
+const ASIDE_WIDTH = 420;
 
-/** The look of a sheet: it rises from the bottom of a phone, and is a dialog on a wide screen. */
-const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, above }) => {
+/**
+ * The look of a sheet: it rises from the bottom of a phone, and is a dialog on a wide screen. There,
+ * an `aside` stays in view beside the scrolling children.
+ */
+const SheetFrame = ({ title, onClose, footer, scroll = true, tall, aside, children, above }) => {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   const [openedAt] = useState(Date.now);
@@ -50,6 +54,7 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
             styles.panel,
             wide && styles.dialog,
             tall && styles.tall,
+            aside && styles.withAside,
             { paddingBottom: insets.bottom },
           ]}
         >
@@ -68,6 +73,11 @@ const SheetFrame = ({ title, onClose, footer, scroll = true, tall, children, abo
             children
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
+          {aside && (
+            <ScrollView tabIndex={0} style={styles.aside} contentContainerStyle={styles.asideBody}>
+              {aside}
+            </ScrollView>
+          )}
         </Direction>
       </KeyboardAvoidingView>
       <ToastHost />
@@ -92,6 +102,17 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: sizes.corner,
     borderTopRightRadius: sizes.corner,
   },
+  withAside: { width: 560 + ASIDE_WIDTH, maxWidth: '96%', paddingRight: ASIDE_WIDTH },
+  aside: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: ASIDE_WIDTH,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
+  },
+  asideBody: { padding: space.lg },
   tall: { height: 720 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingStart: space.lg },
   title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0, paddingVertical: space.sm },

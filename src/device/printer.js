@@ -12,3 +12,5 @@ export const printHtml = (title, html) =>
   });
 
 export const clearPrinted = () => {};
+export const printPage = () => {};
+export const printInstead = () => clearPrinted;

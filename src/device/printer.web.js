@@ -15,9 +15,25 @@ const ONLY_ON_PAPER = `<style>
 /** A phone's browser reads the page while its print dialog is open, so the caller says when. */
 export const clearPrinted = () => document.getElementById(ID)?.remove();
 
-/** Prints a piece of HTML in place of the app. It stays, unseen, until `clearPrinted`. */
-export const printHtml = async (title, html) => {
+const putOnPaper = (html) => {
   clearPrinted();
   document.body.insertAdjacentHTML('beforeend', `<div id="${ID}">${ONLY_ON_PAPER}${html}</div>`);
-  window.print();
+};
+
+export const printPage = () => window.print();
+
+/** Prints a piece of HTML in place of the app. It stays, unseen, until `clearPrinted`. */
+export const printHtml = async (title, html) => {
+  putOnPaper(html);
+  printPage();
+};
+
+/** Has the browser's own Print give `makeHtml()` in place of the app. Returns a function that stops. */
+export const printInstead = (makeHtml) => {
+  const prepare = () => putOnPaper(makeHtml());
+  window.addEventListener('beforeprint', prepare);
+  return () => {
+    window.removeEventListener('beforeprint', prepare);
+    clearPrinted();
+  };
 };

@@ -1,34 +1,36 @@
-import { lazy, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { lazy, Suspense, useEffect, useMemo, useState } from 'react';
 import { levelUnder, outline } from '../../../domain/logframe/tree';
 import Page from '../../components/Page';
 import ReadState from '../../components/ReadState';
 import RowList from '../../components/RowList';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { space } from '../../themes';
-import ValueSheet from '../reports/ValueSheet';
-import IndicatorSheet from './IndicatorSheet';
 import NodeCard from './NodeCard';
 import NodeSheet from './NodeSheet';
-import PlanConflicts from './PlanConflicts';
 import usePlan from './usePlan';
 
-// Only those who may reorder download the drag libraries.
+// Only those who may edit download the drag libraries and the editors.
 const DraggableOutline = lazy(() => import('./DraggableOutline'));
+const loadIndicatorSheet = () => import('../indicators/IndicatorSheet');
+const loadValueSheet = () => import('../reports/sheets/ValueSheet');
+const [IndicatorSheet, ValueSheet] = [loadIndicatorSheet, loadValueSheet].map(lazy);
 
 const LogframeTab = () => {
   const { allows } = useProject();
   const plan = usePlan();
   const [sheet, setSheet] = useState(null);
   const rows = useMemo(() => outline(plan.nodes), [plan.nodes]);
+  // They load ahead, in case the link drops before the app is stored. A failure shows on opening.
+  useEffect(() => {
+    if (allows('editIndicators')) loadIndicatorSheet().catch(() => {});
+    if (allows('enterIndicatorValue')) loadValueSheet().catch(() => {});
+  }, [allows]);
 
   const close = () => setSheet(null);
-  // An editor saves onto the plan that it opened on, so a colleague's later edit is seen as a conflict.
   const open = {
     node: (node) => setSheet({ node }),
     childOf: (parent) => open.node({ parentId: parent?.id ?? null, level: levelUnder(parent) }),
-    indicator: (indicator) => setSheet({ indicator, save: plan.saveIndicator }),
+    indicator: (indicator) => setSheet({ indicator }),
     value: (indicator) => setSheet({ valueFor: indicator }),
   };
 
@@ -42,7 +44,6 @@ const LogframeTab = () => {
 
   return (
     <Page title={t('common.tabs.Logframe')} scroll={false} add={add}>
-      {editable && <PlanConflicts plan={plan} style={styles.conflicts} />}
       {editable && goal ? (
         <DraggableOutline
           rows={rows}
@@ -59,14 +60,12 @@ const LogframeTab = () => {
         />
       )}
       {sheet?.node && <NodeSheet {...sheet} onClose={close} />}
-      {sheet?.indicator && <IndicatorSheet {...sheet} onClose={close} />}
-      {sheet?.valueFor && <ValueSheet indicator={sheet.valueFor} onClose={close} />}
+      <Suspense>
+        {sheet?.indicator && <IndicatorSheet {...sheet} onClose={close} />}
+        {sheet?.valueFor && <ValueSheet indicator={sheet.valueFor} onClose={close} />}
+      </Suspense>
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  conflicts: { margin: space.lg },
-});
 
 export default LogframeTab;

@@ -10,7 +10,7 @@ import useIsWide from '../../hooks/useIsWide';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { space } from '../../themes';
-import IndicatorLine from './IndicatorLine';
+import IndicatorLine from '../indicators/IndicatorLine';
 import { nodeTitle } from './nodeTitle';
 
 const actionsFor = (node, plan, open) => {
@@ -43,7 +43,7 @@ const NodeCard = ({ node, plan, open, handle }) => {
       kind='plain'
       compact
       icon='add'
-      title={t(what === 'indicator' ? 'logframe.indicator.one' : `logframe.levels.${what}`)}
+      title={t(what === 'indicator' ? 'indicators.one' : `logframe.levels.${what}`)}
       label={t('logframe.addTo', { add: t(`logframe.add.${what}`), title })}
       onPress={onPress}
       style={styles.add}
@@ -64,7 +64,7 @@ const NodeCard = ({ node, plan, open, handle }) => {
           {editable && <MenuButton name={title} items={actionsFor(node, plan, open)} />}
         </Inline>
       </Inline>
-      {(node.unsent || (node.level === 'goal' && plan.indicatorList.unsent)) && (
+      {node.unsent && (
         <Inline>
           <UnsentMark />
         </Inline>
@@ -75,7 +75,7 @@ const NodeCard = ({ node, plan, open, handle }) => {
         </Text>
       ) : null}
       {plan.indicatorsOf(node).map((indicator) => (
-        <IndicatorLine key={indicator.id} {...{ indicator, plan, open }} />
+        <IndicatorLine key={indicator.id} {...{ indicator, open }} />
       ))}
       {editable && (
         <Inline wrap>

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
-import { definitionOf } from '../../../domain/indicators/definition';
 import { lossesFrom, subtreeIds } from '../../../domain/logframe/tree';
-import { projectIndicators, saveIndicators } from '../../api/indicators';
+import { projectIndicators } from '../../api/indicators';
 import { deleteNode, moveNode, projectLogframe } from '../../api/logframe';
-import { withoutRow, withRow } from '../../api/previews';
 import { projectTasks } from '../../api/tasks';
 import { confirm } from '../../components/confirm';
 import { toastError } from '../../components/toast';
@@ -21,7 +19,7 @@ const describeLosses = (losses) =>
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`logframe.losses.${kind}`, { count }));
 
-/** The project's log frame and indicators, and the changes that can be made to them. */
+/** The project's log frame and indicators, and the changes that can be made to the tree. */
 const usePlan = () => {
   const { projectId, allows } = useProject();
   const logframeRead = useRead(projectLogframe, { projectId });
@@ -29,7 +27,6 @@ const usePlan = () => {
   const { data: tasks } = useRead(projectTasks, { projectId }, { skip: !allows('editLogframe') });
   const writeMove = useWrite(moveNode);
   const writeDelete = useWrite(deleteNode);
-  const writeIndicators = useWrite(saveIndicators);
 
   const { data: logframe } = logframeRead;
   const { data: indicatorList } = indicatorsRead;
@@ -42,14 +39,6 @@ const usePlan = () => {
     return groups;
   }, [indicators]);
   const indicatorsOf = ({ id }) => indicatorsByNode.get(id) ?? NONE;
-
-  const saveIndicatorList = (changed) =>
-    writeIndicators({
-      projectId,
-      revision: indicatorList.revision,
-      indicators: changed.map(definitionOf),
-      nodeIds: idsOf(nodes),
-    });
 
   const confirmAndDeleteNode = async (node) => {
     const losses = describeLosses(lossesFrom(node.id, { nodes, indicators, tasks: tasks ?? NONE }));
@@ -67,27 +56,14 @@ const usePlan = () => {
     }
   };
 
-  const deleteIndicator = async ({ id, name }) => {
-    const question = {
-      title: t('logframe.indicator.confirmDelete'),
-      message: t('logframe.indicator.deleteTakesValues', { name }),
-      action: t('common.delete'),
-    };
-    if (await confirm(question))
-      await saveIndicatorList(withoutRow(indicators, id)).catch(toastError);
-  };
-
   return {
     // The tree waits for its indicators, so that a delete never undercounts what it takes.
     read: logframe && !indicatorList ? indicatorsRead : logframeRead,
-    indicatorList,
     nodes,
     indicatorsOf,
-    saveIndicator: (indicator) => saveIndicatorList(withRow(indicators, indicator)),
     moveNode: ({ id, narrative }, position) =>
       writeMove({ projectId, id, narrative, position }).catch(toastError),
     deleteNode: confirmAndDeleteNode,
-    deleteIndicator,
   };
 };
 

@@ -2,7 +2,7 @@ import { fillTemplate, PLACEHOLDERS } from '../../../domain/notifications/templa
 import { wordingKeyOf } from '../../../domain/notifications/wording';
 import { t } from '../../i18n';
 import { formatDate, formatNumber } from '../../i18n/format';
-import { periodLabel } from '../reports/periodLabel';
+import { labels } from '../reports/labels';
 
 const MAX_COUNT_SHOWN = 99;
 // Enough that a value just under its threshold does not round up to it.
@@ -21,7 +21,7 @@ const FORMATS = {
   dueDate: ({ dueDate }) => formatDate(dueDate),
   value: ({ value }) => formatNumber(value, DECIMALS),
   threshold: ({ threshold }) => formatNumber(threshold, DECIMALS),
-  period: ({ periodStart, frequency }) => periodLabel(periodStart, frequency),
+  period: (details) => labels().period(details, details.periodStart),
 };
 
 export const defaultTemplate = (trigger) => t(`notifications.wording.${trigger}.body`);

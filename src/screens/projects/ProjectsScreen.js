@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { myPortfolios } from '../../api/portfolios';
 import { myProjects } from '../../api/projects';
+import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import RowList from '../../components/RowList';
 import useOrg from '../../hooks/useOrg';
@@ -31,6 +32,15 @@ const ProjectsScreen = ({ route: { params }, navigation }) => {
       title={t('projects.title')}
       subtitle={portfolio?.name}
       search={{ ...search, label: t('projects.search') }}
+      actions={
+        allows('viewReports') && (
+          <IconButton
+            icon='insights'
+            label={t('reports.portfolio.open')}
+            onPress={() => navigation.navigate('PortfolioResults', params)}
+          />
+        )
+      }
       scroll={false}
       add={creates && { title: t('projects.add'), onPress: () => setAdding(true) }}
     >

@@ -1,3 +1,4 @@
+import { addPeriods } from '../../../domain/calendar';
 import {
   findProjectProblems,
   PROJECT_STATUSES,
@@ -15,10 +16,18 @@ import useConfirmLeaving from '../../hooks/useConfirmLeaving';
 import useInputs from '../../hooks/useInputs';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import { problemTexts } from '../../i18n/problemTexts';
 import useWrite from '../../redux/useWrite';
+import { showRefusal } from '../indicators/problemTexts';
 import ProjectInputs from './ProjectInputs';
 import SiteList from './SiteList';
+
+const monthOptions = () =>
+  Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: formatDate(addPeriods('2000-01-01', 'monthly', index), { month: 'long' }),
+  }));
 
 const SettingsTab = () => {
   const { project } = useProject();
@@ -27,7 +36,8 @@ const SettingsTab = () => {
   useConfirmLeaving(inputs.changed);
   const attempt = useAttempt(async () => {
     checkInputs(problemTexts('projects.problems', findProjectProblems(inputs.values)));
-    if (inputs.changed) await save({ id: project.id, name: project.name, edit: inputs.edit });
+    if (inputs.changed)
+      await save({ id: project.id, name: project.name, edit: inputs.edit }).catch(showRefusal);
     inputs.reset();
     toast(t('common.saved'));
   });
@@ -50,6 +60,13 @@ const SettingsTab = () => {
         autoCorrect={false}
         {...inputs.typed('timeZone')}
         error={attempt.fields.timeZone}
+      />
+      <SelectField
+        label={t('projects.yearStart')}
+        hint={t('projects.yearStartHint')}
+        options={monthOptions()}
+        error={attempt.fields.yearStartMonth}
+        {...inputs.picked('yearStartMonth')}
       />
       <ErrorNotice error={attempt.error} />
       <Button title={t('common.save')} busy={attempt.busy} onPress={attempt.run} />

@@ -1,110 +1,139 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FREQUENCIES, periodEndOf, periodsBetween, todayOf } from '../../../domain/calendar';
-import { reportingSpan } from '../../../domain/indicators/report';
-import { projectReport } from '../../api/indicators';
-import Button from '../../components/Button';
-import Inline from '../../components/Inline';
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useEffect, useEffectEvent, useMemo } from 'react';
+import { FREQUENCIES, todayOf } from '../../../domain/calendar';
+import { lifeSoFar, spansOf } from '../../../domain/indicators/report';
+import { documentOf } from '../../../domain/reports/document';
+import { inLogframeOrder } from '../../../domain/reports/order';
+import { prepareReport } from '../../../domain/reports/report';
+import { projectIndicators } from '../../api/indicators';
+import { projectLogframe } from '../../api/logframe';
+import { projectTasks } from '../../api/tasks';
 import Page from '../../components/Page';
-import RowList from '../../components/RowList';
-import SelectField from '../../components/SelectField';
-import useIsWide from '../../hooks/useIsWide';
+import ReadState from '../../components/ReadState';
+import { printInstead } from '../../device/printer';
+import useOrg from '../../hooks/useOrg';
 import useProject from '../../hooks/useProject';
-import { t } from '../../i18n';
+import { currentLanguage, t } from '../../i18n';
 import useRead from '../../redux/useRead';
-import { space } from '../../themes';
-import ExportSheet from './ExportSheet';
-import IndicatorCard from './IndicatorCard';
-import { periodLabel } from './periodLabel';
-import TaskCompletion from './TaskCompletion';
-import ValueSheet from './ValueSheet';
+import DeletedSheet from '../indicators/DeletedSheet';
+import CardList from './cards/CardList';
+import { labels } from './labels';
+import { printedReport } from './printedReport';
+import ClosingSheet from './sheets/ClosingSheet';
+import CommentSheet from './sheets/CommentSheet';
+import DownloadSheet from './sheets/DownloadSheet';
+import ExportSheet from './sheets/ExportSheet';
+import FigureSheet from './sheets/FigureSheet';
+import HistorySheet from './sheets/HistorySheet';
+import ValueSheet from './sheets/ValueSheet';
+import TrackingTable from './table/TrackingTable';
+import Toolbar from './Toolbar';
+import useReportActions from './useReportActions';
+import useResults from './useResults';
 
-/** The whole project, then its years, quarters and months, each newest first. */
-const periodsOf = (project, today, indicators = []) => {
-  const known = new Set(indicators.flatMap(({ values }) => values.map((v) => v.periodStart)));
-  const { from, to } = reportingSpan(project, today, known);
-  const ofLength = (frequency) =>
-    periodsBetween(from, to, frequency).map((start) => ({
-      value: `${frequency} ${start}`,
-      label: periodLabel(start, frequency),
-      range: { from: start, to: periodEndOf(start, frequency) },
-    }));
-  return [
-    ...FREQUENCIES.flatMap(ofLength),
-    { value: null, label: t('reports.wholeProject') },
-  ].reverse();
+const IndicatorSheet = lazy(() => import('../indicators/IndicatorSheet'));
+
+/** During a recount the report has the old definition, so the editor takes the list's. */
+const EditorSheet = ({ indicator: { id }, onClose }) => {
+  const { data } = useRead(projectIndicators, { projectId: useProject().projectId });
+  const indicator = data?.indicators.find((one) => one.id === id);
+  return <Suspense>{indicator && <IndicatorSheet {...{ indicator, onClose }} />}</Suspense>;
 };
 
-const ReportsTab = () => {
+const SHEETS = {
+  closing: ClosingSheet,
+  comment: CommentSheet,
+  csv: ExportSheet,
+  deleted: DeletedSheet,
+  download: DownloadSheet,
+  editor: EditorSheet,
+  figure: FigureSheet,
+  history: HistorySheet,
+  value: ValueSheet,
+};
+
+/** A sheet about one indicator follows its changes, and goes if a colleague deletes it. */
+const OpenSheet = ({ kind, id, indicators, ...rest }) => {
+  const Shown = SHEETS[kind];
+  const indicator = indicators?.find((one) => one.id === id);
+  return id && !indicator ? null : <Shown {...{ indicator, indicators }} {...rest} />;
+};
+
+/** The whole project, then its years, quarters and months, each newest first. */
+const periodsOf = (project, today, indicators) => {
+  const ofLength = (frequency) =>
+    spansOf({ ...project, frequency }, lifeSoFar(project, today), indicators).map((range) => ({
+      value: `${range.from}_${range.to}`,
+      label: labels().range(range, project),
+      range,
+    }));
+  return [...FREQUENCIES.flatMap(ofLength), { label: labels().words.wholeProject }].reverse();
+};
+
+/** While Reports is in view, the browser prints the period's report in place of the screen. */
+const usePrintedReport = (given) => {
+  const { project, projectId, allows } = useProject();
+  const { org } = useOrg(project.orgId);
+  const { data: tasks } = useRead(projectTasks, { projectId }, { skip: !allows('viewAllTasks') });
+  const makeBlocks = useEffectEvent(() =>
+    documentOf(prepareReport({ ...given, project, language: currentLanguage() }), {
+      orgName: org?.name,
+      tasks,
+    }),
+  );
+  const isReady = useIsFocused() && Boolean(given.nodes && given.indicators);
+  useEffect(
+    () => (isReady ? printInstead(() => printedReport(makeBlocks())) : undefined),
+    [isReady],
+  );
+};
+
+const ReportsTab = ({ route: { params = {} }, navigation }) => {
   const { project, projectId } = useProject();
-  const wide = useIsWide();
-  const read = useRead(projectReport, { projectId });
-  const [chosen, setChosen] = useState(null);
-  const [valueFor, setValueFor] = useState(null);
-  const [exporting, setExporting] = useState(false);
+  const { read: reportRead, indicators } = useResults();
+  const logframeRead = useRead(projectLogframe, { projectId });
+  const { sheet, open, close } = useReportActions();
+  const nodes = logframeRead.data?.nodes;
+  const entries = useMemo(
+    () => nodes && indicators && inLogframeOrder(nodes, indicators),
+    [nodes, indicators],
+  );
+  const read = indicators && !nodes ? logframeRead : reportRead;
 
   const today = todayOf(project);
-  const indicators = read.data?.indicators;
   const periods = useMemo(
     () => periodsOf(project, today, indicators),
     [project, today, indicators],
   );
-  const period = periods.find(({ value }) => value === chosen) ?? periods[0];
+  const period = periods.find(({ value }) => value === params.period) ?? periods[0];
   const { range } = period;
+  usePrintedReport({ nodes, indicators, forms: reportRead.data?.forms, today, range });
 
-  const header = (
-    <Inline gap='md' style={styles.tools}>
-      <SelectField
-        label={t('reports.period')}
-        options={periods}
-        value={period.value}
-        onChange={setChosen}
-        style={styles.period}
-      />
-      <Button
-        kind='outlined'
-        compact
-        title={t('reports.export.title')}
-        onPress={() => setExporting(true)}
-      />
-    </Inline>
+  const hasIndicators = indicators?.length !== 0;
+  const toolbar = (
+    <Toolbar {...{ periods, period, params, open }} onChoose={navigation.setParams} />
   );
-
   return (
     <Page title={t('common.tabs.Reports')} scroll={false}>
-      <RowList
-        read={read}
-        items={indicators}
-        columns={wide ? 2 : 1}
-        initialNumToRender={3}
-        windowSize={5}
-        header={header}
-        renderRow={(indicator) => (
-          <IndicatorCard {...{ indicator, today, range }} onEnterValue={setValueFor} />
-        )}
-        empty={{ icon: 'insights', text: t('reports.empty') }}
-        footer={
-          <View style={styles.tasks}>
-            <TaskCompletion {...{ today, range }} />
-          </View>
-        }
-      />
-      {valueFor && <ValueSheet indicator={valueFor} onClose={() => setValueFor(null)} />}
-      {exporting && (
-        <ExportSheet
-          period={period}
-          hasIndicators={indicators?.length !== 0}
-          onClose={() => setExporting(false)}
-        />
+      {params.view === 'table' && entries && hasIndicators ? (
+        <>
+          {toolbar}
+          <ReadState read={read} />
+          <TrackingTable
+            key={period.value}
+            {...{ entries, indicators, today, range, open }}
+            by={params.by}
+            onChooseColumns={(by) => navigation.setParams({ by })}
+          />
+        </>
+      ) : (
+        <CardList {...{ read, entries, today, range, open }} header={toolbar} />
+      )}
+      {sheet && (
+        <OpenSheet {...sheet} {...{ indicators, hasIndicators, period, open }} onClose={close} />
       )}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  tools: { padding: space.sm, justifyContent: 'space-between' },
-  period: { flex: 1, maxWidth: 280 },
-  tasks: { padding: space.sm },
-});
 
 export default ReportsTab;

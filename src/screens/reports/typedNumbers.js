@@ -1,6 +1,6 @@
-import { readNumber } from '../../../domain/typed/readNumber';
 import { answerProblemText } from '../../i18n/answerProblemText';
 import { numberToEdit } from '../../i18n/numberToEdit';
+import { readTypedNumber } from '../../i18n/readTypedNumber';
 
 /** The named numbers of a record as text to edit. */
 export const numbersAsText = (record, keys) =>
@@ -11,7 +11,7 @@ export const readNumbers = (values, keys) => {
   const numbers = {};
   const messages = {};
   for (const key of keys) {
-    const { value, problem } = readNumber(values[key]);
+    const { value, problem } = readTypedNumber(values[key]);
     numbers[key] = value;
     if (problem) messages[key] = answerProblemText(problem);
   }

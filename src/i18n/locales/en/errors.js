@@ -36,6 +36,8 @@ export default {
   not_a_member: 'Only members of the organisation can join its projects',
   not_found: 'This does not exist, or has been removed.',
   stale_revision: 'Someone else has changed this since you opened it.',
+  recount_running: 'Indicators are being recounted. Try again when that ends.',
+  period_closed: 'This period is closed. A manager can reopen it.',
   no_draft: 'This form’s draft has already been published or discarded.',
   app_too_old: 'This form needs a newer version of Fieldframe. Update the app to open it.',
   unknown_file: 'One of this form’s files is no longer on the server. Add it again.',

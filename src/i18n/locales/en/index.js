@@ -6,6 +6,7 @@ import common from './common';
 import errors from './errors';
 import fill from './fill';
 import home from './home';
+import indicators from './indicators';
 import logframe from './logframe';
 import map from './map';
 import notifications from './notifications';
@@ -30,6 +31,7 @@ export default {
   errors,
   fill,
   home,
+  indicators,
   logframe,
   map,
   notifications,

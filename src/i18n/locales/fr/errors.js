@@ -41,6 +41,8 @@ export default {
   not_a_member: 'Seuls les membres de l’organisation peuvent rejoindre ses projets',
   not_found: 'Cet élément n’existe pas, ou a été supprimé.',
   stale_revision: 'Quelqu’un d’autre a modifié cet élément depuis que vous l’avez ouvert.',
+  recount_running: 'Des indicateurs sont en cours de recalcul. Réessayez ensuite.',
+  period_closed: 'Cette période est clôturée. Un responsable peut la rouvrir.',
   no_draft: 'Le brouillon de ce formulaire a déjà été publié ou abandonné.',
   app_too_old:
     'Ce formulaire demande une version plus récente de Fieldframe. Mettez l’application à jour pour l’ouvrir.',

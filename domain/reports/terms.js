@@ -1,0 +1,51 @@
+/** The words that screens, workbooks and documents all use for results, in each language. */
+export default {
+  en: {
+    wholeProject: 'Whole project',
+    quarter: 'Q%{number} %{year}',
+    percent: '%{value}%',
+    notMeasured: 'Not measured',
+    standing: {
+      on_track: 'On track',
+      at_risk: 'At risk',
+      off_track: 'Off track',
+      no_data: 'No data yet',
+      not_started: 'Not started',
+      no_baseline: 'No baseline',
+      target_undefined: 'target undefined',
+    },
+    groups: {
+      notStated: 'Not stated',
+      yes: 'Yes',
+      no: 'No',
+      under: 'Under %{below}',
+      whole: '%{from}–%{to}',
+      between: '%{from} to under %{below}',
+      over: '%{from} and over',
+    },
+  },
+  fr: {
+    wholeProject: 'Tout le projet',
+    quarter: 'T%{number} %{year}',
+    percent: '%{value}\u00a0%',
+    notMeasured: 'Non mesurée',
+    standing: {
+      on_track: 'En bonne voie',
+      at_risk: 'À risque',
+      off_track: 'En retard',
+      no_data: 'Pas encore de données',
+      not_started: 'Pas commencé',
+      no_baseline: 'Sans référence',
+      target_undefined: 'cible non définie',
+    },
+    groups: {
+      notStated: 'Non précisé',
+      yes: 'Oui',
+      no: 'Non',
+      under: 'Moins de %{below}',
+      whole: '%{from}–%{to}',
+      between: 'De %{from} à moins de %{below}',
+      over: '%{from} et plus',
+    },
+  },
+};
