@@ -49,12 +49,12 @@ const readEntity = (name) =>
 
 /** A mark inside a word, as in 2*3*4 or hh_size_total, stays text. */
 const readMark = (mark, before, after) => {
-  const isLoose = mark.startsWith('**') && !/\d\d/.test(`${before}${after}`);
+  const isBold = mark.startsWith('**');
   return {
     text: mark,
     mark: mark.length < MARK_STYLES.length && mark,
-    mayOpen: isLoose || (!isInWord(before) && !isSpace(after)),
-    mayClose: isLoose || (!isSpace(before) && !isInWord(after)),
+    mayOpen: isBold ? !/\d\d/.test(`${before}${after}`) : !isInWord(before) && !isSpace(after),
+    mayClose: isBold || (!isSpace(before) && !isInWord(after)),
   };
 };
 
