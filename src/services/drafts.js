@@ -1,9 +1,7 @@
-import { tellingName } from '../../domain/answers/overview.js';
-import { answerAt, parsePath, withAnswerAt } from '../../domain/answers/paths.js';
+import { localPhotoName } from '../../domain/localPhotos.js';
 import ApiError from '../api/ApiError.js';
-import { localPhotoName, photosToUpload } from '../api/localPhotos.js';
 import { correctSubmission, createSubmission } from '../api/submissions.js';
-import { newId } from './newId.js';
+import { toDraft, toSubmission } from './draftsAsWrites.js';
 import { isSubmission } from './queue/items.js';
 import { trackReopenedDrafts } from './reopenedDrafts.js';
 import { createSignal } from './signal.js';
@@ -35,40 +33,6 @@ export const photoNamesIn = (answers) =>
 
 /** Whether a queue item is a record that the server certainly refused, so that it may be edited. */
 export const canReopen = (item) => item.state === 'refused' && isSubmission(item);
-
-const withoutPhoto = (answers, { key, index }) => {
-  const path = parsePath(key);
-  const others = answerAt(answers, path).filter((_, at) => at !== index);
-  return withAnswerAt(answers, path, others);
-};
-
-const toDraft = ({ write, arg, refusal }) => {
-  const { id, localPhotos, about, answers, ...details } = arg;
-  const isCorrection = write === correctSubmission.name;
-  // After a 409 the server holds another record under this id.
-  const keepsId = !isCorrection && refusal.status !== 409;
-  return {
-    ...details,
-    id: keepsId ? id : newId(),
-    ...(isCorrection && { corrects: id }),
-    name: about,
-    answers: refusal.photo ? withoutPhoto(answers, refusal.photo) : answers,
-    refusal,
-  };
-};
-
-/** The argument of the write that sends a draft. */
-const toSubmission = (draft, { form, answers, capturedAt }) => {
-  const { id, corrects, projectId, formId, formVersion, formName, taskId } = draft;
-  const { startedAt, openSeconds, language } = draft;
-  return {
-    ...{ id: corrects ?? id, projectId, formId, formVersion, formName, taskId, answers },
-    ...{ startedAt, language, openSeconds: openSeconds && Math.round(openSeconds) },
-    about: tellingName(form, answers),
-    localPhotos: photosToUpload(form, answers),
-    capturedAt: draft.capturedAt ?? capturedAt,
-  };
-};
 
 /** One user's drafts, one storage key each, and their way into the queue and back. */
 export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {

@@ -77,7 +77,7 @@ const PLANTED_BUGS = [
   {
     bug: 'uploading no photo that is inside a row',
     only: ['fillIn', 'timePasses'],
-    file: 'drafts.js',
+    file: 'draftsAsWrites.js',
     right: 'photosToUpload(form, answers)',
     wrong: 'photosToUpload(form, { ...answers, wells: [] })',
     symptom: /stuck/,

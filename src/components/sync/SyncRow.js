@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { t } from '../../i18n';
+import { hasText, t } from '../../i18n';
 import { formatTime } from '../../i18n/format';
 import useAccount from '../../redux/useAccount';
 import { canReopen } from '../../services/drafts';
@@ -13,7 +13,9 @@ import UnsentRow, { confirmDiscard } from './UnsentRow';
 const SyncRow = ({ entry: { item, state, reason, nextTryAt }, onLeave }) => {
   const { queue, drafts } = useAccount();
   const navigation = useNavigation();
-  const row = { title: t(...item.title), state, time: item.queuedAt };
+  // An item from an earlier release may name a text that has gone.
+  const title = hasText(item.title[0]) ? t(...item.title) : t('sync.change');
+  const row = { title, state, time: item.queuedAt };
 
   const reopen = async () => {
     const { id: draftId, projectId, formId } = await drafts.reopen(item.id);
@@ -21,7 +23,7 @@ const SyncRow = ({ entry: { item, state, reason, nextTryAt }, onLeave }) => {
     navigation.navigate('Fill', { projectId, formId, draftId });
   };
   const retry = () => queue.retry(item.id);
-  const discard = async () => (await confirmDiscard(row.title)) && queue.discard(item.id);
+  const discard = async () => (await confirmDiscard(title)) && queue.discard(item.id);
 
   if (state === 'conflict') {
     return (

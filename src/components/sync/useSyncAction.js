@@ -11,12 +11,12 @@ const useSyncAction = (title) => {
   const account = useAccount();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { user, expired } = useSession();
+  const { expired } = useSession();
   if (!expired) return { title, onPress: () => account.syncNow().catch(toastError) };
 
   const onPress = () => {
     dispatch(syncSheetClosed());
-    navigation.navigate(user.isCollector ? 'CodeSignIn' : 'SignInAgain');
+    navigation.navigate('SignInAgain');
   };
   return { title: t('sync.signIn'), onPress };
 };

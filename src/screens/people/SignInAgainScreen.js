@@ -4,12 +4,13 @@ import Notice from '../../components/Notice';
 import PageContext from '../../components/PageContext';
 import { t } from '../../i18n';
 import useSession from '../../redux/useSession';
+import CodeForm from '../auth/CodeForm';
 import SignInForm from '../auth/SignInForm';
 import WelcomePage from '../auth/WelcomePage';
 
 /** Renews a sign-in that has ended. The user stays in meanwhile, so no signal locks nobody out. */
 const SignInAgainScreen = () => {
-  const { expired } = useSession();
+  const { user, serverUrl, expired } = useSession();
   const { onBack } = useContext(PageContext);
   const isDone = useIsFocused() && !expired;
   useEffect(() => {
@@ -19,7 +20,7 @@ const SignInAgainScreen = () => {
   return (
     <WelcomePage title={t('sync.signIn')}>
       <Notice text={t('people.signInLater')} />
-      <SignInForm />
+      {user?.isCollector ? <CodeForm serverUrl={serverUrl} /> : <SignInForm />}
     </WelcomePage>
   );
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { faults } from '../../../tests/support/queue/faults.js';
 import { fieldTrips } from '../../../tests/support/queue/fieldTrip.js';
-import { draftOn, submitDraft } from '../../../tests/support/queue/records.js';
+import { draftOn, photosOn, submitDraft } from '../../../tests/support/queue/records.js';
 import { publishForm, seedProject } from '../../../tests/support/serverSeed.js';
 
 const startTrip = fieldTrips();
@@ -97,6 +97,41 @@ test('a missing photo is named and can be retaken, while the rest of the queue s
     ['photoMissing', 'Photos', 1],
   );
   assert.deepEqual((await trip.app.drafts.reopen(item.id)).answers.photos, [answers.photos[0]]);
+});
+
+test('a photo in a row is retaken in that row, and the interview keeps its details', async () => {
+  const trip = await startTrip();
+  const { app, device } = trip;
+  const form = await publishForm(trip, {
+    sections: [{ key: 'wells', title: 'Wells', repeat: { max: 2 } }],
+    fields: [{ key: 'pump', label: 'The pump', type: 'photo', max: 2, section: 'wells' }],
+  });
+  const interview = {
+    startedAt: '2026-03-01T09:00:00+03:00',
+    openSeconds: 840,
+    language: 'Swahili',
+  };
+  const wells = [{ pump: photosOn(device, 1) }, { pump: photosOn(device, 2) }];
+  const draft = { ...draftOn(device, form), ...interview, answers: { wells } };
+  device.photos.delete(wells[1].pump[0].slice('local:'.length));
+  const result = { form, answers: draft.answers, capturedAt: '2026-03-01T09:20:00+03:00' };
+  await app.drafts.submit(draft, { ...result, lastSaved: { village: 'Kibera' } });
+  await trip.rest();
+  const { item, reason } = onlyEntry(trip);
+  assert.equal(reason.photo.key, 'wells/1/pump');
+
+  await submitDraft(app, form, await app.drafts.reopen(item.id));
+  await trip.rest();
+  const { answers, startedAt, openSeconds, language } = await trip.admin.get(
+    `/submissions/${draft.id}`,
+  );
+  assert.deepEqual(
+    answers.wells.map(({ pump }) => pump.length),
+    [1, 1],
+  );
+  assert.deepEqual({ startedAt, openSeconds, language }, interview);
+  assert.deepEqual(await app.drafts.lastSaved(form.id), { village: 'Kibera' });
+  assert.equal(device.photos.size, 0);
 });
 
 test('photos that the server no longer has are uploaded again', async () => {

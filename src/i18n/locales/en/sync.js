@@ -57,6 +57,7 @@ export default {
   submissionAbout: '%{formName}: %{about}',
   correctionAbout: 'Correction: %{formName}: %{about}',
   correction: 'Correction: %{formName}',
+  change: 'A change',
   unreadable: 'Damaged item',
   photoMissing: 'Photo %{number} of “%{question}” is no longer on this device.',
   photoRefused: 'Photo %{number} of “%{question}” was not uploaded.',

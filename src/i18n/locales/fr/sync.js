@@ -63,6 +63,7 @@ export default {
   submissionAbout: '%{formName} : %{about}',
   correctionAbout: 'Correction : %{formName} : %{about}',
   correction: 'Correction : %{formName}',
+  change: 'Une modification',
   unreadable: 'Élément endommagé',
   photoMissing: 'La photo %{number} de « %{question} » n’est plus sur cet appareil.',
   photoRefused: 'La photo %{number} de « %{question} » n’a pas été envoyée.',

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { tellingName } from '../../../../domain/answers/overview';
-import { formVersion } from '../../../api/publishedForms';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import SubmissionBadge from '../../../components/SubmissionBadge';
+import useFormVersion from '../../../hooks/useFormVersion';
 import { t } from '../../../i18n';
 import { formatDateTime, formatTime } from '../../../i18n/format';
-import useRead from '../../../redux/useRead';
 import { space } from '../../../themes';
 import CorrectButton from '../CorrectButton';
 import RefusalNotice from './RefusalNotice';
@@ -16,8 +15,8 @@ import RefusalNotice from './RefusalNotice';
 const SubmissionRow = ({ submission }) => {
   const navigation = useNavigation();
   const { id, formId, formName, answers, status, capturedAt, rejectReason } = submission;
-  const { data: form } = useRead(formVersion, { formId, version: submission.formVersion });
-  const name = form && tellingName(form, answers);
+  const { data: form } = useFormVersion(formId, submission.formVersion);
+  const name = form && tellingName(form, answers, submission);
   const isRejected = status === 'rejected';
   const time = (isRejected ? formatDateTime : formatTime)(capturedAt);
 
