@@ -31,6 +31,8 @@ export default {
     'Line %{row} has more cells than there are headings. Put quotation marks around a cell that holds the separator.',
   repeatedHeading: 'Two columns are headed “%{column}”. Rename one.',
   tooManyTableRows: 'A list can have at most %{limit} rows.',
+  unclearDates:
+    'Under “%{column}”, it is unclear which part of %{value} is the month. Write the dates like 2025-01-31, or save the file as .xlsx.',
   notGeoJson: 'This file cannot be read as GeoJSON. It must be a FeatureCollection.',
   fileLacksColumn: 'The form needs a column “%{column}” in this file. It has: %{columns}.',
 

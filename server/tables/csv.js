@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import Refusal from '../xlsform/Refusal.js';
 import { findHeader } from './header.js';
+import { respellColumns } from './spellings.js';
 import { tidyCell } from './workbook.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -35,18 +36,6 @@ const fitOf = (bytes, separator) => {
   }
 };
 
-const NUMBER_WITH_COMMA = /^-?\d+(,\d+)?$/;
-
-/** Spreadsheets separate cells with semicolons where the comma is the decimal mark. */
-const restoreDecimalPoints = (rows) => {
-  const body = rows.slice(findHeader(rows) + 1);
-  body[0]?.cells.forEach((_, at) => {
-    const filled = body.filter(({ cells }) => cells[at]);
-    if (!filled.every(({ cells }) => NUMBER_WITH_COMMA.test(cells[at]))) return;
-    for (const { cells } of filled) cells[at] = cells[at].replace(',', '.');
-  });
-};
-
 /** Up to `most` of a CSV file's rows that hold anything, each with its line's `number`. */
 export const readCsvRows = (bytes, most) => {
   const fits = SEPARATORS.map((separator) => fitOf(bytes, separator));
@@ -62,6 +51,9 @@ export const readCsvRows = (bytes, most) => {
   if (rowWith('\0')) throw new Refusal('notATable');
   const garbled = rowWith('\ufffd');
   if (garbled) throw new Refusal('notUtf8', { row: garbled.number });
-  if (separator === ';') restoreDecimalPoints(rows);
+  respellColumns(
+    rows.slice(findHeader(rows) + 1).map(({ cells }) => cells),
+    separator,
+  );
   return rows;
 };

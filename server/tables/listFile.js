@@ -1,5 +1,6 @@
 import Refusal from '../xlsform/Refusal.js';
 import { checkTable, readTable } from './readTable.js';
+import { YEAR_LAST } from './spellings.js';
 
 const ROWS_SHOWN = 5;
 
@@ -44,6 +45,17 @@ const headingsFor = (form, fileName, columns) => {
   return headings;
 };
 
+/** Dates that are still written like 05/01/2027 could not be read, and a formula would get a blank. */
+const refuseUnclearDates = (form, { columns, rows }) => {
+  const words = new Set(wordsOfFormulas(form));
+  for (const [at, column] of columns.entries()) {
+    const cells = words.has(column) ? rows.map((row) => row[at]).filter(Boolean) : [];
+    if (cells.length > 0 && cells.every((cell) => YEAR_LAST.test(cell))) {
+      throw new Refusal('unclearDates', { column, value: cells[0] });
+    }
+  }
+};
+
 /**
  * The stored `content` of a list, with what describes it. It is read from uploaded `bytes`, or is
  * given as a `table`. With a `form`, it is that form's file `name`.
@@ -52,6 +64,7 @@ export const makeListFile = ({ bytes, table, form, name }) => {
   const read = table ?? readTable(Buffer.from(bytes));
   const headings = form ? headingsFor(form, name, read.columns) : read.columns;
   const { columns, rows } = checkTable({ columns: headings, rows: read.rows });
+  if (form) refuseUnclearDates(form, { columns, rows });
   return {
     content: Buffer.from(JSON.stringify({ columns, rows })),
     columns,

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { workbookOf } from '../../tests/support/workbooks.js';
+import { makeListFile } from './listFile.js';
 import { readTable } from './readTable.js';
 
 const columns = ['name', 'label', 'litres'];
@@ -68,6 +69,23 @@ test('a workbook’s dates, times and long numbers are written out', () => {
   assert.deepEqual(read(workbookOf({ a: [[...'abcdef'], cells] })).rows, [
     ['2026-01-05', '18:00:00', '0.3', '0.0000005', '123456789012345', 'TRUE'],
   ]);
+});
+
+test('a column’s numbers and dates are respelt only where all its cells agree', () => {
+  const columnOf = (delimiter, ...cells) =>
+    read(csv({ delimiter }, [['a', 'b'], ...cells.map((cell) => ['x', cell])])).rows.map(
+      (row) => row[1],
+    );
+  assert.deepEqual(columnOf(';', '1.300,25', '2 000', '0,5'), ['1300.25', '2000', '0.5']);
+  assert.deepEqual(columnOf(',', '1,300.25', '2,000'), ['1300.25', '2000']);
+  assert.deepEqual(columnOf(',', '31/01/2024', '1/2/2024'), ['2024-01-31', '2024-02-01']);
+  assert.deepEqual(columnOf(',', '1/31/2024', '1/2/2024'), ['2024-01-31', '2024-01-02']);
+  for (const cells of [['101,102'], ['221 770 123'], ['1.2.3'], ['01-02-0345'], ['05/01/2027']]) {
+    assert.deepEqual(columnOf(',', ...cells), cells);
+  }
+  const form = { fields: [{ formula: "pulldata('a', 'born', 'name', 'x')" }] };
+  const bytes = Buffer.from('name,born\nx,05/01/2027');
+  assert.throws(() => makeListFile({ bytes, form }), { code: 'unclearDates' });
 });
 
 test('a single column keeps its commas, and unheaded row numbers keep the header', () => {

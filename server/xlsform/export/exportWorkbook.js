@@ -76,9 +76,10 @@ const noteCell = (note) => {
 
 const aboutForm = (form) =>
   Object.fromEntries(
-    ['name', ...CONTENT_PROPERTIES]
-      .filter((property) => !WRITTEN_APART.includes(property))
-      .map((property) => [property, form[property]]),
+    CONTENT_PROPERTIES.filter((property) => !WRITTEN_APART.includes(property)).map((property) => [
+      property,
+      form[property],
+    ]),
   );
 
 const refuseUnfinished = (form) => {

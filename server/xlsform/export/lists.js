@@ -3,6 +3,7 @@ import { isKnownKey } from '../../../domain/forms/formulaProblems.js';
 import { firstFree, isValidKey } from '../../../domain/forms/keys.js';
 import { languageCode } from '../../../domain/forms/languages.js';
 import { listNamed, OTHER_CHOICE, valueColumnOf } from '../../../domain/forms/lists.js';
+import { referenceTo } from '../../../domain/formulas/references.js';
 import { listNameOf } from '../../../domain/xlsform/files.js';
 import { EXTRA, toJsonCell } from '../extraColumns.js';
 import { listsReadIn } from '../formulas.js';
@@ -124,7 +125,12 @@ export const createLists = (form) => {
   /** What follows `select_one` or `select_multiple` in a field's type. */
   const sourceOf = (field) => {
     if (field.type === 'yesno') return ` ${yesNoList()}`;
-    if (field.choicesFrom) return ` \${${field.choicesFrom}}`;
+    if (field.choicesFrom) {
+      const reference = referenceTo(field.choicesFrom);
+      // pyxform 4.5 looks for a multiple choice's list even when a repeat's rows take its place.
+      if (field.type === 'multiselect') addChoice(reference, { name: `unused_${choices.length}` });
+      return ` ${reference}`;
+    }
     const list = field.list && listNamed(form, field.list);
     if (list && !inWorkbook.has(list)) return `_from_file ${fileNameOf(list)}`;
     if (list && !field.orOther) return ` ${sheetNames.get(list)}`;

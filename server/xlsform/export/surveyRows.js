@@ -37,7 +37,7 @@ const typeCells = (field, { lists }) => {
   const columns = source.startsWith('_from_file') ? { value: valueColumn, label: labelColumn } : {};
   const parameters = Object.entries({ ...columns, randomize: field.shuffle })
     .filter(([, value]) => value)
-    .map((pair) => pair.join('='));
+    .map((pair) => pair.join('=').replace(/[^\w.=-]/g, '_'));
   return {
     type: `select_${type === 'select' ? 'one' : 'multiple'}${source}`,
     choice_filter: field.list || field.choicesFrom ? field.filter : undefined,

@@ -233,7 +233,13 @@ test('all languages come in, the default or the chosen one first', () => {
       'label::English (en)': 'Water?',
       'label::Français (fr)': 'Eau ?',
     },
-    { type: 'text', name: 'b', 'label::English (en)': 'Why?', hint: 'Bref' },
+    {
+      type: 'text',
+      name: 'b',
+      'label::English (en)': 'Why?',
+      hint: 'Bref',
+      'guidance_hint::English (en)': 'Probe',
+    },
   ];
   const sheets = {
     choices: [{ list_name: 'yn', name: 'yes', 'label::english': 'Yes', 'label::Français': 'Oui' }],
@@ -245,6 +251,7 @@ test('all languages come in, the default or the chosen one first', () => {
   assert.deepEqual(byKey.a.translations, {
     'English (en)': { label: 'Water?', optionLabels: { yes: 'Yes' } },
   });
+  assert.equal(byKey.b.guidance, undefined);
   const english = imported(survey, sheets, { language: 'en' });
   assert.deepEqual([english.languages[0], english.byKey.a.label], ['English (en)', 'Water?']);
   assert.throws(() => imported(survey, sheets, { language: 'Hausa' }), { code: 'unknownLanguage' });

@@ -48,7 +48,7 @@ export const languagesOf = ({ survey, choices, settings }) => {
 
 /**
  * The form's `languages`, with the `wanted` one or else the workbook's default first, and
- * `textsOf(row, column)`, which gives a cell's text in each of them. The first always has a text if
+ * `textsOf(row, column)`, which gives a cell's text in each of them. The first always has a label if
  * any has, since the others fall back on it.
  */
 export const readLanguages = (book, wanted) => {
@@ -72,7 +72,8 @@ export const readLanguages = (book, wanted) => {
   };
   const textsOf = (row, column) => {
     const texts = placesOf(row, column).map((own) => row.texts[own.find((at) => row.texts[at])]);
-    texts[0] ??= texts[languages.indexOf(defaultLanguage)] ?? texts.find(Boolean);
+    texts[0] ??= texts[languages.indexOf(defaultLanguage)];
+    if (column === 'label') texts[0] ??= texts.find(Boolean);
     return texts;
   };
   const areNamed = languages.length > 1 || first !== UNNAMED;

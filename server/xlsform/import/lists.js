@@ -122,7 +122,7 @@ export const createLists = (book, entries, noted, context) => {
       ? { columns: [...header.cells], rows: body.map((row) => row.cells) }
       : fromSheet(choices);
     return table
-      ? { ...list, ...withColumns(table, columns) }
+      ? { ...list, ...withColumns(table, [columns].flat().map(String)) }
       : { file: `${list.name}.csv`, ...list };
   };
   const asStored = (list) =>

@@ -57,8 +57,10 @@ const readContent = (context) => {
 };
 
 const nameOf = ({ form_title: title, form_id: id }, fileName) => {
-  const name = title ?? (fileName.replace(/\.\w+$/, '').trim() || id) ?? 'Imported form';
-  return name.replaceAll('\u2060', '').slice(0, MAX_NAME_LENGTH).toWellFormed();
+  const name = title ?? (fileName.replace(/\.\w+$/, '').trim() || id) ?? '';
+  return (
+    name.replaceAll('\u2060', '').slice(0, MAX_NAME_LENGTH).toWellFormed().trim() || 'Imported form'
+  );
 };
 
 /**
@@ -89,7 +91,6 @@ export const readForm = (book, { language, fileName = '' } = {}) => {
 
   const settings = book.settings.rows[0]?.cells ?? {};
   const about = {
-    name: nameOf(settings, fileName),
     ...(wording.areNamed && { languages: wording.languages }),
     ...(content.metadata.length > 0 && { metadata: content.metadata }),
     ...(settings.instance_name && {
@@ -98,6 +99,7 @@ export const readForm = (book, { language, fileName = '' } = {}) => {
   };
   const form = {
     ...restoreExact(about, notedIn(book, 'form')[0]),
+    name: nameOf(settings, fileName),
     fields: content.fields,
     sections: content.sections,
     lists: lists.finish(content.fields),

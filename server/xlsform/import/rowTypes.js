@@ -78,7 +78,11 @@ export const readType = (cell = '') => {
   }
   if (/^(rank|osm)\b/i.test(text)) return { leftOut: 'unsupportedType' };
 
-  const name = text.toLowerCase().replace(/^(q |get |uri:)|^add (.+) prompt$/, '$2');
+  const name = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\.$/, '')
+    .replace(/^(q |get |uri:)|^add (.+) prompt$/, '$2');
   return TYPES.get(name) ?? { leftOut: text ? 'notAType' : 'noType' };
 };
 

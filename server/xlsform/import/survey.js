@@ -78,7 +78,7 @@ export const createKeys = (entries) => {
     const key = firstFree(
       name,
       (one) =>
-        isReservedKey(one) ||
+        (begins !== 'group' && isReservedKey(one)) ||
         spaces.some((taken) => taken.has(foldKey(one))) ||
         (one !== name && written.has(foldKey(one))),
     );

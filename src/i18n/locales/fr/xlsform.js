@@ -35,6 +35,8 @@ export default {
       'La ligne %{row} a plus de cellules qu’il n’y a d’en-têtes. Mettez entre guillemets la cellule qui contient le séparateur.',
     repeatedHeading: 'Deux colonnes portent l’en-tête « %{column} ». Renommez-en une.',
     tooManyTableRows: 'Une liste peut avoir au plus %{limit} lignes.',
+    unclearDates:
+      'Sous « %{column} », on ne sait pas où est le mois dans %{value}. Écrivez les dates comme 2025-01-31, ou enregistrez le fichier en .xlsx.',
     notGeoJson: 'Ce fichier ne peut pas être lu comme du GeoJSON. Il faut une FeatureCollection.',
     fileLacksColumn:
       'Le formulaire a besoin d’une colonne « %{column} » dans ce fichier. Il contient : %{columns}.',
