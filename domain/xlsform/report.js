@@ -11,6 +11,21 @@ export const REPORT_EFFECTS = ['mustFix', 'toConfirm', 'changed', 'leftOut', 'in
 /** Whether an entry of an import report asks for the file `params.file`. */
 export const asksForFile = ({ code }) => code === 'listFileMissing' || code === 'pictureMissing';
 
+/** The files that a report asks for, as `{ name, kind, usedBy }`, lists first. */
+export const filesAskedIn = (report) =>
+  report
+    .filter(asksForFile)
+    .map(({ effect, params, label, name }) => ({
+      name: params.file,
+      kind: effect === 'mustFix' ? 'list' : 'picture',
+      usedBy: label ?? name,
+    }))
+    .sort((one, other) => (one.kind !== 'list') - (other.kind !== 'list'));
+
+/** The numbers that these entries say were taken for special values. */
+export const guessedValuesIn = (entries) =>
+  entries.filter(({ code }) => code === 'specialValue').map(({ params }) => params.value);
+
 /**
  * Gathers a report's `entries` by the workbook row that they are about, under the most pressing
  * effect among them. Those that ask for a file are left to the screen that takes files.

@@ -1,3 +1,4 @@
+import { columnsReadFrom } from '../../domain/xlsform/columnsRead.js';
 import Refusal from '../xlsform/Refusal.js';
 import { checkTable, readTable } from './readTable.js';
 import { YEAR_LAST } from './spellings.js';
@@ -6,50 +7,27 @@ const ROWS_SHOWN = 5;
 
 const fold = (heading) => heading.toLowerCase().replace(/\s*::\s*/, '::');
 
-/** Every word of a form's formulas, among which are the columns that they read. */
-const wordsOfFormulas = (form) => {
-  const formulas = [];
-  JSON.stringify([form.fields, form.sections], (name, value) => {
-    if (/^(formula|defaultFormula|filter|count)$/.test(name)) formulas.push(value);
-    return value;
-  });
-  return (
-    formulas
-      .join(' ')
-      .replace(/\$\{[^}]*\}/g, ' ')
-      .match(/[\p{L}\p{N}_.-]+/gu) ?? []
-  );
-};
-
 /**
  * Gives a table's headings the letter case in which the form names them, so that `Name` serves for
  * `name`. Refuses a table that lacks the column from which a question takes its answers.
  */
-const headingsFor = (form, fileName, columns) => {
-  const lists = (form.lists ?? []).filter(({ file }) => file === fileName).map(({ name }) => name);
-  const selects = form.fields.filter(({ list }) => lists.includes(list));
-  const needed = selects.map(({ valueColumn }) => valueColumn ?? 'name');
-  const wanted = new Set([
-    ...wordsOfFormulas(form),
-    ...needed,
-    ...selects.map(({ labelColumn }) => labelColumn ?? 'label'),
-    ...(form.languages ?? []).map((language) => `label::${language}`),
-  ]);
+const headingsFor = ({ languages }, { answers, labels, formulas }, columns) => {
+  const translated = (languages ?? []).map((language) => `label::${language}`);
+  const wanted = new Set([...answers, ...labels, ...formulas, ...translated]);
   const missing = [...wanted].filter((name) => !columns.includes(name));
   const byFolded = new Map(missing.map((name) => [fold(name), name]));
   const headings = columns.map((name) =>
     wanted.has(name) ? name : (byFolded.get(fold(name)) ?? name),
   );
-  const column = needed.find((name) => !headings.includes(name));
+  const column = answers.find((name) => !headings.includes(name));
   if (column) throw new Refusal('fileLacksColumn', { column, columns: columns.join(', ') });
   return headings;
 };
 
 /** Dates that are still written like 05/01/2027 could not be read, and a formula would get a blank. */
-const refuseUnclearDates = (form, { columns, rows }) => {
-  const words = new Set(wordsOfFormulas(form));
+const refuseUnclearDates = ({ formulas }, { columns, rows }) => {
   for (const [at, column] of columns.entries()) {
-    const cells = words.has(column) ? rows.map((row) => row[at]).filter(Boolean) : [];
+    const cells = formulas.includes(column) ? rows.map((row) => row[at]).filter(Boolean) : [];
     if (cells.length > 0 && cells.every((cell) => YEAR_LAST.test(cell))) {
       throw new Refusal('unclearDates', { column, value: cells[0] });
     }
@@ -62,9 +40,10 @@ const refuseUnclearDates = (form, { columns, rows }) => {
  */
 export const makeListFile = ({ bytes, table, form, name }) => {
   const read = table ?? readTable(Buffer.from(bytes));
-  const headings = form ? headingsFor(form, name, read.columns) : read.columns;
+  const used = form && columnsReadFrom(form, name);
+  const headings = form ? headingsFor(form, used, read.columns) : read.columns;
   const { columns, rows } = checkTable({ columns: headings, rows: read.rows });
-  if (form) refuseUnclearDates(form, { columns, rows });
+  if (form) refuseUnclearDates(used, { columns, rows });
   return {
     content: Buffer.from(JSON.stringify({ columns, rows })),
     columns,

@@ -83,9 +83,12 @@ test('a column’s numbers and dates are respelt only where all its cells agree'
   for (const cells of [['101,102'], ['221 770 123'], ['1.2.3'], ['01-02-0345'], ['05/01/2027']]) {
     assert.deepEqual(columnOf(',', ...cells), cells);
   }
-  const form = { fields: [{ formula: "pulldata('a', 'born', 'name', 'x')" }] };
-  const bytes = Buffer.from('name,born\nx,05/01/2027');
-  assert.throws(() => makeListFile({ bytes, form }), { code: 'unclearDates' });
+  const form = {
+    lists: [{ name: 'a', file: 'a.csv' }],
+    fields: [{ formula: "pulldata('a', 'born', 'name', 'x')" }],
+  };
+  const bytes = Buffer.from('name,BORN\nx,05/01/2027');
+  assert.throws(() => makeListFile({ bytes, form, name: 'a.csv' }), { code: 'unclearDates' });
 });
 
 test('a single column keeps its commas, and unheaded row numbers keep the header', () => {

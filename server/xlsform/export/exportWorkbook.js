@@ -5,10 +5,15 @@ import { isKnownKey } from '../../../domain/forms/formulaProblems.js';
 import { outlineOf } from '../../../domain/forms/outline.js';
 import { isSet, repeatsIn } from '../../../domain/forms/values.js';
 import { keysIn } from '../../../domain/formulas/references.js';
+import {
+  FORMULA_COLUMNS,
+  isSelf,
+  renameChoices,
+  renameReferences,
+} from '../../../domain/xlsform/formulas.js';
 import { tidyCell } from '../../tables/workbook.js';
 import { noteDifferences } from '../exactSettings.js';
 import { EXTRA, toJsonCell } from '../extraColumns.js';
-import { FORMULA_COLUMNS, isSelf, renameChoices, renameReferences } from '../formulas.js';
 import { readForm } from '../import/readForm.js';
 import { MAX_CELL_LENGTH } from '../limits.js';
 import { breakStrayReferences } from '../markup.js';

@@ -1,6 +1,6 @@
 import { parseFormula } from '../../../domain/formulas/parseFormula.js';
+import { comparisonOf, isCall, joinedBy, numberIn } from '../../../domain/xlsform/formulas.js';
 import { YES_NO_CHOICES } from '../extraColumns.js';
-import { comparisonOf, isCall, joinedBy, numberIn } from '../formulas.js';
 
 const MAX_DEPTH = 3;
 const MAX_PARTS = 12;

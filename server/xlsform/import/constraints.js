@@ -1,6 +1,6 @@
 import { parseFormula } from '../../../domain/formulas/parseFormula.js';
+import { joinedBy } from '../../../domain/xlsform/formulas.js';
 import { EXTRA, fromJsonCell } from '../extraColumns.js';
-import { joinedBy } from '../formulas.js';
 import { takeLimits } from './limits.js';
 import { readFormula, readParameters } from './rowTypes.js';
 import { takeCodes } from './specialValues.js';

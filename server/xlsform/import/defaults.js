@@ -1,8 +1,8 @@
 import { parseFormula } from '../../../domain/formulas/parseFormula.js';
 import { isCalendarDate } from '../../../domain/typed/isCalendarDate.js';
 import { readNumber } from '../../../domain/typed/readNumber.js';
+import { allParts } from '../../../domain/xlsform/formulas.js';
 import { YES_NO_CHOICES } from '../extraColumns.js';
-import { allParts } from '../formulas.js';
 
 /** To XPath, `N/A` is a path and `2025-01-31` a subtraction. Their authors mean them as written. */
 const isFormula = (cell, { type }) => {

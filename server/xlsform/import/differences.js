@@ -1,6 +1,6 @@
 import { FUNCTIONS } from '../../../domain/formulas/functions/index.js';
 import { parseFormula } from '../../../domain/formulas/parseFormula.js';
-import { allParts, FORMULA_COLUMNS } from '../formulas.js';
+import { allParts, FORMULA_COLUMNS } from '../../../domain/xlsform/formulas.js';
 import { TEXT_COLUMNS } from './languages.js';
 import { headerOf } from './report.js';
 import { readAppearance, readFlag, readParameters } from './rowTypes.js';

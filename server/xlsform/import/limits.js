@@ -1,6 +1,12 @@
 import { addDays } from '../../../domain/calendar.js';
 import { isCalendarDate } from '../../../domain/typed/isCalendarDate.js';
-import { comparisonOf, isCall, isSelf, joinedBy, numberIn } from '../formulas.js';
+import {
+  comparisonOf,
+  isCall,
+  isSelf,
+  joinedBy,
+  numberIn,
+} from '../../../domain/xlsform/formulas.js';
 
 /** The function whose result `min` and `max` limit, where they do not limit the answer itself. */
 const MEASURES = { text: 'string-length', multiselect: 'count-selected' };

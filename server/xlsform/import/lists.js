@@ -1,8 +1,8 @@
 import { firstFree } from '../../../domain/forms/keys.js';
 import { entryOf } from '../../../domain/memoize.js';
 import { listNameOf } from '../../../domain/xlsform/files.js';
+import { listsReadIn } from '../../../domain/xlsform/formulas.js';
 import { EXTRA, fromJsonCell } from '../extraColumns.js';
-import { listsReadIn } from '../formulas.js';
 import { richTextsOf } from './texts.js';
 
 /** A longer list becomes a file of the version, so that saving the draft does not send it. */

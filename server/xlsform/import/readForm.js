@@ -1,8 +1,8 @@
 import { isObject } from '../../../domain/forms/values.js';
 import { MAX_FIELDS, MAX_NAME_LENGTH } from '../../../domain/limits.js';
+import { renameReferences } from '../../../domain/xlsform/formulas.js';
 import { restoreExact } from '../exactSettings.js';
 import { EXTRA, fromJsonCell } from '../extraColumns.js';
-import { renameReferences } from '../formulas.js';
 import Refusal from '../Refusal.js';
 import { reportRow, reportWorkbook } from './differences.js';
 import { readLanguages } from './languages.js';

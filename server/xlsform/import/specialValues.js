@@ -1,4 +1,4 @@
-import { comparisonOf, isSelf, joinedBy, numberIn } from '../formulas.js';
+import { comparisonOf, isSelf, joinedBy, numberIn } from '../../../domain/xlsform/formulas.js';
 
 const LONGEST_RUN = 5;
 const CODE_DIGITS = /^(9[6-9]|99+\d|88+|888+\d|77+|777+\d|66+|555+)$/;

@@ -7,8 +7,13 @@ import {
   slugOf,
 } from '../../../domain/forms/keys.js';
 import { keysIn } from '../../../domain/formulas/references.js';
+import {
+  FORMULA_COLUMNS,
+  isSelf,
+  renameChoices,
+  renameReferences,
+} from '../../../domain/xlsform/formulas.js';
 import { EXTRA } from '../extraColumns.js';
-import { FORMULA_COLUMNS, isSelf, renameChoices, renameReferences } from '../formulas.js';
 import { withTexts } from '../workbook/readWorkbook.js';
 import { readFlag, readType } from './rowTypes.js';
 

@@ -36,6 +36,31 @@ export default {
     place: '%{sheet}, row %{row}',
     aboutQuestion: 'Changed on import:\n%{reasons}',
   },
+  files: {
+    title: 'Files that this form uses',
+    explanation:
+      'A list can be a CSV, Excel or GeoJSON file, and a picture a JPEG, PNG or WebP. Your file’s own name does not matter.',
+    missing: { one: 'Add the missing file %{name}', other: 'Add %{count} missing files' },
+    states: { list: 'Needed to publish', picture: 'Optional', added: 'Added' },
+    usedBy: 'For “%{question}”',
+    add: 'Add',
+    addNamed: 'Add %{name}',
+    replace: 'Replace',
+    replaceNamed: 'Replace %{name}',
+    rows: { one: '1 row', other: '%{number} rows' },
+    columns: { one: '1 column', other: '%{number} columns' },
+    lacks: 'The form also reads these columns, and will find them blank: %{columns}',
+    later: 'Finish later',
+  },
+  amount: {
+    taken: {
+      one: '%{values} was taken for a code such as “Don’t know”, so sums and averages leave it out.',
+      other:
+        '%{values} were taken for codes such as “Don’t know”, so sums and averages leave them out.',
+    },
+    make: '%{value} is an amount',
+    made: '%{value} counts as an amount',
+  },
   mark: {
     short: 'Condition lost',
     explanation:
@@ -43,7 +68,7 @@ export default {
     remove: 'Mark as checked',
   },
   acknowledge: {
-    differs: 'This form differs from its workbook: %{summary}.',
+    differs: 'The import report has: %{summary}.',
     read: 'Read the report',
     tick: 'I have read the import report and accept the differences',
     needed: 'Accept the import report first.',

@@ -116,6 +116,34 @@ export default {
     place: '%{sheet}, ligne %{row}',
     aboutQuestion: 'Modifié à l’import :\n%{reasons}',
   },
+  files: {
+    title: 'Fichiers de ce formulaire',
+    explanation:
+      'Une liste peut être un fichier CSV, Excel ou GeoJSON, et une image un JPEG, PNG ou WebP. Le nom de votre fichier est sans importance.',
+    missing: {
+      one: 'Ajouter le fichier manquant %{name}',
+      other: 'Ajouter %{count} fichiers manquants',
+    },
+    states: { list: 'Requis pour publier', picture: 'Facultatif', added: 'Ajouté' },
+    usedBy: 'Pour « %{question} »',
+    add: 'Ajouter',
+    addNamed: 'Ajouter %{name}',
+    replace: 'Remplacer',
+    replaceNamed: 'Remplacer %{name}',
+    rows: { one: '%{number} ligne', other: '%{number} lignes' },
+    columns: { one: '%{number} colonne', other: '%{number} colonnes' },
+    lacks: 'Le formulaire lit aussi ces colonnes, et les trouvera vides : %{columns}',
+    later: 'Terminer plus tard',
+  },
+  amount: {
+    taken: {
+      one: '%{values} a été pris pour un code tel que « Ne sait pas » : les sommes et les moyennes l’ignorent.',
+      other:
+        '%{values} ont été pris pour des codes tels que « Ne sait pas » : les sommes et les moyennes les ignorent.',
+    },
+    make: '%{value} est une quantité',
+    made: '%{value} compte comme une quantité',
+  },
   mark: {
     short: 'Condition perdue',
     explanation:
@@ -123,7 +151,7 @@ export default {
     remove: 'Marquer comme vérifiée',
   },
   acknowledge: {
-    differs: 'Ce formulaire diffère de son classeur : %{summary}.',
+    differs: 'Le rapport d’import signale : %{summary}.',
     read: 'Lire le rapport',
     tick: 'J’ai lu le rapport d’import et j’accepte les différences',
     needed: 'Acceptez d’abord le rapport d’import.',

@@ -1,5 +1,5 @@
 import { createContext, useMemo, useState } from 'react';
-import { reportRowsOf } from '../../../../domain/xlsform/report';
+import { filesAskedIn, reportRowsOf } from '../../../../domain/xlsform/report';
 import { importReport } from '../../../api/xlsform';
 import useIsWide from '../../../hooks/useIsWide';
 import useRead from '../../../redux/useRead';
@@ -8,8 +8,8 @@ import useRead from '../../../redux/useRead';
 export const ImportReportContext = createContext(null);
 
 /**
- * The report of a form that was imported and not yet published, as `rows`. On a wide screen it
- * opens by itself until it is acknowledged.
+ * The report of a form that was imported and not yet published, as `rows`, and the `files` that it
+ * asks for. On a wide screen it opens by itself until it is acknowledged.
  */
 export const useImportReport = ({ id, projectId, imported, publishedVersion }) => {
   const applies = Boolean(imported && !publishedVersion);
@@ -17,10 +17,26 @@ export const useImportReport = ({ id, projectId, imported, publishedVersion }) =
   const wide = useIsWide();
   const [wanted, setOpen] = useState();
   const rows = useMemo(() => reportRowsOf((applies && data?.report) || []), [applies, data]);
+  // The report stops asking for a file once it has come, but it stays listed while the builder is open.
+  const [files, setFiles] = useState([]);
+  const unlisted = filesAskedIn((applies && data?.report) || []).filter(
+    ({ name }) => !files.some((file) => file.name === name),
+  );
+  if (unlisted.length > 0)
+    setFiles([...files, ...unlisted.map((file) => ({ ...file, id: file.name }))]);
 
   return useMemo(() => {
     const isPending = rows.some(({ effect }) => effect !== 'info') && !data.acknowledged;
     const isOpen = rows.length > 0 && (wanted ?? (wide && isPending));
-    return { formId: id, rows, isPending, isUnread: applies && !data, refetch, isOpen, setOpen };
-  }, [id, rows, data, applies, refetch, wanted, wide]);
+    return {
+      formId: id,
+      rows,
+      files,
+      isPending,
+      isUnread: applies && !data,
+      refetch,
+      isOpen,
+      setOpen,
+    };
+  }, [id, rows, files, data, applies, refetch, wanted, wide]);
 };

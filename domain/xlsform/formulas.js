@@ -1,5 +1,5 @@
-import { branchesOf, parseFormula } from '../../domain/formulas/parseFormula.js';
-import { textLiteral } from '../../domain/formulas/literals.js';
+import { branchesOf, parseFormula } from '../formulas/parseFormula.js';
+import { textLiteral } from '../formulas/literals.js';
 
 /** The survey's columns that hold formulas. */
 export const FORMULA_COLUMNS = [
