@@ -26,7 +26,6 @@ const ReportRow = ({ row: { sheet, row, name, label, effect, entries }, itemId, 
   const guessed = guessedValuesIn(entries);
   return (
     <View style={styles.whole}>
-      {' '}
       <Frame style={styles.row} {...(itemId && { onPress: () => onGoTo(itemId) })}>
         <Stack gap='xs' style={styles.words}>
           {label || name ? (
