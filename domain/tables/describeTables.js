@@ -1,6 +1,7 @@
 import { EXPORT_COLUMNS } from '../forms/keys.js';
 import { choicesOf, tableOf } from '../forms/lists.js';
 import { membersOf, outlineOf, repeatsAround } from '../forms/outline.js';
+import { personalKeysOf } from '../records/personal.js';
 import { answerTypeOf } from '../forms/resultType.js';
 import { plainTextIn } from '../forms/texts.js';
 import { entryOf } from '../memoize.js';
@@ -18,6 +19,7 @@ import { RECORD_COLUMNS, ROW_COLUMNS } from './fixedColumns.js';
  * @property {string} [key] The question or repeat that it holds.
  * @property {string} [label] That question's wording, in the newest version that asks it.
  * @property {boolean} [isCalculated] Whether that question is a calculation.
+ * @property {boolean} [isPersonal] Whether it may hold a personal answer, or a place taken from one.
  * @property {string} [part] `lat`, `lng` or `accuracyM`, for one part of a point.
  * @property {{ value: string, label: string }} [option] The option of a `tick`.
  * @property {string[]} [notOfferedIn] The ids of versions that asked without that option.
@@ -89,6 +91,21 @@ const columnsOf = ({ key: repeatKey, usesByKey }, language) => {
   return [...before, ...answers, ...after];
 };
 
+/** Makes a function that marks a column as personal. A record's place is its first point. */
+const personalMarkerFor = (versions) => {
+  const formIds = [...new Set(versions.map(({ formId }) => formId))];
+  const keys = new Set(
+    formIds.flatMap((id) => [...personalKeysOf(versions.filter(({ formId }) => formId === id))]),
+  );
+  const hasPersonalPlace = versions.some(({ fields }) =>
+    fields.some(({ key, type }) => type === 'gps' && keys.has(key)),
+  );
+  return (column) =>
+    keys.has(column.key) || (hasPersonalPlace && POINT_PARTS.includes(column.property))
+      ? { ...column, isPersonal: true }
+      : column;
+};
+
 /**
  * The `Table` of records, then one for each repeat, for published versions given oldest first. Each
  * is a form with its lists loaded, and its `formId` and `version`. They may be of several forms.
@@ -119,8 +136,9 @@ export const describeTables = (versions, language) => {
   };
   versions.forEach((form) => addVersion(form, outlineOf(form).root));
 
+  const markPersonal = personalMarkerFor(versions);
   return [...tables.values()].map((table) => {
     const { key, title, paths } = table;
-    return { key, title, paths, columns: columnsOf(table, language) };
+    return { key, title, paths, columns: columnsOf(table, language).map(markPersonal) };
   });
 };

@@ -34,7 +34,7 @@ export default async (app) => {
     ),
     schema: {
       summary: 'Export submissions, or the rows of one repeat, the earliest captured first',
-      querystring: is.object({}, { projectId: is.id, repeat: is.text, ...filters }),
+      querystring: is.object({}, { projectId: is.id, ...filters }),
       response: { 200: is.fileOf('text/csv') },
     },
     handler: async ({ userId, query }, reply) => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { malformed } from '../errors.js';
+import { withNames } from '../submissions/describe.js';
 import { matchingIn, projectsToSearch } from '../submissions/filters.js';
-import { withNames } from '../submissions/reading.js';
 
 const MAX_FEATURES = 2000;
 // Cells to a side. It keeps a reply near 250 kB even when most cells hold a single point.
@@ -49,7 +49,9 @@ const readSingles = async (query) => {
     .orderBy('seq', 'desc')
     .limit(MAX_FEATURES)
     .execute();
-  return rows.map(({ lat, lng, reviewedByName, ...details }) => feature(lng, lat, details));
+  return rows.map(({ lat, lng, reviewedByName, deliveredByName, ...details }) =>
+    feature(lng, lat, details),
+  );
 };
 
 const extentOf = (x) => [

@@ -1,6 +1,7 @@
 import { needs } from '../access/permissions.js';
 import { inProject } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
+import { findMatches, keysOf, needsScan } from '../submissions/matching.js';
 import { filters } from '../submissions/schemas.js';
 import { readBox } from './points.js';
 
@@ -13,11 +14,11 @@ export default async (app) => {
       querystring: is.object({}, { bbox: is.text, ...filters }),
       response: { 200: is.record({ type: is.text, features: is.listOf(is.anyObject) }) },
     },
-    handler: ({ userId, params, query: { bbox, ...query } }) =>
-      app.threads.run('readMap', userId, {
-        ...query,
-        projectId: params.id,
-        box: bbox && readBox(bbox),
-      }),
+    handler: async ({ userId, params, query: { bbox, ...query } }) => {
+      const box = bbox && readBox(bbox);
+      const wanted = { ...query, projectId: params.id, onMap: true };
+      const keys = needsScan(query) ? keysOf(await findMatches(app, userId, wanted)) : undefined;
+      return app.threads.run('readMap', userId, { ...wanted, box, keys });
+    },
   });
 };

@@ -2,10 +2,13 @@ import { sql } from 'kysely';
 import { dayBounds } from '../../domain/calendar.js';
 import { can } from '../../domain/roles.js';
 import { visibleProjects } from '../access/roles.js';
+import { isPostgres } from '../db/dialect.js';
 
 /** The columns that lists are sorted by. */
 export const BY_CAPTURE = { capturedMs: 'number', seq: 'number' };
 
+// Later times are written with a sign, and would sort first as text.
+const LAST_ISO_MS = Date.UTC(9999, 11, 31);
 const SHOWN_ON_MAP = ['submitted', 'approved'];
 
 /** Stops the database from choosing an index on this column, where a better one exists. */
@@ -13,10 +16,25 @@ const unindexed = (column) => sql`${sql.ref(`submissions.${column}`)} || ''`;
 
 const isOwnOnly = ({ role }, { mine }) => mine || !can(role, 'viewAllSubmissions');
 
+/** True for the submissions whose `seq` is among these keys, of which there may be any number. */
+export const hasKeyIn = (db, keys) =>
+  isPostgres(db)
+    ? sql`submissions.seq = any(${keys}::bigint[])`
+    : sql`submissions.seq in (select value from json_each(${JSON.stringify(keys)}))`;
+
+const wrongClockIn = (eb) =>
+  eb
+    .selectFrom('submissions')
+    .select('seq')
+    .whereRef('submissions.projectId', '=', 'projects.id')
+    .where(sql.ref('clockFlagged'))
+    .limit(1);
+
 /** The projects that a user may see and the filters allow: `{ id, timeZone, role }`. */
-export const projectsToSearch = (db, userId, { projectId, formId }) =>
+export const projectsToSearch = (db, userId, { projectId, formId, from, to }) =>
   visibleProjects(db, userId)
     .select(['projects.id', 'timeZone', 'role'])
+    .$if(Boolean(from ?? to), (query) => query.select((eb) => wrongClockIn(eb).as('wrongClock')))
     .$if(Boolean(projectId), (query) => query.where('projects.id', '=', projectId))
     .$if(Boolean(formId), (query) =>
       query.where(
@@ -39,23 +57,44 @@ export const groupAlike = (projects, filters) => {
 };
 
 /**
- * A query on the submissions that the filters keep in one group of projects. Field users see only
+ * A record with a wrong clock belongs to the day of its receipt, as in indicators. Testing for that
+ * reads every row, so it is left out where no record has one.
+ */
+const isWithinDates = (eb, projects, { from, to }) => {
+  const [{ timeZone }] = projects;
+  const within = (column, write) =>
+    eb.and(
+      [
+        from && eb(column, '>=', write(dayBounds(from, timeZone).start)),
+        to && eb(column, '<', write(dayBounds(to, timeZone).end)),
+      ].filter(Boolean),
+    );
+  const byCapture = within('capturedMs', Number);
+  if (!projects.some(({ wrongClock }) => wrongClock)) return byCapture;
+  const byReceipt = within('syncedAt', (ms) => new Date(Math.min(ms, LAST_ISO_MS)).toISOString());
+  return eb.case().when(eb.ref('clockFlagged')).then(byReceipt).else(byCapture).end();
+};
+
+/**
+ * A query on the submissions that the filters keep in one group of projects, as far as the database
+ * can tell; matching.js does the rest, and its result may be given as `keys`. Field users see only
  * their own. Dates are the project's, and include both ends.
  */
 export const matchingIn = (db, userId, projects, filters) => {
-  const { formId, onMap, status = onMap && SHOWN_ON_MAP, from, to } = filters;
-  const [{ timeZone }] = projects;
+  const { formId, onMap, status = onMap && SHOWN_ON_MAP, submittedBy, withIds, keys } = filters;
   const ownOnly = isOwnOnly(projects[0], filters);
-  const column = (name) => (ownOnly || filters.withIds ? unindexed(name) : `submissions.${name}`);
+  const isNarrow = ownOnly || submittedBy || withIds || keys;
+  const column = (name) => (isNarrow ? unindexed(name) : `submissions.${name}`);
   const [owner, ids] = formId ? ['formId', [formId]] : ['projectId', projects.map(({ id }) => id)];
   const conditions = (eb) => [
-    filters.withIds && eb('submissions.id', 'in', filters.withIds.split(',')),
+    keys && hasKeyIn(db, keys),
+    withIds && eb('submissions.id', 'in', withIds.split(',')),
     ownOnly && eb('submittedBy', '=', userId),
+    submittedBy && eb('submittedBy', '=', submittedBy),
     eb(column(owner), 'in', ids),
     status && eb(column('status'), 'in', [status].flat()),
     onMap && eb('lat', 'is not', null),
-    from && eb('capturedMs', '>=', dayBounds(from, timeZone).start),
-    to && eb('capturedMs', '<', dayBounds(to, timeZone).end),
+    (filters.from ?? filters.to) && isWithinDates(eb, projects, filters),
   ];
   return db.selectFrom('submissions').where((eb) => eb.and(conditions(eb).filter(Boolean)));
 };

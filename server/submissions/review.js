@@ -3,8 +3,8 @@ import { can } from '../../domain/roles.js';
 import { accessToProject } from '../access/roles.js';
 import { distinct, now } from '../db/rows.js';
 import { breaksRule, conflict, notFound, refusalFor } from '../errors.js';
-import { followRecords } from '../indicators/counting.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
+import { followChanges } from './followers.js';
 
 export const AWAITING_REVIEW = {
   status: 'submitted',
@@ -54,7 +54,7 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
     const keys = altered.map(({ seq }) => seq);
     await trx.updateTable('submissions').set(review).where('seq', 'in', keys).execute();
     const reviewed = altered.map((row) => ({ ...row, ...review, previousStatus: row.status }));
-    await followRecords(
+    await followChanges(
       trx,
       userId,
       altered.map((before, index) => ({ before, after: reviewed[index] })),

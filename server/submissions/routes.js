@@ -9,7 +9,8 @@ import * as is from '../http/schemas.js';
 import { checkRecord } from './checking.js';
 import { checkCorrection, storeCorrection } from './correction.js';
 import { describeSubmission } from './describe.js';
-import { listSubmissions, readSubmission } from './reading.js';
+import { listSubmissions } from './listing.js';
+import { readSubmission } from './reading.js';
 import { reviewSubmissions } from './review.js';
 import { filters, newSubmission, status, submission } from './schemas.js';
 import { storeRecords } from './storing.js';
@@ -103,10 +104,16 @@ export default async (app) => {
     ),
     schema: {
       summary: 'List submissions, the latest captured first',
-      querystring: is.listQuery({ projectId: is.id, onMap: is.flag, withIds, ...filters }),
-      response: { 200: is.pageOf(submission) },
+      querystring: is.listQuery({
+        projectId: is.id,
+        onMap: is.flag,
+        total: is.flag,
+        withIds,
+        ...filters,
+      }),
+      response: { 200: is.record({ ...is.pageOf(submission).properties, total: is.count }) },
     },
-    handler: ({ userId, query }) => listSubmissions(app.db, userId, query),
+    handler: ({ userId, query }) => listSubmissions(app, userId, query),
   });
 
   app.get('/submissions/:id', {

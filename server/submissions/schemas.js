@@ -1,10 +1,27 @@
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { versionNumber } from '../forms/schemas.js';
 import * as is from '../http/schemas.js';
+import { NARROWINGS } from './narrowings.js';
 
 export const status = is.oneOf(['submitted', 'approved', 'rejected']);
 
-export const filters = { formId: is.id, status, from: is.date, to: is.date, mine: is.flag };
+const described = (description, more) => ({ ...is.text, description, ...more });
+
+/** What the list, exports, the summary and the map all take. */
+export const filters = {
+  formId: is.id,
+  status,
+  from: is.date,
+  to: is.date,
+  mine: is.flag,
+  submittedBy: is.id,
+  q: described('Words in any answer or choice label', { maxLength: MAX_NAME_LENGTH }),
+  where: described('A condition, as JSON'),
+  sort: described("KEY or -KEY: a question's key, or meta/PROPERTY"),
+  repeat: described('The key of a repeat, for its rows in place of records'),
+  language: described('The language of choice labels'),
+  ...Object.fromEntries(Object.entries(NARROWINGS).map(([name, { schema }]) => [name, schema])),
+};
 
 export const newSubmission = is.object(
   { formId: is.id, formVersion: versionNumber, answers: is.anyObject, capturedAt: is.timestamp },
@@ -39,4 +56,5 @@ export const submission = is.record({
   reviewedByName: is.orNull(is.text),
   reviewedAt: is.orNull(is.timestamp),
   history: is.listOf(is.anyObject),
+  events: is.listOf(is.anyObject),
 });

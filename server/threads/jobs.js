@@ -1,10 +1,12 @@
 import { readChanges } from '../changes/log.js';
 import { csvLinesOf } from '../exports/submissionsCsv.js';
 import { readTables } from '../exports/tables.js';
+import { findRowsBehind } from '../indicators/behind.js';
 import { previewIndicator } from '../indicators/preview.js';
 import { readMap } from '../map/points.js';
 import { makeTrackingWorkbook, makeWordReport } from '../reports/files.js';
 import { listSubmissionKeys } from '../submissions/filters.js';
+import { readRevisions, scanRecords } from '../submissions/scanning.js';
 
 /**
  * The long reads that `app.threads` runs by name. Each is a function `(db, ...args)` that only
@@ -12,11 +14,14 @@ import { listSubmissionKeys } from '../submissions/filters.js';
  */
 export default {
   csvLinesOf,
+  findRowsBehind,
   listSubmissionKeys,
   readChanges,
   makeTrackingWorkbook,
   makeWordReport,
   previewIndicator,
   readMap,
+  readRevisions,
   readTables,
+  scanRecords,
 };
