@@ -7,6 +7,7 @@ import { oncePerObject } from '../memoize.js';
 // its reading of a stored record.
 
 const NAME_PARTS = 2;
+const ROW_NAMING_FIELDS = 3;
 const MAX_PART_LENGTH = 40;
 
 /** A text on one line, cut between letters if it is long. */
@@ -17,34 +18,43 @@ export const shortened = (text, maxLength = MAX_PART_LENGTH) => {
   return `${start.trimEnd()}…`;
 };
 
-/** Texts first, then choices. A calculation counts if the questions quote it, as they do a name. */
+const fieldsIn = (holder, ...types) =>
+  membersOf(holder).flatMap(({ field }) => (types.includes(field?.type) ? field : []));
+
+/** Texts first, then choices. In a row, only the first few say whom or what it is about. */
 const namingFields = oncePerObject((holder) => {
-  const fields = membersOf(holder).flatMap(({ field }) => field ?? []);
-  const labels = holder.isRepeat ? fields.map(({ label }) => label ?? '') : [];
-  const quoted = new Set(labels.flatMap(keysIn));
-  return [
-    ...fields.filter(
-      ({ type, key }) => type === 'text' || (type === 'calculated' && quoted.has(key)),
-    ),
-    ...fields.filter(({ type }) => type === 'select'),
-  ];
+  const fields = fieldsIn(holder, 'text', 'select').slice(
+    0,
+    holder.isRepeat ? ROW_NAMING_FIELDS : Infinity,
+  );
+  return ['text', 'select'].flatMap((wanted) => fields.filter(({ type }) => type === wanted));
 });
 
+/** The calculations that a row's labels quote, the most quoted first. One is likely to be a name. */
+const quotedCalculations = oncePerObject((repeat) => {
+  const quotes = membersOf(repeat).flatMap(({ field }) => keysIn(field?.label ?? ''));
+  return fieldsIn(repeat, 'calculated')
+    .map(({ key }) => ({ key, count: quotes.filter((quoted) => quoted === key).length }))
+    .filter(({ count }) => count > 0)
+    .sort((one, other) => other.count - one.count);
+});
+
+const quotedName = (reading, repeat, rowPath) =>
+  quotedCalculations(repeat)
+    .map(({ key }) => reading.valueAt([...rowPath, key]))
+    .find((value) => typeof value === 'string' && /\p{L}/u.test(value));
+
 const firstAnswers = (reading, holder, rowPath) => {
-  const parts = new Set();
-  for (const field of namingFields(holder)) {
-    const path = [...rowPath, field.key];
+  const parts = [];
+  for (const { key, type } of namingFields(holder)) {
+    const path = [...rowPath, key];
     const value = reading.valueAt(path);
-    if (
-      typeof value === 'string' &&
-      value &&
-      (field.type !== 'calculated' || /\p{L}/u.test(value))
-    ) {
-      parts.add(shortened(field.type === 'select' ? reading.labelAt(path, value) : value));
+    if (value && typeof value === 'string') {
+      parts.push(shortened(type === 'select' ? reading.labelAt(path, value) : value));
     }
-    if (parts.size === NAME_PARTS) break;
+    if (parts.length === NAME_PARTS) break;
   }
-  return [...parts].join(' · ');
+  return parts.join(' · ');
 };
 
 /** A title whose quoted answers are missing leaves only its punctuation. */
@@ -61,10 +71,19 @@ export const recordTitle = ({ form, reading }) =>
 export const tellingName = (form, answers, record) =>
   recordTitle({ form, reading: readRecord(form, answers, record) });
 
-/** A row's title: its repeat's `rowTitle`, or else its first answers. It may be empty. */
+/**
+ * A row's title, which may be empty: its repeat's `rowTitle`, or else its first answers. A row that
+ * the form made, or that asks for no name, is usually about someone named in an earlier list.
+ */
 export const rowTitleAt = ({ form, reading }, rowPath) => {
   const repeat = outlineOf(form).sectionOf(rowPath.at(-2));
-  return repeat.section.rowTitle
-    ? tidyTitle(reading.plainTextOf(repeat.section, 'rowTitle', rowPath))
-    : firstAnswers(reading, repeat, rowPath);
+  const { section } = repeat;
+  if (section.rowTitle) return tidyTitle(reading.plainTextOf(section, 'rowTitle', rowPath));
+  const asksName =
+    !section.repeat.count &&
+    namingFields(repeat).some(({ key }) => reading.isShown([...rowPath, key]));
+  return (
+    (!asksName && tidyTitle(quotedName(reading, repeat, rowPath))) ||
+    firstAnswers(reading, repeat, rowPath)
+  );
 };

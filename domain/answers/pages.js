@@ -3,7 +3,8 @@ import { oncePerObject } from '../memoize.js';
 
 /**
  * @typedef {object} Block One thing on a page. It shows while any of its `nodes` does.
- * @property {'question'|'grid'|'heading'} kind A grid is a run of questions that share a scale.
+ * @property {'question'|'grid'|'heading'|'caption'} kind A grid is a run of questions that share a
+ *   scale, and a caption the notes that head a line of a matrix.
  * @property {string} id Unique on its page.
  * @property {object} node Its first question, or a heading's section, in the form's outline.
  * @property {object[]} nodes The questions that it holds or heads.
@@ -39,12 +40,30 @@ const scaleOf = ({ field, parent }) =>
   !(isGridHeading(field) || field.filter || field.shuffle || field.choicesFrom) &&
   JSON.stringify([field.type, field.list, field.options, field.optionLabels, field.orOther]);
 
-const withGrids = (blocks) => {
+// KoboToolbox writes a question matrix as one untitled group for each line, whose appearance gives
+// its width in cells. Notes stand in for the headings of its columns and lines.
+const isMatrixLine = ({ section }) => hasAppearance(section, /^w\d+$/) && !section.title;
+
+export const isMatrixCaption = ({ field, parent }) =>
+  field?.type === 'note' &&
+  !field.requiredIf &&
+  !field.hint &&
+  !field.picture &&
+  hasAppearance(field, /^w[12]$/) &&
+  isMatrixLine(parent);
+
+/** The `kind` of run that a question belongs in, and what it must `share` with its neighbours there. */
+const runOf = (node) => {
+  if (isMatrixCaption(node)) return { kind: 'caption', share: node.parent };
+  return scaleOf(node) && { kind: 'grid', share: scaleOf(node) };
+};
+
+const withRunsJoined = (blocks) => {
   const joined = [];
   for (const block of blocks) {
-    const scale = block.kind === 'question' && scaleOf(block.node);
-    if (scale && joined.at(-1)?.scale === scale) joined.at(-1).nodes.push(block.node);
-    else joined.push(scale ? { ...block, kind: 'grid', nodes: [block.node], scale } : block);
+    const run = block.kind === 'question' && runOf(block.node);
+    if (run && joined.at(-1)?.share === run.share) joined.at(-1).nodes.push(block.node);
+    else joined.push(run ? { ...block, ...run, nodes: [block.node] } : block);
   }
   return joined;
 };
@@ -74,12 +93,28 @@ const sharesPage = (node) =>
     !holdsRepeat(node) &&
     (!node.section.title || isOneScreen(node.parent)));
 
+const isNote = ({ node }) => node.field?.type === 'note';
+
 /** Notes that only lead in to a section are not worth a page of their own. */
 const introduces = ({ holder, groups }, { holder: next }) =>
   next.parent === holder &&
   !next.section.showIf &&
   (Boolean(holder.section) || next.isRepeat) &&
-  groups.flat().every(({ node }) => node.field?.type === 'note');
+  groups.flat().every(isNote);
+
+/** No page ends inside a short inner section, nor between the lines of a matrix. */
+const addToGroups = (groups, node) => {
+  const blocks = blocksOf(node);
+  const last = groups.at(-1);
+  const continuesMatrix =
+    last &&
+    last.length + blocks.length <= MAX_PAGE_LENGTH &&
+    [node, last[0].node.parent].every(isMatrixLine) &&
+    !blocks.every(isNote);
+  if (continuesMatrix) last.push(...blocks);
+  else if (blocks.length <= MAX_PAGE_LENGTH / 2) groups.push(blocks);
+  else groups.push(...blocks.map((block) => [block]));
+};
 
 /** The stretches of a section that inner pages leave. Each has `groups` of blocks that stay together. */
 const runsIn = (holder) => {
@@ -89,9 +124,7 @@ const runsIn = (holder) => {
     if (sharesPage(child)) {
       open ??= { holder, groups: [] };
       if (runs.at(-1) !== open) runs.push(open);
-      const blocks = blocksOf(child);
-      const isShort = blocks.length <= MAX_PAGE_LENGTH / 2;
-      open.groups.push(...(isShort ? [blocks] : blocks.map((block) => [block])));
+      addToGroups(open.groups, child);
     } else {
       const inner = child.isRepeat ? [{ holder: child, repeat: child, groups: [] }] : runsIn(child);
       if (open && introduces(open, inner[0])) inner[0].groups.unshift(...runs.pop().groups);
@@ -111,7 +144,7 @@ const splitEvenly = (groups) => {
     parts[Math.floor((placed * count) / total)].push(...group);
     placed += group.length;
   }
-  return parts;
+  return parts.filter((part, at) => at === 0 || part.length > 0);
 };
 
 /** The pages of a form, given its outline's root, or of one row, given its repeat's node. */
@@ -122,7 +155,7 @@ export const pagesIn = oncePerObject((node) =>
         const repeat = at === parts - 1 ? listed : undefined;
         const questions = blocks.filter(({ kind }) => kind === 'question');
         const nodes = questions.map((block) => block.node).concat(repeat ?? []);
-        return { holder, repeat, nodes, blocks: withGrids(blocks), part: at + 1, parts };
+        return { holder, repeat, nodes, blocks: withRunsJoined(blocks), part: at + 1, parts };
       }),
     )
     .map((page, index) => ({ ...page, index })),

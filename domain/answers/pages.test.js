@@ -71,3 +71,24 @@ test('a grid holds the neighbours that ask for one and share a scale', () => {
   ];
   assert.deepEqual(sketch(outlineOf({ fields }).root), ['head [rice,fish] [milk] eggs']);
 });
+
+test('the headings of a matrix are one caption, and its lines stay on one page', () => {
+  const lines = ['a0', 'a1', 'a2', 'b0', 'b1', 'b2', 'c0', 'c1', 'c2'];
+  const sections = lines.map((key) => ({ key, title: '', parent: 'teeth', appearance: 'w9' }));
+  const fields = lines.flatMap((line) =>
+    Array.from({ length: 6 }, (_, at) =>
+      field(`${line}_${at}`, line, {
+        type: at === 0 || line[1] === '0' ? 'note' : 'number',
+        appearance: 'w1',
+      }),
+    ),
+  );
+  const { root } = outlineOf({ fields, sections: [{ key: 'teeth', title: 'Teeth' }, ...sections] });
+  assert.deepEqual(
+    pagesIn(root).map(({ blocks: [{ kind, id, nodes }] }) => [kind, id, nodes.length]),
+    [
+      ['caption', 'a0_0', 6],
+      ['caption', 'c0_0', 6],
+    ],
+  );
+});

@@ -1,8 +1,8 @@
-import { isGridHeading } from '../../../domain/answers/pages';
+import { isGridHeading, isMatrixCaption } from '../../../domain/answers/pages';
 import { pathText } from '../../../domain/answers/paths';
 import { outlineOf } from '../../../domain/forms/outline';
 import { t } from '../../i18n';
-import { labelAt, rowNameAt } from './wording';
+import { captionAt, labelAt, rowNameAt } from './wording';
 
 const entry = (kind, path, title) => ({ kind, key: pathText(path), place: pathText(path), title });
 
@@ -35,7 +35,10 @@ export const answerEntries = (source, rowPath, { isStored } = {}) => {
     if (field) return ofField(field, path);
     const inner = isRepeat ? ofRepeat(section, path) : children.flatMap(ofNode);
     if (inner.length === 0) return [];
-    const title = isRepeat ? labelAt(source, path) : reading.plainTextOf(section, 'title', rowPath);
+    const title = isRepeat
+      ? labelAt(source, path)
+      : reading.plainTextOf(section, 'title', rowPath) ||
+        captionAt(source, children.filter(isMatrixCaption), rowPath);
     const needsHeading = title && title !== inner[0].title;
     return needsHeading ? [{ kind: 'heading', key: `#${pathText(path)}`, title }, ...inner] : inner;
   };

@@ -1,4 +1,4 @@
-import { rowTitleAt } from '../../../domain/answers/overview';
+import { rowTitleAt, shortened } from '../../../domain/answers/overview';
 import { isBlank, specialValueOf } from '../../../domain/answers/values';
 import { hasOptions } from '../../../domain/forms/fieldTypes';
 import { outlineOf } from '../../../domain/forms/outline';
@@ -10,6 +10,9 @@ import { formatDate, formatExact, formatFacts } from '../../i18n/format';
 // Answers and their questions in words. A `source` is `{ form, reading, language }`, where `reading`
 // is the engine's filling, or its reading of a stored record.
 
+/** A label may hold a whole consent script, which nobody needs to read again beside its answer. */
+const MAX_LABEL_LENGTH = 400;
+
 const DATE_PARTS = { month: { month: 'long', year: 'numeric' }, year: { year: 'numeric' } };
 
 /** A question's label or a repeat's title, with the answers that it quotes. Its key stands in for none. */
@@ -20,6 +23,15 @@ export const labelAt = ({ form, reading }, path) => {
     : reading.plainTextOf(section, 'title', path.slice(0, -1)) || t('fill.rows.untitled');
   return label?.trim() || key;
 };
+
+/** The labels of these notes, those that show, on one line. */
+export const captionAt = ({ reading }, nodes, rowPath) =>
+  formatFacts(
+    ...nodes.map(({ key, field }) => {
+      const path = [...rowPath, key];
+      return reading.isShown(path) && reading.plainTextOf(field, 'label', path);
+    }),
+  );
 
 export const rowNameAt = (source, rowPath) =>
   rowTitleAt(source, rowPath) || t('fill.rows.numbered', { number: rowPath.at(-1) + 1 });
@@ -59,5 +71,5 @@ export const describeAnswer = (source, path, value = source.reading.valueAt(path
   const { field } = outlineOf(source.form).nodeOf(path.at(-1));
   const isInWords = !isBlank(value) && !['gps', 'photo'].includes(field.type);
   const text = isInWords ? wordsFor(source, field, path, value) : undefined;
-  return { field, value, text, label: labelAt(source, path) };
+  return { field, value, text, label: shortened(labelAt(source, path), MAX_LABEL_LENGTH) };
 };

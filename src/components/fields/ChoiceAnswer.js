@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeRange } from '../../../domain/answers/answerTypes';
 import { shortened } from '../../../domain/answers/overview';
 import { hasAppearance } from '../../../domain/answers/pages';
@@ -14,7 +14,7 @@ import Text from '../Text';
 import { afterChoosing, roleOfChoices } from './choices';
 import { usePictureFinder } from './FormPicture';
 import OptionButton from './OptionButton';
-import OptionTile from './OptionTile';
+import OptionTile, { tileWidthFor } from './OptionTile';
 import ProblemLine from './ProblemLine';
 
 /** About what fits on a phone's screen. Longer lists are searched, and only their chosen options show. */
@@ -24,18 +24,8 @@ const MAX_LISTED_IF_MINIMAL = 5;
 const MAX_TILES = 40;
 
 const PICTURE_WIDTH = 140;
-const LETTER_WIDTH = 8;
-const MIN_TILE_WIDTH = 48;
-
-/** Room for the longest word of any label, and for the longest label on three lines. */
-const tileWidthFor = (choices) => {
-  const letters = choices.flatMap(({ label }) => [
-    label.length / 3,
-    ...label.split(/\s/).map((word) => word.length),
-  ]);
-  const text = Math.max(...letters) * LETTER_WIDTH * PixelRatio.getFontScale();
-  return Math.max(MIN_TILE_WIDTH, Math.ceil(text) + 12);
-};
+/** Two options no longer than this, such as Oui and Non, share a line. */
+const MAX_PAIRED_LENGTH = 6;
 
 /** Options are `searched`, stand side by side as tiles of a `width`, or else form a column. */
 const layoutOf = (field, choices, isCompact, findPicture) => {
@@ -80,6 +70,10 @@ const ChoiceAnswer = ({
     ? chosen.flatMap((one) => choices.find((choice) => choice.value === one) ?? [])
     : withoutTwins(choices);
   const remark = remarkFor(field, choices);
+  const isPair =
+    !width &&
+    choices.length === 2 &&
+    choices.every(({ label }) => label.length <= MAX_PAIRED_LENGTH);
   const Option = width ? OptionTile : OptionButton;
 
   const { choose, search } = useLastingActions({
@@ -102,12 +96,13 @@ const ChoiceAnswer = ({
           gap={width ? 'xs' : 'sm'}
           role={groupRole}
           aria-label={name}
-          style={width && styles.tiles}
+          style={(width || isPair) && styles.tiles}
         >
           {listed.map((choice) => (
             <Option
               key={choice.value}
               {...{ ...choice, role, width }}
+              style={isPair && styles.half}
               checked={chosen.includes(choice.value)}
               onChoose={searched && !multiple ? search : choose}
             />
@@ -140,6 +135,9 @@ const ChoiceAnswer = ({
   );
 };
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { flexGrow: 1, minWidth: '47%' },
+});
 
 export default ChoiceAnswer;

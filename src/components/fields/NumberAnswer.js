@@ -1,15 +1,36 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
 import { specialValueOf } from '../../../domain/answers/values';
 import { textIn } from '../../../domain/forms/texts';
 import useTypedValue from '../../hooks/useTypedValue';
 import { t } from '../../i18n';
 import { formatExact } from '../../i18n/format';
 import Button from '../Button';
+import Inline from '../Inline';
 import Readings from '../Readings';
 import Stack from '../Stack';
 import TextField from '../TextField';
 import OptionButton from './OptionButton';
+import OptionTile, { tileWidthFor } from './OptionTile';
 import { numberReaderFor, typingProblemOf } from './typing';
+
+/** Codes such as "Don't know". Several stand side by side. */
+const SpecialValues = ({ specialValues, language, value, onChoose }) => {
+  const choices = specialValues.map((special) => ({
+    value: special.value,
+    label: textIn(special, 'label', language) ?? '',
+    checked: special.value === value,
+  }));
+  if (choices.length === 1) return <OptionButton {...choices[0]} onChoose={onChoose} />;
+  const width = tileWidthFor(choices);
+  return (
+    <Inline wrap gap='xs' style={styles.tiles}>
+      {choices.map((choice) => (
+        <OptionTile key={choice.value} {...{ ...choice, width, onChoose }} />
+      ))}
+    </Inline>
+  );
+};
 
 const NumberAnswer = ({ field, name, hint, language, value, error, onChange, onLeave }) => {
   const { min, max, integer, specialValues } = field;
@@ -64,17 +85,13 @@ const NumberAnswer = ({ field, name, hint, language, value, error, onChange, onL
       {error && problem?.code === 'ambiguousNumber' && (
         <Readings values={Object.values(problem.params)} show={formatExact} onChoose={choose} />
       )}
-      {specialValues?.map((special) => (
-        <OptionButton
-          key={special.value}
-          label={textIn(special, 'label', language)}
-          checked={special.value === value}
-          value={special.value}
-          onChoose={choose}
-        />
-      ))}
+      {specialValues?.length > 0 && (
+        <SpecialValues {...{ specialValues, language, value }} onChoose={choose} />
+      )}
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ tiles: { alignItems: 'stretch' } });
 
 export default NumberAnswer;

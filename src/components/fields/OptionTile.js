@@ -1,13 +1,26 @@
 import { memo } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, PixelRatio, StyleSheet } from 'react-native';
 import { colors, sizes, space } from '../../themes';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import { inFlow } from '../webLayout';
 import { StoredPicture, usePictureFinder } from './FormPicture';
 
+const LETTER_WIDTH = 8;
+const MIN_TILE_WIDTH = 48;
+
+/** Room for the longest word of any label, and for the longest label on three lines. */
+export const tileWidthFor = (choices) => {
+  const letters = choices.flatMap(({ label }) => [
+    label.length / 3,
+    ...label.split(/\s/).map((word) => word.length),
+  ]);
+  const text = Math.max(...letters) * LETTER_WIDTH * PixelRatio.getFontScale();
+  return Math.max(MIN_TILE_WIDTH, Math.ceil(text) + 12);
+};
+
 /** An option that stands beside its fellows: a step of a scale, or a picture. `width` is its least. */
-const OptionTile = ({ value, label, picture, role, checked, width, onChoose }) => {
+const OptionTile = ({ value, label, picture, role = 'radio', checked, width, onChoose }) => {
   const file = usePictureFinder()(picture);
   return (
     <Touchable

@@ -48,23 +48,36 @@ export const ClearButton = ({ name, onClear, style }) => (
   </View>
 );
 
-const QuestionHeading = ({ wording, isCompact, onClear }) => (
-  <>
-    <View style={[inFlow, styles.top]}>
-      <View style={[inFlow, styles.words, isCompact && styles.close]}>
-        <Wording wording={wording} variant={isCompact ? 'strong' : 'heading'} />
+/** Wording of more characters than this is a passage to read out. It takes the whole width, unbolded. */
+const PASSAGE_FROM = 200;
+
+const QuestionHeading = ({ wording, isCompact, onClear }) => {
+  const { name, plainHint = '' } = wording;
+  const isPassage = name.length + plainHint.length > PASSAGE_FROM;
+  return (
+    <>
+      <View style={[inFlow, !isPassage && styles.top]}>
+        <View
+          style={[inFlow, styles.words, !isPassage && styles.beside, isCompact && styles.close]}
+        >
+          <Wording
+            wording={wording}
+            variant={isCompact || name.length > PASSAGE_FROM ? 'strong' : 'heading'}
+          />
+        </View>
+        <ClearButton name={name} onClear={onClear} style={styles.onLastLine} />
       </View>
-      <ClearButton name={wording.name} onClear={onClear} style={styles.onLastLine} />
-    </View>
-    <Aids wording={wording} />
-  </>
-);
+      <Aids wording={wording} />
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'flex-end' },
-  words: { flex: 1, gap: 2, paddingTop: space.lg, paddingBottom: space.sm },
+  words: { gap: 2, paddingTop: space.lg },
+  beside: { flex: 1, paddingBottom: space.sm },
   close: { paddingTop: space.sm },
-  clear: { minWidth: 60, height: sizes.target },
+  clear: { alignSelf: 'flex-end', minWidth: 60, height: sizes.target },
   clearButton: { flex: 1, alignItems: 'flex-end', justifyContent: 'center' },
   onLastLine: { justifyContent: 'flex-end', paddingBottom: 10 },
 });

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { parsePath } from '../../../../domain/answers/paths';
+import { captionAt } from '../../../components/answers/wording';
 import RichText from '../../../components/fields/RichText';
 import Stack from '../../../components/Stack';
 import { colors, space } from '../../../themes';
@@ -27,6 +28,13 @@ const Heading = memo(({ interview, section, row }) => {
   );
 });
 
+const captionOf = (interview, nodes, row) => captionAt(interview.source(), nodes, parsePath(row));
+
+const Caption = memo(({ interview, nodes, row }) => {
+  const text = useWatched(captionOf, interview, nodes, row);
+  return <RichText spans={[{ text }]} variant='strong' style={styles.heading} />;
+});
+
 const shownIds = ({ places }, page, row) =>
   page.blocks.filter((block) => places.showsAny(block, parsePath(row))).map(({ id }) => id);
 
@@ -48,6 +56,7 @@ const Blocks = ({ interview, page, row, visit, actions, isWide }) => {
     .map(({ kind, id, node, nodes }) => {
       const shared = { interview, row };
       if (kind === 'heading') return <Heading key={id} section={node.section} {...shared} />;
+      if (kind === 'caption') return <Caption key={id} nodes={nodes} {...shared} />;
       if (kind === 'grid') return <Grid key={id} {...{ nodes, actions, isWide }} {...shared} />;
       return <LiveQuestion key={id} field={node.field} actions={actions} {...shared} />;
     });

@@ -15,12 +15,13 @@ const topOfPage = (interview, page, row) => {
   const rowPath = parsePath(row);
   const isOwnSection = section && key !== rowPath.at(-2);
   const outer = isOwnSection && !parent.isRepeat && parent.section;
+  const opensSection = page === pages.find(({ holder }) => holder === page.holder);
   return {
     number: pages.indexOf(page) + 1,
     total: pages.length,
     title: pageTitle(interview, page, rowPath),
     outerTitle: outer ? filling.plainTextOf(outer, 'title', rowPath) : '',
-    hint: isOwnSection ? filling.textOf(section, 'hint', rowPath) : undefined,
+    hint: isOwnSection && opensSection ? filling.textOf(section, 'hint', rowPath) : undefined,
   };
 };
 
