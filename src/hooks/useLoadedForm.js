@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { FORM_FORMAT } from '../../domain/forms/format';
 import { withListRows } from '../../domain/forms/lists';
-import { oncePerObject } from '../../domain/memoize';
+import { entryOf, oncePerObject } from '../../domain/memoize';
 import { formFile } from '../api/publishedForms';
 import useAccount from '../redux/useAccount';
 
@@ -25,6 +25,17 @@ const loadLists = (account, form) => {
   });
 };
 
+// The rows of a list of records all ask for the same form.
+const loadings = new WeakMap();
+
+const loadOnce = (account, form) =>
+  entryOf(loadings, form, () =>
+    loadLists(account, form).catch((error) => {
+      loadings.delete(form);
+      throw error;
+    }),
+  );
+
 /**
  * A form as the engine needs it, with the rows of its list files, from the device if they are there.
  * It gives a read's `{ data, error, refetch }`. A form of a later format than this app's is an error.
@@ -37,9 +48,9 @@ const useLoadedForm = (form) => {
   const needsLists = !isTooNew && listFilesOf(form).length > 0;
 
   useEffect(() => {
-    if (!needsLists) return undefined;
+    if (!needsLists || !account) return undefined;
     let isWanted = true;
-    loadLists(account, form).then(
+    loadOnce(account, form).then(
       (data) => isWanted && setResult({ form, data }),
       (error) => isWanted && setResult({ form, error }),
     );

@@ -48,12 +48,17 @@ const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew, onReload }
     : stored.data?.draft;
   const version = useFormVersion(draft?.formId, draft?.formVersion);
 
-  if (draft && version.data && stored.data) {
+  // Reads can be emptied at any time, and opening the form again would lose what was typed since.
+  const [opened, setOpened] = useState();
+  const form = draft && opened?.version === draft.formVersion ? opened?.form : undefined;
+  if (draft && !form && version.data) setOpened({ version: draft.formVersion, form: version.data });
+
+  if (form && stored.data) {
     return (
       <DraftFill
         key={draft.formVersion}
-        form={version.data}
-        draft={{ formName: version.data.name, ...draft }}
+        form={form}
+        draft={{ formName: form.name, ...draft }}
         lastSaved={stored.data.lastSaved}
         wasInterrupted={stored.data.wasInterrupted}
         onTouched={() => setBegunOn(listed)}

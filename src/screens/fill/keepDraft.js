@@ -21,7 +21,11 @@ export const keepDraft = ({ store, draft, interview, onTouched, onStored }) => {
   let isSubmitted = false;
   let storedPhotos = photoNamesIn(draft.answers);
 
-  const content = () => ({ ...draftContent(interview), openSeconds: stopwatch.seconds() });
+  // A draft with no start is from 0.1.0. Its time so far is unknown, and a part would mislead.
+  const content = () => ({
+    ...draftContent(interview),
+    openSeconds: draft.startedAt ? stopwatch.seconds() : undefined,
+  });
 
   /** A photo's file goes only once no stored draft names it. */
   const write = async (next) => {

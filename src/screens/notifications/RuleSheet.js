@@ -1,5 +1,4 @@
 import { findRuleProblems, ruleOf, TRIGGERS } from '../../../domain/notifications/rules';
-import { readNumber } from '../../../domain/typed/readNumber';
 import FormSheet from '../../components/FormSheet';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
@@ -7,6 +6,7 @@ import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
 import { problemTexts } from '../../i18n/problemTexts';
+import { readTypedNumber } from '../../i18n/readTypedNumber';
 import RecipientChoices from './RecipientChoices';
 import TemplateField from './TemplateField';
 
@@ -15,7 +15,7 @@ const RuleSheet = ({ rule, onSave, onClose }) => {
   const { values, changed, typed, picked } = useInputs(saved);
   const { trigger } = values;
   const attempt = useAttempt(async () => {
-    const edited = ruleOf({ ...values, daysBefore: readNumber(values.daysBefore).value });
+    const edited = ruleOf({ ...values, daysBefore: readTypedNumber(values.daysBefore).value });
     checkInputs(problemTexts('notifications.problems', findRuleProblems(edited)));
     await onSave(edited);
     onClose();

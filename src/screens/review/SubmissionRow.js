@@ -1,12 +1,11 @@
 import { tellingName } from '../../../domain/answers/overview';
-import { formVersion } from '../../api/publishedForms';
 import Row from '../../components/Row';
 import SubmissionBadge from '../../components/SubmissionBadge';
-import useRead from '../../redux/useRead';
+import useFormVersion from '../../hooks/useFormVersion';
 import FlagBadges from './FlagBadges';
 
 const SubmissionRow = ({ record, ...row }) => {
-  const form = useRead(formVersion, { formId: record.formId, version: record.formVersion }).data;
+  const form = useFormVersion(record.formId, record.formVersion).data;
   const name = form && tellingName(form, record.answers, record);
   return (
     <Row

@@ -32,7 +32,11 @@ const captionOf = (interview, nodes, row) => captionAt(interview.source(), nodes
 
 const Caption = memo(({ interview, nodes, row }) => {
   const text = useWatched(captionOf, interview, nodes, row);
-  return <RichText spans={[{ text }]} variant='strong' style={styles.heading} />;
+  return (
+    <Stack style={styles.heading}>
+      <RichText spans={[{ text }]} variant='strong' />
+    </Stack>
+  );
 });
 
 const shownIds = ({ places }, page, row) =>
@@ -64,7 +68,7 @@ const Blocks = ({ interview, page, row, visit, actions, isWide }) => {
 
 const styles = StyleSheet.create({
   heading: {
-    marginTop: space.lg,
+    marginTop: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     backgroundColor: colors.card,
