@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { localPhotoName } from '../../api/localPhotos';
+import { localPhotoName } from '../../../domain/localPhotos';
 import { displayUri } from '../../device/photoFiles';
 import { t } from '../../i18n';
 import useAuthorizedImage from '../../redux/useAuthorizedImage';

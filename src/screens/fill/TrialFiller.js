@@ -106,7 +106,7 @@ const TrialFiller = ({
           text={t(hidden.path ? 'fill.previewHides' : 'fill.previewNoRow')}
           style={styles.notice}
         >
-          {hidden.path && renderHidden?.({ filling, path: hidden.path })}
+          {renderHidden?.({ filling, path: hidden.path })}
         </Notice>
       )}
       <Filler interview={interview} isNarrow {...filler} />

@@ -83,6 +83,7 @@ export default {
   fillAnother: 'Fill another',
 
   previewHides: 'The selected question shows once the answers here meet its condition.',
+  previewNoRow: 'The selected question shows once its list has a row.',
   previewPassed: 'These answers would be accepted. Nothing was saved.',
   startAgain: 'Start again',
 

@@ -85,6 +85,7 @@ export default {
 
   previewHides:
     'La question choisie s’affiche quand les réponses données ici remplissent sa condition.',
+  previewNoRow: 'La question choisie s’affiche quand sa liste compte une ligne.',
   previewPassed: 'Ces réponses seraient acceptées. Rien n’a été enregistré.',
   startAgain: 'Recommencer',
 

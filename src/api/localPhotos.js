@@ -1,1 +1,0 @@
-export { localPhotoName } from '../../domain/localPhotos.js';
