@@ -4,11 +4,8 @@ import { withListRows } from '../../domain/forms/lists.js';
 const KEPT_VERSIONS = 200;
 const KEPT_LISTS = 20;
 
-/** The columns of `formVersions` that `contentOf` reads. */
-export const CONTENT_COLUMNS = ['fields', 'sections', 'extras'];
-
 /** A version's fields, sections, lists and the rest. Lists that are files have no rows yet. */
-export const contentOf = ({ fields, sections, extras = '{}' }) => ({
+export const contentOf = ({ fields, sections, extras }) => ({
   fields: JSON.parse(fields),
   sections: JSON.parse(sections),
   ...JSON.parse(extras),

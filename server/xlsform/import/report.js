@@ -44,7 +44,7 @@ export const createReport = ({ textsOf }) => {
     entries.push({
       sheet: row.sheet,
       row: row.number,
-      name: quote(row.cells.name ?? row.cells.type ?? ''),
+      name: quote(row.cells.name ?? row.cells.type ?? cause?.params.column ?? ''),
       ...(labelOf(row) && { label: labelOf(row) }),
       reason: [{ code, params }, cause].filter(Boolean).map(reasonFor).join('\n'),
       effect,
