@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { isRefusal } from '../api/ApiError';
 import { changesSince, interestOf, markOf } from '../services/sync/changeLog';
-import { keyOf } from '../services/sync/copies';
+import { isKept, keyOf } from '../services/sync/copies';
 import useAccount from './useAccount';
 
 const queryFor = ({ owner, reader, feed, download }, read, arg) => {
@@ -21,7 +21,7 @@ const queryFor = ({ owner, reader, feed, download }, read, arg) => {
       // With no socket, this may be the first sign that access has ended.
       if (error.status === 403) download.check();
       if (isRefusal(error)) return { error, mark };
-      const mayStay = shown && !changesTo(shown)?.erased;
+      const mayStay = shown && (isKept(read) || !changesTo(shown)?.erased);
       return { copy: mayStay ? shown : undefined, error, mark, mayRetry: true };
     }
   };

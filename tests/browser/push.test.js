@@ -23,9 +23,9 @@ journey(
     await other.open('inbox');
     await polled;
 
-    for (const count of [1, 2]) {
+    for (const text of ['1 unread', '2 new submissions']) {
       await submit(team.field, form);
-      await Promise.all([app, other].map((tab) => tab.see(`${count} unread`)));
+      await Promise.all([app, other].map((tab) => tab.see(text)));
     }
     await eventually(async () => assert.equal((await app.pushes()).length, 2));
     assert.equal(new Set((await app.pushes()).map(({ title, id }) => `${title} ${id}`)).size, 2);

@@ -3,7 +3,7 @@ import { sharedRuns } from '../mutex.js';
 import { newId } from '../newId.js';
 import { readCounter } from '../queue/itemStore.js';
 import { createSignal } from '../signal.js';
-import { changesSince, EMPTY_LOG, hasChangedSince, withReply } from './changeLog.js';
+import { changesSince, hasChangedSince, newLog, withReply } from './changeLog.js';
 import { dropErasedCopies } from './copies.js';
 
 const RECORD = 'changes';
@@ -11,7 +11,7 @@ const RECORD = 'changes';
 /** Asks the server what has changed, and keeps the device's change log. */
 export const createChangeFeed = ({ client, store, tabs }) => {
   const changed = createSignal();
-  let log = EMPTY_LOG;
+  let log = newLog(newId());
   let isSaved = true;
   let loading = null;
 
@@ -32,7 +32,8 @@ export const createChangeFeed = ({ client, store, tabs }) => {
     const known = log;
     log = next;
     try {
-      if (changesSince(next, from)?.erased) await dropErasedCopies({ store, tabs }, next);
+      if (!from.cursor || changesSince(next, from)?.erased)
+        await dropErasedCopies({ store, tabs }, next);
       isSaved = await store.commit({ put: { [RECORD]: next } }).then(
         () => true,
         () => false,
@@ -61,7 +62,7 @@ export const createChangeFeed = ({ client, store, tabs }) => {
     /** Starts a new epoch, which deletes every copy but the forms and the lists that lead to them. */
     reset: async () => {
       await load();
-      await moveOn(log, { ...log, epoch: newId(), cursor: undefined, entries: [] });
+      await moveOn(log, { ...newLog(newId()), roles: log.roles });
     },
   };
 };

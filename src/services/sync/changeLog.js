@@ -2,9 +2,9 @@
  * What a device knows of the server's change log. Each copy of a read carries the mark at which it
  * was fetched, so comparing the two tells whether the copy is out of date, and in which rows.
  * @typedef {object} ChangeLog
- * @property {string} [epoch] Changes when the server cannot say what has changed. Copies from
+ * @property {string} epoch Changes when the server cannot say what has changed. Copies from
  *   another epoch are all out of date.
- * @property {number} [position] How far the server's log has been read.
+ * @property {number} position How far the server's log has been read.
  * @property {string} [cursor] What to ask with next.
  * @property {{ [projectId: string]: string }} roles The user's role, by project id.
  * @property {Entry[]} entries The changes heard of in this epoch, newest first.
@@ -14,7 +14,7 @@
 /**
  * @typedef {object} Entry
  * @property {number} position The position at which it was heard of.
- * @property {string} [topic] Absent when the user's access to the project changed.
+ * @property {string} [topic] Absent when anything may have changed, as with the user's access.
  * @property {string | null} projectId Null for a change outside any project.
  * @property {string[]} [ids] The rows that changed, where they are known.
  * @property {boolean} [erased] Whether older copies hold what the user may no longer have.
@@ -22,8 +22,8 @@
 
 const KEPT_IDS = 1500;
 
-/** @type {ChangeLog} */
-export const EMPTY_LOG = { roles: {}, entries: [], asOf: 0 };
+/** A log that has not yet heard from the server. */
+export const newLog = (epoch) => ({ epoch, position: -1, roles: {}, entries: [], asOf: 0 });
 
 export const markOf = ({ epoch, position }) => ({ epoch, position });
 
@@ -78,8 +78,10 @@ const accessChanges = (before, after) =>
 /** The log after a reply of `GET /changes`. `newEpoch` is used if the reply is a reset. */
 export const withReply = (log, reply, newEpoch) => {
   const { cursor, position, reset, roles = log.roles, changes } = reply;
-  if (reset) return { ...log, epoch: newEpoch, cursor, position, roles, entries: [] };
-  const added = [...changes, ...accessChanges(log.roles, roles)].map((it) => ({ ...it, position }));
+  if (reset && log.cursor) return { ...log, epoch: newEpoch, cursor, position, roles, entries: [] };
+  // What screens fetched while the first reply was on its way may be out of date, but can stay.
+  const heard = reset ? [{ projectId: null }] : [...changes, ...accessChanges(log.roles, roles)];
+  const added = heard.map((change) => ({ ...change, position }));
   return { ...log, cursor, position, roles, entries: compact([...added, ...log.entries]) };
 };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { changesSince, EMPTY_LOG, withReply } from './changeLog.js';
+import { changesSince, newLog, withReply } from './changeLog.js';
 
 const change = fc.record({
   topic: fc.constantFrom('tasks', 'submissions'),
@@ -17,7 +17,7 @@ test('however the log is shortened, a copy of any age learns of every change to 
         ...rest,
         ids: rows > 0 ? Array.from({ length: rows }, (_, row) => `${at} ${row}`) : undefined,
       }));
-      const start = withReply(EMPTY_LOG, { reset: true, position: 0 }, 'epoch');
+      const start = withReply(newLog('epoch'), { reset: true, position: 0 });
       const log = history.reduce(
         (before, one, at) => withReply(before, { position: at + 1, changes: [one] }),
         start,
@@ -44,4 +44,13 @@ test('however the log is shortened, a copy of any age learns of every change to 
     }),
     { seed: 7 },
   );
+});
+
+test('the first reply makes earlier copies stale, and only a later reset erases them', () => {
+  const reply = { reset: true, cursor: 'first', position: 0 };
+  const before = newLog('one');
+  const first = withReply(before, reply, 'two');
+  assert.equal(changesSince(first, before, { projectId: 'a', follows: [] }).erased, false);
+  assert.equal(changesSince(first, first), undefined);
+  assert.equal(changesSince(withReply(first, reply, 'three'), first).erased, true);
 });

@@ -33,6 +33,9 @@ const folderOf = (read) => {
   return isIn(fieldKit.toConsult) ? SPARE_FOLDERS.field : SPARE_FOLDERS.seen;
 };
 
+/** Whether collecting needs this read, so that its copy stays until a newer one replaces it. */
+export const isKept = (read) => folderOf(read) === KEPT_FOLDER;
+
 /** How the names of all copies of a read begin. */
 export const prefixOf = (read) => `${folderOf(read)}${read.name}/`;
 
@@ -88,7 +91,8 @@ export const saveCopy = ({ store, tabs, feed }, name, copy, base) =>
   tabs.lock('copies', async () => {
     const { data, next, lastRow, ...label } = copy;
     const [stored] = await readLabels(store, [name]);
-    if (isErased(feed.log(), label) || isNewer(stored, label)) return;
+    const isBarred = !name.startsWith(KEPT_FOLDER) && isErased(feed.log(), label);
+    if (isBarred || isNewer(stored, label)) return;
     const isStored = base && data === base.data && stored.savedAt === base.savedAt;
     const content = { data, next, lastRow, asOf: label.asOf, savedAt: label.savedAt };
     await commit(store, { [labelNameOf(name)]: label, ...(!isStored && { [name]: content }) });
