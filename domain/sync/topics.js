@@ -24,5 +24,8 @@ const ACTION_FOR_TOPIC = {
 
 export const TOPICS = Object.keys(ACTION_FOR_TOPIC);
 
+/** The topic of a change to the user's own access. Every read follows it. */
+export const ACCESS = 'access';
+
 /** Whether a role hears of every change to a topic in its projects. */
 export const hearsAllOf = (role, topic) => can(role, ACTION_FOR_TOPIC[topic]);

@@ -93,7 +93,12 @@ test('a lost project, a new role and an erased record are each told', async (t) 
   await admin.patch(`/projects/${project.id}`, { removeMemberIds: [officer.id] });
   const { position } = await admin.get('/changes');
   await eventually(() => assert.ok(socket.positions.at(-1) >= position));
-  assert.deepEqual(await asOfficer(), { roles: {}, changes: [] });
+  const access = { topic: 'access', projectId: project.id };
+  assert.deepEqual(await asOfficer(), { roles: {}, changes: [{ ...access, erased: true }] });
+  assert.deepEqual(about('access', await asField()), []);
+  await admin.patch(`/projects/${project.id}`, { removeMemberIds: [field.id] });
+  await admin.patch(`/projects/${project.id}`, { addMemberIds: [field.id] });
+  assert.deepEqual(await asField(), { changes: [{ ...access, erased: false }] });
 
   await admin.patch(`/memberships/${manager.membershipId}`, { role: 'field' });
   assert.deepEqual(await asManager(), {

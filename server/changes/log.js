@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { ROLES } from '../../domain/roles.js';
-import { hearsAllOf, TOPICS } from '../../domain/sync/topics.js';
+import { ACCESS, hearsAllOf, TOPICS } from '../../domain/sync/topics.js';
 import { visibleProjects } from '../access/roles.js';
 
 // Past this many, it is cheaper for a device to read its lists again than to be told each row.
@@ -56,7 +56,8 @@ const isHeardBy = (userId, roles) => (eb) => {
     const topics = TOPICS.filter((topic) => hearsAllOf(role, topic));
     return [eb('projectId', 'in', projectIds).and(isOwn.or('topic', 'in', topics))];
   });
-  return eb.or([eb('projectId', 'is', null).and(isOwn.or('orgId', 'in', orgIds)), ...inProjects]);
+  const outsideProjects = eb('projectId', 'is', null).and(isOwn.or('orgId', 'in', orgIds));
+  return eb.or([isOwn.and('topic', '=', 'members'), outsideProjects, ...inProjects]);
 };
 
 /** Sums up rows of the log by topic and project, the smallest group first. */
@@ -96,10 +97,6 @@ const describeGroups = async (heard, groups) => {
   return changes.map(({ ids, ...change }) => (ids?.every(Boolean) ? { ...change, ids } : change));
 };
 
-/** A new role in an organisation changes what nearly every route gives. */
-const isOwnMembership = ({ topic, projectId, ownCount }) =>
-  topic === 'members' && !projectId && ownCount > 0;
-
 /** What has changed for a user since a cursor. See `GET /changes` in docs/api.md. */
 export const readChanges = async (db, userId, cursor) => {
   const { position, loggedMs, roles } = await readPresent(db, userId);
@@ -115,8 +112,17 @@ export const readChanges = async (db, userId, cursor) => {
     .where('seq', '<=', position)
     .where(isHeardBy(userId, roles));
   const groups = await readGroups(heard, userId);
-  if (groups.some(isOwnMembership)) return reset;
-  const changes = await describeGroups(heard, groups);
+  const ownAccess = groups.filter(({ topic, ownCount }) => topic === 'members' && ownCount > 0);
+  // A new role in an organisation changes what nearly every route gives.
+  if (ownAccess.some(({ projectId }) => !projectId)) return reset;
+  const changes = [
+    ...(await describeGroups(
+      heard,
+      groups.filter((group) => !ownAccess.includes(group)),
+    )),
+    // The roles alone would not show a project that was left and joined again.
+    ...ownAccess.map(({ projectId }) => ({ topic: ACCESS, projectId, erased: !roles[projectId] })),
+  ];
   // Rows expire from the oldest on. If the cursor's is still there, none was lost meanwhile.
   if (!(await readCursor(db, cursor))) return reset;
   return { ...present, ...(rolesDigest !== since.rolesDigest && { roles }), changes };

@@ -30,9 +30,9 @@ export const changeProjectMembers = async (trx, { id: projectId, orgId }, change
     .execute();
   const eligible = new Set(colleagues.map(({ userId }) => userId));
   const before = await trx
-    .deleteFrom('projectMembers')
+    .selectFrom('projectMembers')
+    .select('userId')
     .where('projectId', '=', projectId)
-    .returning('userId')
     .execute();
   const beforeIds = before.map(({ userId }) => userId);
   const team = new Set([...(memberIds ?? beforeIds), ...addMemberIds]);
@@ -41,9 +41,17 @@ export const changeProjectMembers = async (trx, { id: projectId, orgId }, change
     const message = 'Only members of the organisation can join its projects';
     throw breaksRule('not_a_member', message, 'memberIds');
   }
+  // Rows of those who stay are left alone, since a device takes its own row's change for new access.
+  for (const userId of beforeIds.filter((id) => !team.has(id))) {
+    await trx
+      .deleteFrom('projectMembers')
+      .where((eb) => eb.and({ projectId, userId }))
+      .execute();
+  }
+  const joining = [...team].filter((id) => !beforeIds.includes(id));
   await insertRows(
     trx,
     'projectMembers',
-    [...team].map((userId) => ({ projectId, userId })),
+    joining.map((userId) => ({ projectId, userId })),
   );
 };

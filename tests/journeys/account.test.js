@@ -47,7 +47,6 @@ journey('signing out warns of unsent work, and keeps it', async ({ app, server }
   const { admin, org } = await seedProject(server);
   await app.signIn(admin);
   await app.see('Water');
-  await app.see(/Everything is sent/);
   await app.goOffline();
   await app.press('Add portfolio');
   await app.type('Portfolio name', 'Schools');

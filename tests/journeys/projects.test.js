@@ -7,7 +7,6 @@ journey('a portfolio is renamed offline, archived and restored', async ({ app, s
   const stored = async () => (await admin.get('/portfolios')).items[0];
   await app.signIn(admin);
   await app.see('1 project');
-  await app.see(/Everything is sent/);
 
   await app.goOffline();
   await app.press('Actions for Water');

@@ -1,3 +1,5 @@
+import { ACCESS } from '../../../domain/sync/topics.js';
+
 /**
  * What a device knows of the server's change log. Each copy of a read carries the mark at which it
  * was fetched, so comparing the two tells whether the copy is out of date, and in which rows.
@@ -14,7 +16,7 @@
 /**
  * @typedef {object} Entry
  * @property {number} position The position at which it was heard of.
- * @property {string} [topic] Absent when anything may have changed, as with the user's access.
+ * @property {string} topic What changed.
  * @property {string | null} projectId Null for a change outside any project.
  * @property {string[]} [ids] The rows that changed, where they are known.
  * @property {boolean} [erased] Whether older copies hold what the user may no longer have.
@@ -36,7 +38,7 @@ export const interestOf = (read, arg) => ({
 
 const bearsOn = (entry, { projectId, follows, rowId }) => {
   if (projectId && entry.projectId && entry.projectId !== projectId) return false;
-  if (!entry.topic) return true;
+  if (entry.topic === ACCESS) return true;
   if (rowId && entry.ids && !entry.ids.includes(rowId)) return false;
   return follows ? follows.includes(entry.topic.split('.')[0]) : entry.topic !== 'notifications';
 };
@@ -73,14 +75,16 @@ const compact = (entries) => {
 const accessChanges = (before, after) =>
   Object.keys({ ...before, ...after })
     .filter((projectId) => before[projectId] !== after[projectId])
-    .map((projectId) => ({ projectId, erased: projectId in before }));
+    .map((projectId) => ({ topic: ACCESS, projectId, erased: projectId in before }));
 
 /** The log after a reply of `GET /changes`. `newEpoch` is used if the reply is a reset. */
 export const withReply = (log, reply, newEpoch) => {
   const { cursor, position, reset, roles = log.roles, changes } = reply;
   if (reset && log.cursor) return { ...log, epoch: newEpoch, cursor, position, roles, entries: [] };
   // What screens fetched while the first reply was on its way may be out of date, but can stay.
-  const heard = reset ? [{ projectId: null }] : [...changes, ...accessChanges(log.roles, roles)];
+  const heard = reset
+    ? [{ topic: ACCESS, projectId: null }]
+    : [...changes, ...accessChanges(log.roles, roles)];
   const added = heard.map((change) => ({ ...change, position }));
   return { ...log, cursor, position, roles, entries: compact([...added, ...log.entries]) };
 };
