@@ -41,6 +41,8 @@ export default {
   calendarClosed: 'This cannot change while a period is closed',
   yearHasValues:
     '“%{name}” has values or targets for the present quarters or years. Remove those first',
+  yearMoved:
+    'Its values or targets are for a year that starts in another month. Set that back first',
   periodRequired: 'Choose a period',
   notPeriodStart: 'A period is named by its first day, here %{start}',
   futurePeriod: 'This period has not begun yet',

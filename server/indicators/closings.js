@@ -12,6 +12,13 @@ import { findIndicators, splitGroups, stampFigures } from './stored.js';
 
 const NEWEST_FIRST = { by: { seq: 'number' }, direction: 'desc' };
 
+/** Lets an indicator's periods that end after a day, or all of them, move again. */
+export const reopenIndicator = async (trx, indicatorId, through) => {
+  const figures = trx.deleteFrom('closedFigures').where('indicatorId', '=', indicatorId);
+  await figures.where('to', '>', through ?? '').execute();
+  await updateRow(trx, 'indicators', indicatorId, { closedThrough: through });
+};
+
 /**
  * Closes or reopens these indicators' periods to agree with their project. A new indicator's past
  * is closed as it is first counted.
@@ -21,20 +28,15 @@ export const followClosing = async (trx, indicators) => {
   for (const results of await readResults(trx, behind)) {
     const { id: indicatorId, closedThrough, recount } = results;
     const through = results.project.closedThrough;
-    const isReopened = (through ?? '') < (closedThrough ?? '');
-    if (isReopened) {
-      const figures = trx.deleteFrom('closedFigures').where('indicatorId', '=', indicatorId);
-      await figures.where('to', '>', through ?? '').execute();
-    } else if (!recount) {
-      const rows = figuresToClose(results, through).map(({ span: { from = '', to }, figure }) => ({
+    if ((through ?? '') < (closedThrough ?? '')) await reopenIndicator(trx, indicatorId, through);
+    else if (!recount) {
+      const rowOf = ({ span: { from = '', to }, figure }) => ({
         indicatorId,
         from,
         to,
         ...splitGroups('figure', figure),
-      }));
-      await insertRows(trx, 'closedFigures', rows);
-    }
-    if (isReopened || !recount) {
+      });
+      await insertRows(trx, 'closedFigures', figuresToClose(results, through).map(rowOf));
       await updateRow(trx, 'indicators', indicatorId, { closedThrough: through });
     }
   }

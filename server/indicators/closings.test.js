@@ -94,6 +94,12 @@ test('an indicator that is added or restored after a closing has closed values t
   await admin.post(`${url}/indicators/${litres.id}/restore`);
   const [{ value, lateValue, closed }] = (await admin.get(`/indicators/${litres.id}/values`)).items;
   assert.deepEqual([value, lateValue, closed], [10, 12, true]);
+
+  await admin.delete(`${url}/indicators/${litres.id}`);
+  await admin.post(`${url}/closings/reopen`, { reason: 'Late records' });
+  await close('2025-01-31');
+  await admin.post(`${url}/indicators/${litres.id}/restore`);
+  assert.deepEqual(await valuesOf(admin, litres), { '2025-01-01': 12 });
 });
 
 test('a closing locks entries and the calendar until it is reopened, with a reason', async () => {
@@ -147,4 +153,11 @@ test('the year’s start regroups records, but not what was typed for its period
   assert.deepEqual(await valuesOf(admin, litres), { '2024-10-01': 40, '2025-10-01': 6 });
   await admin.patch(`/indicators/${litres.id}/targets/2025-10-01`, { value: 50 });
   await refused(admin.send('PATCH', url, { yearStartMonth: 7 }), 422, 'invalid_project');
+  await admin.delete(`${url}/indicators/${litres.id}`);
+  await admin.patch(url, { yearStartMonth: 7 });
+  await refused(
+    admin.send('POST', `${url}/indicators/${litres.id}/restore`),
+    422,
+    'invalid_indicator',
+  );
 });

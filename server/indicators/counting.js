@@ -34,8 +34,8 @@ const followForm = async (trx, userId, formId, changes) => {
       const [removed, added] = [entriesBefore(move.indicator), entriesAfter(move.indicator)];
       // Most edits are to answers that an indicator does not read.
       if (removed.length !== added.length || JSON.stringify(removed) !== JSON.stringify(added)) {
-        move.removed.push(...removed);
-        move.added.push(...added);
+        removed.forEach((entry) => move.removed.push(entry));
+        added.forEach((entry) => move.added.push(entry));
       }
     }
   }

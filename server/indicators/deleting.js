@@ -1,14 +1,16 @@
 /** A deleted indicator leaves every table, and its rows wait as JSON in `deletedIndicators`. */
 import messages from '../../domain/indicators/messages.js';
+import { periodOf } from '../../domain/indicators/periods.js';
 import { DAYS_TO_RESTORE } from '../../domain/indicators/problems.js';
 import { readPage } from '../db/paging.js';
 import { findRow, insertRows, now, upsertRows } from '../db/rows.js';
 import { announce } from '../db/transactions.js';
 import { conflict, notFound, refuseProblems } from '../errors.js';
 import { repeatWhileServing } from '../upkeep/repeat.js';
+import { reopenIndicator } from './closings.js';
 import { COUNTS_CHANGED } from './counts.js';
 import { logChanges } from './history.js';
-import { findIndicators, stampFigures } from './stored.js';
+import { findIndicators, requireIndicator, stampFigures } from './stored.js';
 
 const DAY_MS = 86_400_000;
 const OWN_TABLES = ['indicatorValues', 'closedFigures', 'indicatorComments', 'indicatorHistory'];
@@ -49,12 +51,29 @@ const findHome = async (trx, { projectId, nodeId: own }, asked) => {
   return home.id;
 };
 
+/** While an indicator was deleted, periods may have been reopened, and the project's year moved. */
+const catchUp = async (trx, indicator, values, deletedAt) => {
+  const isMoved = ({ periodStart }) => periodOf(indicator, periodStart) !== periodStart;
+  if ([...values, ...indicator.targets].some(isMoved)) {
+    refuseProblems('invalid_indicator', messages, { frequency: { code: 'yearMoved' } });
+  }
+  const reopenings = await trx
+    .selectFrom('closings')
+    .select('through')
+    .where((eb) => eb.and({ projectId: indicator.projectId, action: 'reopened' }))
+    .where('at', '>=', deletedAt)
+    .execute();
+  const [earliest] = reopenings.map(({ through }) => through ?? '').sort();
+  if (earliest < indicator.closedThrough)
+    await reopenIndicator(trx, indicator.id, earliest || null);
+};
+
 export const takeOutOfBin = async (trx, userId, which, { nodeId, position }) => {
   const deleted = await trx
     .deleteFrom('deletedIndicators')
     .where((eb) => eb.and(which))
     .where('deletedAt', '>=', oldestKept())
-    .returning('rows')
+    .returning(['rows', 'deletedAt'])
     .executeTakeFirst();
   if (!deleted) throw notFound('indicator');
   if (await findRow(trx, 'indicators', which.id)) {
@@ -69,6 +88,12 @@ export const takeOutOfBin = async (trx, userId, which, { nodeId, position }) => 
     .map(({ seq, ...line }) => line);
   for (const table of OWN_TABLES) await insertRows(trx, table, rows[table]);
   await logChanges(trx, userId, [{ indicatorId: which.id, kind: 'restored' }]);
+  await catchUp(
+    trx,
+    await requireIndicator(trx, which.id),
+    rows.indicatorValues,
+    deleted.deletedAt,
+  );
 };
 
 /** A page of the indicators that can still be restored, the last deleted first. */

@@ -7,8 +7,8 @@ import { findRow } from '../db/rows.js';
 import { refuseProblems } from '../errors.js';
 import { readExcerpts } from './labels.js';
 import { countRecords, NEWEST_FIRST, readEntries, recordsOf } from './records.js';
-import { readCounted } from './results.js';
 import { checkSource } from './sources.js';
+import { readCounted } from './zeros.js';
 
 // Enough for most forms whole, and few enough to answer while someone is still choosing.
 const MAX_PREVIEWED = 5000;

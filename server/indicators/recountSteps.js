@@ -73,7 +73,7 @@ const countNext = async (trx, { formId, cursor }) => {
     const entriesFor = await readEntries(trx, row, project);
     for (const { indicator, added } of moves) {
       const entries = entriesFor(indicator);
-      added.push(...entries);
+      for (const entry of entries) added.push(entry);
       if (indicator.oncePer) identities += entries.length;
     }
     counted += 1;

@@ -1,71 +1,26 @@
-import { addDays, addPeriods, dayInZone, todayOf } from '../../domain/calendar.js';
-import { isOfEvents } from '../../domain/indicators/definition.js';
 import { enteredFigure } from '../../domain/indicators/entered.js';
-import { dayOfRecord } from '../../domain/indicators/entries.js';
-import {
-  countedResults,
-  withClosedValues,
-  withEmptyPeriods,
-} from '../../domain/indicators/figures.js';
-import { frequencyOf, periodOf, spanAround } from '../../domain/indicators/periods.js';
-import { MAX_AWAITING_COUNTED } from '../../domain/indicators/report.js';
-import { findRow } from '../db/rows.js';
+import { withClosedValues } from '../../domain/indicators/figures.js';
+import { frequencyOf } from '../../domain/indicators/periods.js';
+import { distinct } from '../db/rows.js';
+import { findPersonalKeys } from '../submissions/personal.js';
 import { findCounts } from './counts.js';
-import { readEntries, recordsOf } from './records.js';
 import { idsOf, joinGroups, readWhereIn, rowsBy } from './stored.js';
+import { readCounted } from './zeros.js';
 
-/** Makes a function that says whether records of a period await review. */
-const findAwaitingReview = async (db, indicator) => {
-  const { formId, dateKey, project } = indicator;
-  const waiting = recordsOf(db, formId, 'submitted').limit(MAX_AWAITING_COUNTED);
-  const rows = await (
-    dateKey ? waiting.selectAll() : waiting.select(['capturedMs', 'syncedAt', 'clockFlagged'])
-  ).execute();
-  if (rows.length === MAX_AWAITING_COUNTED) return () => true;
-  const periods = new Set();
-  for (const row of rows) {
-    const entries = dateKey
-      ? (await readEntries(db, row, project))(indicator)
-      : [{ periodStart: periodOf(indicator, dayOfRecord(row, project.timeZone)) }];
-    for (const { periodStart } of entries) periods.add(periodStart);
+/** Makes a function that gives an indicator's personal questions, which may have been marked since. */
+const findPersonal = async (db, indicators) => {
+  const byForm = new Map();
+  for (const formId of distinct(indicators, 'formId').filter(Boolean)) {
+    byForm.set(formId, await findPersonalKeys(db, formId));
   }
-  return (periodStart) => periods.has(periodStart);
+  return ({ formId }) => byForm.get(formId) ?? [];
 };
 
-/** Silence means "none" only in finished periods in which the project ran and the form was open. */
-const withZeros = async (db, indicator, values) => {
-  const { project, formId } = indicator;
-  const { retired, retiredAt } = await findRow(db, 'forms', formId);
-  const finished = [addDays(todayOf(project), -1), project.closedThrough ?? ''].sort().at(-1);
-  const ends = [finished, spanAround(indicator, project.endDate).to];
-  // The first release did not keep the time at which a form was retired.
-  if (retired) {
-    ends.push(retiredAt ? dayInZone(retiredAt, project.timeZone) : values.at(-1).periodStart);
-  }
-  const isAwaitingReview = await findAwaitingReview(db, indicator);
-  // As with a wrong clock, a date over a year before the project's start is taken for a slip.
-  const earliest = addPeriods(periodOf(indicator, project.startDate), 'annual', -1);
-  const firstDay = values.find(({ periodStart }) => periodStart >= earliest)?.periodStart;
-  if (!firstDay) return values;
-  return withEmptyPeriods(indicator, values, {
-    firstDay,
-    lastDay: ends.sort()[0],
-    isAwaitingReview,
-  });
-};
-
-/** `countedResults`, with the zeros of an indicator of events. */
-export const readCounted = async (db, indicator, tallies) => {
-  const counted = countedResults(indicator, tallies);
-  if (!isOfEvents(indicator) || counted.values.length === 0) return counted;
-  return { ...counted, values: await withZeros(db, indicator, counted.values) };
-};
-
-const talliesIn = (rows) => {
+const talliesIn = (rows, parse) => {
   const tallies = {};
   for (const row of rows) {
     tallies[row.series] ??= {};
-    tallies[row.series][row.periodStart] = joinGroups('tally', row);
+    tallies[row.series][row.periodStart] = parse('tally', row);
   }
   return tallies;
 };
@@ -73,15 +28,15 @@ const talliesIn = (rows) => {
 /** What was typed for a row of `indicatorValues`: `{ value, top?, bottom?, parts?, comment? }`. */
 export const entryOf = ({ value, details }) => ({ value, ...JSON.parse(details) });
 
-const withClosed = (indicator, values, rows) => {
+const withClosed = (indicator, values, rows, parse) => {
   if (!indicator.closedThrough) return { values };
   const isPeriod = (span) => frequencyOf(span, indicator.yearStartMonth) === indicator.frequency;
-  const periods = rows.filter(isPeriod).map((row) => joinGroups('figure', row));
+  const periods = rows.filter(isPeriod).map((row) => parse('figure', row));
   return {
     values: withClosedValues(indicator, values, periods),
     closedSpans: rows
       .filter((row) => !isPeriod(row))
-      .map((row) => ({ ...joinGroups('figure', row), from: row.from || undefined, to: row.to })),
+      .map((row) => ({ ...parse('figure', row), from: row.from || undefined, to: row.to })),
   };
 };
 
@@ -126,15 +81,25 @@ export const readResults = async (db, stored, { withGroups = true } = {}) => {
     indicators.filter(({ closedThrough }) => closedThrough),
   );
 
+  const personalOf = await findPersonal(
+    db,
+    indicators.filter((one) => withGroups && one.breakdowns.length > 0),
+  );
+
   const results = [];
   for (const indicator of indicators) {
+    const parse = (column, row) => {
+      const parsed = joinGroups(column, row);
+      for (const key of personalOf(indicator)) delete parsed.groups[key];
+      return parsed;
+    };
     const isCounted = indicator.source === 'form';
     const rows = isCounted ? talliesOf(countsOf(indicator).finished?.id) : enteredOf(indicator.id);
     const figureOf = (row) => enteredFigure(indicator, row.periodStart, entryOf(row));
     const { values, tallies } = isCounted
-      ? await readCounted(db, indicator, talliesIn(rows))
+      ? await readCounted(db, indicator, talliesIn(rows, parse))
       : { values: rows.map(figureOf) };
-    const shown = withClosed(indicator, values, closedOf(indicator.id));
+    const shown = withClosed(indicator, values, closedOf(indicator.id), parse);
     results.push({ ...indicator, rows, tallies, ...shown });
   }
   return results;

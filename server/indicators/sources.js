@@ -1,6 +1,7 @@
 import { findSourceProblems } from '../../domain/indicators/questions.js';
 import { findRow } from '../db/rows.js';
 import { findPublishedVersion, findVersion, loadContent } from '../forms/versions.js';
+import { findPersonalKeys } from '../submissions/personal.js';
 
 /** A form's versions, the published ones from the newest back, and then its draft. */
 export async function* versionsOf(db, { id, publishedVersion, newestVersion }) {
@@ -17,6 +18,9 @@ export async function* versionsOf(db, { id, publishedVersion, newestVersion }) {
 export const checkSource = async (db, projectId, indicator) => {
   const form = await findRow(db, 'forms', indicator.formId);
   if (form?.projectId !== projectId) return { formId: { code: 'unknownForm' } };
+  const personal = await findPersonalKeys(db, form.id);
+  const question = indicator.breakdowns.find(({ key }) => personal.has(key))?.key;
+  if (question) return { breakdowns: { code: 'personalBreakdown', params: { question } } };
   const versions = [];
   for await (const version of versionsOf(db, form)) {
     if (Object.keys(findSourceProblems(indicator, [version])).length === 0) return {};

@@ -24,7 +24,7 @@ const describe = async (db, rows) => {
   return rows.map((row) => ({
     ...row,
     sites: JSON.parse(row.sites),
-    memberIds: teams.get(row.id).map(({ id }) => id),
+    memberIds: can(row.role, 'viewProject') ? teams.get(row.id).map(({ id }) => id) : [],
     members: can(row.role, 'viewTeam') ? teams.get(row.id) : [],
     progress: meanPercent(progress.get(row.id)),
   }));

@@ -1,4 +1,5 @@
 import { zoneIfKnown } from '../../domain/calendar';
+import { wholePercentOf } from '../../domain/reports/labels';
 import { plainDigits } from '../../domain/typed/plainDigits';
 import { currentLanguage, t } from '.';
 
@@ -46,7 +47,8 @@ export const withDecimalMark = (digits) => digits.replace('.', t('common.decimal
 export const formatExact = (value) =>
   typeof value === 'number' ? withDecimalMark(plainDigits(value)) : value;
 
-export const formatPercent = (percent) => t('common.percent', { value: formatNumber(percent, 0) });
+export const formatPercent = (percent) =>
+  t('common.percent', { value: formatNumber(wholePercentOf(percent), 0) });
 
 /** Five decimals are about a metre on the ground. */
 export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

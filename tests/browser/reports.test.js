@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { eventually, journey } from '#journey';
+import { accessibilityFaults } from '../support/browser/accessibility.js';
 import { valuesOf } from '../support/planSeed.js';
 import { addPerson } from '../support/serverSeed.js';
 import { seedProgramme, seedResults } from '../support/waterProgramme.js';
@@ -10,6 +11,11 @@ const paste = (input, text) =>
     clipboardData.setData('text/plain', pasted);
     element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
   }, text);
+
+const inspect = async (app, name) => {
+  await app.screenshot(name);
+  assert.deepEqual(await accessibilityFaults(app.page), [], name);
+};
 
 journey(
   'a manager fills in the tracking table, closes a quarter and makes its report',
@@ -27,7 +33,7 @@ journey(
     await app.signIn(manager, `projects/${project.id}/reports`);
     await app.choose('Period', 'Q1 2025');
     await app.see('12 of 53');
-    await app.screenshot('report-cards');
+    await inspect(app, 'report-cards');
     await app.press('Table');
 
     const cell = (name) => app.page.getByLabel(name, { exact: true });
@@ -39,7 +45,7 @@ journey(
     await paste(cell('Target of Water points working, Feb 2025'), '71%\t\t85%\r\n-\t1,200\t9\r\n');
     await app.press('1200');
     await app.see('Feb 2025: 71% · Apr 2025: 85%');
-    await app.screenshot('report-paste');
+    await inspect(app, 'report-paste');
     await app.press('Save');
     await eventually(async () => {
       assert.deepEqual(
@@ -51,7 +57,7 @@ journey(
       );
     });
 
-    await app.press('Breakdowns of Pumps repaired');
+    await app.press('Breakdowns of 1.1b Pumps repaired (pumps)');
     await app.type('Actual of Pumps repaired, Mutomo, Mar 2025', '4');
     await app.type('Actual of Pumps repaired, Feb 2025', '2');
     await app.page.keyboard.press('Tab');
@@ -67,23 +73,25 @@ journey(
     await app.press('Actions for Reports');
     await app.press('Close a period');
     await app.choose('Close every period that has ended by', '31 Mar 2025');
-    await app.screenshot('report-closing');
+    await inspect(app, 'report-closing');
     await app.press('Close reporting');
     await app.see('Closed up to 31 Mar 2025');
     await programme.approve('trainings', [
       ['2025-04-02', { held: '2025-02-20', members: [{ card: 'KE-99' }] }],
     ]);
     await app.see('now 11');
-    await app.screenshot('report-table');
+    await inspect(app, 'report-table');
     await app.press(/^Actual of People trained, Feb 2025/);
     await app.see(/Late adjustment: its records now give 11/);
-    await app.screenshot('report-figure');
+    await inspect(app, 'report-figure');
     await app.press('History');
     await app.see('Late adjustment for Feb 2025');
-    await app.screenshot('report-history');
+    await inspect(app, 'report-history');
     await app.press('Close');
 
     await app.restart();
+    await app.see('End target');
+    await app.press('Cards');
     await app.press('Report');
     for (const [button, name] of [
       ['Word report', 'report Q1 2025.docx'],
@@ -92,7 +100,7 @@ journey(
       const [file] = await Promise.all([app.page.waitForEvent('download'), app.press(button)]);
       assert.equal(file.suggestedFilename(), `${project.name} ${name}`);
     }
-    await app.screenshot('report-files');
+    await inspect(app, 'report-files');
     await app.page.pdf({
       preferCSSPageSize: true,
       path: process.env.SCREENSHOTS && 'screenshots/report.pdf',
@@ -115,7 +123,7 @@ journey(
     await app.signIn(await addPerson(programme, 'viewer'), `portfolios/${programme.portfolio.id}`);
     await app.press('Results of all projects');
     await app.see('22.6%');
-    await app.screenshot('portfolio-results');
+    await inspect(app, 'portfolio-results');
     await app.press(/^Kitui water and nutrition/);
     await app.see('12 of 53');
     await app.page
@@ -123,7 +131,7 @@ journey(
       .last()
       .evaluate((title) => title.scrollIntoView());
     await app.see('6, from 3 values entered by hand');
-    await app.screenshot('report-trends');
+    await inspect(app, 'report-trends');
     for (const text of [/^Enter value/, /^See records/, 'Task completion']) await app.notSee(text);
     await app.press('Table');
     await app.see('End target');

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { MAX_BREAKDOWNS } from '../../../domain/indicators/problems';
 import { fieldsFor, needsBands } from '../../../domain/indicators/questions';
+import { personalKeysOf } from '../../../domain/records/personal';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Inline from '../../components/Inline';
@@ -11,6 +12,13 @@ import TextField from '../../components/TextField';
 import { t } from '../../i18n';
 import { space } from '../../themes';
 import { questionOptions } from './FormSourceFields';
+
+const optionsIn = (form, indicator) => {
+  const personal = personalKeysOf([form]);
+  return questionOptions(
+    fieldsFor('breakdowns', indicator, form).filter(({ key }) => !personal.has(key)),
+  );
+};
 
 const Breakdown = ({ breakdown: { key, typed }, number, form, options, onChange }) => {
   const word = (name) => t(`indicators.breakdown.${name}`, { number });
@@ -56,7 +64,7 @@ const BreakdownFields = ({ editor: { values, indicator, source, set, attempt } }
   const { breakdowns } = values;
   const form = values.source === 'form' ? source.version.data : undefined;
   if (values.source === 'form' && !form) return null;
-  const options = form && questionOptions(fieldsFor('breakdowns', indicator, form));
+  const options = form && optionsIn(form, indicator);
   const replace = (index, changed) =>
     set({
       breakdowns: breakdowns.map((one, at) => (at === index ? changed : one)).filter(Boolean),

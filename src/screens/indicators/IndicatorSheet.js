@@ -35,7 +35,9 @@ const IndicatorSheet = ({ indicator, onClose }) => {
   }));
 
   // This sheet is long, so the input at fault may be out of view when Save is pressed.
-  const pointer = Object.keys(attempt.fields).length > 0 && { message: word('checkInputs') };
+  const [[property, message] = []] = Object.entries(attempt.fields);
+  const name = t(`indicators.properties.${property}`, { defaultValue: word('one') });
+  const pointer = message && { message: t('indicators.notSaved', { name, message }) };
   const error = attempt.error?.shownBesideInputs ? pointer : attempt.error;
   const title = indicator.id ? word('edit') : t('logframe.add.indicator');
   return (

@@ -1,5 +1,5 @@
 import { Fragment, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { titleOf } from '../../../domain/reports/order';
 import { sortedByName } from '../../../domain/typed/compareNames';
 import { myPortfolios } from '../../api/portfolios';
@@ -19,11 +19,11 @@ import { toTab } from '../../navigation/places';
 import useRead from '../../redux/useRead';
 import { space } from '../../themes';
 import { labels } from './labels';
-import { StatusBadge } from './Standing';
+import Standing, { StatusBadge } from './Standing';
 import Grid, { GridBand, GridCell, GridRow } from './table/Grid';
 
 const ROWS_AT_ONCE = 150;
-const [NAME_WIDTH, STATUS_WIDTH] = [140, 160];
+const NAME_WIDTH = 116;
 const NUMBERS = ['baseline', 'target', 'actual', 'table.achieved'];
 
 const searchedText = ({ project, indicator }) =>
@@ -46,11 +46,19 @@ const ProjectBand = ({ project: { name, indicators, progress }, onPress }) => {
   );
 };
 
-const IndicatorRow = ({ indicator, width }) => {
+/** A phone has room for three numbers, so there the share achieved and the status go under the name. */
+const useColumns = () =>
+  useIsWide()
+    ? { names: NUMBERS, width: 120, statusWidth: 160 }
+    : { names: NUMBERS.slice(0, -1), width: 68, statusWidth: 0 };
+
+const IndicatorRow = ({ indicator }) => {
+  const { names, width, statusWidth } = useColumns();
   const { baseline, target, progress } = indicator;
-  const texts = [baseline, target, progress.actual].map((value) =>
+  const values = [baseline, target, progress.actual].map((value) =>
     labels().value(indicator, value),
   );
+  const texts = [...values, labels().achieved(progress)];
   return (
     <GridRow>
       <GridCell
@@ -58,13 +66,21 @@ const IndicatorRow = ({ indicator, width }) => {
         width={NAME_WIDTH}
         text={formatFacts(titleOf(indicator), labels().unit(indicator))}
         style={styles.name}
-      />
-      {[...texts, labels().achieved(progress)].map((text, at) => (
-        <GridCell key={NUMBERS[at]} {...{ text, width }} />
-      ))}
-      <GridCell width={STATUS_WIDTH} style={styles.status}>
-        <StatusBadge progress={progress} />
+      >
+        {statusWidth === 0 && (
+          <View style={styles.standing}>
+            <Standing progress={progress} variant='caption' />
+          </View>
+        )}
       </GridCell>
+      {names.map((name, at) => (
+        <GridCell key={name} text={texts[at]} width={width} />
+      ))}
+      {statusWidth > 0 && (
+        <GridCell width={statusWidth} style={styles.status}>
+          <StatusBadge progress={progress} />
+        </GridCell>
+      )}
     </GridRow>
   );
 };
@@ -84,7 +100,7 @@ const PortfolioResultsScreen = ({ route: { params }, navigation }) => {
   );
   const search = useSearch(rows, searchedText);
   const [rowCount, setRowCount] = useState(ROWS_AT_ONCE);
-  const width = useIsWide() ? 120 : 72;
+  const { names, width, statusWidth } = useColumns();
   const header = (
     <GridRow>
       <GridCell
@@ -94,16 +110,18 @@ const PortfolioResultsScreen = ({ route: { params }, navigation }) => {
         text={t('indicators.one')}
         style={styles.name}
       />
-      {NUMBERS.map((name) => (
+      {names.map((name) => (
         <GridCell key={name} role='columnheader' width={width} text={t(`reports.${name}`)} />
       ))}
-      <GridCell
-        role='columnheader'
-        isText
-        width={STATUS_WIDTH}
-        text={t('reports.table.status')}
-        style={styles.status}
-      />
+      {statusWidth > 0 && (
+        <GridCell
+          role='columnheader'
+          isText
+          width={statusWidth}
+          text={t('reports.table.status')}
+          style={styles.status}
+        />
+      )}
     </GridRow>
   );
   return (
@@ -123,7 +141,7 @@ const PortfolioResultsScreen = ({ route: { params }, navigation }) => {
       {search.found.length > 0 && (
         <Grid
           label={t('reports.portfolio.title')}
-          width={NAME_WIDTH + NUMBERS.length * width + STATUS_WIDTH}
+          width={NAME_WIDTH + names.length * width + statusWidth}
           header={header}
         >
           {search.found.slice(0, rowCount).map(({ project, indicator }, index, all) => (
@@ -154,6 +172,7 @@ const styles = StyleSheet.create({
   project: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   projectName: { flexShrink: 1, fontWeight: '600' },
   name: { paddingLeft: 10, paddingVertical: space.xs },
+  standing: { padding: 6 },
   status: { paddingLeft: space.xl },
 });
 

@@ -34,10 +34,14 @@ import useResults from './useResults';
 const IndicatorSheet = lazy(() => import('../indicators/IndicatorSheet'));
 
 /** During a recount the report has the old definition, so the editor takes the list's. */
-const EditorSheet = ({ indicator: { id }, onClose }) => {
+const EditorSheet = ({ indicator: shown, onClose }) => {
   const { data } = useRead(projectIndicators, { projectId: useProject().projectId });
-  const indicator = data?.indicators.find((one) => one.id === id);
-  return <Suspense>{indicator && <IndicatorSheet {...{ indicator, onClose }} />}</Suspense>;
+  const indicator = data?.indicators.find(({ id }) => id === shown.id) ?? shown;
+  return (
+    <Suspense>
+      <IndicatorSheet {...{ indicator, onClose }} />
+    </Suspense>
+  );
 };
 
 const SHEETS = {

@@ -5,6 +5,7 @@ import Chips from '../../components/Chips';
 import Inline from '../../components/Inline';
 import MenuButton from '../../components/MenuButton';
 import SelectField from '../../components/SelectField';
+import useIsWide from '../../hooks/useIsWide';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
@@ -17,7 +18,18 @@ const Toolbar = ({ periods, period, params, open, onChoose }) => {
     { value: undefined, label: t('reports.views.cards') },
     { value: 'table', label: t('reports.views.table') },
   ];
+  // Above a table the bar does not scroll away, so on a phone it keeps to one line.
+  const isBrief = !useIsWide() && params.view === 'table';
+  const files = [
+    {
+      icon: 'description',
+      label: t('reports.download.open'),
+      onPress: () => open.sheet('download'),
+    },
+    { icon: 'download', label: t('reports.export.title'), onPress: () => open.sheet('csv') },
+  ];
   const more = [
+    ...(isBrief ? files : []),
     {
       icon: 'lock',
       label: t(allows('editIndicators') ? 'reports.closing.title' : 'reports.closing.log'),
@@ -29,6 +41,7 @@ const Toolbar = ({ periods, period, params, open, onChoose }) => {
       onPress: () => open.sheet('deleted'),
     },
   ];
+  const menu = <MenuButton name={t('common.tabs.Reports')} items={more} />;
   return (
     <Inline wrap style={styles.bar}>
       <Inline style={styles.choices}>
@@ -45,23 +58,23 @@ const Toolbar = ({ periods, period, params, open, onChoose }) => {
           value={params.view}
           onChange={(view) => onChoose({ view })}
         />
+        {isBrief && menu}
       </Inline>
-      <Inline wrap>
-        <Button
-          compact
-          icon='description'
-          title={t('reports.download.open')}
-          onPress={() => open.sheet('download')}
-        />
-        <Button
-          kind='outlined'
-          compact
-          title={t('reports.export.title')}
-          onPress={() => open.sheet('csv')}
-        />
-        <MenuButton name={t('common.tabs.Reports')} items={more} />
-      </Inline>
-      {project.closedThrough ? (
+      {!isBrief && (
+        <Inline wrap>
+          {files.map(({ label, onPress }, index) => (
+            <Button
+              key={label}
+              kind={index === 0 ? 'main' : 'outlined'}
+              compact
+              title={label}
+              onPress={onPress}
+            />
+          ))}
+          {menu}
+        </Inline>
+      )}
+      {project.closedThrough && !isBrief ? (
         <View style={styles.closed}>
           <Badge
             tone='quiet'

@@ -8,6 +8,7 @@ export default {
   confirmDelete: 'Delete this indicator?',
   deleteTakesValues:
     '“%{name}” will be deleted, with its values. Submissions are kept. For 30 days, it can be restored from Reports.',
+  notSaved: 'Not saved. %{name}: %{message}',
   checkInputs: 'Not saved. Check the messages above.',
   parts: { measure: 'What it measures', target: 'What it aims for', notes: 'For the report' },
   properties: {

@@ -6,6 +6,7 @@ export default {
   confirmDelete: 'Supprimer cet indicateur ?',
   deleteTakesValues:
     '« %{name} » sera supprimé, avec ses valeurs. Les envois sont conservés. Pendant 30 jours, il peut être rétabli depuis Rapports.',
+  notSaved: 'Non enregistré. %{name} : %{message}',
   checkInputs: 'Non enregistré. Voyez les messages ci-dessus.',
   parts: { measure: 'Ce qu’il mesure', target: 'Ce qu’il vise', notes: 'Pour le rapport' },
   properties: {
@@ -185,6 +186,8 @@ export default {
     calendarClosed: 'Ceci ne peut pas changer tant qu’une période est clôturée',
     yearHasValues:
       '« %{name} » a des valeurs ou des cibles pour les trimestres ou années actuels. Retirez-les d’abord',
+    yearMoved:
+      'Ses valeurs ou cibles suivent une année qui commence un autre mois. Rétablissez-le d’abord',
     periodRequired: 'Choisissez une période',
     notPeriodStart: 'Une période se désigne par son premier jour, ici %{start}',
     futurePeriod: 'Cette période n’a pas encore commencé',

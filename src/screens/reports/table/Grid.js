@@ -51,10 +51,10 @@ export const GridCell = ({
   );
 };
 
-/** A pale band across the grid, which heads the rows below it. */
-export const GridBand = ({ maxWidth, children }) => (
-  <GridRow style={styles.band}>
-    <View role='rowheader' style={[styles.bandText, { maxWidth }]}>
+/** A line across the grid that stays in view: a pale heading for the rows below, unless it `isNote`. */
+export const GridBand = ({ maxWidth, isNote, children }) => (
+  <GridRow style={!isNote && styles.band}>
+    <View role={isNote ? 'cell' : 'rowheader'} style={[styles.bandText, { maxWidth }]}>
       {children}
     </View>
   </GridRow>

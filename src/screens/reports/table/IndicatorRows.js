@@ -1,6 +1,5 @@
 import { Fragment, memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NOT_STATED } from '../../../../domain/indicators/breakdowns';
 import { partOf } from '../../../../domain/indicators/figures';
 import { cellsOf, commentsIn, reportOn } from '../../../../domain/indicators/report';
 import { titleOf } from '../../../../domain/reports/order';
@@ -10,75 +9,24 @@ import Touchable from '../../../components/Touchable';
 import useProject from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { formatFacts } from '../../../i18n/format';
-import { numberToEdit } from '../../../i18n/numberToEdit';
 import { colors, space } from '../../../themes';
-import { lateText } from '../explain';
-import { labels, spanLabel } from '../labels';
+import { labels } from '../labels';
 import { RecountBadge, StatusBadge } from '../Standing';
-import { GridCell, GridRow } from './Grid';
-import TypedCell from './TypedCell';
+import { GridBand, GridCell, GridRow } from './Grid';
 import useCellEdits from './useCellEdits';
+import ValueCell from './ValueCell';
 
 // A breakdown by village may have thousands of groups, which the workbook holds better.
 const MAX_PART_ROWS = 200;
 
-/** A target or an actual: an input where it may be typed, and otherwise a way to what is behind it. */
-const Value = ({ table, kind, indicator, span, part, row, figure, lateValue }) => {
-  const { mayType, saveTyped } = table.edits;
-  const { value, entry, unsent } = figure ?? {};
-  const shown = typeof value === 'number' ? labels().value(indicator, value) : '';
-  const name = [indicator.name, part?.label].filter(Boolean).join(', ');
-  const label = t(`reports.table.${kind}Of`, { name, period: spanLabel(indicator, span) });
-  const cell = { kind, indicator, span, part };
-  if (row !== undefined && mayType(kind, indicator, span) && part?.group !== NOT_STATED) {
-    const numbers = entry?.bottom ? [entry.top, entry.bottom] : [value];
-    return (
-      <TypedCell
-        {...{ label, shown, unsent }}
-        toEdit={numbers.map(numberToEdit).join('/')}
-        place={{ column: `${kind} ${span.to}`, row }}
-        inputs={table.inputs}
-        onSave={(text) => saveTyped(cell, text)}
-        onPaste={part ? undefined : (text) => table.onPaste({ ...cell, text })}
-      />
-    );
-  }
-  const late = lateText(indicator, lateValue);
-  if (!shown && !late) return null;
-  const text = (
-    <Text
-      variant='small'
-      color={part ? 'muted' : 'ink'}
-      style={[styles.number, kind === 'actual' && !part && styles.bold]}
-    >
-      {shown || '–'}
-    </Text>
-  );
-  if (kind === 'target') return text;
-  return (
-    <Touchable
-      label={formatFacts(label, shown, late)}
-      onPress={() => table.open.figure(indicator, span)}
-      style={styles.fill}
-    >
-      {text}
-      {late && (
-        <Text variant='caption' color='warning' style={styles.number}>
-          {t('reports.table.now', { value: labels().value(indicator, lateValue) })}
-        </Text>
-      )}
-    </Touchable>
-  );
-};
-
 const Name = ({ indicator, isUnfolded, onToggle }) => {
   const Whole = onToggle ? Touchable : View;
+  const unit = labels().unit(indicator) && ` (${indicator.unit})`;
   const asButton = {
-    label: t('reports.table.partsOf', indicator),
+    label: t('reports.table.partsOf', { name: titleOf(indicator) + unit }),
     'aria-expanded': isUnfolded,
     onPress: onToggle,
   };
-  const unit = labels().unit(indicator);
   return (
     <Whole style={styles.name} {...(onToggle && asButton)}>
       <View style={styles.arrow}>
@@ -86,7 +34,11 @@ const Name = ({ indicator, isUnfolded, onToggle }) => {
       </View>
       <Text variant='small' style={styles.words}>
         {titleOf(indicator)}
-        {unit ? <Text variant='caption' color='muted'>{` (${unit})`}</Text> : null}
+        {unit ? (
+          <Text variant='caption' color='muted'>
+            {unit}
+          </Text>
+        ) : null}
       </Text>
     </Whole>
   );
@@ -112,11 +64,13 @@ const IndicatorRows = ({ indicator, index, table: shared }) => {
       return (
         <Fragment key={shown[at].to}>
           <GridCell width={widths.number} startsGroup>
-            {cell && !part && <Value {...common} kind='target' figure={{ value: cell.target }} />}
+            {cell && !part && (
+              <ValueCell {...common} kind='target' figure={{ value: cell.target }} />
+            )}
           </GridCell>
           <GridCell width={widths.number}>
             {cell && (
-              <Value
+              <ValueCell
                 {...common}
                 kind='actual'
                 {...{ part, figure }}
@@ -141,7 +95,7 @@ const IndicatorRows = ({ indicator, index, table: shared }) => {
   const toDate = (figure, part) => (
     <GridCell width={widths.number}>
       {report.span && (
-        <Value kind='actual' span={report.span} {...{ table, indicator, figure, part }} />
+        <ValueCell kind='actual' span={report.span} {...{ table, indicator, figure, part }} />
       )}
     </GridCell>
   );
@@ -175,7 +129,7 @@ const IndicatorRows = ({ indicator, index, table: shared }) => {
                 name: indicator.name,
               })}
               onPress={() => open.comment(indicator)}
-              style={[styles.fill, styles.centred]}
+              style={styles.centred}
             >
               <Icon name='chat-bubble-outline' size={18} color={colors.muted} />
             </Touchable>
@@ -206,21 +160,18 @@ const IndicatorRows = ({ indicator, index, table: shared }) => {
           .slice(-2)
           .map((comment) => formatFacts(labels().range(comment, indicator), comment.text)),
       ].map((line) => (
-        <GridRow key={line}>
-          <View role='cell' style={[styles.comment, { maxWidth: widths.inView }]}>
-            <Text variant='small' color='muted' style={styles.italic}>
-              {line}
-            </Text>
-          </View>
-        </GridRow>
+        <GridBand key={line} isNote maxWidth={widths.inView}>
+          <Text variant='small' color='muted' style={styles.comment}>
+            {line}
+          </Text>
+        </GridBand>
       ))}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1, justifyContent: 'center' },
-  centred: { alignItems: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center', alignItems: 'center' },
   name: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   arrow: { width: space.xl, paddingLeft: 2 },
   words: { flex: 1 },
@@ -228,13 +179,7 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   status: { paddingLeft: space.sm },
   part: { paddingLeft: space.xxl },
-  comment: {
-    flexShrink: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.xl,
-    paddingVertical: space.xs,
-  },
-  italic: { fontStyle: 'italic' },
+  comment: { paddingLeft: space.sm, paddingVertical: space.xs, fontStyle: 'italic' },
 });
 
 export default memo(IndicatorRows);
