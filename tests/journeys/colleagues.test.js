@@ -53,6 +53,12 @@ journey('open tabs follow what colleagues do', async ({ app, server }) => {
   await app.goOffline();
   await app.press('Load more');
   await app.see('The server cannot be reached');
+  await app.screenshot('load-more-failed');
+
+  await admin.patch(`/${path}`, { removeMemberIds: [officer.id] });
+  await app.goOnline();
+  await app.see("You don't have access to this project");
+  await app.notSee('Mathare');
 });
 
 journey(

@@ -36,6 +36,20 @@ journey('a rejection updates the open list, and its push leads to it', async ({ 
   await eventually(async () => assert.equal((await inboxOf(field))[0].read, true));
 });
 
+journey('a rejection that rang the bell can be read offline', async ({ app, server }) => {
+  const { officer, field, form, project } = await seed(server);
+  const submission = await submit(field, form);
+  await app.signIn(field, `projects/${project.id}/activities`);
+  await app.see(/Everything is sent/);
+  await reject(officer, submission, 'Wrong village');
+  await app.see('Notifications, 1 unread');
+  await app.goOffline();
+  await app.press('Notifications, 1 unread');
+  await app.press(/^Submission rejected/);
+  await app.see('Wrong village');
+  await app.see('Correct and resend');
+});
+
 journey(
   '200 records make one item, one system notification and few requests',
   async ({ app, server }) => {
