@@ -45,7 +45,11 @@ const NOT_COMPARED = ['translations', 'translatedFrom', 'recipe', 'rowCount'];
 const evened = (value, name) => {
   if (Array.isArray(value))
     return value.length > 0 ? value.map((entry) => evened(entry, name)) : undefined;
-  if (!isSet(value) || value === '' || (value === false && !['value', 'default'].includes(name)))
+  if (
+    !isSet(value) ||
+    value === '' ||
+    (value === false && !['value', 'default', 'personal'].includes(name))
+  )
     return undefined;
   if (typeof value !== 'object') return value;
   const names = Object.keys(value).filter((inner) => !NOT_COMPARED.includes(inner));

@@ -35,7 +35,9 @@ journey(
     await app.screenshot('formula-error');
     await Promise.all(['Backspace', 'Backspace'].map((key) => keyboard.press(key)));
     await keyboard.type('div 20, 1), 0)');
-    await app.see('if “Source” is Well then (“Litres” ÷ 20) rounded to 1 decimals, otherwise 0');
+    await app.see(
+      'if “Source” is Well then (“Litres” ÷ 20) rounded at decimal place 1, otherwise 0',
+    );
     await app.see('In the preview: 2.3');
     await app.screenshot('formula-reading');
 

@@ -44,6 +44,9 @@ journey(
     await app.screenshot('survey-lists');
     await app.press('village');
     await app.screenshot('survey-list');
+    await app.type('Option 1', 'Toukoto');
+    await app.press('A new answer');
+    assert.equal(await app.valueOf('Value 1'), 'toukoto');
     await app.press('Replace from a sheet');
     await app.type(
       'Rows to add',

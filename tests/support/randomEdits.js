@@ -9,7 +9,7 @@ import {
   READY_SECTIONS,
   translateReadyTexts,
 } from '../../domain/forms/editing/readySections/index.js';
-import { shareOptions } from '../../domain/forms/editing/sharedLists.js';
+import { shareOptions } from '../../domain/forms/editing/choiceSources.js';
 import * as structure from '../../domain/forms/editing/structure.js';
 import { toForm } from '../../domain/forms/editing/toForm.js';
 import { FIELD_TYPES } from '../../domain/forms/fieldTypes.js';

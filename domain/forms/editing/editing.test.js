@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { codesOf, fieldOf, idOf, open } from '../../../tests/support/drafts.js';
-import { itemOf, newIdIn, setKey, setLabel, settleItem, setType } from './items.js';
+import { changeItem, itemOf, newIdIn, setKey, setLabel, settleItem, setType } from './items.js';
 import { openDraft } from './openDraft.js';
 import {
   addBlankOption,
@@ -12,6 +12,7 @@ import {
   renewOption,
   updateOption,
 } from './options.js';
+import { filterOf } from './choiceSources.js';
 import {
   addItems,
   duplicateItem,
@@ -78,6 +79,14 @@ test('a value follows its label until it is published', () => {
   assert.equal(fieldOf(reworded([]), 'depth').showIf.value, 'dug_well');
   const { options, optionLabels } = fieldOf(reworded(PUBLISHED), 'source');
   assert.deepEqual([options, optionLabels], [['well', 'tap'], { well: 'Dug well' }]);
+});
+
+test('a value that a filter matches with a list does not follow its label', () => {
+  const filtered = changeItem(WATER, DEPTH, {
+    filter: filterOf({ column: 'kind', field: 'source' }),
+  });
+  const reworded = updateOption(filtered, SOURCE, WELL, { label: 'Dug well' });
+  assert.deepEqual(fieldOf(reworded, 'source').options, ['well', 'tap']);
 });
 
 test('a published option that becomes a new answer gets a new value, and its conditions are flagged', () => {

@@ -31,7 +31,7 @@ export const BLANK_SECTION = { kind: 'section', key: '', suggested: true, label:
 export const BLANK_OPTION = { value: '', label: '', exclusive: false, suggested: true };
 
 /** Puts `change(item)` in an item's place. */
-export const replaceItem = (draft, id, change) => ({
+const replaceItem = (draft, id, change) => ({
   ...draft,
   items: draft.items.map((item) => (item.id === id ? change(item) : item)),
 });
@@ -130,11 +130,15 @@ export const setRichText = (draft, id, richText) => {
   });
 };
 
-/** The other items that read any of these, or the given option of one. */
+/** Stands among dependants for the form's own settings, such as the name of its records. */
+export const FORM_SETTINGS = { kind: 'settings' };
+
+/** What else reads any of these items, or the given option of one. */
 export const dependantsOf = (draft, ids, choice) => {
   const targets = new Set(ids);
   const isTarget = (link) => targets.has(link.id) && (!choice || link.choice === choice);
-  return draft.items.filter((item) => !targets.has(item.id) && linksIn(item).some(isTarget));
+  const items = draft.items.filter((item) => !targets.has(item.id) && linksIn(item).some(isTarget));
+  return linksIn(draft.settings).some(isTarget) ? [...items, FORM_SETTINGS] : items;
 };
 
 /** Whether an option's row has nothing typed in it. */

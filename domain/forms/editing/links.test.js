@@ -103,8 +103,11 @@ test('a new value of an option reaches whatever compares with it, and no other n
 });
 
 test('what depends on a question or an option is known, and is flagged once that is deleted', () => {
-  const keysOf = (items) => items.map(({ key }) => key).join(' ');
-  assert.equal(keysOf(dependantsOf(DRAFT, [AGE])), 'members sex health dose girls literal');
+  const keysOf = (items) => items.map(({ key, kind }) => key ?? kind).join(' ');
+  assert.equal(
+    keysOf(dependantsOf(DRAFT, [AGE])),
+    'members sex health dose girls literal settings',
+  );
   assert.equal(keysOf(dependantsOf(DRAFT, [SEX], 'o1')), 'dose girls');
   assert.equal(keysOf(dependantsOf(DRAFT, [SEX], 'o0')), '');
   assert.ok(codesOf(removeItem(DRAFT, AGE)).includes('formulaUnknownKey'));

@@ -5,21 +5,15 @@ import fc from 'fast-check';
 import { codesOf, field, fieldOf, idOf, open } from '../../../tests/support/drafts.js';
 import { startFilling } from '../../engine/index.js';
 import { changeItem } from './items.js';
-import {
-  addLinkedQuestions,
-  countOrphans,
-  guessRoles,
-  listsInTable,
-  listsLinkedWith,
-} from './linkedLists.js';
+import { guessRoles } from './columnRoles.js';
+import { addLinkedQuestions, countOrphans, listsInTable, listsLinkedWith } from './linkedLists.js';
 import { readPastedTable } from './pastedTable.js';
+import { shareOptions, takeOwnOptions } from './choiceSources.js';
 import {
   followListValue,
   putList,
   removeList,
   setListCell,
-  shareOptions,
-  takeOwnOptions,
   withTranslationsOf,
 } from './sharedLists.js';
 import { toForm } from './toForm.js';

@@ -24,7 +24,8 @@ import { mapTranslations } from './translatedTexts.js';
  * @property {string} [section] The id of the section that it stands in.
  * @property {boolean} suggested Whether its key still follows its label.
  * @property {boolean} published Whether its key names stored answers.
- * @property {object[]} options `{ id, value, label, exclusive, suggested, translations }` each.
+ * @property {object[]} options `{ id, value, label, exclusive, translations }` each. One is
+ *   `suggested` while its value follows its label, and `isNew` if it was made in this session.
  * @property {object} [rowCount] The recipe of a repeat's `count`.
  */
 
@@ -75,7 +76,6 @@ const headingOf = (section, form) => {
     ...(rowCount && { rowCount, repeat: { ...section.repeat, count: undefined } }),
     kind: 'section',
     suggested: isBlank(title) && !section.unlabelled,
-    published: Boolean(section.repeat) && Object.hasOwn(form.publishedTypes ?? {}, section.key),
     label: title,
   };
 };

@@ -1,5 +1,5 @@
 import { BLANK_OPTION, isEmptyOption, itemOf, newIdIn, updateItem } from './items.js';
-import { asWritten, linkTo } from './links.js';
+import { asWritten, linksIn, linkTo } from './links.js';
 import { sameWording, valueSuggesterFor } from './optionValues.js';
 import { addItems } from './structure.js';
 import { withChanges } from './translatedTexts.js';
@@ -42,6 +42,12 @@ const freeValueFor = (row, rows, published) =>
     asWritten(row.label),
   );
 
+/** A formula or a lookup may match an answer with a list's cells, which no link would carry along. */
+const isReadAsValue = (draft, id) =>
+  draft.items.some((item) =>
+    linksIn(item).some((link) => link.id === id && (link.written || item.recipe?.list)),
+  );
+
 /**
  * Changes an option. A suggested value follows its label, unless it is the value of one of the
  * `published` options, each `{ value, label }`: stored answers have it.
@@ -52,7 +58,11 @@ export const updateOption = (draft, id, optionId, changes, published = []) =>
       if (row.id !== optionId) return row;
       const changed = withChanges(row, changes);
       if ('value' in changes) return { ...changed, suggested: false, isNew: false };
-      const follows = row.suggested && 'label' in changes && !publishedAs(row, published);
+      const follows =
+        row.suggested &&
+        'label' in changes &&
+        !publishedAs(row, published) &&
+        (row.isNew || row.value === '' || !isReadAsValue(draft, id));
       // While it is typed, a new label may pass through a published one, and take its value.
       return follows
         ? { ...changed, value: freeValueFor(changed, rows, published), isNew: true }

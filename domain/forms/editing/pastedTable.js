@@ -55,7 +55,7 @@ export const PLACE_WORDS = ['region', 'district', 'ward', 'village'];
 const hasWord = (heading, words) => wordsOf(heading).some((word) => words.includes(word));
 
 /** Whether a row names its columns. "Village" does, but "Village 7" and "Kayes region" do not. */
-export const looksLikeHeader = (cells) =>
+const looksLikeHeader = (cells) =>
   cells.length > 1 &&
   !cells.some((cell) => /^[\d.-]+$/.test(cell)) &&
   (cells.some(

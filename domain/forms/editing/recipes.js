@@ -56,6 +56,8 @@ const answer = (key, form) => {
   const codes = (specialValues ?? []).map((special) => special.value).filter(Number.isFinite);
   return {
     value,
+    // ODK's engine would write a whole decimal as 3.0.
+    text: type === 'number' ? `number(${value})` : value,
     amount: type === 'yesno' ? `if(${value} = 'yes', 1, 0)` : value,
     isThere: ["''", ...codes.map(numberLiteral)].map((none) => `${value} != ${none}`).join(' and '),
   };
@@ -104,8 +106,10 @@ export const ROW_MEASURES = ['count', 'sum', 'mean', 'min', 'max'];
 export const sortedBands = (bands) =>
   [...bands].sort((one, other) => one.limit - other.limit || one.op.length - other.op.length);
 
-const choiceText = (value) =>
-  ({ true: 'yes', false: 'no' })[typeof value === 'boolean' ? value : ''] ?? value;
+const YES_NO = new Map([
+  [true, 'yes'],
+  [false, 'no'],
+]);
 
 const WRITERS = {
   sum: (recipe, form) => {
@@ -123,7 +127,7 @@ const WRITERS = {
       // A blank value is that of an option which has been deleted.
       const given = several(scores.filter((score) => score.value !== '' && isSet(score.points)));
       const pointsFor = (score) =>
-        `if(selected(${value}, ${textLiteral(choiceText(score.value))}), ${number(score.points)}, 0)`;
+        `if(selected(${value}, ${textLiteral(YES_NO.get(score.value) ?? score.value)}), ${number(score.points)}, 0)`;
       return { isThere, amount: given.map(pointsFor).join(' + ') };
     };
     return total(recipe.terms.map(termOf), recipe);
@@ -192,21 +196,23 @@ const WRITERS = {
       rowsFormula({ ...answered, field }, form),
     ];
     const formula = measure === 'mean' ? `sum(${values}) div ${size}` : `${measure}(${values})`;
-    // No rows add up to 0, but have no average.
-    const hasSome =
-      measure === 'sum' ? skipsMissing && `${size} > 0 or ${matching} = 0` : `${size} > 0`;
-    return provided([hasSome, !skipsMissing && `${size} = ${matching}`], rounded(formula, recipe));
+    const result = provided(
+      [`${size} > 0`, !skipsMissing && `${size} = ${matching}`],
+      rounded(formula, recipe),
+    );
+    // No rows add up to 0, but have no average. ODK's engine leaves their sum() blank.
+    return measure === 'sum' ? `if(${matching} = 0, 0, ${result})` : result;
   },
 
   join: ({ parts, separator = '' }, form) => {
     // Each part brings its separator, so that a blank one leaves no gap. The first is then cut off.
     const pieceOf = (part) => {
       if (!('field' in part)) return textLiteral(separator + needed(part.text));
-      const { value, isThere } = answer(part.field, form);
-      return provided([isThere], separator ? `concat(${textLiteral(separator)}, ${value})` : value);
+      const { text, isThere } = answer(part.field, form);
+      return provided([isThere], separator ? `concat(${textLiteral(separator)}, ${text})` : text);
     };
     const joined = `concat(${several(parts).map(pieceOf).join(', ')})`;
-    return separator ? `substring-after(${joined}, ${textLiteral(separator)})` : joined;
+    return separator ? `substr(${joined}, ${separator.length})` : joined;
   },
 
   lookup: ({ list, column, keyColumn, field }, form) => {

@@ -8,8 +8,10 @@ import { changeItem, itemOf, setKey } from './items.js';
 import { newRecipe, resultTypeOfRecipe } from './newRecipes.js';
 import { openDraft } from './openDraft.js';
 import { patternOf, patternOfShape, patternRule, READY_PATTERNS, shapeOf } from './readyChecks.js';
+import { findRecipeProblems } from './recipeProblems.js';
 import { formulaOf, RECIPE_KINDS } from './recipes.js';
 import { scopeIn } from './scope.js';
+import { moveToSection, removeItem } from './structure.js';
 import { toForm } from './toForm.js';
 
 const counted = (key, section) =>
@@ -220,6 +222,16 @@ test('a recipe follows a new key and a new special value, also after it is opene
     [10, 98].map((acres) => storedFor(edited, { acres, b: 0, owns: false }).result),
     [1, undefined],
   );
+});
+
+test('a recipe is flagged once its question is deleted, or has an answer in each row', () => {
+  const flagged = (edit, ...rest) => {
+    const draft = edit(withRecipe(SUM), idOf(BASE, 'a'), ...rest);
+    return findRecipeProblems(draft, toForm(draft)).map(({ code }) => code);
+  };
+  assert.deepEqual(flagged(setKey, 'acres'), []);
+  assert.deepEqual(flagged(removeItem), ['recipeUnfinished']);
+  assert.deepEqual(flagged(moveToSection, idOf(BASE, 'members')), ['recipeInRows']);
 });
 
 test('a special value is no number of rows', () => {

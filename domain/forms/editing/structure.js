@@ -114,6 +114,7 @@ export const insertCopies = (draft, { index, section }, originals, publishedKeys
 export const asCopiedOption = (row) => ({
   ...row,
   suggested: row.suggested || !isNumberText(row.value),
+  isNew: true,
 });
 
 /** Copies a question, or a section with all that it holds. Conditions inside the copy read the copy. */

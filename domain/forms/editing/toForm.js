@@ -31,13 +31,15 @@ const APPLIES = Object.entries({
   labelColumn: readsList,
 });
 
+const SAY_SO_WHEN_FALSE = ['default', 'personal'];
+
 /** Trims texts, and leaves out the settings that say nothing: blank, false or an empty list. */
-export const tidied = (settings) =>
+const tidied = (settings) =>
   Object.fromEntries(
     Object.entries(settings)
       .map(([name, value]) => [name, typeof value === 'string' ? value.trim() : value])
       .filter(([, value]) => isSet(value) && value.length !== 0)
-      .filter(([name, value]) => value !== false || name === 'default'),
+      .filter(([name, value]) => value !== false || SAY_SO_WHEN_FALSE.includes(name)),
   );
 
 const optionsOf = (item) => {

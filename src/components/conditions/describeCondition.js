@@ -24,7 +24,7 @@ const comparisonText = ({ field: key, op, value, otherField }, negated, form) =>
 };
 
 /** A condition as a part of a longer sentence: in brackets, unless it is a single comparison. */
-export const describePart = (part, form, owner) => {
+const describePart = (part, form, owner) => {
   const { inner, negated } = unwrapNot(part);
   const words = describeCondition(part, form, owner);
   return !negated && (isGroup(part) || inner.formula || inner.where) ? `(${words})` : words;

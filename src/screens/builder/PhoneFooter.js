@@ -27,11 +27,11 @@ const PhoneFooter = ({ onPublish }) => {
         onPress={() => addQuestion(editor)}
         style={styles.share}
       />
-      <Button title={t('builder.publish.open')} onPress={onPublish} style={styles.share} />
+      <Button title={t('builder.publish.open')} onPress={onPublish} style={styles.whole} />
     </Inline>
   );
 };
 
-const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1 }, whole: { flexGrow: 1 } });
 
 export default PhoneFooter;

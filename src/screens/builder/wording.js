@@ -1,4 +1,4 @@
-import { isQuestion } from '../../../domain/forms/editing/items';
+import { FORM_SETTINGS, isQuestion } from '../../../domain/forms/editing/items';
 import { asWritten } from '../../../domain/forms/editing/links';
 import { plainTextIn } from '../../../domain/forms/texts';
 import { oncePerObject } from '../../../domain/memoize';
@@ -47,7 +47,13 @@ const ITEMS_NAMED = 10;
 /** Some of a draft's `items`, one to a line. */
 export const listItemNames = (items, some) => {
   const numbers = numberQuestions(items);
-  const names = some.slice(0, ITEMS_NAMED).map((item) => numberedName(item, numbers.get(item.id)));
+  const names = some
+    .slice(0, ITEMS_NAMED)
+    .map((item) =>
+      item === FORM_SETTINGS
+        ? t('builder.formSettings.title')
+        : numberedName(item, numbers.get(item.id)),
+    );
   return [
     ...names,
     ...(some.length > ITEMS_NAMED

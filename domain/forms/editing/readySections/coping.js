@@ -1,6 +1,6 @@
 import { calculation, daysOfWeek, oneSection, weightedSum } from './parts.js';
 
-/** The reduced coping strategies index of Maxwell and Caldwell, with its five universal weights. */
+/** WFP's reduced coping strategies index, with its five standard weights. */
 export default (say) => {
   const strategies = [
     [

@@ -16,7 +16,7 @@ const CODES = ['en', 'fr'];
 export const READY_SECTIONS = Object.keys(WRITERS);
 
 /** A ready section as a form of its own, in French for the code "fr" and otherwise in English. */
-export const readyForm = (name, code) => {
+const readyForm = (name, code) => {
   const form = WRITERS[name]((...words) => words[CODES.indexOf(code)] ?? words[0]);
   const withFormula = (field) =>
     field.recipe ? { ...field, formula: formulaOf(field.recipe, form) } : field;

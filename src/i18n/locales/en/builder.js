@@ -83,6 +83,8 @@ export default {
       'The indicator “%{name}” reads the question with key “%{key}”, which this version does not have. New submissions will not count towards it.',
     indicatorsUnknown:
       'The indicators could not be loaded, so it is not known whether one reads a removed question.',
+    indicatorFieldMoves:
+      'The indicator “%{name}” reads the question with key “%{key}”, which this version moves into or out of a repeat. Check how it counts new submissions.',
   },
   changes: {
     since: 'Changes since version %{version}',
@@ -175,6 +177,8 @@ export default {
     recipeUnfinished:
       'The calculation is not finished, or uses a question that is no longer in the form.',
     rowCountMissing: 'Choose the question that gives the number of rows.',
+    recipeInRows:
+      '“%{question}” has an answer in each row. Use a count or total over rows, or move this into the repeat.',
   },
   andMore: 'and %{count} more',
   backToQuestions: 'Back to the questions',

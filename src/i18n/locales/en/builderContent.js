@@ -155,8 +155,7 @@ export default {
     },
     coping: {
       title: 'Reduced coping strategies index',
-      about:
-        'Five strategies, scored from 0 to 56. After Maxwell and Caldwell’s manual for CARE and WFP.',
+      about: 'Five strategies, scored from 0 to 56. After WFP’s definition.',
     },
     muac: {
       title: 'MUAC screening',

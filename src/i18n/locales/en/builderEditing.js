@@ -212,4 +212,5 @@ export default {
     min: 'Fewest rows',
     max: 'Most rows',
   },
+  sectionKeyHint: 'Names this section in exports. A repeat’s key is fixed once published.',
 };

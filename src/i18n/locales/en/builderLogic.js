@@ -116,7 +116,7 @@ export default {
     },
     readOnlyIf: {
       title: 'When it is read-only',
-      start: 'Read-only only when…',
+      start: 'Read-only when…',
       sentence: 'Read-only when %{text}',
     },
   },
@@ -155,7 +155,7 @@ export default {
       min: 'the lowest of %{all}',
       max: 'the highest of %{all}',
       round1: '(%{first}) rounded',
-      round2: '(%{first}) rounded to %{second} decimals',
+      round2: '(%{first}) rounded at decimal place %{second}',
       int: 'the whole part of (%{first})',
       coalesce: '%{first} or, if that is blank, %{second}',
       concat: '%{all} joined',

@@ -151,5 +151,6 @@ export default {
       sentence:
         'Take %{column} from the row of the list %{list} whose %{keyColumn} is the answer to %{name}',
     },
+    dropGone: 'Leave out the questions that are gone',
   },
 };

@@ -89,6 +89,8 @@ export default {
       'L’indicateur « %{name} » lit la question de clé « %{key} », absente de cette version. Les nouveaux envois ne l’alimenteront plus.',
     indicatorsUnknown:
       'Les indicateurs n’ont pas pu être chargés : impossible de savoir si l’un d’eux lit une question supprimée.',
+    indicatorFieldMoves:
+      'L’indicateur « %{name} » lit la question de clé « %{key} », que cette version fait entrer dans une section répétée ou en sortir. Vérifiez comment il compte les nouveaux envois.',
   },
   changes: {
     since: 'Modifications depuis la version %{version}',
@@ -181,6 +183,8 @@ export default {
     recipeUnfinished:
       'Le calcul n’est pas terminé, ou utilise une question qui n’est plus dans le formulaire.',
     rowCountMissing: 'Choisissez la question qui donne le nombre de lignes.',
+    recipeInRows:
+      '« %{question} » a une réponse par ligne. Utilisez un décompte ou un total sur des lignes, ou placez ceci dans la section répétée.',
   },
   andMore: 'et %{count} de plus',
   backToQuestions: 'Retour aux questions',

@@ -158,8 +158,7 @@ export default {
     },
     coping: {
       title: 'Indice réduit des stratégies de survie',
-      about:
-        'Cinq stratégies, notées de 0 à 56. D’après le manuel de Maxwell et Caldwell pour CARE et le PAM.',
+      about: 'Cinq stratégies, notées de 0 à 56. D’après la définition du PAM.',
     },
     muac: {
       title: 'Dépistage par périmètre brachial',

@@ -212,4 +212,6 @@ export default {
     min: 'Lignes min.',
     max: 'Lignes max.',
   },
+  sectionKeyHint:
+    'Nomme cette section dans les exports. Celle d’une section répétée est figée à la publication.',
 };

@@ -116,7 +116,7 @@ export default {
     },
     readOnlyIf: {
       title: 'Condition de lecture seule',
-      start: 'En lecture seule seulement si…',
+      start: 'En lecture seule si…',
       sentence: 'En lecture seule si %{text}',
     },
   },
@@ -155,7 +155,7 @@ export default {
       min: 'le minimum de %{all}',
       max: 'le maximum de %{all}',
       round1: '(%{first}) arrondi',
-      round2: '(%{first}) arrondi à %{second} décimales',
+      round2: '(%{first}) arrondi à la décimale %{second}',
       int: 'la partie entière de (%{first})',
       coalesce: '%{first} ou, à défaut, %{second}',
       concat: '%{all} mis bout à bout',

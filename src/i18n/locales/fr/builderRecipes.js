@@ -151,5 +151,6 @@ export default {
       sentence:
         'Prendre %{column} dans la ligne de la liste %{list} dont %{keyColumn} est la réponse à %{name}',
     },
+    dropGone: 'Retirer les questions disparues',
   },
 };

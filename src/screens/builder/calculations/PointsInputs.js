@@ -4,9 +4,8 @@ import WithChoices from '../../../components/conditions/WithChoices';
 import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import SeveralField from '../SeveralField';
 import NumberRow from './NumberRow';
-import { MissingPicker, questionsInOrder, words } from './recipeParts';
+import { MissingPicker, TermsPicker, words } from './recipeParts';
 
 // Longer lists keep their numbers in a column, to be looked up.
 const MOST_CHOICES = 60;
@@ -40,19 +39,12 @@ const Scores = ({ choices, scores, onChange }) =>
 
 const PointsInputs = ({ recipe, scope, update }) => {
   const { terms } = recipe;
-  const choose = (keys) =>
-    update({
-      terms: keys.map(
-        (field) => terms.find((term) => term.field === field) ?? { field, scores: [] },
-      ),
-    });
   return (
     <>
-      <SeveralField
-        label={words('points.terms')}
-        options={questionsInOrder(scope, ['select', 'multiselect', 'yesno'])}
-        value={terms.map(({ field }) => field)}
-        onChange={choose}
+      <TermsPicker
+        {...{ recipe, scope, update }}
+        types={['select', 'multiselect', 'yesno']}
+        blank={{ scores: [] }}
       />
       {terms.map(({ field, scores }, index) => {
         const node = scope.questions.find(({ key }) => key === field);

@@ -1,23 +1,16 @@
 import { replacedAt } from '../../../../domain/forms/editing/replacedAt';
-import SeveralField from '../SeveralField';
+import { pickerOption } from '../../../components/conditions/wording';
 import NumberRow from './NumberRow';
-import { MissingPicker, questionsInOrder, words } from './recipeParts';
+import { MissingPicker, TermsPicker, words } from './recipeParts';
 
 const SumInputs = ({ recipe, scope, update }) => {
   const { terms } = recipe;
-  const options = questionsInOrder(scope, ['number', 'yesno']);
-  const choose = (keys) =>
-    update({ terms: keys.map((field) => terms.find((term) => term.field === field) ?? { field }) });
   return (
     <>
-      <SeveralField
-        label={words('sum.terms')}
-        options={options}
-        value={terms.map(({ field }) => field)}
-        onChange={choose}
-      />
+      <TermsPicker {...{ recipe, scope, update }} types={['number', 'yesno']} />
       {terms.map(({ field, weight }, index) => {
-        const name = options.find(({ value }) => value === field)?.label;
+        const node = scope.questions.find(({ key }) => key === field);
+        const name = node && pickerOption(node).label;
         return (
           name && (
             <NumberRow

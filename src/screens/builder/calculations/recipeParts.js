@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { answerTypeOf } from '../../../../domain/forms/resultType';
+import Button from '../../../components/Button';
 import { pickerOption } from '../../../components/conditions/wording';
 import Inline from '../../../components/Inline';
 import SelectField from '../../../components/SelectField';
 import TextField from '../../../components/TextField';
 import { t } from '../../../i18n';
+import SeveralField from '../SeveralField';
 
 /** Styles for inputs that stand side by side, and wrap on a phone. */
 export const sideBySide = StyleSheet.create({
@@ -21,12 +23,33 @@ export const questionOptions = ({ form, questions }, types) =>
     .filter(({ field }) => types?.includes(answerTypeOf(form, field)) ?? field.type !== 'photo')
     .map(pickerOption);
 
-/** The same, in the form's order, for ticking several. */
-export const questionsInOrder = (scope, types) =>
-  questionOptions(
-    { ...scope, questions: [...scope.questions].sort((one, other) => one.index - other.index) },
-    types,
+/** Ticks the questions, of these `types`, that a recipe's `terms` read. A new term starts as `blank`. */
+export const TermsPicker = ({ recipe: { kind, terms }, scope, types, blank, update }) => {
+  const questions = [...scope.questions].sort((one, other) => one.index - other.index);
+  const options = questionOptions({ ...scope, questions }, types);
+  const keys = terms
+    .map(({ field }) => field)
+    .filter((key) => options.some(({ value }) => value === key));
+  const choose = (chosen) =>
+    update({
+      terms: chosen.map(
+        (field) => terms.find((term) => term.field === field) ?? { field, ...blank },
+      ),
+    });
+  return (
+    <>
+      <SeveralField
+        label={words(`${kind}.terms`)}
+        options={options}
+        value={keys}
+        onChange={choose}
+      />
+      {keys.length < terms.length && (
+        <Button kind='outlined' compact title={words('dropGone')} onPress={() => choose(keys)} />
+      )}
+    </>
   );
+};
 
 /** What a recipe does about an answer that is blank, hidden or a special value. `skip` names the other way. */
 export const MissingPicker = ({ recipe, skip, update }) => (

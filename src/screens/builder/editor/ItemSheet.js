@@ -31,7 +31,7 @@ const ItemSheet = () => {
             onPress={() => addQuestion(editor, id)}
             style={styles.share}
           />
-          <Button title={t('common.done')} onPress={editor.closeItem} style={styles.share} />
+          <Button title={t('common.done')} onPress={editor.closeItem} style={styles.whole} />
         </Inline>
       }
     >
@@ -40,6 +40,6 @@ const ItemSheet = () => {
   );
 };
 
-const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ share: { flexGrow: 1, flexShrink: 1 }, whole: { flexGrow: 1 } });
 
 export default ItemSheet;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import TextField from '../../../components/TextField';
 import useCursor from '../../../hooks/useCursor';
 import { t } from '../../../i18n';
@@ -9,14 +10,15 @@ import QuoteButton from './QuoteButton';
 const TextSetting = ({ id, name, quotes, ...input }) => {
   const editor = useEditor();
   const value = useSetting(id, name) ?? '';
+  // An input of one line would drop the breaks of an imported text.
+  const [hasLines] = useState(name === 'guidance' || value.includes('\n'));
   const { cursor, inputProps } = useCursor(value);
   return (
     <TextField
       label={t(`builder.${name}`)}
       placeholder={t(`builder.${name}Placeholder`)}
       value={value}
-      // An input of one line would drop the breaks of an imported text.
-      grows={value.includes('\n')}
+      grows={hasLines}
       onChangeText={(text) => typeIn(editor, id, name, { [name]: text })}
       trailing={quotes && <QuoteButton {...{ id, name, cursor }} />}
       {...inputProps}

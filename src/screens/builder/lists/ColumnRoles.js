@@ -1,10 +1,6 @@
 /* eslint-disable react/no-array-index-key -- two columns may share a heading */
-import {
-  countOrphans,
-  levelsIn,
-  levelTitle,
-  withRole,
-} from '../../../../domain/forms/editing/linkedLists';
+import { levelsIn, levelTitle, withRole } from '../../../../domain/forms/editing/columnRoles';
+import { countOrphans } from '../../../../domain/forms/editing/linkedLists';
 import Notice from '../../../components/Notice';
 import SelectField from '../../../components/SelectField';
 import { t } from '../../../i18n';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
+import { guessRoles } from '../../../../domain/forms/editing/columnRoles';
 import {
   addLinkedQuestions,
-  guessRoles,
   listsInTable,
   listsLinkedWith,
 } from '../../../../domain/forms/editing/linkedLists';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { filterOf, readFilter } from '../../../../domain/forms/editing/sharedLists';
+import { filterOf, readFilter } from '../../../../domain/forms/editing/choiceSources';
 import { outlineOf } from '../../../../domain/forms/outline';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';

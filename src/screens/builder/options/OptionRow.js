@@ -1,6 +1,6 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { updateOption } from '../../../../domain/forms/editing/options';
+import { publishedAs, renewOption, updateOption } from '../../../../domain/forms/editing/options';
 import { optionsInTable } from '../../../../domain/forms/editing/pastedTable';
 import Inline from '../../../components/Inline';
 import TextField from '../../../components/TextField';
@@ -8,7 +8,7 @@ import { onPasteOfLines } from '../../../device/desk';
 import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
 import { sizes, space } from '../../../themes';
-import { useEditor, useFocusTarget } from '../state/editorHooks';
+import { useEditor, useEditorState, useFocusTarget } from '../state/editorHooks';
 import {
   backOutOfOption,
   pasteIntoOption,
@@ -34,6 +34,14 @@ const OptionRow = ({
   const labelInput = useFocusTarget('options', row.id);
 
   const wide = useIsWide();
+  const published = useEditorState(
+    (state) => publishedAs(row, publishedOptionsOf(state, id))?.label,
+  );
+  const opened = useEditorState(
+    ({ draft }) =>
+      published &&
+      draft.opened.sources.get(id)?.item.options.find((one) => one.id === row.id)?.label,
+  );
 
   useEffect(() => {
     const take = (text) => {
@@ -96,7 +104,19 @@ const OptionRow = ({
         <OptionMenu {...{ id, row, number, mayExclude }} />
       </Inline>
       {!wide && (showsValue || isRepeat) && valueInput}
-      <RewordingQuestion id={id} row={row} />
+      <RewordingQuestion
+        published={published}
+        label={row.label}
+        settled={[opened, row.sameAs]}
+        onSame={() =>
+          editor.edit((draft) => updateOption(draft, id, row.id, { sameAs: row.label }))
+        }
+        onNew={() =>
+          editor.edit((draft) =>
+            renewOption(draft, id, row.id, publishedOptionsOf(editor.getState(), id)),
+          )
+        }
+      />
     </>
   );
 };

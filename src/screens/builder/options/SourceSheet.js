@@ -4,7 +4,7 @@ import {
   setChoiceSource,
   shareOptions,
   takeOwnOptions,
-} from '../../../../domain/forms/editing/sharedLists';
+} from '../../../../domain/forms/editing/choiceSources';
 import { asCopiedOption } from '../../../../domain/forms/editing/structure';
 import { toForm } from '../../../../domain/forms/editing/toForm';
 import { outlineOf } from '../../../../domain/forms/outline';

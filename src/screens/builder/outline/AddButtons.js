@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
+import Icon from '../../../components/Icon';
 import Inline from '../../../components/Inline';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import useIsWide from '../../../hooks/useIsWide';
 import { t } from '../../../i18n';
-import { colors, space } from '../../../themes';
+import { colors, sizes, space } from '../../../themes';
 import InsertSheet from '../reuse/InsertSheet';
 import { add, addQuestion } from '../state/commands';
 import { useEditor } from '../state/editorHooks';
@@ -16,40 +18,51 @@ const AddButtons = () => {
   const wide = useIsWide();
   const [inserting, setInserting] = useState(false);
   const afterId = () => (wide ? editor.getState().selectedId : undefined);
-  const button = (icon, name, onPress, look) => (
-    <Button
-      kind='plain'
-      compact
-      icon={icon}
-      title={t(`builder.${name}`)}
-      onPress={onPress}
-      style={styles.share}
-      {...look}
-    />
+  const actions = [
+    {
+      icon: 'playlist-add',
+      title: t('builder.addSection'),
+      onPress: () => add(editor, afterId(), { kind: 'section' }),
+    },
+    { icon: 'library-add', title: t('builder.insert.open'), onPress: () => setInserting(true) },
+  ];
+  const views = Object.entries({ lists: 'table-chart', languages: 'translate' }).map(
+    ([view, icon]) => ({
+      icon,
+      title: t(`builder.views.${view}`),
+      onPress: () => editor.show(view),
+    }),
   );
+
   return (
     <Inline wrap={wide} gap='xs' style={[styles.bar, wide && styles.roomy]}>
-      {wide &&
-        button('add', 'addQuestion', () => addQuestion(editor, afterId()), {
-          kind: 'outlined',
-          style: styles.whole,
-        })}
-      {button('playlist-add', 'addSection', () => add(editor, afterId(), { kind: 'section' }))}
-      {button('library-add', 'insert.open', () => setInserting(true))}
-      {!wide && (
-        <IconButton
-          icon='table-chart'
-          label={t('builder.views.lists')}
-          onPress={() => editor.show('lists')}
+      {wide && (
+        <Button
+          kind='outlined'
+          compact
+          icon='add'
+          title={t('builder.addQuestion')}
+          onPress={() => addQuestion(editor, afterId())}
+          style={styles.whole}
         />
       )}
-      {!wide && (
-        <IconButton
-          icon='translate'
-          label={t('builder.views.languages')}
-          onPress={() => editor.show('languages')}
-        />
-      )}
+      {wide
+        ? actions.map((action) => (
+            <Button key={action.icon} kind='plain' compact {...action} style={styles.share} />
+          ))
+        : [...actions, ...views].map(({ icon, title, onPress }) => (
+            <Touchable
+              key={icon}
+              label={title}
+              onPress={onPress}
+              style={[styles.share, styles.stacked]}
+            >
+              <Icon name={icon} size={22} />
+              <Text variant='caption' style={styles.caption}>
+                {title}
+              </Text>
+            </Touchable>
+          ))}
       {inserting && <InsertSheet onClose={() => setInserting(false)} />}
     </Inline>
   );
@@ -60,6 +73,13 @@ const styles = StyleSheet.create({
   roomy: { paddingHorizontal: space.sm, paddingTop: space.sm, rowGap: 0 },
   whole: { width: '100%' },
   share: { flexGrow: 1, flexShrink: 1 },
+  stacked: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  caption: { textAlign: 'center' },
 });
 
 export default AddButtons;

@@ -1,6 +1,6 @@
 import { memo, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { itemOf } from '../../../../domain/forms/editing/items';
+import { indexOfItem } from '../../../../domain/forms/editing/items';
 import ListDivider from '../../../components/ListDivider';
 import Sheet from '../../../components/Sheet';
 import useIsWide from '../../../hooks/useIsWide';
@@ -12,7 +12,18 @@ import WhyHidden from './WhyHidden';
 
 const Preview = memo(FormPreview);
 
-const selectedKeyIn = ({ review, selectedId }) => itemOf(review.draft, selectedId)?.key.trim();
+/** A calculation is not shown, so the preview goes to a question before it, where its answers are given. */
+const focusKeyIn = ({ review: { draft }, selectedId }) => {
+  const index = indexOfItem(draft, selectedId);
+  const selected = draft.items[index];
+  const isStandIn = ({ section, type, showIf }) =>
+    section === selected.section && type !== 'calculated' && !showIf;
+  const standIn =
+    selected?.type === 'calculated' &&
+    !selected.showIf &&
+    draft.items.slice(0, index).reverse().find(isStandIn);
+  return (standIn || selected)?.key.trim();
+};
 
 /** The real fill screen for the draft, at the selected question. It gives way to typing. */
 const PreviewPane = ({ onClose }) => {
@@ -22,12 +33,11 @@ const PreviewPane = ({ onClose }) => {
     useEditorState(({ review }) => review.form),
     null,
   );
-  const focusKey = useDeferredValue(useEditorState(selectedKeyIn));
-  const language = useEditorState(
-    ({ view, draft, ...state }) =>
-      (view === 'languages' && state.language) ||
-      draft.settings.languages?.[view === 'languages' ? 1 : 0],
-  );
+  const focusKey = useDeferredValue(useEditorState(focusKeyIn));
+  const isTranslating = useEditorState(({ view }) => view === 'languages');
+  const wanted = useEditorState((state) => state.language);
+  const [first, ...others] = form?.languages ?? [];
+  const language = isTranslating ? (others.find((name) => name === wanted) ?? others[0]) : first;
   const [initialAnswers] = useState(() => editor.getState().trial?.filling.draft());
   const onTrial = useCallback((trial) => editor.set({ trial, isPreviewing: true }), [editor]);
   useEffect(() => () => editor.set({ isPreviewing: false }), [editor]);

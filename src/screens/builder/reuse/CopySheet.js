@@ -15,6 +15,7 @@ import RowList from '../../../components/RowList';
 import SearchBox from '../../../components/SearchBox';
 import Sheet from '../../../components/Sheet';
 import useAttempt from '../../../hooks/useAttempt';
+import useLoadedForm from '../../../hooks/useLoadedForm';
 import useProject from '../../../hooks/useProject';
 import useSearch from '../../../hooks/useSearch';
 import { t } from '../../../i18n';
@@ -74,6 +75,8 @@ const ItemPicker = ({ form, onClose }) => {
   // Kept as it was first read, since the ticks are on its items.
   const [source, setSource] = useState();
   if (read.data && !read.isFetching && !source) setSource(openDraft(read.data));
+  // Puts its lists on the device, since this form cannot ask for them until it has been saved.
+  useLoadedForm(read.data);
   const search = useSearch(source?.items, nameOf);
   const [ids, setIds] = useState([]);
   const chosen = useMemo(() => new Set(ids.flatMap((id) => itemsIn(source, id))), [source, ids]);

@@ -1,24 +1,6 @@
 import { isQuestion } from '../../../../domain/forms/editing/items';
+import { findRecipeProblems } from '../../../../domain/forms/editing/recipeProblems';
 import { findFormProblems } from '../../../../domain/forms/findFormProblems';
-
-/** To the server, an unfinished recipe is just a setting that has no formula. */
-const unfinishedRecipes = ({ items }, { fields, sections }) => [
-  ...items
-    .filter(isQuestion)
-    .flatMap(({ type, recipe }, index) =>
-      type === 'calculated' && recipe && !fields[index].formula
-        ? { code: 'recipeUnfinished', part: 'formula', index }
-        : [],
-    ),
-  ...items
-    .filter((item) => !isQuestion(item))
-    .flatMap(({ rowCount }, index) => {
-      const { key, repeat } = sections[index];
-      return rowCount && repeat && !repeat.count
-        ? { code: 'rowCountMissing', part: 'repeat', section: key }
-        : [];
-    }),
-];
 
 /** A draft and the form that it stands for, with its problems, each with the `item` it is about. */
 export const reviewDraft = ({ draft, form }, publishedTypes) => {
@@ -29,7 +11,7 @@ export const reviewDraft = ({ draft, form }, publishedTypes) => {
 
   const problems = [
     ...findFormProblems(form, { publishedTypes }),
-    ...unfinishedRecipes(draft, form),
+    ...findRecipeProblems(draft, form),
   ]
     .map((problem) => ({
       ...problem,

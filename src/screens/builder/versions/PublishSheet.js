@@ -27,7 +27,7 @@ const PublishSheet = ({ form, autosave, onClose }) => {
   const acknowledgement = useAcknowledgement();
   const published = useEditorState((state) => state.published);
   const publish = usePublishing(form, content, autosave);
-  const { warnings, isChecking } = useIndicatorWarnings(form, content.fields);
+  const { warnings, isChecking } = useIndicatorWarnings(form, content, published);
   // As it was on opening, since the form moves on a moment before the sheet closes.
   const [{ id, projectId, publishedVersion, version: newest }] = useState(form);
   const [isUnchanged] = useState(() =>
