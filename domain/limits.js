@@ -19,3 +19,5 @@ export const MAX_IMPORT_BYTES = 10_000_000;
 export const MAX_PAGE_SIZE = 1000;
 export const MAX_NAME_LENGTH = 200;
 export const MIN_PASSWORD_LENGTH = 8;
+/** How long a deleted record can be restored. Then it is erased. */
+export const RESTORE_DAYS = 30;

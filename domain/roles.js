@@ -15,6 +15,7 @@ export const LOWEST_ROLE_FOR = {
   viewAllTasks: 'officer',
   viewAllSubmissions: 'officer',
   review: 'officer',
+  editSubmissions: 'officer',
   viewReports: 'officer',
   enterIndicatorValue: 'officer',
   viewTeam: 'officer',
@@ -28,10 +29,13 @@ export const LOWEST_ROLE_FOR = {
   editTasks: 'manager',
   editForms: 'manager',
   editRules: 'manager',
+  deleteSubmissions: 'manager',
 
   viewAllProjects: 'admin',
   managePortfolios: 'admin',
   manageMembers: 'admin',
+  eraseSubmissions: 'admin',
+  viewActivity: 'admin',
 };
 
 /** A viewer is a donor or a partner, outside the staff's ladder, and may do only what is here. */

@@ -77,6 +77,14 @@ const readsOf = (form, owner, formula) => {
   return [...nodes];
 };
 
+/** Every node that a formula of `owner` reads, in any row. */
+export const nodesReadBy = (form, owner, formula) => {
+  const { tree } = parseFormula(formula);
+  const nodes = [];
+  if (tree) visitReads(tree, { outline: outlineOf(form), owner }, (node) => nodes.push(node));
+  return nodes;
+};
+
 /** Whether a field's formula reads the field's own earlier value. */
 export const readsItself = (form, node) => readsOf(form, node, node.field.formula).includes(node);
 

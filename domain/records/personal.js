@@ -1,12 +1,14 @@
-import { keysIn } from '../formulas/references.js';
+import { nodesReadBy } from '../forms/dependencies.js';
 import { outlineOf } from '../forms/outline.js';
 import { isSet } from '../forms/values.js';
 
 /** The keys of the questions that a field's value is made from. */
 const sourcesOf = (form, node) => {
   const { formula, defaultFormula, trigger, choicesFrom } = node.field;
-  const read = [formula, defaultFormula, trigger?.formula].filter(Boolean).flatMap(keysIn);
-  return [choicesFrom, ...read].filter(Boolean);
+  const read = [formula, defaultFormula, trigger?.formula]
+    .filter(Boolean)
+    .flatMap((text) => nodesReadBy(form, node, text.replaceAll('last-saved#', '')));
+  return [choicesFrom, ...read.map(({ field }) => field?.key)].filter(Boolean);
 };
 
 /**

@@ -163,6 +163,9 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
+  ['admin', /\/(erase|activity)$/],
+  ['manager', /submissions\/\{id\}\/restore$|deleted-submissions$/],
+  ['officer', /^PATCH \/submissions|\/(undo|revisions|submitters|submission-counts)$/],
   ['admin', /^(POST|PATCH) \/(portfolios|memberships|orgs\/\{id\}\/invites)/],
   [
     'manager',

@@ -30,6 +30,7 @@ export const LOGGED = {
   formVersions: { topic: 'forms.drafts', projectId: through('forms', 'formId') },
   importReports: { topic: 'forms.drafts', projectId: through('forms', 'formId') },
   submissions: inProject('submissions', { userId: 'submittedBy', recordId: 'id' }),
+  deletedSubmissions: inProject('submissions', { recordId: 'id' }),
   documentRevisions: inProject('logframe'),
   logframeNodes: inProject('logframe'),
   indicators: inProject('indicators'),
@@ -44,6 +45,7 @@ export const LOGGED = {
 /** Tables that no screen shows, or whose rows change only together with a logged row. */
 export const UNLOGGED = [
   'accessTokens',
+  'activity',
   'changes',
   'closedFigures',
   'closings',
@@ -51,6 +53,7 @@ export const UNLOGGED = [
   'devices',
   'earlierAnswers',
   'earlierEntries',
+  'erasedSubmissions',
   'failedAttempts',
   'fileContents',
   'formFiles',
@@ -68,6 +71,7 @@ export const UNLOGGED = [
   'signInCodes',
   'socket_io_attachments',
   'spentOccasions',
+  'submissionEvents',
   'submissionPhotos',
   'uploads',
 ];

@@ -73,6 +73,21 @@ const watchFiles = (file) => {
   };
 };
 
+/**
+ * Rewrites the database and empties its log, so that no deleted row stays in either. `secure_delete`
+ * would miss what was freed before it was on. Gives false if a reader kept the log in use.
+ */
+export const compact = (file) => {
+  const connection = new Database(file, { timeout: LOCK_WAIT_MS, fileMustExist: true });
+  try {
+    connection.pragma('synchronous = FULL');
+    connection.exec('vacuum');
+    return connection.pragma('wal_checkpoint(TRUNCATE)')[0].busy === 0;
+  } finally {
+    connection.close();
+  }
+};
+
 const connectToRead = (file) => new Database(file, { readonly: true });
 
 export const openReader = ({ sqliteFile }) => kyselyOn(connectToRead(sqliteFile));

@@ -32,6 +32,7 @@ export const openReader = async (settings) => (await driverFor(settings)).openRe
  * @typedef {object} Store
  * @property {import('kysely').Kysely} db Reads what is committed.
  * @property {(work: (trx: object) => Promise) => Promise} write See `createWriteQueue`.
+ * @property {(work: () => Promise) => Promise} betweenWrites Holds back writes while `work` runs.
  * @property {EventEmitter} events Emits what writes announce, after their commit.
  * @property {import('pg').Pool} [pool] On PostgreSQL only, as is `openListener`.
  * @property {() => Promise} [openListener] Opens a connection for LISTEN.
@@ -50,7 +51,7 @@ export const openStore = async (settings) => {
     throw new Error(`Cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
   }
   const events = new EventEmitter();
-  const { write, idle } = createWriteQueue(connection, events);
+  const { write, betweenWrites, idle } = createWriteQueue(connection, events);
   const close = async () => {
     // A request whose client has gone may still be a turn away from its queries.
     await nextTurn();
@@ -58,5 +59,5 @@ export const openStore = async (settings) => {
     await connection.close();
   };
   const { reader, pool, openListener } = connection;
-  return { db: reader, write, events, pool, openListener, close };
+  return { db: reader, write, betweenWrites, events, pool, openListener, close };
 };

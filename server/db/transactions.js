@@ -44,14 +44,22 @@ const commitTogether = ({ writer, beginWriting }, writes) =>
 export const createWriteQueue = (connection, emitter) => {
   const waiting = [];
   let draining;
+  let lastTurn = Promise.resolve();
+
+  /** Runs `work()` while no transaction of this queue is open. Writes wait for it. */
+  const betweenWrites = (work) => {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  };
 
   const drain = async () => {
     while (waiting.length > 0) {
       // Lets the requests that have already arrived join this commit.
       await nextTurn();
       const writes = waiting.splice(0);
-      const outcomes = await commitTogether(connection, writes).catch((error) =>
-        writes.map(() => ({ error })),
+      const outcomes = await betweenWrites(() => commitTogether(connection, writes)).catch(
+        (error) => writes.map(() => ({ error })),
       );
       writes.forEach(({ resolve }, index) => resolve(outcomes[index]));
     }
@@ -68,7 +76,7 @@ export const createWriteQueue = (connection, emitter) => {
     return value;
   };
 
-  return { write, idle: () => draining };
+  return { write, betweenWrites, idle: () => draining };
 };
 
 /**

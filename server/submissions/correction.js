@@ -1,39 +1,52 @@
-import { findRow, insertRows, now, updateRow } from '../db/rows.js';
+import { insertRows, now, updateRow } from '../db/rows.js';
 import { conflict, notYourRecord } from '../errors.js';
 import { findPublishedVersion } from '../forms/versions.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
-import { findUploaders } from '../uploads/queries.js';
 import { areSameAnswers, checkAnswers } from './answers.js';
-import { claimPhotos, unownedPhotosError } from './photos.js';
+import { followChanges } from './followers.js';
+import { addEvents, readAnswerChanges } from './history.js';
+import { addedPhotosError, claimPhotos } from './photos.js';
+import { requireSubmission } from './reading.js';
 import { AWAITING_REVIEW } from './review.js';
 
 /** Checks new answers to the caller's own submission, under the version that it was made on. */
 export const checkCorrection = async (db, userId, id, answers) => {
-  const stored = await findRow(db, 'submissions', id);
+  const stored = await requireSubmission(db, id);
   if (stored.submittedBy !== userId) throw notYourRecord();
   const version = await findPublishedVersion(db, stored.formId, stored.formVersion);
   return { version, ...(await checkAnswers(db, version, stored, answers)) };
 };
 
+/** Whether a checked correction has arrived before, even if it has been rejected or replaced since. */
+export const hasArrived = async (trx, id, { version, columns }) => {
+  if (!columns?.answers) return false;
+  const changes = await readAnswerChanges(trx, await requireSubmission(trx, id));
+  return changes.some(
+    ({ action, after }) =>
+      action === 'corrected' && areSameAnswers(version, after, columns.answers),
+  );
+};
+
 /** Replaces the answers of a rejected submission, and keeps the earlier ones. */
-export const storeCorrection = async (trx, id, { version, columns, photos, error }) => {
-  const stored = await findRow(trx, 'submissions', id);
-  if (stored.status !== 'rejected') {
-    const wasCorrected = stored.revision > 0 && !error;
-    if (wasCorrected && areSameAnswers(version, columns.answers, stored.answers)) return;
+export const storeCorrection = async (trx, id, correction) => {
+  const { columns, photos, error } = correction;
+  const before = await requireSubmission(trx, id);
+  const userId = before.submittedBy;
+  if (before.status !== 'rejected') {
+    if (await hasArrived(trx, id, correction)) return;
     throw conflict('not_rejected', 'Only a rejected submission can be corrected');
   }
-  const refusal =
-    error ?? unownedPhotosError(photos, stored.submittedBy, await findUploaders(trx, photos));
+  const refusal = error ?? (await addedPhotosError(trx, id, photos, userId));
   if (refusal) throw refusal;
 
-  const { answers, rejectReason, reviewedBy, reviewedAt } = stored;
-  const earlier = { answers, rejectReason, reviewedBy, reviewedAt, replacedAt: now() };
-  await insertRows(trx, 'earlierAnswers', [
-    { submissionId: id, position: stored.revision, ...earlier },
-  ]);
-  const changes = { ...columns, ...AWAITING_REVIEW, revision: stored.revision + 1 };
+  const { answers, rejectReason, reviewedBy, reviewedAt, revision: position } = before;
+  const earlier = { answers, rejectReason, reviewedBy, reviewedAt, position, replacedAt: now() };
+  await insertRows(trx, 'earlierAnswers', [{ submissionId: id, ...earlier }]);
+  const changes = { ...columns, ...AWAITING_REVIEW, revision: before.revision + 1 };
+  const after = { ...before, ...changes };
+  await addEvents(trx, [before], { action: 'corrected', userId, answersBefore: before.answers });
   await updateRow(trx, 'submissions', id, changes);
-  await claimPhotos(trx, [{ row: stored, photos }]);
-  await notifyOfSubmissions(trx, [{ ...stored, ...changes }]);
+  await claimPhotos(trx, [{ row: before, photos }]);
+  await followChanges(trx, userId, [{ before, after }]);
+  await notifyOfSubmissions(trx, [after]);
 };

@@ -33,7 +33,8 @@ test('the server derives the place and photos, and takes nothing else from the s
     ['submitted', field.id, -1.3, 36.8, 50, photos],
   );
   const names = { formName: 'Well visit', submittedByName: 'Test field', reviewedByName: null };
-  assert.deepEqual(await field.get(`/submissions/${sent.id}`), { ...sent, ...names, history: [] });
+  const { events, ...read } = await field.get(`/submissions/${sent.id}`);
+  assert.deepEqual(read, { ...sent, ...names, history: [] });
   assert.equal((await submit(field, form)).lat, null);
 });
 

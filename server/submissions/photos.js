@@ -1,6 +1,6 @@
 import { insertNewRows } from '../db/rows.js';
 import { ApiError } from '../errors.js';
-import { idOfUpload } from '../uploads/queries.js';
+import { findUploaders, idOfUpload } from '../uploads/queries.js';
 
 /** The refusal for photos that are not the author's own uploads, if there are any. */
 export const unownedPhotosError = (photos, authorId, uploaders) => {
@@ -11,6 +11,19 @@ export const unownedPhotosError = (photos, authorId, uploaders) => {
     fields: Object.fromEntries(unowned.map(({ path }) => [path, message])),
     urls: unowned.map(({ url }) => url),
   });
+};
+
+/** The ids of the uploads that a record shows, or has shown. */
+export const findUploadIds = async (db, submissionId) => {
+  const claims = db.selectFrom('submissionPhotos').where('submissionId', '=', submissionId);
+  return (await claims.select('uploadId').execute()).map(({ uploadId }) => uploadId);
+};
+
+/** As `unownedPhotosError`, for new answers to a stored record. Photos that it has held may stay. */
+export const addedPhotosError = async (db, submissionId, photos, userId) => {
+  const held = await findUploadIds(db, submissionId);
+  const added = photos.filter(({ url }) => !held.includes(idOfUpload(url)));
+  return unownedPhotosError(added, userId, await findUploaders(db, added));
 };
 
 /** Ties uploads to the submissions that show them, which keeps them and lets reviewers see them. */

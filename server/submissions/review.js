@@ -5,6 +5,7 @@ import { distinct, now } from '../db/rows.js';
 import { breaksRule, conflict, notFound, refusalFor } from '../errors.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { followChanges } from './followers.js';
+import { addEvents } from './history.js';
 
 export const AWAITING_REVIEW = {
   status: 'submitted',
@@ -29,7 +30,7 @@ const requireAsSeen = (rows, seen, wantedStatus) => {
   for (const { id, revision, status } of seen) {
     const row = byId.get(id);
     if (row && row.revision !== revision) {
-      const message = 'A submission was corrected after you read it. Read it again, then decide.';
+      const message = 'A submission was changed after you read it. Read it again, then decide.';
       throw conflict('corrected_since', message);
     }
     if (row && row.status !== status && row.status !== wantedStatus) {
@@ -54,6 +55,8 @@ export const reviewSubmissions = async (trx, userId, ids, { decision, reason, se
     const keys = altered.map(({ seq }) => seq);
     await trx.updateTable('submissions').set(review).where('seq', 'in', keys).execute();
     const reviewed = altered.map((row) => ({ ...row, ...review, previousStatus: row.status }));
+    const createdAt = review.reviewedAt;
+    await addEvents(trx, altered, { action: status, userId, reason: rejectReason, createdAt });
     await followChanges(
       trx,
       userId,

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { MAX_BATCH_RECORDS, MAX_PAGE_SIZE, MAX_TEXT_LENGTH } from '../../domain/limits.js';
+import { MAX_BATCH_RECORDS, MAX_PAGE_SIZE } from '../../domain/limits.js';
 import { STATUS_AFTER } from '../../domain/reviews.js';
 import { needs } from '../access/permissions.js';
 import { ifGiven, inProject, inProjectOf, perRecord } from '../access/scopes.js';
@@ -7,7 +7,9 @@ import { writeInBatches } from '../db/transactions.js';
 import { ApiError } from '../errors.js';
 import * as is from '../http/schemas.js';
 import { checkRecord } from './checking.js';
+import cleaningRoutes, { aboutOne, MAX_RECORD_BYTES, reason } from './cleaningRoutes.js';
 import { checkCorrection, storeCorrection } from './correction.js';
+import countRoutes from './countRoutes.js';
 import { describeSubmission } from './describe.js';
 import { listSubmissions } from './listing.js';
 import { readSubmission } from './reading.js';
@@ -15,11 +17,9 @@ import { reviewSubmissions } from './review.js';
 import { filters, newSubmission, status, submission } from './schemas.js';
 import { storeRecords } from './storing.js';
 
-const MAX_RECORD_BYTES = 5_000_000;
 const MAX_BATCH_BYTES = 25_000_000;
 
 const decision = is.oneOf(Object.keys(STATUS_AFTER));
-const reason = is.orNull({ ...is.text, maxLength: MAX_TEXT_LENGTH });
 const seen = is.listOf(is.object({ id: is.id, revision: is.count, status }), {
   maxItems: MAX_PAGE_SIZE,
 });
@@ -29,14 +29,10 @@ const withIds = {
   description: 'Up to 250, with commas',
 };
 const itsProject = inProjectOf('submissions');
-const aboutOne = (summary, more) => ({
-  summary,
-  params: is.byId,
-  response: { 200: submission },
-  ...more,
-});
 
 export default async (app) => {
+  cleaningRoutes(app);
+  countRoutes(app);
   const storeRecord = writeInBatches(app.store.write, storeRecords);
   const checkShape = app.validatorCompiler({ schema: newSubmission, httpPart: 'body' });
 
@@ -118,7 +114,7 @@ export default async (app) => {
 
   app.get('/submissions/:id', {
     config: needs('viewProject', itsProject),
-    schema: aboutOne('Read a submission, with its earlier answers'),
+    schema: aboutOne('Read a submission, with its history'),
     handler: (request) => readSubmission(app.db, request, request.params.id),
   });
 

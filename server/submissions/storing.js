@@ -4,9 +4,14 @@ import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
 import { findUploaders } from '../uploads/queries.js';
 import { areSameAnswers } from './answers.js';
 import { isWrongClock } from './clock.js';
+import { avoidRemovedKeys } from './deleting.js';
+import { eraseLateCopy } from './erasing.js';
+import { readAnswerChanges } from './history.js';
 import { claimPhotos, unownedPhotosError } from './photos.js';
 
 const SAME_IN_A_REPEAT = ['submittedBy', 'formId', 'formVersion', 'capturedMs'];
+
+const idTaken = () => ({ error: conflict('id_taken', 'A different submission has this id') });
 
 const rowsOf = (records) => records.map(({ row }) => row);
 
@@ -27,26 +32,21 @@ const completeRows = async (trx, rows) => {
   }
 };
 
-/** The outcome for an id that is already stored. A late copy is a repeat even after a correction. */
+/** The outcome for an id that is already stored. A late copy is a repeat even after an edit. */
 const compareWithStored = async (trx, { row, version }) => {
   const stored = await findRow(trx, 'submissions', row.id);
-  const earlier = await trx
-    .selectFrom('earlierAnswers')
-    .select('answers')
-    .where('submissionId', '=', row.id)
-    .execute();
+  const earlier = (await readAnswerChanges(trx, stored)).map(({ before }) => before);
   // Between two copies, their task may have been made or deleted.
   const namesOtherTask = stored.taskId && row.taskId && stored.taskId !== row.taskId;
   const isRepeat =
     !namesOtherTask &&
     SAME_IN_A_REPEAT.every((column) => stored[column] === row[column]) &&
-    [stored, ...earlier].some(({ answers }) => areSameAnswers(version, answers, row.answers));
+    [stored.answers, ...earlier].some((answers) => areSameAnswers(version, answers, row.answers));
   if (isRepeat) return { status: 200, row: stored };
-  return { error: conflict('id_taken', 'A different submission has this id') };
+  return idTaken();
 };
 
-/** Stores checked records in order. Gives `{ status, row }` for each, or `{ error }` if refused. */
-export const storeRecords = async (trx, records) => {
+const storeUnremoved = async (trx, records) => {
   const uploaders = await findUploaders(
     trx,
     records.flatMap(({ photos }) => photos),
@@ -56,6 +56,7 @@ export const storeRecords = async (trx, records) => {
   );
   const accepted = records.filter((_, index) => !errors[index]);
   await completeRows(trx, rowsOf(accepted));
+  await avoidRemovedKeys(trx, rowsOf(accepted));
   const inserted = new Set(await insertNewRows(trx, 'submissions', ['id'], rowsOf(accepted)));
   await claimPhotos(
     trx,
@@ -68,6 +69,39 @@ export const storeRecords = async (trx, records) => {
     if (errors[index]) outcomes.push({ error: errors[index] });
     else if (inserted.has(row)) outcomes.push({ status: 201, row });
     else outcomes.push(await compareWithStored(trx, records[index]));
+  }
+  return outcomes;
+};
+
+const findRemoved = async (trx, ids) => {
+  const removed = new Map();
+  for (const chunk of inChunks(ids)) {
+    const from = (table) =>
+      trx.selectFrom(table).select(['id', 'submittedBy']).where('id', 'in', chunk);
+    const rows = await from('deletedSubmissions').unionAll(from('erasedSubmissions')).execute();
+    for (const { id, submittedBy } of rows) removed.set(id, submittedBy);
+  }
+  return removed;
+};
+
+/**
+ * Stores checked records in order. Gives `{ status, row }` for each, or `{ error }` if refused. A late
+ * copy of a deleted or erased record is answered as a repeat, so that its device lets go of it.
+ */
+export const storeRecords = async (trx, records) => {
+  const authors = await findRemoved(trx, distinct(rowsOf(records), 'id'));
+  const stored = await storeUnremoved(
+    trx,
+    records.filter(({ row }) => !authors.has(row.id)),
+  );
+  const outcomes = [];
+  for (const { row, photos } of records) {
+    if (!authors.has(row.id)) outcomes.push(stored.shift());
+    else if (authors.get(row.id) !== row.submittedBy) outcomes.push(idTaken());
+    else {
+      await eraseLateCopy(trx, row, photos);
+      outcomes.push({ status: 200, row });
+    }
   }
   return outcomes;
 };

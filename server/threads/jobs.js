@@ -5,6 +5,7 @@ import { findRowsBehind } from '../indicators/behind.js';
 import { previewIndicator } from '../indicators/preview.js';
 import { readMap } from '../map/points.js';
 import { makeTrackingWorkbook, makeWordReport } from '../reports/files.js';
+import { listSubmitters } from '../submissions/counts.js';
 import { listSubmissionKeys } from '../submissions/filters.js';
 import { readRevisions, scanRecords } from '../submissions/scanning.js';
 
@@ -16,6 +17,7 @@ export default {
   csvLinesOf,
   findRowsBehind,
   listSubmissionKeys,
+  listSubmitters,
   readChanges,
   makeTrackingWorkbook,
   makeWordReport,

@@ -30,6 +30,7 @@ const startPool = (file, options) => {
  *   each page, a few at once and only as fast as the results are taken. They come in order.
  * @property {(userId: string, bytes: Buffer) => Promise<string>} savePhoto Gives a photo's id once
  *   its file is on disk.
+ * @property {() => Promise<boolean>} compact Clears deleted rows out of the embedded database's files.
  * @property {() => Promise} close Waits for the work under way.
  */
 
@@ -39,6 +40,7 @@ export const openThreads = ({ databaseUrl, sqliteFile, photosDir }, db) => {
   const reading = startPool('./readingThread.js', { maxThreads: READING_THREADS, workerData });
   // Photos mostly wait for the disk, and must never wait for an export.
   const saving = startPool('./photoThread.js', { maxThreads: 1, concurrentTasksPerWorker: 32 });
+  const compacting = startPool('./compactingThread.js', { maxThreads: 1 });
 
   const run = (name, ...args) =>
     sqliteFile === ':memory:' ? jobs[name](db, ...args) : reading.run({ name, args });
@@ -49,6 +51,8 @@ export const openThreads = ({ databaseUrl, sqliteFile, photosDir }, db) => {
         concurrency: READING_THREADS + 1,
       }),
     savePhoto: (userId, bytes) => saving.run({ photosDir, userId, bytes }),
-    close: () => Promise.all([reading.close(), saving.close()]),
+    compact: async () =>
+      Boolean(databaseUrl) || sqliteFile === ':memory:' || compacting.run(sqliteFile),
+    close: () => Promise.all([reading, saving, compacting].map((pool) => pool.close())),
   };
 };

@@ -32,7 +32,14 @@ export const maySeeUpload = async (db, userId, upload) => {
   const project = await visibleProjects(db, userId)
     .select('projects.id')
     .where('projects.id', 'in', uses)
-    .$if(!isOwn, (query) => query.where('role', 'in', rolesThatCan('viewAllSubmissions')))
+    .$if(!isOwn, (query) =>
+      query.where((eb) =>
+        eb.or([
+          eb('role', 'in', rolesThatCan('viewAllSubmissions')),
+          eb('projects.id', 'in', uses.where('submittedBy', '=', userId)),
+        ]),
+      ),
+    )
     .limit(1)
     .executeTakeFirst();
   return Boolean(project) || (isOwn && !(await uses.limit(1).executeTakeFirst()));
