@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { journey } from '#journey';
 import { photoFile, reviewAndSubmit } from '../support/filling.js';
 import { submitVillages } from '../support/offline.js';
-import { addPerson, publishForm, seedProject, VISIT_FIELDS } from '../support/serverSeed.js';
+import {
+  addCollectors,
+  addPerson,
+  publishForm,
+  seedProject,
+  VISIT_FIELDS,
+} from '../support/serverSeed.js';
 
 journey('two people share a phone through a day offline', async ({ app, server }) => {
   const team = await seedProject(server);
@@ -100,3 +106,43 @@ journey('two people share a phone through a day offline', async ({ app, server }
     ['Mathare', baraka.id, 0],
   ]);
 });
+
+journey(
+  'a second card joins the phone, and a new code gets past a forgotten PIN',
+  async ({ app, server }) => {
+    const team = await seedProject(server);
+    const form = await publishForm(team, { fields: [VISIT_FIELDS[0]] });
+    const [amina, baraka] = await addCollectors(team, 'Amina Yusuf', 'Baraka Otieno');
+    const choosePin = async (pin) => {
+      await app.type('New PIN', pin);
+      await app.type('New PIN again', pin);
+    };
+
+    await app.open(`code/${amina.code}`);
+    await app.press('Sign in as Amina Yusuf');
+    await app.press(`Fill ${form.name}`);
+    await app.type('Village', 'Kibera');
+    await app.see('Draft saved');
+
+    await app.open(`code/${baraka.code}`);
+    await app.see(/Amina Yusuf is signed in on this phone/);
+    await app.screenshot('people-second-card');
+    await choosePin('2580');
+    await app.press('Sign in as Baraka Otieno');
+    await choosePin('7391');
+    await app.see(`Fill ${form.name}`);
+    await app.notSee('Kibera');
+    await app.screenshot('people-home');
+
+    await app.press('Switch person');
+    await app.press(/Amina Yusuf/);
+    await app.press('Forgot your PIN?');
+    await app.press('Sign in again');
+    const path = `/projects/${team.project.id}/collectors/codes`;
+    const [{ code }] = (await team.admin.post(path, { userIds: [amina.userId] })).items;
+    await app.type('Sign-in code', code);
+    await app.press('Sign in');
+    await choosePin('1470');
+    await app.see('Kibera');
+  },
+);

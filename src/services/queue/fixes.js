@@ -65,7 +65,7 @@ export const createFixes = ({ client, tabs, items, merger, replies, sender }) =>
     retryAll: () => retry(items.unsent().flatMap((item) => (canRetry(item) ? [item.id] : []))),
     /** Whether a save came from another open tab, so that "my version" here would not be it. */
     isFromOtherTab: ({ id, record, merges }) =>
-      merges && !withFollowers(id).includes(merger.lastOwnId(record)),
+      merges && !withFollowers(id).some((one) => merger.ownIds(record).includes(one)),
 
     /** Ends a conflict by saving over what the server has. */
     keepMine: async (id) => {

@@ -7,10 +7,13 @@ import { areRelated, isConflict } from './items.js';
  * open tab is someone else's edit, and the server's revision check must see it.
  */
 export const createMerger = (items) => {
-  const lastOwn = new Map();
+  const own = new Map();
 
-  const note = (item) => {
-    if (item.merges || item.creates) lastOwn.set(item.record, item.id);
+  /** The ids of our last save of a record and, in case that is refused, of the one before it. */
+  const ownIds = (record) => own.get(record) ?? [];
+
+  const note = (item, previousId) => {
+    if (item.merges || item.creates) own.set(item.record, [item.id, previousId].filter(Boolean));
   };
 
   const canReplace = (earlier, item) =>
@@ -50,19 +53,18 @@ export const createMerger = (items) => {
   };
 
   return {
-    adoptAll: () => items.unsent().forEach(note),
-    /** The id of the last save of a record that this run of the app made or found. */
-    lastOwnId: (record) => lastOwn.get(record),
+    adoptAll: () => items.unsent().forEach((item) => note(item, item.after)),
+    ownIds,
     /** Stores an item within a transaction, together with any `other` change to the storage. */
     add: async (trx, given, other) => {
       const fresh = { ...given, base: given.revision };
-      const earlierId = given.merges && lastOwn.get(given.record);
-      const [earlier] = earlierId ? await trx.reread([earlierId]) : [];
+      const [lastId, previousId] = given.merges ? ownIds(given.record).filter(items.get) : [];
+      const [earlier] = lastId ? await trx.reread([lastId]) : [];
       const { item, replaced } =
         earlier && earlier.state !== 'unreadable' ? join(earlier, fresh) : { item: fresh };
       const put = [{ ...item, order: item.order ?? (await trx.nextCount()) }];
       await trx.commit({ put, remove: replaced ? [replaced] : [], other });
-      note(item);
+      note(item, replaced ? previousId : lastId);
     },
   };
 };

@@ -126,7 +126,7 @@ export const createQueue = (parts) => {
     forgetSent: async (upTo, isKept = () => false) => {
       // An open editor still needs its last receipt, to learn the revision from.
       const isNeeded = ({ id, record, revision }) =>
-        revision !== undefined && merger.lastOwnId(record) === id;
+        revision !== undefined && merger.ownIds(record).includes(id);
       const old = items
         .all()
         .filter((item) => item.sent <= upTo && !isNeeded(item) && !isKept(item));

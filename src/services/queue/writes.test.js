@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { editOf } from '../../../domain/sync/edits.js';
+import { addTask } from '../../../tests/support/planSeed.js';
 import { faults } from '../../../tests/support/queue/faults.js';
 import { fieldTrips } from '../../../tests/support/queue/fieldTrip.js';
 import { renameDraft } from '../../../tests/support/queue/records.js';
+import { changeTask } from '../../api/tasks.js';
 
 const startTrip = fieldTrips();
 
@@ -108,6 +111,29 @@ test('saves follow on from one whose reply was lost, and from ones already confi
   assert.equal(await trip.nameOnServer(), 'Third');
   await trip.save('Fourth');
   assert.equal((await trip.save('Fifth')).data.name, 'Fifth');
+});
+
+test("a save that is refused does not make the next one look like someone else's", async () => {
+  const trip = await startEditing();
+  await trip.save('Second');
+  await assert.rejects(trip.save(''), { name: 'ApiError' });
+  assert.equal((await trip.save('Third')).data.name, 'Third');
+});
+
+test('of an edit in conflict, choosing their value keeps the rest of ours', async () => {
+  const trip = await startTrip('manager');
+  const task = await addTask(trip, trip.person);
+  await trip.admin.patch(`/tasks/${task.id}`, { title: 'Theirs' });
+  const edit = editOf(task, { title: 'Mine', dueDate: '2040-01-01' });
+  await trip.app.queue.send(changeTask, { id: task.id, edit });
+  await trip.restart();
+  const [{ item, state }] = trip.app.queue.status().entries;
+  const [{ yours, theirs }] = item.refusal.conflicts;
+  assert.deepEqual([state, yours, theirs], ['conflict', 'Mine', 'Theirs']);
+
+  await trip.app.queue.takeTheirs(item.id);
+  const [{ title, dueDate }] = (await trip.admin.get(`/projects/${trip.project.id}/tasks`)).items;
+  assert.deepEqual([title, dueDate, trip.states()], ['Theirs', '2040-01-01', []]);
 });
 
 test('a form that is created and edited offline arrives as last edited', async () => {
