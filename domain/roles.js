@@ -16,6 +16,8 @@ export const LOWEST_ROLE_FOR = {
   viewAllSubmissions: 'officer',
   review: 'officer',
   editSubmissions: 'officer',
+  viewAllEntries: 'officer',
+  editEntries: 'officer',
   viewReports: 'officer',
   enterIndicatorValue: 'officer',
   viewTeam: 'officer',
@@ -28,6 +30,7 @@ export const LOWEST_ROLE_FOR = {
   editIndicators: 'manager',
   editTasks: 'manager',
   editForms: 'manager',
+  editRegisters: 'manager',
   editRules: 'manager',
   deleteSubmissions: 'manager',
 

@@ -101,8 +101,10 @@ export default class Interview {
     if (!this.graph.running) this.steps = 0;
   }
 
+  /** On the server a register has no rows, so a record may bring those that it chose. */
   list(name) {
-    return listNamed(this.form, name.replace(/\.csv$/i, '')) ?? listNamed(this.form, name);
+    const list = listNamed(this.form, name.replace(/\.csv$/i, '')) ?? listNamed(this.form, name);
+    return this.record.registers?.get(list?.register) ?? list;
   }
 
   contextAt(node) {

@@ -1,5 +1,6 @@
 import {
   choiceReaderFor,
+  findRows,
   listNamed,
   OTHER_CHOICE,
   ownChoice,
@@ -113,11 +114,11 @@ export const isOffered = (question, value) => {
   if (field.orOther && value === OTHER_CHOICE) return true;
   if (field.choicesFrom) return answersInRows(question).includes(value);
   if (!field.list && !rules.filter) return rules.options.has(value);
-  // A register may have changed since the device saw it.
-  return (
-    (!interview.isLive && Boolean(listOf(question).register)) ||
-    offeredItems(question, value).length > 0
-  );
+  const list = listOf(question);
+  // A register may have changed since the entry was chosen.
+  const isUnlisted = () => findRows(list, valueColumnOf(field), value).length === 0;
+  if (list.register && (!interview.isLive || isUnlisted())) return true;
+  return offeredItems(question, value).length > 0;
 };
 
 /** Two rows may share a value under different filters, so the one on offer comes first. */
@@ -126,6 +127,7 @@ export const labelOfChoice = (question, value) => {
   const [list, language] = [listOf(question), interview.language.get()];
   const items = rootNodeOf(list).itemsWhere(valueColumnOf(field), value);
   const item = (items.length > 1 && offeredItems(question, value)[0]) || items[0];
+  if (!item && list.unlistedLabels?.get(value)) return list.unlistedLabels.get(value);
   const choice = item
     ? readerFor(list, field, language)(list.rows[item.index])
     : ownChoice(field, value, language);

@@ -1,5 +1,6 @@
 import { keysIn } from '../formulas/references.js';
 import { MAX_PHOTOS, MAX_REPEAT_DEPTH, MAX_SECTION_DEPTH } from '../limits.js';
+import { ENTRY_FORMULAS, entryProblems, saveToProblems } from '../registers/entryProblems.js';
 import { conditionProblemsAt } from './conditionProblems.js';
 import { findLoops } from './dependencies.js';
 import { findDraftProblem } from './findDraftProblem.js';
@@ -114,6 +115,7 @@ const fieldProblems = (form, publishedTypes) => {
       formula: formulaProblems(form, field.formula),
       default: [...defaultProblems(field), ...formulaProblems(form, field.defaultFormula)],
       trigger: triggerProblems(form, field),
+      saveTo: saveToProblems(form, field, node.repeat),
       showIf: conditionProblemsAt(form, field.showIf, node, index),
       requiredIf: conditionProblemsAt(form, field.requiredIf, node, Infinity),
       readOnlyIf: conditionProblemsAt(form, field.readOnlyIf, node, Infinity),
@@ -177,6 +179,12 @@ const loopProblems = (form) =>
       };
     });
 
+const registerProblems = (form) => [
+  ...entryProblems(form.entry),
+  ...ENTRY_FORMULAS.flatMap((name) => formulaProblems(form, form.entry[name])),
+  ...(form.metadata ?? []).flatMap((item) => saveToProblems(form, item)),
+];
+
 /**
  * Everything that stops a form from being published. A field's problem carries its `index` and
  * `key`, a section's its `section` key, and both the `part` of the settings that is at fault.
@@ -196,6 +204,7 @@ export const findFormProblems = (form, { publishedTypes } = {}) => {
         'unclearLanguages',
       ),
       recordName: formulaProblems(form, form.recordName),
+      entry: form.entry ? registerProblems(form) : [],
     }),
   ];
   // A condition on a later question is the likeliest cause of a loop, and has been told already.

@@ -18,6 +18,7 @@ const NOT_FOR_FILLING = [
   'personal',
   'unique',
   'recipe',
+  'saveTo',
   'translatedFrom',
   'limitMessage',
   'requiredMessage',

@@ -1,11 +1,14 @@
 import { answerTo, optionLabel } from '../answers/values.js';
 import { entryOf, oncePerObject } from '../memoize.js';
+import { factsAmong } from '../registers/register.js';
 import { translationOf, withoutMarks } from './texts.js';
 
 /**
  * @typedef {object} List A table that questions choose from, and that formulas look things up in.
  * @property {string} name What `list`, `instance()` and `pulldata()` call it.
  * @property {string} [file] The version's file that holds it, until `withListRows` has read that.
+ * @property {string} [register] The key of the register that it stands for.
+ * @property {Map<string, string>} [unlistedLabels] By id, a register's entries that have no row.
  * @property {string[]} [columns] `name`, `label`, `label::LANGUAGE`, `picture` and any others.
  * @property {string[][]} [rows] A cell for each column.
  */
@@ -58,7 +61,7 @@ export const valueColumnOf = (field) => field.valueColumn || 'name';
 const readable = (label) => (/[*_#[<&\\$]/.test(label) ? withoutMarks(label).trim() : label);
 
 /** Gives `(row) => choice` for a list. A label that quotes an answer is also kept as `richLabel`. */
-export const choiceReaderFor = ({ columns }, field, language) => {
+export const choiceReaderFor = ({ columns, register }, field, language) => {
   const cellReader = (name) => {
     const [own, usual] = [`${name}::${language}`, name].map((one) => columns.indexOf(one));
     // A file may name every language, and so have no plain column.
@@ -67,6 +70,14 @@ export const choiceReaderFor = ({ columns }, field, language) => {
   };
   const valueAt = columns.indexOf(valueColumnOf(field));
   const [labelOf, pictureOf] = [field.labelColumn || 'label', 'picture'].map(cellReader);
+  // An entry's label is what somebody typed, and two entries may share one.
+  if (register) {
+    return (row) => ({
+      value: row[valueAt] ?? '',
+      label: labelOf(row) || row[0],
+      hint: factsAmong(row.slice(2)).join(' · '),
+    });
+  }
   return (row) => {
     const value = row[valueAt] ?? '';
     const [written, picture] = [labelOf(row), pictureOf(row)];
@@ -99,6 +110,7 @@ export const choicesOf = (form, field, language) => {
 export const choiceLabel = (form, field, value, language) => {
   const list = field.list ? listNamed(form, field.list) : undefined;
   const [position] = findRows(list, valueColumnOf(field), value);
-  if (position === undefined) return ownChoice(field, value, language).label;
+  if (position === undefined)
+    return list?.unlistedLabels?.get(value) || ownChoice(field, value, language).label;
   return choiceReaderFor(list, field, language)(list.rows[position]).label;
 };

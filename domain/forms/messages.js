@@ -57,6 +57,13 @@ export default {
   specialInsideRange:
     'The special value %{value} could be a real answer. Set a minimum or maximum that leaves it out.',
 
+  invalidRegister: 'Choose the register that this form saves to.',
+  entryNotChosen: 'The form needs a question that says which entry it is about.',
+  entryUnlabelled: 'Choose the answers that name a new entry.',
+  invalidProperty:
+    '“%{property}” cannot name a property. Use letters, digits and “_”, and not “name” or “label”.',
+  savedFromRows: 'A repeated question cannot be saved to the register.',
+
   conditionIncomplete: 'A condition is not finished.',
   conditionFieldMissing: 'A condition uses a question that is not in the form.',
   conditionFieldLater: 'A condition uses “%{question}”, which has not been asked by then.',

@@ -72,6 +72,7 @@ export const FIELD_SHAPE = {
     'choicesFrom',
     'filter',
     'limitMessage',
+    'saveTo',
   ]),
   ...allAre(isFlag, [
     'required',
@@ -100,7 +101,12 @@ export const FIELD_SHAPE = {
   recipe: isObject,
 };
 
-const isTable = shaped({ file: isText, columns: listOf(isText), rows: listOf(listOf(isText)) });
+const isTable = shaped({
+  file: isText,
+  register: isText,
+  columns: listOf(isText),
+  rows: listOf(listOf(isText)),
+});
 const named = (fits, property) => (value) => fits(value) && isText(value[property]);
 
 /** What a form holds beside its name, fields and sections. */
@@ -108,8 +114,12 @@ export const FORM_SHAPE = {
   lists: listOf(named((list) => isTable(list) && (!list.rows || isSet(list.columns)), 'name')),
   files: listOf(named(shaped({ hash: isText, columns: listOf(isText) }), 'name')),
   languages: listOf(isText),
-  metadata: listOf(named(shaped({ source: isText }), 'key')),
+  metadata: listOf(named(shaped({ source: isText, saveTo: isText }), 'key')),
   recordName: isText,
+  entry: shaped({
+    ...allAre(isText, ['register', 'idFormula', 'labelFormula', 'createIf', 'updateIf']),
+    skipBlank: isFlag,
+  }),
   translations,
   translatedFrom: isObject,
 };

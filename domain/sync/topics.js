@@ -16,6 +16,7 @@ const ACTION_FOR_TOPIC = {
   results: 'viewReports',
   forms: 'viewProject',
   'forms.drafts': 'editForms',
+  registers: 'viewProject',
   tasks: 'viewAllTasks',
   submissions: 'viewAllSubmissions',
   rules: 'editRules',

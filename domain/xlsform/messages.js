@@ -41,7 +41,8 @@ export default {
   notAType: '“%{type}” is not an XLSForm type.',
   noType: 'The row has no type.',
   choiceWithoutName: 'The choice has no name.',
-  entities: 'Entities are not supported, so submissions create and update none.',
+  entities:
+    'A record can make or update one entry of one register, and none from a repeat. This list is left as it is.',
   encryption: 'Submissions are not encrypted with this key.',
   misspeltColumn: 'This column was ignored. If it means “%{column}”, rename it and import again.',
   repeatedColumn: 'Two columns have this heading. Where both are filled, the first was used.',

@@ -9,6 +9,7 @@ import {
   saveIndicators,
   seedLogframe,
 } from '../../tests/support/planSeed.js';
+import { seedWaterPoints } from '../../tests/support/registers.js';
 import { clientFor } from '../../tests/support/serverClient.js';
 import {
   addCollectors,
@@ -36,7 +37,10 @@ const [indicator] = await saveIndicators(team, indicatorOn((await seedLogframe(t
 const [collector] = await addCollectors(team, 'Test collector');
 team.viewer = await addPerson(team, 'viewer');
 
+const { register, points } = await seedWaterPoints(team);
+
 const ID_UNDER = {
+  registers: register.id,
   orgs: org.id,
   memberships: field.membershipId,
   portfolios: portfolio.id,
@@ -49,6 +53,7 @@ const ID_UNDER = {
   notifications: randomUUID(),
 };
 const NAMED = {
+  entryId: points[0].id,
   orgId: org.id,
   portfolioId: portfolio.id,
   projectId: project.id,
@@ -164,6 +169,8 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /\/(erase|activity)$/],
+  ['manager', /^(PATCH|DELETE) \/registers\/\{id\}$|\/sheets$/],
+  ['officer', /\{entryId\}|\/coverage$|entries\.xlsx$|^POST .*\/entries$/],
   ['manager', /submissions\/\{id\}\/restore$|deleted-submissions$/],
   ['officer', /^PATCH \/submissions|\/(undo|revisions|submitters|submission-counts)$/],
   ['admin', /^(POST|PATCH) \/(portfolios|memberships|orgs\/\{id\}\/invites)/],

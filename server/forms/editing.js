@@ -3,6 +3,7 @@ import { formatOf } from '../../domain/forms/format.js';
 import { listNameOf } from '../../domain/xlsform/files.js';
 import { findRow, insertOnce, insertRows, now, updateRow } from '../db/rows.js';
 import { conflict, notFound, requireRevision } from '../errors.js';
+import { linkRegisters, noteRegistersUsed } from '../registers/forms.js';
 import { checkDraft, checkPublishable } from './checks.js';
 import { claimFiles, settleFiles, storeFile } from './files.js';
 import { extras } from './schemas.js';
@@ -125,17 +126,19 @@ export const attachFile = async (trx, userId, id, file, revision) => {
 export const publishDraft = async (trx, userId, id, { revision }) => {
   const form = await openForm(trx, id, revision);
   if (!hasDraft(form)) throw conflict('no_draft', 'This form has no draft to publish');
-  const content = contentOf(await findVersion(trx, id, form.newestVersion));
+  const draft = contentOf(await findVersion(trx, id, form.newestVersion));
+  const content = await linkRegisters(trx, form.projectId, draft);
   const earlierTypes = JSON.parse(form.publishedTypes);
   checkPublishable(content, earlierTypes);
   await trx
     .updateTable('formVersions')
-    .set({ publishedAt: now(), publishedBy: userId })
+    .set({ publishedAt: now(), publishedBy: userId, extras: JSON.stringify(extrasOf(content)) })
     .where(isDraftOf(form))
     .execute();
   const types = Object.fromEntries(content.fields.map(({ key, type }) => [key, type]));
   const publishedTypes = JSON.stringify({ ...earlierTypes, ...types });
   await settleFiles(trx, id, content.files);
+  await noteRegistersUsed(trx, form, content);
   await revise(trx, form, {
     publishedVersion: form.newestVersion,
     publishedFormat: formatOf(content),

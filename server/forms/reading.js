@@ -3,6 +3,7 @@ import { can } from '../../domain/roles.js';
 import { rolesThatCan, visibleProjects } from '../access/roles.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { forbidden, notFound } from '../errors.js';
+import { linkRegisters } from '../registers/forms.js';
 import { contentOf, findVersion } from './versions.js';
 
 const formsOf = (db, userId) =>
@@ -44,7 +45,7 @@ const summarise = ({ role, newestVersion, reportId, ...form }, history, number) 
 const withContent = async (db, form) => {
   const row = await findVersion(db, form.id, form.version);
   if (!row) throw notFound('version');
-  const content = contentOf(row);
+  const content = await linkRegisters(db, form.projectId, contentOf(row));
   return { ...form, ...content, format: formatOf(content) };
 };
 

@@ -32,6 +32,7 @@ export const extras = {
   languages: is.orNull(is.listOf(is.text)),
   metadata: is.orNull(is.listOf(is.anyObject)),
   recordName: is.orNull(is.text),
+  entry: is.orNull(is.anyObject),
   translations: is.orNull(is.anyObject),
 };
 

@@ -32,8 +32,10 @@ export const storableAnswers = (version, { answers, problems }) => {
 };
 
 /** Recalculates and validates the answers `given` for a row of `submissions`; see `storableAnswers`. */
-export const checkAnswers = async (db, version, row, given) =>
-  storableAnswers(version, validateAnswers(version, given, await recordFactsOf(db, version, row)));
+export const checkAnswers = async (db, version, row, given, registers) => {
+  const facts = { ...(await recordFactsOf(db, version, row)), registers };
+  return storableAnswers(version, validateAnswers(version, given, facts));
+};
 
 const isWorkedOut = ({ type, formula, readOnly }) => formula && (type === 'calculated' || readOnly);
 

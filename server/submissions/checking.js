@@ -4,6 +4,7 @@ import { accessToProject } from '../access/roles.js';
 import { findRow } from '../db/rows.js';
 import { breaksRule, malformed, notFound, refusalFor } from '../errors.js';
 import { findPublishedVersion } from '../forms/versions.js';
+import { listsChosenIn } from '../registers/namedEntries.js';
 import { checkAnswers } from './answers.js';
 import { AWAITING_REVIEW } from './review.js';
 
@@ -12,6 +13,7 @@ import { AWAITING_REVIEW } from './review.js';
  * @property {object} row Its row of `submissions`, less the columns that depend on when it is stored.
  * @property {object} version The form that it was made on.
  * @property {{ path: string, url: string }[]} photos Each photo, and the answer that holds it.
+ * @property {object} [seen] What its device saw of the properties that it saves to an entry.
  */
 
 /** The version that a record was made on, if the user may submit to it. */
@@ -53,7 +55,10 @@ export const checkRecord = async (db, userId, record, authorId = userId) => {
     language: record.language || null,
     ...AWAITING_REVIEW,
   };
-  const { columns, photos, error } = await checkAnswers(db, version, row, record.answers);
+  const { answers, entrySeen: seen } = record;
+  // A device has read its own copy of the register. A program may leave its look-ups to the server.
+  const registers = seen ? undefined : await listsChosenIn(db, version, answers);
+  const { columns, photos, error } = await checkAnswers(db, version, row, answers, registers);
   if (error) throw error;
-  return { row: Object.assign(row, columns), version, photos };
+  return { row: Object.assign(row, columns), version, photos, seen };
 };

@@ -1,4 +1,6 @@
 import { followRecords } from '../indicators/counting.js';
+import { eraseSavedValues } from '../registers/erasing.js';
+import { reviseEntries } from '../registers/records.js';
 
 // What other parts of the server do when records change, are erased or are read.
 
@@ -6,10 +8,10 @@ import { followRecords } from '../indicators/counting.js';
  * Each is `(trx, userId, [{ before, after }])`, with whole rows of `submissions`. A record that is
  * deleted has no `after`, and one that is restored has no `before`.
  */
-const FOLLOWERS = [followRecords];
+const FOLLOWERS = [followRecords, reviseEntries];
 
 /** Each is `(trx, rows)`, and removes its copies of records that were deleted and are now erased. */
-const ERASERS = [];
+const ERASERS = [eraseSavedValues];
 
 /** Each is `(db, records, userId)`, and sets its own properties on records that are being read. */
 const DETAILERS = [];

@@ -30,6 +30,7 @@ export const newSubmission = is.object(
     taskId: is.orNull(is.id),
     startedAt: is.orNull(is.timestamp),
     openSeconds: is.orNull(is.number),
+    entrySeen: is.orNull(is.anyObject),
     language: is.orNull({ ...is.text, maxLength: MAX_NAME_LENGTH }),
   },
 );

@@ -1,6 +1,7 @@
 import { distinct, findRow, findRows, inChunks, insertNewRows, now } from '../db/rows.js';
 import { conflict } from '../errors.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
+import { applyNewRecords } from '../registers/records.js';
 import { findUploaders } from '../uploads/queries.js';
 import { areSameAnswers } from './answers.js';
 import { isWrongClock } from './clock.js';
@@ -58,10 +59,9 @@ const storeUnremoved = async (trx, records) => {
   await completeRows(trx, rowsOf(accepted));
   await avoidRemovedKeys(trx, rowsOf(accepted));
   const inserted = new Set(await insertNewRows(trx, 'submissions', ['id'], rowsOf(accepted)));
-  await claimPhotos(
-    trx,
-    accepted.filter(({ row }) => inserted.has(row)),
-  );
+  const arrived = accepted.filter(({ row }) => inserted.has(row));
+  await claimPhotos(trx, arrived);
+  await applyNewRecords(trx, arrived);
   for (const rows of inChunks([...inserted])) await notifyOfSubmissions(trx, rows);
 
   const outcomes = [];

@@ -4,6 +4,7 @@ import { readTables } from '../exports/tables.js';
 import { findRowsBehind } from '../indicators/behind.js';
 import { previewIndicator } from '../indicators/preview.js';
 import { readMap } from '../map/points.js';
+import { readCoverage } from '../registers/reading.js';
 import { makeTrackingWorkbook, makeWordReport } from '../reports/files.js';
 import { listSubmitters } from '../submissions/counts.js';
 import { listSubmissionKeys } from '../submissions/filters.js';
@@ -22,6 +23,7 @@ export default {
   makeTrackingWorkbook,
   makeWordReport,
   previewIndicator,
+  readCoverage,
   readMap,
   readRevisions,
   readTables,

@@ -12,6 +12,7 @@ import {
   renameReferences,
 } from '../../../domain/xlsform/formulas.js';
 import { tidyCell } from '../../tables/workbook.js';
+import { entitiesRowOf } from '../entities.js';
 import { noteDifferences } from '../exactSettings.js';
 import { EXTRA, toJsonCell } from '../extraColumns.js';
 import { readForm } from '../import/readForm.js';
@@ -29,14 +30,16 @@ const ODK_METADATA =
   /^(start|end|today|username|email|phonenumber|deviceid|simserial|subscriberid|start-geopoint)$/;
 const WRITTEN_APART = ['fields', 'sections', 'lists', 'files'];
 
-const metadataRow = ({ key, source }) =>
+const metadataRow = ({ key, source, saveTo }) =>
   ODK_METADATA.test(source) || (source === 'audit' && key === source)
-    ? { type: source, name: key }
+    ? { type: source, name: key, save_to: saveTo }
     : { type: 'hidden', name: key, [EXTRA.type]: source };
 
 /** Names the rows, and rewrites their cells wherever a key or a choice has had to be renamed. */
 const nameRows = (rows, form, choiceNames) => {
-  const quoted = keysIn(JSON.stringify([rows.map(({ cells }) => cells), form.recordName]));
+  const quoted = keysIn(
+    JSON.stringify([rows.map(({ cells }) => cells), form.recordName, form.entry]),
+  );
   const names = rowNamesFor(form, new Set(quoted));
   const { nodeOf } = outlineOf(form);
   const renamed = [...names].filter(
@@ -135,6 +138,7 @@ export const exportWorkbook = (form) => {
     survey: survey(),
     choices: tableOf(lists.choices, ['list_name', 'name', ...inLanguages('label')]),
     settings: tableOf([settings], []),
+    ...(form.entry && { entities: tableOf([entitiesRowOf(form.entry, references)], []) }),
   };
 
   const back = readBack(tables);

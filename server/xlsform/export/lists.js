@@ -34,7 +34,7 @@ const choiceHeadingFor = (column, languages) => {
 /** Decides where each list goes, and gives each select the `type` cell that leads to its choices. */
 export const createLists = (form) => {
   const languages = languagesOf(form);
-  const formulas = JSON.stringify([form.fields, form.sections, form.recordName]);
+  const formulas = JSON.stringify([form.fields, form.sections, form.recordName, form.entry]);
   const read = listsReadIn(formulas.replaceAll('\\"', '"'));
   const isPulled = ({ name }) => read.some((one) => one.name === name && one.isPulled);
   const selectsOf = ({ name }) => form.fields.filter(({ list }) => list === name);
@@ -96,7 +96,7 @@ export const createLists = (form) => {
   }
   const sheets = {};
   let room = MAX_CELLS_OF_FILES;
-  for (const list of inFiles.filter(({ columns }) => columns?.length > 0)) {
+  for (const list of inFiles.filter((one) => !one.register && one.columns?.length > 0)) {
     const cells = list.file ? list.columns.length * list.rows.length : 0;
     if (cells <= room) {
       room -= cells;
@@ -144,14 +144,17 @@ export const createLists = (form) => {
     return ` ${name}`;
   };
 
+  const isRead = (list) => read.some(({ name }) => name === list.name);
+  const { register, idFormula } = form.entry ?? {};
+  const updated = idFormula ? [listNamed(form, register) ?? { name: register }] : [];
+
   return {
     choices,
     choiceNames,
     sheets,
     sourceOf,
-    /** A file that only `instance()` reads has to be declared by a row. */
-    declarations: inFiles
-      .filter((list) => read.some(({ name }) => name === list.name))
+    /** A file that only `instance()` reads has to be declared by a row, as has one that is updated. */
+    declarations: [...new Set([...inFiles.filter(isRead), ...updated])]
       .filter((list) => !isPulled(list) && selectsOf(list).length === 0)
       .map(({ name }) => ({ type: 'csv-external', name })),
     /** What an import needs to make each list again. */

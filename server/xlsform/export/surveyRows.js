@@ -94,6 +94,7 @@ const fieldRow = (field, context) => {
     calculation: field.type === 'note' ? undefined : field.formula || field.trigger?.formula,
     trigger: field.formula ? undefined : triggerCell(field, form),
     default: defaultCell(field, lists),
+    save_to: form.entry && field.saveTo,
     appearance: withWords(
       field.appearance,
       field.type === 'date' && PRECISIONS[field.precision],

@@ -49,7 +49,7 @@ export const reportRow = ({ row, kind }, report) => {
   }
 };
 
-const LOGIC_COLUMNS = [...FORMULA_COLUMNS, 'parameters', 'trigger'];
+const LOGIC_COLUMNS = [...FORMULA_COLUMNS, 'parameters', 'trigger', 'save_to'];
 const KNOWN_COLUMNS = [
   ...LOGIC_COLUMNS,
   ...TEXT_COLUMNS,
@@ -94,7 +94,7 @@ const reportHeadings = (sheet, report) => {
 };
 
 /** Reports what concerns the workbook as a whole. */
-export const reportWorkbook = ({ survey, choices, settings, entities }, report) => {
+export const reportWorkbook = ({ survey, choices, settings }, report) => {
   reportHeadings(survey, report);
   reportHeadings(choices, report);
   if (choices.rows.length > 0 && !choices.headers.some(({ column }) => column === 'label')) {
@@ -103,8 +103,4 @@ export const reportWorkbook = ({ survey, choices, settings, entities }, report) 
   if (settings.rows[0]?.cells.public_key) {
     report.leftOut({ ...settings.rows[0], cells: { name: 'public_key' } }, 'encryption');
   }
-  entities.rows.forEach((row) => {
-    const name = row.cells.list_name ?? row.cells.dataset;
-    report.leftOut({ ...row, cells: { name } }, 'entities');
-  });
 };

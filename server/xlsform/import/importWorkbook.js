@@ -45,6 +45,7 @@ const reportProblems = (form, book, entries, report) => {
     entries.find(({ row }) => row.texts.some((text) => text?.includes(list)))?.row;
   const rowOf = ({ key, section, part, params }) => {
     if (part === 'recordName') return book.settings.rows[0];
+    if (part === 'entry') return book.entities.rows[0];
     if (part === 'lists') return rowUsing(params.list);
     return key ? fieldRows.get(key) : sectionRows.get(section);
   };

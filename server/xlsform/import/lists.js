@@ -107,9 +107,12 @@ export const createLists = (book, entries, noted, context) => {
     if (kind.isFile) fromFile(kind.list);
     if (kind.fileExtension) readByFormulas.add(fromFile(`${row.cells.name}.${kind.fileExtension}`));
   }
-  const cells = [...entries.map(({ row }) => row), ...book.settings.rows].flatMap(
-    ({ headers, texts }) =>
-      headers.map(({ at, column }) => (column === EXTRA.exact ? '' : texts[at])),
+  const cells = [
+    ...entries.map(({ row }) => row),
+    ...book.settings.rows,
+    ...book.entities.rows,
+  ].flatMap(({ headers, texts }) =>
+    headers.map(({ at, column }) => (column === EXTRA.exact ? '' : texts[at])),
   );
   for (const { name, isPulled } of listsReadIn(cells.join(' '))) {
     const known = lists.get(name) ?? (isPulled ? undefined : fromSheet(name));
@@ -117,6 +120,7 @@ export const createLists = (book, entries, noted, context) => {
   }
 
   const restore = ({ sheet, choices, columns = [], ...list }) => {
+    if (list.register) return { ...list, columns };
     const [header, ...body] = sheet ? book.rowsOf(sheet) : [];
     const table = header
       ? { columns: [...header.cells], rows: body.map((row) => row.cells) }

@@ -1,6 +1,8 @@
 import { isObject } from '../../../domain/forms/values.js';
 import { MAX_FIELDS, MAX_NAME_LENGTH } from '../../../domain/limits.js';
 import { renameReferences } from '../../../domain/xlsform/formulas.js';
+import { withRegistersLinked } from '../../../domain/registers/asList.js';
+import { readEntities } from '../entities.js';
 import { restoreExact } from '../exactSettings.js';
 import { EXTRA, fromJsonCell } from '../extraColumns.js';
 import Refusal from '../Refusal.js';
@@ -27,7 +29,7 @@ const countUses = (entries) => {
 
 /** Reads the entries in order. A group that holds no question has no effect, and is dropped. */
 const readContent = (context) => {
-  const { entries, questions, report } = context;
+  const { entries, questions, report, saveToOf } = context;
   const content = { fields: [], sections: [], metadata: [] };
   const filled = new Set();
   for (let { parent } of entries.filter(({ kind }) => kind.type)) {
@@ -36,14 +38,14 @@ const readContent = (context) => {
   for (const entry of entries) {
     const { row, kind, key } = entry;
     const note = fromJsonCell(row.cells[EXTRA.exact]);
-    if (kind.source) content.metadata.push({ key, source: kind.source });
+    if (kind.source) content.metadata.push({ key, source: kind.source, ...saveToOf(entry) });
     reportRow(entry, report);
     if (filled.has(entry)) {
       content.sections.push(restoreExact(readSection(entry, context), note));
       report.leadTo(row, { section: key });
     } else if (kind.type) {
       const question = { entry, ...readQuestion(entry, context) };
-      const field = restoreExact(question.field, note);
+      const field = restoreExact({ ...question.field, ...saveToOf(entry) }, note);
       questions.set(key, question);
       content.fields.push(field);
       if (kind.hasOther) content.fields.push(otherQuestionFor(entry, context));
@@ -86,13 +88,15 @@ export const readForm = (book, { language, fileName = '' } = {}) => {
 
   const context = { ...wording, report, entries, claimKey, renamedChoices, questions: new Map() };
   const lists = createLists(book, all, notedIn(book, 'list'), context);
-  const content = readContent({ ...context, lists, usesOf: countUses(entries) });
+  const { entry, saveToOf } = readEntities(book, entries, renamedKeys, report);
+  const content = readContent({ ...context, lists, saveToOf, usesOf: countUses(entries) });
   reportWorkbook(book, report);
 
   const settings = book.settings.rows[0]?.cells ?? {};
   const about = {
     ...(wording.areNamed && { languages: wording.languages }),
     ...(content.metadata.length > 0 && { metadata: content.metadata }),
+    ...(entry && { entry }),
     ...(settings.instance_name && {
       recordName: renameReferences(settings.instance_name, renamedKeys),
     }),
@@ -104,5 +108,12 @@ export const readForm = (book, { language, fileName = '' } = {}) => {
     sections: content.sections,
     lists: lists.finish(content.fields),
   };
-  return { form, report, entries: all, knownFiles: notedIn(book, 'file') };
+  // The register that a form saves to is made when it is published, so its file is never missing.
+  const own = entry ? [{ key: entry.register, properties: [] }] : [];
+  return {
+    form: withRegistersLinked(form, own),
+    report,
+    entries: all,
+    knownFiles: notedIn(book, 'file'),
+  };
 };

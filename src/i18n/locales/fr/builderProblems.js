@@ -67,6 +67,12 @@ export default {
   emptyList: 'La liste « %{list} » est vide.',
   listFileMissing: 'Ajoutez le fichier %{file}, qui contient la liste « %{list} ».',
   listLacksColumn: 'La liste « %{list} » n’a pas de colonne « %{column} ».',
+  invalidRegister: 'Choisissez le registre dans lequel ce formulaire enregistre.',
+  entryNotChosen: 'Il faut une question qui désigne l’entrée concernée.',
+  entryUnlabelled: 'Choisissez les réponses qui nomment une nouvelle entrée.',
+  invalidProperty:
+    '« %{property} » ne peut pas nommer une propriété. Utilisez des lettres, des chiffres et « _ », mais ni « name » ni « label ».',
+  savedFromRows: 'Une question répétée ne peut pas être enregistrée dans le registre.',
   choicesNotFromRows: 'Les choix ne peuvent venir que d’une question répétée.',
 
   formulaUnexpected: 'La formule est illisible à « %{found} ».',

@@ -1,0 +1,93 @@
+import { LABEL } from './register.js';
+
+/**
+ * An entry is never edited in place: it is what its changes come to, in the order of their arrival.
+ * So rejecting, editing or erasing a record only has to alter that record's change.
+ * @typedef {object} EntryChange
+ * @property {string} id Its record's id, if a record made it.
+ * @property {'record'|'sheet'|'edit'|'keep'|'archive'|'restore'|'merge'} kind Where it came from.
+ * @property {Record<string, string>} values What it sets.
+ * @property {Record<string, string>} unseen For each property that had changed since its author
+ *   last saw it, the id of the change that they missed.
+ * @property {number} atMs When it was captured, or received if the device's clock was wrong.
+ * @property {boolean} creates Whether it makes the entry.
+ * @property {boolean} counts False while its record is rejected or deleted.
+ * @property {boolean} isMerged It came with a duplicate, and so only fills what is otherwise blank.
+ */
+
+const side = ({ value, change }) => ({ value, changeId: change.id, atMs: change.atMs });
+
+/** Each property's `{ value, change }`, and the conflicts that no officer has settled yet. */
+const applyInOrder = (changes) => {
+  const held = new Map();
+  let conflicts = [];
+  // A visit can arrive before the record that makes its entry. What made it stays while it does.
+  const inOrder = [
+    ...changes.filter(({ creates }) => creates),
+    ...changes.filter(({ creates, counts }) => !creates && counts),
+  ];
+  for (const change of inOrder) {
+    for (const [property, value] of Object.entries(change.values)) {
+      const [present, incoming] = [held.get(property), { value, change }];
+      const isUnseen = present && present.change.id === change.unseen[property];
+      const isLate = isUnseen && present.change.atMs > change.atMs;
+      const [kept, other] = isLate ? [present, incoming] : [incoming, present];
+      held.set(property, kept);
+      if (change.kind === 'edit') conflicts = conflicts.filter((one) => one.property !== property);
+      if (isUnseen && present.value !== value) {
+        conflicts.push({ code: 'conflict', property, kept: side(kept), other: side(other) });
+      }
+    }
+  }
+  return { held, conflicts };
+};
+
+const ownOf = (changes) => changes.filter(({ isMerged }) => !isMerged);
+
+/**
+ * The `unseen` of a change that arrives after `changes`. `seen` is what its author saw of the same
+ * properties. A program sends none, and is taken to have seen all that was captured before it.
+ */
+export const findUnseen = (changes, { values, atMs }, seen) => {
+  const { held } = applyInOrder(ownOf(changes));
+  const isUnseen = ([property, { value, change }]) =>
+    Object.hasOwn(values, property) &&
+    (seen && Object.hasOwn(seen, property)
+      ? seen[property] !== value
+      : !change.creates && change.atMs > atMs);
+  // Its author may have seen a newer value, from a record that has since been rejected.
+  const sawNewer = ([property, { change }]) =>
+    changes
+      .slice(changes.indexOf(change) + 1)
+      .some((one) => !one.counts && seen && one.values[property] === (seen[property] ?? null));
+  const missed = [...held].filter((one) => isUnseen(one) && !sawNewer(one));
+  return Object.fromEntries(missed.map(([property, { change }]) => [property, change.id]));
+};
+
+const filledIn = ({ held }) =>
+  [...held].filter(([, { value }]) => value).map(([property, { value }]) => [property, value]);
+
+/**
+ * What an entry's changes come to, or undefined if none of them makes it. `isNamed` says whether
+ * records that count name it. Its flags are `conflict`, and `orphan` when it stays only for them.
+ */
+export const replay = (changes, isNamed) => {
+  const makers = changes.filter(({ creates }) => creates);
+  if (makers.length === 0) return undefined;
+  const own = applyInOrder(ownOf(changes));
+  const merged = applyInOrder(changes.filter(({ isMerged }) => isMerged));
+  const values = Object.fromEntries([...filledIn(merged), ...filledIn(own)]);
+  const { [LABEL]: label = '', ...properties } = values;
+
+  const isOrphan = !makers.some(({ counts }) => counts);
+  const shelving = ownOf(changes).findLast(({ kind }) => kind === 'archive' || kind === 'restore');
+  const archivedMs = shelving?.kind === 'archive' ? shelving.atMs : null;
+  const state = archivedMs === null ? 'active' : 'archived';
+  return {
+    label,
+    properties,
+    state: isOrphan && !isNamed ? 'withdrawn' : state,
+    flags: [...(isOrphan && state === 'active' ? [{ code: 'orphan' }] : []), ...own.conflicts],
+    archivedMs,
+  };
+};
