@@ -25,10 +25,11 @@ import { labels } from '../labels';
 
 const word = (key, params) => t(`reports.closing.${key}`, params);
 
-const Close = ({ months, indicators, onDone }) => {
+const Close = ({ months, range, indicators, onDone }) => {
   const { projectId } = useProject();
   const close = useWrite(closeReporting);
-  const { values, picked } = useInputs({ through: months[0].to });
+  const shown = months.find(({ to }) => to === range?.to);
+  const { values, picked } = useInputs({ through: (shown ?? months[0]).to });
   const attempt = useAttempt(async () => {
     await close({ projectId, ...values }).catch(showRefusal);
     toast(word('closedThrough', { date: formatDate(values.through) }));
@@ -97,7 +98,7 @@ const lineOf = ({ action, through }) => {
 };
 
 /** Closes and reopens reporting, for a manager, above the log of who has done so. */
-const ClosingSheet = ({ indicators = [], onClose }) => {
+const ClosingSheet = ({ indicators = [], period, onClose }) => {
   const { project, projectId, allows } = useProject();
   const log = useRead(projectClosings, { projectId });
   const today = todayOf(project);
@@ -112,7 +113,7 @@ const ClosingSheet = ({ indicators = [], onClose }) => {
     <Sheet title={word(mayClose ? 'title' : 'log')} onClose={onClose}>
       <Text variant='small'>{word('explanation')}</Text>
       {mayClose && closable.length > 0 && (
-        <Close months={closable} indicators={indicators} onDone={onClose} />
+        <Close months={closable} range={period.range} indicators={indicators} onDone={onClose} />
       )}
       {mayClose && closable.length === 0 && <Notice text={word('nothingToClose')} />}
       {mayClose && Boolean(project.closedThrough) && (
