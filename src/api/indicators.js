@@ -1,4 +1,4 @@
-import { withTarget } from '../../domain/indicators/definition.js';
+import { definitionOf, withTarget } from '../../domain/indicators/definition.js';
 import { valuesOf } from '../../domain/sync/edits.js';
 import { startingAs } from './logframe.js';
 import { eachChange } from './previews.js';
@@ -36,6 +36,13 @@ export const definitionPreviews = (shown) => ({
       { ...before, targets: withTarget(before.targets, { periodStart, value }), unsent },
       before,
     ),
+  ),
+  // 0.1.0 saved the whole list, and such a save may still wait in a device's queue.
+  'indicators.save': onList((list, { indicators, unsent }) =>
+    indicators.map((saved) => {
+      const before = list.find(({ id }) => id === saved.id);
+      return shown({ ...before, ...definitionOf(saved), unsent }, before);
+    }),
   ),
   'indicators.delete': onList((list, write) => list.filter(({ id }) => id !== write.id)),
 });
