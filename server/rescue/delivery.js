@@ -5,9 +5,8 @@ import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '../../domain/limits.js';
 import { findRow } from '../db/rows.js';
 import { breaksRule, tooLarge } from '../errors.js';
 import { findPublishedVersion } from '../forms/versions.js';
-import { areSameAnswers } from '../submissions/answers.js';
 import { checkRecord } from '../submissions/checking.js';
-import { checkCorrection, storeCorrection } from '../submissions/correction.js';
+import { checkCorrection, hasArrived, storeCorrection } from '../submissions/correction.js';
 import { storeRecords } from '../submissions/storing.js';
 import { storeUpload } from '../uploads/storing.js';
 
@@ -63,21 +62,6 @@ export const deliverRecord = async (app, request) => {
     if (error) throw error;
     return { id: body.id, repeated: status === 200 };
   });
-};
-
-/** Whether a correction has arrived before, even if it has been rejected or replaced since. */
-const hasArrived = async (trx, id, { version, columns }) => {
-  const stored = await findRow(trx, 'submissions', id);
-  if (!columns || stored.revision === 0) return false;
-  const earlier = await trx
-    .selectFrom('earlierAnswers')
-    .select('answers')
-    .where('submissionId', '=', id)
-    .where('position', '>', 0)
-    .execute();
-  return [stored, ...earlier].some(({ answers }) =>
-    areSameAnswers(version, answers, columns.answers),
-  );
 };
 
 export const deliverCorrection = async (app, request) => {

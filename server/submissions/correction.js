@@ -1,4 +1,4 @@
-import { insertRows, now, updateRow } from '../db/rows.js';
+import { updateRow } from '../db/rows.js';
 import { conflict, notYourRecord } from '../errors.js';
 import { findPublishedVersion } from '../forms/versions.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
@@ -39,9 +39,6 @@ export const storeCorrection = async (trx, id, correction) => {
   const refusal = error ?? (await addedPhotosError(trx, id, photos, userId));
   if (refusal) throw refusal;
 
-  const { answers, rejectReason, reviewedBy, reviewedAt, revision: position } = before;
-  const earlier = { answers, rejectReason, reviewedBy, reviewedAt, position, replacedAt: now() };
-  await insertRows(trx, 'earlierAnswers', [{ submissionId: id, ...earlier }]);
   const changes = { ...columns, ...AWAITING_REVIEW, revision: before.revision + 1 };
   const after = { ...before, ...changes };
   await addEvents(trx, [before], { action: 'corrected', userId, answersBefore: before.answers });

@@ -12,11 +12,15 @@ export const afterReview = (record, { seen, decision, reason = null, unsent }) =
 const latestCapturedFirst = (one, other) =>
   Date.parse(other.capturedAt) - Date.parse(one.capturedAt);
 
-/** Submissions, newest first, by `projectId`, `formId`, `status`, `from`, `to` and `onMap`. */
+/** Submissions, newest first, by the filters of `GET /submissions`. */
 export const submissionPages = {
   name: 'submissions.list',
   follows: ['submissions'],
-  byRow: { order: () => latestCapturedFirst },
+  // Under these filters, only the server knows a row's place, or one record's change moves others.
+  byRow: {
+    order: ({ sort, repeat, flag, figure }) =>
+      sort || repeat || flag || figure ? undefined : latestCapturedFirst,
+  },
   kind: 'pages',
   request: (params) => ({ url: '/submissions', params }),
   preview: eachChange({

@@ -2,5 +2,5 @@
 export const formTables = {
   name: 'forms.tables',
   follows: ['forms'],
-  request: ({ formId }) => ({ url: `/forms/${formId}/tables` }),
+  request: ({ formId, language }) => ({ url: `/forms/${formId}/tables`, params: { language } }),
 };

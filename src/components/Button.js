@@ -4,11 +4,11 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const TEXT_COLOR = { main: 'page', outlined: 'action', tinted: 'ink', plain: 'ink' };
+const TEXT_COLOR = { main: 'page', good: 'page', outlined: 'action', tinted: 'ink', plain: 'ink' };
 
 /**
  * `kind` is `main` (one per screen), `outlined`, `plain`, or `tinted` where crimson would pass for
- * an error. A `compact` button hugs its title.
+ * an error. `good` is for approving. A `compact` button hugs its title.
  * `label` names it for screen readers where the title alone is not enough.
  */
 const Button = ({ title, label = title, kind = 'main', icon, compact, busy, style, ...rest }) => {
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.corner,
   },
   main: { backgroundColor: colors.action },
+  good: { backgroundColor: colors.good },
   outlined: { borderWidth: 1, borderColor: colors.action, backgroundColor: colors.page },
   tinted: { borderWidth: 1, borderColor: colors.muted, backgroundColor: colors.card },
   plain: { paddingHorizontal: space.sm },

@@ -11,14 +11,14 @@ import UnsentMark from './UnsentMark';
 /**
  * A list row. It starts with `icon`, or the initials of `avatar` or the title, unless `avatar` is
  * false. Children, such as badges, go below the subtitle, or in a column of their own on a wide
- * screen. `leading` and `trailing` hold controls, outside the part that `onPress` covers.
+ * screen. `leading`, `trailing` and `below` hold controls, outside the part that `onPress` covers.
  */
 const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children, ...rest }) => {
-  const { leading, trailing, onPressIn, testID } = rest;
+  const { leading, trailing, below, onPressIn, testID } = rest;
   const wide = useIsWide();
   const Main = onPress ? Touchable : View;
   return (
-    <View style={styles.row} testID={testID}>
+    <View style={[styles.row, below && styles.twoLines]} testID={testID}>
       {leading}
       <Main
         style={[styles.main, leading && styles.afterControl]}
@@ -45,6 +45,7 @@ const Row = ({ title, subtitle, icon, avatar = title, unsent, onPress, children,
         </View>
       </Main>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {below && <View style={styles.below}>{below}</View>}
     </View>
   );
 };
@@ -65,6 +66,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  twoLines: { flexWrap: 'wrap' },
+  below: { width: '100%', paddingHorizontal: space.sm },
   afterControl: { paddingStart: 0 },
   words: { flex: 1, gap: space.xs },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },

@@ -56,13 +56,13 @@ export const focusPage = (heading) => {
  * Runs `actions['Ctrl+Shift+Z']` and the like, except in dialogs and in views with
  * `dataSet={{ ownKeys: true }}`. Returns a function that stops.
  */
-export const onShortcut = (actions) =>
+export const onShortcut = (actions, { repeats = true } = {}) =>
   listen(window, 'keydown', (event) => {
     const name = nameOf(event);
     if (!Object.hasOwn(actions, name) || hasOwnKeys(event.target)) return;
     event.preventDefault();
     event.stopPropagation();
-    actions[name]();
+    if (repeats || !event.repeat) actions[name]();
   });
 
 /** Offers `take` the lines or columns pasted into an input. If it returns true, the input gets none. */

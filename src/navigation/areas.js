@@ -1,6 +1,7 @@
 import * as account from '../screens/account/routes';
 import * as auth from '../screens/auth/routes';
 import * as builder from '../screens/builder/routes';
+import * as data from '../screens/data/routes';
 import * as fill from '../screens/fill/routes';
 import * as logframe from '../screens/logframe/routes';
 import * as map from '../screens/map/routes';
@@ -21,6 +22,7 @@ const AREAS = [
   auth,
   account,
   builder,
+  data,
   fill,
   logframe,
   map,

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const preferences = createSlice({
   name: 'preferences',
-  initialState: { language: null, orgId: null, formLanguages: null },
+  initialState: { language: null, orgId: null, formLanguages: null, hiddenColumns: null },
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
   },

@@ -9,6 +9,7 @@ const usePreferences = () => {
     () => ({
       setLanguage: (language) => dispatch(preferencesChanged({ language })),
       setFormLanguages: (formLanguages) => dispatch(preferencesChanged({ formLanguages })),
+      setHiddenColumns: (hiddenColumns) => dispatch(preferencesChanged({ hiddenColumns })),
       setOrgId: (orgId) => dispatch(preferencesChanged({ orgId })),
     }),
     [dispatch],

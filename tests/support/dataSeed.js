@@ -1,4 +1,5 @@
 /* eslint-disable no-template-curly-in-string -- Formulas name a question so. */
+import { publishForm, recordFor, seedTeam } from './serverSeed.js';
 
 const inFrench = (texts) => ({ translations: { 'Français (fr)': texts } });
 
@@ -40,3 +41,37 @@ export const WATER_FORM = {
 /** A path with these filters. A condition is written as JSON. */
 export const withFilters = (path, { where, ...filters }) =>
   `${path}?${new URLSearchParams({ ...filters, ...(where && { where: JSON.stringify(where) }) })}`;
+
+const FAMILIES = ['Diallo', 'Koné', 'Sangaré', 'Coulibaly', 'Keïta'];
+
+/** A team, with WATER_FORM and `count` records of it, the latest first. That one says 8000 litres. */
+export const seedHouseholds = async (server, count) => {
+  const team = await seedTeam(server);
+  const form = await publishForm(team, WATER_FORM);
+  const latest = Date.parse(team.project.startDate) + 90 * 86_400_000;
+  const records = Array.from({ length: count }, (_, at) => {
+    const answers = {
+      head: at === 0 ? 'Aïcha Traoré' : `${FAMILIES[at % 5]} ${at}`,
+      source: `s${1 + (at % 3)}`,
+      litres: at === 0 ? 8000 : at,
+      treats: at % 2 === 0,
+      members: [
+        { name: 'Awa', age: 20 + at },
+        { name: 'Moussa', age: at % 18 },
+        { name: 'Fanta', age: 1 },
+      ],
+    };
+    return recordFor(form, answers, {
+      capturedAt: new Date(latest - at * 7_200_000).toISOString(),
+    });
+  });
+  for (let at = 0; at < count; at += 100)
+    await team.field.post('/submissions/batch', { items: records.slice(at, at + 100) });
+  return {
+    ...team,
+    form,
+    records,
+    dataPath: `projects/${team.project.id}/forms/${form.id}/data`,
+    stored: (at) => team.admin.get(`/submissions/${records[at].id}`),
+  };
+};

@@ -40,6 +40,7 @@ export const up = async (db) => {
       select id, 2 * revision, status, "reviewedBy", "reviewedAt", "rejectReason", null
       from submissions where "reviewedBy" is not null
     ) known order by id, step`.execute(db);
+  await db.schema.dropTable('earlierAnswers').execute();
 
   // A deleted record's whole row waits here as JSON, so no query on `submissions` can find it.
   await removedTable(db, 'deletedSubmissions')

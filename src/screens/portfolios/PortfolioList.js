@@ -33,11 +33,20 @@ const PortfolioList = ({ org }) => {
       scroll={false}
       actions={
         can(org.role, 'manageMembers') && (
-          <IconButton
-            icon='group-add'
-            label={t('team.members')}
-            onPress={() => navigation.navigate('Members', { orgId: org.id })}
-          />
+          <>
+            {wide && (
+              <IconButton
+                icon='manage-history'
+                label={t('data.activity.title')}
+                onPress={() => navigation.navigate('Activity', { orgId: org.id })}
+              />
+            )}
+            <IconButton
+              icon='group-add'
+              label={t('team.members')}
+              onPress={() => navigation.navigate('Members', { orgId: org.id })}
+            />
+          </>
         )
       }
       add={manages && { title: t('portfolios.add'), onPress: () => setEditing({ orgId: org.id }) }}

@@ -6,12 +6,13 @@ import ErrorNotice from '../../components/ErrorNotice';
 import Inline from '../../components/Inline';
 import { toast } from '../../components/toast';
 import useAttempt from '../../hooks/useAttempt';
+import useKeys from '../../hooks/useKeys';
 import { t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
-import RejectSheet from './RejectSheet';
+import ReasonSheet from './ReasonSheet';
 
 /** Approve and Reject. After a decision, the other one stays on offer to reverse it. */
-const DecisionButtons = ({ record, onDecided }) => {
+const DecisionButtons = ({ record, hasKeys, onDecided }) => {
   const { status } = record;
   const review = useWrite(reviewSubmissions);
   const [rejecting, setRejecting] = useState(false);
@@ -21,6 +22,9 @@ const DecisionButtons = ({ record, onDecided }) => {
     onDecided();
   };
   const approval = useAttempt(() => decide('approve'));
+  useKeys(
+    hasKeys && { A: status === 'approved' ? onDecided : approval.run, R: () => setRejecting(true) },
+  );
 
   return (
     <>
@@ -36,7 +40,7 @@ const DecisionButtons = ({ record, onDecided }) => {
         )}
         {status !== 'approved' && (
           <Button
-            kind={status === 'rejected' ? 'outlined' : 'main'}
+            kind={status === 'rejected' ? 'tinted' : 'good'}
             title={t('review.approve')}
             busy={approval.busy}
             onPress={approval.run}
@@ -45,8 +49,12 @@ const DecisionButtons = ({ record, onDecided }) => {
         )}
       </Inline>
       {rejecting && (
-        <RejectSheet
-          onReject={(reason) => decide('reject', reason)}
+        <ReasonSheet
+          title={t('review.rejectTitle')}
+          action={t('review.reject')}
+          hint={t('review.reasonHint')}
+          needed={t('review.reasonNeeded')}
+          onGiven={(reason) => decide('reject', reason)}
           onClose={() => setRejecting(false)}
         />
       )}

@@ -3,31 +3,31 @@ import { StyleSheet, View } from 'react-native';
 import { projectForms } from '../../api/publishedForms';
 import Button from '../../components/Button';
 import Inline from '../../components/Inline';
+import SelectField from '../../components/SelectField';
 import Text from '../../components/Text';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatDate, formatFacts } from '../../i18n/format';
+import { formatFacts } from '../../i18n/format';
 import useRead from '../../redux/useRead';
 import { colors, space, widths } from '../../themes';
 import FilterSheet from './FilterSheet';
+import { dateWords, statusOptions } from './filterWording';
 
 /** Says which submissions are shown, and changes that. `anyStatus` words the lack of a status. */
 const FilterBar = ({ filters, onChange, anyStatus }) => {
   const { projectId } = useProject();
   const forms = useRead(projectForms, { projectId }).data ?? [];
   const [open, setOpen] = useState(false);
-  const { status, formId, from, to } = filters;
-  const statuses = [
-    { value: 'submitted', label: t('review.awaiting') },
-    { value: 'approved', label: t('common.submissionStatus.approved') },
-    { value: 'rejected', label: t('common.submissionStatus.rejected') },
-    { value: undefined, label: anyStatus },
+  const formOptions = [
+    { value: undefined, label: t('review.allForms') },
+    ...forms
+      .filter((form) => form.publishedVersion)
+      .map(({ id, name }) => ({ value: id, label: name })),
   ];
   const summary = [
-    statuses.find(({ value }) => value === status).label,
-    forms.find(({ id }) => id === formId)?.name ?? t('review.allForms'),
-    from && t('review.sinceDate', { date: formatDate(from) }),
-    to && t('review.untilDate', { date: formatDate(to) }),
+    statusOptions(anyStatus).find(({ value }) => value === filters.status)?.label,
+    formOptions.find(({ value }) => value === filters.formId)?.label,
+    ...Object.values(dateWords(filters)),
   ];
   return (
     <View style={styles.bar}>
@@ -44,7 +44,11 @@ const FilterBar = ({ filters, onChange, anyStatus }) => {
         />
       </Inline>
       {open && (
-        <FilterSheet {...{ filters, statuses, forms, onChange }} onClose={() => setOpen(false)} />
+        <FilterSheet {...{ filters, anyStatus, onChange }} onClose={() => setOpen(false)}>
+          {(picked) => (
+            <SelectField label={t('review.form')} options={formOptions} {...picked('formId')} />
+          )}
+        </FilterSheet>
       )}
     </View>
   );

@@ -2,34 +2,33 @@ import { isCalendarDate } from '../../../domain/calendar';
 import Chips from '../../components/Chips';
 import DateInput from '../../components/DateInput';
 import FormSheet from '../../components/FormSheet';
-import SelectField from '../../components/SelectField';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
 import { t } from '../../i18n';
+import { statusOptions } from './filterWording';
 
-const FilterSheet = ({ filters, statuses, forms, onChange, onClose }) => {
+/** Filters by status and date, below those that `children(picked, errors)` draws. `problems` stop Apply. */
+const FilterSheet = ({ filters, anyStatus, problems, onChange, onClose, children }) => {
   const { values, picked } = useInputs(filters);
   const attempt = useAttempt(() => {
     const [from, to] = [values.from || undefined, values.to || undefined];
     const unreadable = (date) => date && !isCalendarDate(date) && t('projects.problems.dateNeeded');
     checkInputs({
+      ...problems,
       from: unreadable(from),
       to: unreadable(to) || (from > to && t('projects.problems.endsBeforeStart')),
     });
     onChange({ ...values, from, to });
     onClose();
   });
-  const formOptions = forms
-    .filter(({ publishedVersion }) => publishedVersion)
-    .map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <FormSheet title={t('review.filters')} action={t('review.apply')} {...{ attempt, onClose }}>
-      <Chips label={t('projects.status')} options={statuses} {...picked('status')} />
-      <SelectField
-        label={t('review.form')}
-        options={[{ value: undefined, label: t('review.allForms') }, ...formOptions]}
-        {...picked('formId')}
+      {children(picked, attempt.fields)}
+      <Chips
+        label={t('projects.status')}
+        options={statusOptions(anyStatus)}
+        {...picked('status')}
       />
       <DateInput
         label={t('review.from')}

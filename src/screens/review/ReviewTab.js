@@ -1,49 +1,82 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_PAGE_SIZE } from '../../../domain/limits';
-import { asSeen, reviewSubmissions, submissionPages } from '../../api/review';
+import { projectForms } from '../../api/publishedForms';
+import { submissionPages } from '../../api/review';
 import Button from '../../components/Button';
 import Choice from '../../components/Choice';
 import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
+import Inline from '../../components/Inline';
 import Page from '../../components/Page';
-import { toast, toastError } from '../../components/toast';
+import Text from '../../components/Text';
 import useAttempt from '../../hooks/useAttempt';
+import useIsWide from '../../hooks/useIsWide';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { formatFacts, formatTime } from '../../i18n/format';
+import { formatFacts, formatNumber, formatTime } from '../../i18n/format';
 import useRead from '../../redux/useRead';
-import useWrite from '../../redux/useWrite';
 import { space } from '../../themes';
+import { useFormCounts } from '../data/FormCounts';
+import useDataFilters from '../data/useDataFilters';
+import useSearchFilter from '../data/useSearchFilter';
+import ApproveAllButton from './ApproveAllButton';
 import FilterBar from './FilterBar';
 import SubmissionList from './SubmissionList';
+import useApproval from './useApproval';
+
+// With no status in its address, the tab shows what awaits review.
+const ANY_STATUS = 'any';
 
 /** A tick is for the answers that were there when it was made, so a correction clears it. */
 const tickOf = ({ id, revision }) => `${id} ${revision}`;
 
-const ReviewList = ({ navigation, formId }) => {
-  const { project, projectId } = useProject();
-  const [filters, setFilters] = useState({ status: 'submitted', formId });
-  const [ticked, setTicked] = useState({});
-  const pages = useRead(submissionPages, { projectId, ...filters });
-  const review = useWrite(reviewSubmissions);
+/** The way to the data table of each form that has records to review. */
+const TableLinks = ({ onOpen }) => {
+  const { projectId } = useProject();
+  const forms = useRead(projectForms, { projectId }).data ?? [];
+  const counts = useFormCounts();
+  const links = forms.flatMap(({ id, name }) => {
+    const count = counts?.find(({ formId }) => formId === id)?.submitted;
+    return count > 0 ? { id, title: `${name} (${formatNumber(count)})` } : [];
+  });
+  return (
+    links.length > 0 && (
+      <Inline wrap style={styles.links}>
+        <Text variant='small'>{t('data.reviewInTable')}</Text>
+        {links.map(({ id, title }) => (
+          <Button
+            key={id}
+            kind='tinted'
+            compact
+            icon='table-rows'
+            title={title}
+            onPress={() => onOpen(id)}
+          />
+        ))}
+      </Inline>
+    )
+  );
+};
 
-  const isNarrowed = filters.status !== 'submitted' || filters.formId || filters.from || filters.to;
+const ReviewTab = ({ navigation }) => {
+  const { project, projectId } = useProject();
+  const wide = useIsWide();
+  const { filters: given, setFilters } = useDataFilters();
+  const wanted = given.status === ANY_STATUS ? undefined : (given.status ?? 'submitted');
+  const filters = { ...given, projectId, status: wanted };
+  const search = useSearchFilter(filters, setFilters);
+  const [ticked, setTicked] = useState({});
+  const pages = useRead(submissionPages, filters);
+  const { approve } = useApproval();
+
+  const isNarrowed =
+    wanted !== 'submitted' || ['formId', 'from', 'to', 'q'].some((name) => filters[name]);
   const awaiting = pages.data?.filter(({ status }) => status === 'submitted') ?? [];
   const chosen = awaiting.filter((record) => ticked[tickOf(record)]);
   const tickAll = (on) =>
     setTicked(Object.fromEntries(awaiting.map((record) => [tickOf(record), on])));
 
-  const approval = useAttempt(async () => {
-    const outcomes = [];
-    for (let start = 0; start < chosen.length; start += MAX_PAGE_SIZE) {
-      const records = chosen.slice(start, start + MAX_PAGE_SIZE);
-      outcomes.push(await review({ seen: records.map(asSeen), decision: 'approve' }));
-    }
-    setTicked({});
-    if (outcomes.some(({ split }) => split)) toastError({ message: t('review.someChanged') });
-    else toast(t('review.approvedCount', { count: chosen.length }));
-  });
+  const approval = useAttempt(() => approve(chosen).then(() => setTicked({})));
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>
     formatFacts(formatTime(capturedAt, project.timeZone), submittedByName, formName);
@@ -69,6 +102,7 @@ const ReviewList = ({ navigation, formId }) => {
           onPress={() => navigation.navigate('Rescue', { projectId })}
         />
       }
+      search={search}
       scroll={false}
       footer={
         (chosen.length > 0 || approval.error) && (
@@ -84,7 +118,12 @@ const ReviewList = ({ navigation, formId }) => {
         )
       }
     >
-      <FilterBar filters={filters} onChange={setFilters} anyStatus={t('review.anyStatus')} />
+      <FilterBar
+        filters={filters}
+        onChange={({ formId, from, to, status = ANY_STATUS }) =>
+          setFilters({ formId, from, to, status })
+        }
+      />
       <SubmissionList
         pages={pages}
         subtitleOf={whoAndWhen}
@@ -92,28 +131,33 @@ const ReviewList = ({ navigation, formId }) => {
         onOpen={(submissionId) => navigation.navigate('Submission', { submissionId })}
         empty={{ icon: 'fact-check', text: t(isNarrowed ? 'review.empty' : 'review.noneAwaiting') }}
         header={
-          awaiting.length > 1 && (
-            <Choice
-              label={t('review.selectAll', { count: awaiting.length })}
-              checked={chosen.length === awaiting.length}
-              onChange={tickAll}
-              style={styles.tickAll}
-            />
-          )
+          <>
+            {wide && (
+              <TableLinks
+                onOpen={(formId) => navigation.navigate('Data', { ...filters, formId })}
+              />
+            )}
+            {awaiting.length > 1 && (
+              <Inline wrap style={styles.tickAll}>
+                <Choice
+                  label={t('review.selectAll', { count: awaiting.length })}
+                  checked={chosen.length === awaiting.length}
+                  onChange={tickAll}
+                />
+                {pages.hasMore && <ApproveAllButton {...{ filters, pages }} />}
+              </Inline>
+            )}
+          </>
         }
       />
     </Page>
   );
 };
 
-/** A notification of new submissions opens this afresh, on their form. */
-const ReviewTab = ({ navigation, route: { params } }) => (
-  <ReviewList key={params?.formId} navigation={navigation} formId={params?.formId} />
-);
-
 const styles = StyleSheet.create({
   tick: { marginHorizontal: space.md },
-  tickAll: { paddingHorizontal: space.xl },
+  tickAll: { paddingHorizontal: space.xl, justifyContent: 'space-between' },
+  links: { padding: space.lg },
 });
 
 export default ReviewTab;

@@ -1,31 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import AnswerList from '../../components/answers/AnswerList';
-import LanguageChips from '../../components/answers/LanguageChips';
 import Page from '../../components/Page';
-import ReadState from '../../components/ReadState';
-import useFormVersion from '../../hooks/useFormVersion';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { toTab } from '../../navigation/places';
-import useSession from '../../redux/useSession';
-import CorrectButton from '../fill/CorrectButton';
-import CorrectionNotice from './CorrectionNotice';
+import RecordActions from '../data/cleaning/RecordActions';
 import DecisionButtons from './DecisionButtons';
-import EarlierAnswers from './EarlierAnswers';
-import SubmissionFacts from './SubmissionFacts';
-import SubmissionMap from './SubmissionMap';
+import SubmissionContent from './SubmissionContent';
 
-/** A submission, with its answers labelled by the version of the form that it was made on. */
+/** A submission on a page of its own. */
 const SubmissionDetail = ({ read }) => {
   const record = read.data;
   const navigation = useNavigation();
   const { projectId, allows } = useProject();
-  const form = useFormVersion(record.formId, record.formVersion);
-  const [language, setLanguage] = useState();
-  const { user } = useSession();
   const reviews = allows('review');
-  const earlier = record.status === 'submitted' && record.history?.at(-1);
+  const isStored = record.status !== 'queued';
   const leave = () =>
     navigation.canGoBack()
       ? navigation.goBack()
@@ -37,27 +25,10 @@ const SubmissionDetail = ({ read }) => {
       subtitle={record.formName}
       onBack={leave}
       textOnly
-      footer={
-        reviews &&
-        record.status !== 'queued' && <DecisionButtons record={record} onDecided={leave} />
-      }
+      actions={isStored && <RecordActions record={record} onGone={leave} />}
+      footer={reviews && isStored && <DecisionButtons record={record} onDecided={leave} />}
     >
-      <ReadState read={read} />
-      <SubmissionFacts record={record} />
-      {record.status === 'rejected' && record.submittedBy === user.id && (
-        <CorrectButton submission={record} />
-      )}
-      <ReadState read={form}>
-        {(version) => (
-          <>
-            {earlier && <CorrectionNotice form={version} {...{ record, earlier, language }} />}
-            <LanguageChips form={version} value={language} onChange={setLanguage} />
-            <AnswerList form={version} answers={record.answers} {...{ record, language }} />
-            {record.lat !== null && <SubmissionMap record={record} />}
-            <EarlierAnswers form={version} {...{ record, language }} />
-          </>
-        )}
-      </ReadState>
+      <SubmissionContent read={read} />
     </Page>
   );
 };

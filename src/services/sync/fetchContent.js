@@ -18,11 +18,14 @@ const pageIn = ({ data: { items, next }, digest }) => {
   return { data: items, next, lastRow: next ? items.at(-1) : undefined, digest };
 };
 
+/** The rows of a repeat share their record's id. */
+const identityOf = ({ id, path }) => (path ? `${id}/${path}` : id);
+
 const withNextPage = async (get, request, { data, next }, limit) => {
   const page = pageIn(await get(withParams(request, { limit, cursor: next })));
   // A row that changed may have been fetched by its id before its page was.
-  const repeated = new Set(page.data.map(({ id }) => id));
-  const earlier = data.filter(({ id }) => !id || !repeated.has(id));
+  const repeated = new Set(page.data.map(identityOf));
+  const earlier = data.filter((row) => !row.id || !repeated.has(identityOf(row)));
   return { ...page, data: [...earlier, ...page.data], digest: undefined };
 };
 

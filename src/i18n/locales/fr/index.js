@@ -3,6 +3,7 @@ import auth from './auth';
 import builder from './builder';
 import collectors from './collectors';
 import common from './common';
+import data from './data';
 import errors from './errors';
 import fill from './fill';
 import home from './home';
@@ -28,6 +29,7 @@ export default {
   builder,
   collectors,
   common,
+  data,
   errors,
   fill,
   home,

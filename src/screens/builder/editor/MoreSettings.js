@@ -13,6 +13,7 @@ import FlagInput from './FlagInput';
 import FormulaSetting from './FormulaSetting';
 import KeyInput from './KeyInput';
 import Part from './Part';
+import PersonalFlag from './PersonalFlag';
 import PictureEditor from './PictureEditor';
 import SectionPicker from './SectionPicker';
 import TextSetting from './TextSetting';
@@ -53,6 +54,7 @@ const canBeSet = (item) =>
 
 /** Each setting, with the items that it `fits`. Those that are `folded` stay so even when in use. */
 const SETTINGS = {
+  personal: { fits: (item) => isQuestion(item) && item.type !== 'note', Input: PersonalFlag },
   default: { fits: canBeSet, Input: DefaultEditor },
   requiredIf: { fits: isSeenQuestion, Input: RequiredIf },
   requiredMessage: {

@@ -9,6 +9,7 @@ import useIsWide from '../../../hooks/useIsWide';
 import useProject from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import useReadAhead from '../../../redux/useReadAhead';
+import FormCounts from '../../data/FormCounts';
 import useFormActions from './useFormActions';
 
 export const isFillable = ({ publishedVersion, retired }) => Boolean(publishedVersion) && !retired;
@@ -36,10 +37,24 @@ const FormRow = ({ form, onDuplicate }) => {
       />
     </View>
   );
+  const counts = <FormCounts form={form} />;
+  const below = !wide && counts;
   if (!builds) {
     const subtitle = t('builder.version.plain', { version: publishedVersion });
     return (
-      <Row icon='assignment' title={name} subtitle={subtitle} trailing={fillButton} {...fill} />
+      <Row
+        icon='assignment'
+        title={name}
+        subtitle={subtitle}
+        below={below}
+        trailing={
+          <>
+            {wide && counts}
+            {fillButton}
+          </>
+        }
+        {...fill}
+      />
     );
   }
 
@@ -59,8 +74,10 @@ const FormRow = ({ form, onDuplicate }) => {
       title={name}
       unsent={form.unsent}
       onPress={open('Builder')}
+      below={below}
       trailing={
         <>
+          {wide && counts}
           {fillButton}
           <MenuButton name={name} items={menu} />
         </>
