@@ -67,8 +67,11 @@ const readOffset = ({ clock }, ms) => {
   return day === new Date(ms).getUTCDate() ? gap : gap - Math.sign(gap) * DAY_MS;
 };
 
-// Asking Intl is slow, so the offset is remembered for each day on which the clocks do not change.
-const offsetAt = (ms, timeZone) => {
+/**
+ * How many milliseconds a zone's clocks are ahead of UTC at an instant. Asking Intl is slow, so that
+ * is remembered for each day on which the clocks do not change.
+ */
+export const offsetAt = (ms, timeZone) => {
   if (!zoneIfKnown(timeZone)) return -new Date(ms).getTimezoneOffset() * 60_000;
   const zone = zoneNamed(timeZone);
   const day = Math.floor(ms / DAY_MS);

@@ -7,8 +7,8 @@ import { filesUnder, ROOT, run } from './project.js';
 // `npm test -- PATH…` runs only the test files whose paths start that way.
 const wanted = process.argv.slice(2).map((start) => start.replace(/^\.\//, ''));
 const files = filesUnder('domain', 'server', 'src', 'tests')
-  // WebKit needs Debian's packages and a display, which .ci/run provides.
-  .filter((file) => file.endsWith('.test.js') && !file.startsWith('tests/webkit/'))
+  // WebKit, LibreOffice and GDAL are Debian's packages, which .ci/run installs.
+  .filter((file) => file.endsWith('.test.js') && !/^tests\/(webkit|readers)\//.test(file))
   .filter((file) => wanted.length === 0 || wanted.some((start) => file.startsWith(start)));
 
 const inJest = (file) => /^tests\/(journeys|phone)\/|\.phone\.test\.js$/.test(file);

@@ -14,6 +14,8 @@ const NAMES_BY_CODE = {
   ur: ['urdu', 'اردو'],
 };
 
+const YES_AND_NO = { fr: ['Oui', 'Non'], es: ['Sí', 'No'], pt: ['Sim', 'Não'], ar: ['نعم', 'لا'] };
+
 const RIGHT_TO_LEFT = ['ar', 'ckb', 'dv', 'fa', 'he', 'prs', 'ps', 'sd', 'ug', 'ur', 'yi'];
 
 /** The code of a language without its region, such as "fr", if its name tells. */
@@ -27,6 +29,9 @@ export const languageCode = (name) => {
 };
 
 export const isRightToLeft = (name) => RIGHT_TO_LEFT.includes(languageCode(name));
+
+/** The words for yes and for no in a language, or else in English. */
+export const yesAndNoIn = (name) => YES_AND_NO[languageCode(name)] ?? ['Yes', 'No'];
 
 /** The form's language with this name or code, or else its default one. */
 export const languageFor = ({ languages }, wanted) => {

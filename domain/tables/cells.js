@@ -20,6 +20,12 @@ export const tableRowsOf = (table, record) =>
     { record, path: [], answers: record.answers },
   ]) ?? [];
 
+/** Whether two row paths of a record agree wherever they pass through the same repeat. */
+export const areRelatedRows = (one, other) => {
+  const parting = one.findIndex((step, at) => step !== other[at]);
+  return typeof one[parting] !== 'number';
+};
+
 const ROW_PROPERTIES = new Map([
   ['submissionId', ({ record }) => record.id],
   ['rowNumber', ({ path }) => path.at(-1) + 1],

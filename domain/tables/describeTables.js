@@ -5,6 +5,7 @@ import { personalKeysOf } from '../records/personal.js';
 import { answerTypeOf } from '../forms/resultType.js';
 import { plainTextIn } from '../forms/texts.js';
 import { entryOf } from '../memoize.js';
+import { registerPickedBy } from '../registers/asList.js';
 import { RECORD_COLUMNS, ROW_COLUMNS } from './fixedColumns.js';
 
 // A form's data is one table of records, and one more for the rows of each repeat. Whatever shows
@@ -20,6 +21,7 @@ import { RECORD_COLUMNS, ROW_COLUMNS } from './fixedColumns.js';
  * @property {string} [label] That question's wording, in the newest version that asks it.
  * @property {boolean} [isCalculated] Whether that question is a calculation.
  * @property {boolean} [isPersonal] Whether it may hold a personal answer, or a place taken from one.
+ * @property {boolean} [picksEntry] Whether its choices are a register's entries.
  * @property {string} [part] `lat`, `lng` or `accuracyM`, for one part of a point.
  * @property {{ value: string, label: string }} [option] The option of a `tick`.
  * @property {string[]} [notOfferedIn] The ids of versions that asked without that option.
@@ -40,7 +42,8 @@ const MAX_TICKS_FROM_LIST = 300;
 
 export const versionIdOf = (formId, version) => `${formId}/${version}`;
 
-const optionsOf = ({ form, field }, language) => {
+/** A field's choices, unless they are too many to list or are other answers. */
+export const optionsOf = ({ form, field }, language) => {
   const isLong = field.list && tableOf(form, field.list)?.rowCount > MAX_TICKS_FROM_LIST;
   return isLong || field.choicesFrom ? [] : choicesOf(form, field, language);
 };
@@ -64,13 +67,14 @@ const tickColumns = (column, uses, language) => {
 /** The columns of one key, from its `uses` in each version that has it. */
 const columnsOfKey = (key, heading, uses, language) => {
   const ofType = (wanted) => uses.filter((use) => use.type === wanted);
-  const { type, field, section } = uses.at(-1);
+  const { type, form, field, section } = uses.at(-1);
   const column = {
     heading,
     type: ofType(type).length === uses.length ? type : 'text',
     key,
     label: plainTextIn(field ?? section, field ? 'label' : 'title', language).trim() || key,
     isCalculated: field?.type === 'calculated',
+    ...(field && registerPickedBy(form, field) && { picksEntry: true }),
   };
   const parts = ofType('gps').length > 0 ? POINT_PARTS : [];
   return [

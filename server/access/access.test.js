@@ -38,8 +38,10 @@ const [collector] = await addCollectors(team, 'Test collector');
 team.viewer = await addPerson(team, 'viewer');
 
 const { register, points } = await seedWaterPoints(team);
+const link = await team.officer.post(`/forms/${form.id}/data-links`, { keys: [] });
 
 const ID_UNDER = {
+  'data-links': link.id,
   registers: register.id,
   orgs: org.id,
   memberships: field.membershipId,
@@ -127,8 +129,10 @@ const surprises = async (person, chosen, isExpected) => {
 const routesWith = (wanted) =>
   calls.filter(({ permission }) => permission === wanted).map(({ route }) => route);
 
-test('only sign-in and the description of the server are public', () => {
-  const others = routesWith('public').filter((route) => !route.includes(' /auth/'));
+test('only sign-in, data links and the description of the server are public', () => {
+  const others = routesWith('public').filter(
+    (route) => !/ \/auth\/|^GET \/data-links\/\{secret\}\//.test(route),
+  );
   assert.deepEqual(others.sort(), ['GET /config', 'GET /health', 'GET /openapi.json']);
 });
 
@@ -169,6 +173,7 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /\/(erase|activity)$/],
+  ['officer', /\/data-links|\/export-size$| \/submissions\./],
   ['manager', /^(PATCH|DELETE) \/registers\/\{id\}$|\/sheets$/],
   ['officer', /\{entryId\}|\/coverage$|entries\.xlsx$|^POST .*\/entries$/],
   ['manager', /submissions\/\{id\}\/restore$|deleted-submissions$/],

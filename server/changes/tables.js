@@ -51,6 +51,7 @@ export const UNLOGGED = [
   'changes',
   'closedFigures',
   'closings',
+  'dataLinks',
   'deletedIndicators',
   'devices',
   'earlierAnswers',

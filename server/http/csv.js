@@ -24,7 +24,8 @@ export const csvLines = (rows) => {
 
 export const csvLine = (values) => csvLines([values]);
 
-async function* withHeader(headings, chunks) {
+/** A whole CSV file, from its headings and the `chunks` of its lines. */
+export async function* withHeader(headings, chunks) {
   yield Papa.BYTE_ORDER_MARK + csvLine(headings);
   yield* chunks;
 }

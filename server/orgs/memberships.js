@@ -2,6 +2,7 @@ import { describeEmail, isCollector } from '../accounts/users.js';
 import { oldestFirst, readPage } from '../db/paging.js';
 import { findRow, updateRow } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
+import { endLinksWithoutAccess } from '../links/ending.js';
 import { invitationLink } from './invitations.js';
 
 const memberships = (db) =>
@@ -79,4 +80,5 @@ export const changeMembership = async (trx, id, { role, status }) => {
     await leaveProjects(trx, membership);
     await withdrawUpgrades(trx, membership);
   }
+  if (userId) await endLinksWithoutAccess(trx, userId);
 };

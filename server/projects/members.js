@@ -1,5 +1,6 @@
 import { insertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
+import { endLinksWithoutAccess } from '../links/ending.js';
 
 /** The members of these projects, by name: `{ projectId, id, name, email, role }`. */
 export const readProjectMembers = (db, projectIds) =>
@@ -47,6 +48,7 @@ export const changeProjectMembers = async (trx, { id: projectId, orgId }, change
       .deleteFrom('projectMembers')
       .where((eb) => eb.and({ projectId, userId }))
       .execute();
+    await endLinksWithoutAccess(trx, userId);
   }
   const joining = [...team].filter((id) => !beforeIds.includes(id));
   await insertRows(

@@ -1,5 +1,5 @@
 import { readChanges } from '../changes/log.js';
-import { csvLinesOf } from '../exports/submissionsCsv.js';
+import { listExportPhotos, writeCodebook, writeExportPage } from '../exports/pages.js';
 import { readTables } from '../exports/tables.js';
 import { findRowsBehind } from '../indicators/behind.js';
 import { previewIndicator } from '../indicators/preview.js';
@@ -15,8 +15,8 @@ import { readRevisions, scanRecords } from '../submissions/scanning.js';
  * reads, and whose arguments and result are plain data.
  */
 export default {
-  csvLinesOf,
   findRowsBehind,
+  listExportPhotos,
   listSubmissionKeys,
   listSubmitters,
   readChanges,
@@ -28,4 +28,6 @@ export default {
   readRevisions,
   readTables,
   scanRecords,
+  writeCodebook,
+  writeExportPage,
 };

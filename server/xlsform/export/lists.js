@@ -1,7 +1,7 @@
 import { answerTo } from '../../../domain/answers/values.js';
 import { isKnownKey } from '../../../domain/forms/formulaProblems.js';
 import { firstFree, isValidKey } from '../../../domain/forms/keys.js';
-import { languageCode } from '../../../domain/forms/languages.js';
+import { yesAndNoIn } from '../../../domain/forms/languages.js';
 import { listNamed, OTHER_CHOICE, valueColumnOf } from '../../../domain/forms/lists.js';
 import { referenceTo } from '../../../domain/formulas/references.js';
 import { listNameOf } from '../../../domain/xlsform/files.js';
@@ -15,7 +15,6 @@ import { cellsInLanguages, headingIn, languagesOf, wordingOf } from './texts.js'
 // Beyond this the workbook could not be imported again. Such lists are named by their hash alone.
 const MAX_CELLS_OF_FILES = 400_000;
 const OWN_HEADINGS = /^(list[ _]?name|name|value|label|caption|media|(big-)?image|audio|video)$/i;
-const YES_AND_NO = { fr: ['Oui', 'Non'], es: ['Sí', 'No'], pt: ['Sim', 'Não'], ar: ['نعم', 'لا'] };
 
 /** In a `type` cell, a space ends a list's name and a dot makes it a file's. */
 const usableName = (name) => name.replace(/[\s.]+/g, '_');
@@ -115,8 +114,7 @@ export const createLists = (form) => {
     if (yesNo) return yesNo;
     yesNo = newName('yes_no');
     ['yes', 'no'].forEach((name, at) => {
-      const labelIn = (_, index) =>
-        (YES_AND_NO[languageCode(languages[index])] ?? ['Yes', 'No'])[at];
+      const labelIn = (_, index) => yesAndNoIn(languages[index])[at];
       addChoice(yesNo, { name, ...cellsInLanguages(form, 'label', labelIn) });
     });
     return yesNo;
