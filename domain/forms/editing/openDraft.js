@@ -1,3 +1,4 @@
+import { entryOf } from '../../memoize.js';
 import { firstFree } from '../keys.js';
 import { isBlank, isSet } from '../values.js';
 import { hasOwnOptions, namesIn } from './names.js';
@@ -98,6 +99,8 @@ const listEntries = (fields, sections) => {
   );
   const positions = new Map(sections.map((section, position) => [section, position]));
   const empties = new Set(sections.filter((section) => !used.has(section)));
+  const emptiesIn = new Map();
+  empties.forEach((empty) => entryOf(emptiesIn, chainTo(empty).at(-2), () => []).push(empty));
   const keys = new Set();
   const entries = [];
   const open = [];
@@ -114,8 +117,10 @@ const listEntries = (fields, sections) => {
   };
   // An empty section has no field to place it, so it keeps its place among the sections.
   const addEmptiesBefore = (end) => {
-    for (const empty of empties) {
-      if (positions.get(empty) < end && chainTo(empty).at(-2) === open.at(-1)?.source) {
+    const waiting = emptiesIn.get(open.at(-1)?.source) ?? [];
+    while (positions.get(waiting[0]) < end) {
+      const empty = waiting.shift();
+      if (empties.has(empty)) {
         enter(empty);
         leave();
       }
