@@ -34,6 +34,14 @@ journey(
     await app.choose('Period', 'Q1 2025');
     await app.see('12 of 53');
     await inspect(app, 'report-cards');
+    await app.press('See records: Acute malnutrition in young children');
+    await app.see('53 rows');
+    await app.see(/Left out: 20 outside what is counted; 6 with a blank/);
+    await inspect(app, 'report-records');
+    await app.back();
+    await app.press(/^Female/, { within: 'Acute malnutrition in young children' });
+    await app.see('28 rows');
+    await app.back();
     await app.press('Table');
 
     const cell = (name) => app.page.getByLabel(name, { exact: true });

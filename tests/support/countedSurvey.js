@@ -1,6 +1,9 @@
 // A small survey, with an indicator for each way of counting and its meaning for plainRecount.js.
 import assert from 'node:assert/strict';
 import { periodEndOf } from '../../domain/calendar.js';
+import { byPeriod } from '../../domain/indicators/definition.js';
+import { figureOf, partsOf } from '../../domain/indicators/figures.js';
+import { spanAround } from '../../domain/indicators/periods.js';
 import { asPlainFigures, plainRecount } from './plainRecount.js';
 import { indicatorOn, saveIndicators, seedLogframe } from './planSeed.js';
 import { publishForm, seedProject } from './serverSeed.js';
@@ -116,6 +119,23 @@ export const seedSurvey = async (server, timeZone = 'UTC') => {
   };
 };
 
+/** Asserts the same of each open year, as the app pools it from an indicator of the report. */
+const assertYears = ({ values, withoutValue, ...indicator }, submissions, project) => {
+  const results = { ...indicator, values: [...values, ...withoutValue].sort(byPeriod) };
+  const annual = { ...MEASURES[indicator.name], ...indicator, frequency: 'annual' };
+  const expected = plainRecount(annual, submissions, project);
+  for (const span of results.values.map(({ periodStart }) => spanAround(annual, periodStart))) {
+    const figure = figureOf(results, span) ?? { value: null };
+    const item = { periodStart: span.from, value: figure.value, parts: partsOf(figure) };
+    if (span.to > (project.closedThrough ?? '')) {
+      assert.deepEqual(
+        [indicator.name, asPlainFigures(indicator, [item])[span.from]],
+        [indicator.name, expected[span.from]],
+      );
+    }
+  }
+};
+
 /** Asserts that every open figure and part equals a plain recount. Gives the closed ones, by indicator. */
 export const assertRecounted = async ({ admin, project: { id } }) => {
   const submissions = (await readAll(admin, `/submissions?projectId=${id}&limit=1000`)).reverse();
@@ -141,6 +161,9 @@ export const assertRecounted = async ({ admin, project: { id } }) => {
       assert.deepEqual([name, progress.actual], [name, values.length ? hundredths / 100 : null]);
     }
     closed[name] = figures.filter((figure) => !isOpen(figure));
+  }
+  for (const results of (await admin.get(`/projects/${id}/report`)).indicators) {
+    assertYears(results, submissions, project);
   }
   return closed;
 };

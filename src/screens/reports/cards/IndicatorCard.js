@@ -25,15 +25,20 @@ import Standing from '../Standing';
 import { lineOf, notesOn } from './notes';
 import TrendChart from './TrendChart';
 
-const Figure = ({ name, text, note }) => (
-  <View style={styles.figure}>
-    <Text variant='caption' color='muted'>
-      {t(`reports.${name}`)}
-    </Text>
-    <Text variant='heading'>{text}</Text>
-    {note ? <Text variant='caption'>{note}</Text> : null}
-  </View>
-);
+const Figure = ({ name, text, note, onPress }) => {
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box style={styles.figure} {...(onPress && { onPress })}>
+      <Text variant='caption' color='muted'>
+        {t(`reports.${name}`)}
+      </Text>
+      <Text variant='heading' style={onPress && styles.link}>
+        {text}
+      </Text>
+      {note ? <Text variant='caption'>{note}</Text> : null}
+    </Box>
+  );
+};
 
 /**
  * One indicator: how far it has come, where its number came from, and its trend. One that `isAlone`
@@ -99,7 +104,12 @@ const IndicatorCard = ({ indicator, place, isAlone, today, range, open }) => {
               text={value(baseline)}
               note={baseline === null && labels().words.notMeasured}
             />
-            <Figure name='actual' text={value(report.actual)} note={sizeOf(indicator, figure)} />
+            <Figure
+              name='actual'
+              text={value(report.actual)}
+              note={sizeOf(indicator, figure)}
+              onPress={openRecords}
+            />
             <Figure name='target' text={value(target)} />
           </Inline>
           <View>
@@ -179,6 +189,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  link: { textDecorationLine: 'underline' },
   actions: { marginTop: 'auto' },
 });
 
