@@ -21,3 +21,8 @@ export const MAX_NAME_LENGTH = 200;
 export const MIN_PASSWORD_LENGTH = 8;
 /** How long a deleted record can be restored. Then it is erased. */
 export const RESTORE_DAYS = 30;
+/** The groups that a summary can be split into. */
+export const MAX_SUMMARY_GROUPS = 60;
+export const MAX_TARGET_PARTS = 500;
+/** More colours than this could not be told apart. */
+export const MAX_MAP_COLORS = 10;

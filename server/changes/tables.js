@@ -31,6 +31,8 @@ export const LOGGED = {
   importReports: { topic: 'forms.drafts', projectId: through('forms', 'formId') },
   submissions: inProject('submissions', { userId: 'submittedBy', recordId: 'id' }),
   deletedSubmissions: inProject('submissions', { recordId: 'id' }),
+  dismissedFlags: inProject('submissions', { recordId: 'submissionId' }),
+  sampleTargets: inProject('results'),
   documentRevisions: inProject('logframe'),
   logframeNodes: inProject('logframe'),
   indicators: inProject('indicators'),

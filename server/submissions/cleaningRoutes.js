@@ -4,6 +4,7 @@ import { accessToProject } from '../access/roles.js';
 import { inProjectOf } from '../access/scopes.js';
 import { breaksRule, notFound } from '../errors.js';
 import * as is from '../http/schemas.js';
+import { addFlags } from '../quality/flagging.js';
 import { deleteSubmission, listDeleted, restoreSubmission } from './deleting.js';
 import { editSubmission, undoEdit } from './editing.js';
 import { clearErased, eraseRecords, eraseRegularly } from './erasing.js';
@@ -59,6 +60,7 @@ export default (app) => {
     schema: aboutOne('Edit the answers named, with a reason', {
       body: is.object({ revision: is.count, answers: is.anyObject }, { reason }),
     }),
+    preSerialization: addFlags,
     handler: changing((trx, userId, id, body) =>
       editSubmission(trx, userId, id, { ...body, reason: requireReason(body) }),
     ),
@@ -69,6 +71,7 @@ export default (app) => {
     schema: aboutOne('Take back an edit', {
       body: is.object({ eventId: is.count, revision: is.count }, { reason }),
     }),
+    preSerialization: addFlags,
     handler: changing((trx, userId, id, body) =>
       undoEdit(trx, userId, id, { ...body, reason: reasonIn(body) }),
     ),
@@ -90,6 +93,7 @@ export default (app) => {
   app.post('/submissions/:id/restore', {
     config: needs('deleteSubmissions', itsProjectEvenIfGone),
     schema: aboutOne('Bring back a deleted submission'),
+    preSerialization: addFlags,
     handler: changing(restoreSubmission),
   });
 

@@ -1,8 +1,9 @@
 import { followRecords } from '../indicators/counting.js';
+import { eraseDismissals } from '../quality/dismissals.js';
 import { eraseSavedValues } from '../registers/erasing.js';
 import { reviseEntries } from '../registers/records.js';
 
-// What other parts of the server do when records change, are erased or are read.
+// What other parts of the server do when records change or are erased.
 
 /**
  * Each is `(trx, userId, [{ before, after }])`, with whole rows of `submissions`. A record that is
@@ -11,10 +12,7 @@ import { reviseEntries } from '../registers/records.js';
 const FOLLOWERS = [followRecords, reviseEntries];
 
 /** Each is `(trx, rows)`, and removes its copies of records that were deleted and are now erased. */
-const ERASERS = [eraseSavedValues];
-
-/** Each is `(db, records, userId)`, and sets its own properties on records that are being read. */
-const DETAILERS = [];
+const ERASERS = [eraseDismissals, eraseSavedValues];
 
 const inTurn =
   (steps) =>
@@ -24,4 +22,3 @@ const inTurn =
 
 export const followChanges = inTurn(FOLLOWERS);
 export const eraseCopies = inTurn(ERASERS);
-export const addDetails = inTurn(DETAILERS);

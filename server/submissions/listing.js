@@ -5,7 +5,6 @@ import { readMergedPage } from '../db/paging.js';
 import { malformed } from '../errors.js';
 import { describeSubmission, withNames } from './describe.js';
 import { BY_CAPTURE, groupAlike, matchingIn } from './filters.js';
-import { addDetails } from './followers.js';
 import { keysOf, matchOrder, needsScan, scanSelection } from './matching.js';
 import { readMatches } from './scanning.js';
 import { requireSelection } from './selection.js';
@@ -26,7 +25,7 @@ const readIndexedPage = async ({ db }, { userId, projects, filters }, paging) =>
   const runs = groupAlike(projects, filters).map((group) => matchingIn(db, userId, group, filters));
   const all = withNames(db.selectFrom('submissions').selectAll());
   const { items, next } = await readMergedPage(runs, all, paging, NEWEST_FIRST);
-  const rows = items.map((row) => ({ record: { ...describeSubmission(row), seq: row.seq } }));
+  const rows = items.map((row) => ({ record: describeSubmission(row) }));
   return { rows, next, total: paging.total && (await countAll(runs)) };
 };
 
@@ -89,7 +88,6 @@ export const listSubmissions = async (app, userId, query) => {
   const selection = await requireSelection(app.db, userId, filters);
   const read = needsScan(filters) ? readScannedPage : readIndexedPage;
   const { rows, next, ...page } = await read(app, selection, { cursor, limit, total });
-  await addDetails(app.db, [...new Set(rows.map(({ record }) => record))], userId);
   const items = rows.map(({ record: { seq, ...item }, path }) =>
     filters.repeat ? { ...item, path } : item,
   );

@@ -2,7 +2,6 @@ import { can } from '../../domain/roles.js';
 import { findRow } from '../db/rows.js';
 import { notFound, notYourRecord } from '../errors.js';
 import { describeSubmission, withNames } from './describe.js';
-import { addDetails } from './followers.js';
 import { readEvents } from './history.js';
 
 /** A row of `submissions`. It may have been deleted since the route's guard found it. */
@@ -28,8 +27,6 @@ export const readSubmission = async (db, { userId, access }, id) => {
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound());
   if (row.submittedBy !== userId && !can(access.role, 'viewAllSubmissions')) throw notYourRecord();
-  const record = { ...describeSubmission(row), seq: row.seq };
-  await addDetails(db, [record], userId);
   const events = await readEvents(db, row);
-  return { ...record, seq: undefined, history: correctionsIn(events), events };
+  return { ...describeSubmission(row), history: correctionsIn(events), events };
 };

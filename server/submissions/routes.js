@@ -6,6 +6,7 @@ import { ifGiven, inProject, inProjectOf, perRecord } from '../access/scopes.js'
 import { writeInBatches } from '../db/transactions.js';
 import { ApiError } from '../errors.js';
 import * as is from '../http/schemas.js';
+import { addFlags } from '../quality/flagging.js';
 import { checkRecord } from './checking.js';
 import cleaningRoutes, { aboutOne, MAX_RECORD_BYTES, reason } from './cleaningRoutes.js';
 import { checkCorrection, storeCorrection } from './correction.js';
@@ -109,12 +110,14 @@ export default async (app) => {
       }),
       response: { 200: is.record({ ...is.pageOf(submission).properties, total: is.count }) },
     },
+    preSerialization: addFlags,
     handler: ({ userId, query }) => listSubmissions(app, userId, query),
   });
 
   app.get('/submissions/:id', {
     config: needs('viewProject', itsProject),
     schema: aboutOne('Read a submission, with its history'),
+    preSerialization: addFlags,
     handler: (request) => readSubmission(app.db, request, request.params.id),
   });
 
@@ -139,6 +142,7 @@ export default async (app) => {
     schema: aboutOne('Approve, or reject with a reason', {
       body: is.object({ decision }, { reason, seen }),
     }),
+    preSerialization: addFlags,
     handler: (request) =>
       request.write(async (trx) => {
         await reviewSubmissions(trx, request.userId, [request.params.id], request.body);

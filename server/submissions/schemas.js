@@ -56,6 +56,8 @@ export const submission = is.record({
   reviewedBy: is.orNull(is.id),
   reviewedByName: is.orNull(is.text),
   reviewedAt: is.orNull(is.timestamp),
+  flags: is.listOf(is.record({ code: is.text, key: is.text, message: is.text })),
+  dismissedFlags: is.listOf(is.anyObject),
   history: is.listOf(is.anyObject),
   events: is.listOf(is.anyObject),
 });

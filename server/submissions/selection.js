@@ -69,7 +69,9 @@ const requireSort = (text, versions, { repeat, language }) => {
 export const requireSelection = async (db, userId, query, needs = 'viewProject') => {
   const { q, where, sort, repeat, language, ...filters } = query;
   const visible = await projectsToSearch(db, userId, filters);
-  const projects = visible.filter(({ role }) => can(role, needs));
+  // A flag tells of other people's records.
+  const actions = [needs, ...(filters.flag ? ['viewAllSubmissions'] : [])];
+  const projects = visible.filter(({ role }) => actions.every((action) => can(role, action)));
   const scope = { formId: filters.formId, projectIds: projects.map(({ id }) => id) };
   const versions = where || sort || repeat ? await findPublishedVersions(db, scope) : [];
   if (repeat && !versions.some((form) => outlineOf(form).sectionOf(repeat)?.isRepeat))
