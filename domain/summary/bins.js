@@ -24,7 +24,7 @@ const spansOfNumbers = (sorted) => {
   if (sorted.length === 0) return [];
   const [min, max] = [sorted[0], sorted[sorted.length - 1]];
   const [low, high] = [quantileOf(sorted, TAIL), quantileOf(sorted, 1 - TAIL)];
-  const reach = (high - low) / 2 || Infinity;
+  const reach = high > low ? (high - low) / 2 : Infinity;
   const [start, end] = [low - min > reach ? low : min, max - high > reach ? high : max];
   const isWhole = sorted.every(Number.isSafeInteger);
   const step = roundStepAbove(Math.max((end - start) / MOST_BINS, isWhole ? 1 : 0));

@@ -173,6 +173,7 @@ test('a manager who is not on the project gets 403 on all of it', async () => {
 // Written apart from the routes' own declarations, so that a wrong declaration is caught.
 const LOWEST_ROLE = [
   ['admin', /\/(erase|activity)$/],
+  ['officer', /\/(flags\/\w+|progress|summary(\.xlsx)?)$/],
   ['officer', /\/data-links|\/export-size$| \/submissions\./],
   ['manager', /^(PATCH|DELETE) \/registers\/\{id\}$|\/sheets$/],
   ['officer', /\{entryId\}|\/coverage$|entries\.xlsx$|^POST .*\/entries$/],
