@@ -1,13 +1,14 @@
 import { I18n } from 'i18n-js';
 import en from './locales/en';
-import fr from './locales/fr';
+import translations from './translations';
 
 export const LANGUAGES = [
   { value: 'en', label: 'English' },
   { value: 'fr', label: 'Français' },
 ];
 
-const i18n = new I18n({ en, fr }, { enableFallback: true });
+const atHand = Object.entries(translations).filter(([, texts]) => typeof texts !== 'function');
+const i18n = new I18n({ en, ...Object.fromEntries(atHand) }, { enableFallback: true });
 
 /** French sets some marks off with a space, where a line must not break. */
 const bindPunctuation = (message) => message.replace(/(«) | ([:;?!»])/g, '$1\u00a0$2');
@@ -20,10 +21,17 @@ i18n.pluralization.register('fr', (_, count) => (count < 2 ? ['one'] : ['other']
 
 const deviceLanguage = () => new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
 
-/** Switches to the chosen language or, with no choice made, to the device's. */
+/** Fetches the texts of the chosen language, or the device's. It gives nothing if they are at hand. */
+export const fetchLanguage = (chosen) => {
+  const wanted = chosen ?? deviceLanguage();
+  if (i18n.translations[wanted]) return undefined;
+  return translations[wanted]?.().then((texts) => i18n.store({ [wanted]: texts.default }));
+};
+
+/** Switches to the chosen language or, with no choice made, to the device's. English stands in. */
 export const applyLanguage = (chosen) => {
   const wanted = chosen ?? deviceLanguage();
-  i18n.locale = LANGUAGES.some(({ value }) => value === wanted) ? wanted : 'en';
+  i18n.locale = i18n.translations[wanted] ? wanted : 'en';
   return i18n.locale;
 };
 

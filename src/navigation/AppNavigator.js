@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import SyncSheetHost from '../components/sync/SyncSheetHost';
 import { setWindowLanguage } from '../device/desk';
-import { applyLanguage } from '../i18n';
+import { applyLanguage, fetchLanguage } from '../i18n';
 import usePreferences from '../redux/usePreferences';
 import ReturnFromCamera from '../screens/fill/ReturnFromCamera';
 import LiveUpdates from '../screens/notifications/LiveUpdates';
@@ -12,12 +12,29 @@ import RootStack from './RootStack';
 // Each page names the window itself, since only it knows its title.
 const documentTitle = { enabled: false };
 
+/** The language in use. While one is being fetched it is the last, or at start-up none. */
+const useLanguage = (chosen) => {
+  const fetching = useMemo(() => fetchLanguage(chosen), [chosen]);
+  const [settled, setSettled] = useState();
+  const [last, setLast] = useState();
+  useEffect(() => {
+    const settle = () => setSettled(fetching);
+    fetching?.then(settle, settle);
+  }, [fetching]);
+
+  const isReady = !fetching || settled === fetching;
+  const language = useMemo(() => (isReady ? applyLanguage(chosen) : undefined), [isReady, chosen]);
+  if (language && language !== last) setLast(language);
+  return language ?? last;
+};
+
 /** Draws the whole app afresh when the language changes, keeping the user where they were. */
 const AppNavigator = () => {
   const { language: chosen } = usePreferences();
-  const language = useMemo(() => applyLanguage(chosen), [chosen]);
+  const language = useLanguage(chosen);
   const [place] = useState({});
-  useEffect(() => setWindowLanguage(language), [language]);
+  useEffect(() => language && setWindowLanguage(language), [language]);
+  if (!language) return null;
   return (
     <NavigationContainer
       key={language}

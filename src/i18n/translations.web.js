@@ -1,0 +1,2 @@
+/** A browser fetches a language when it is first used, which keeps the first visit small. */
+export default { fr: () => import('./locales/fr') };
