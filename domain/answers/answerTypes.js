@@ -53,7 +53,7 @@ const isPoint = (value) =>
     (flag) => !isSet(flag) || typeof flag === 'boolean',
   );
 
-const POINT_PARTS = ['lat', 'lng', 'accuracyM', 'lowAccuracyAccepted', 'mocked'];
+export const POINT_PARTS = ['lat', 'lng', 'accuracyM', 'lowAccuracyAccepted', 'mocked'];
 
 /**
  * What each type of field takes. `fits` tells whether a value that is not blank has the right shape,

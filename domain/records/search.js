@@ -1,13 +1,15 @@
-import { answerTo, specialValueOf } from '../answers/values.js';
+import { specialValueOf } from '../answers/values.js';
 import { hasOptions } from '../forms/fieldTypes.js';
-import { choiceLabel } from '../forms/lists.js';
-import { membersOf, outlineOf } from '../forms/outline.js';
-import { oncePerObject } from '../memoize.js';
+import { choiceLabel, choicesOf, listNamed } from '../forms/lists.js';
+import { entryOf, oncePerObject } from '../memoize.js';
 import { foldForSearch } from '../typed/foldForSearch.js';
 import { plainDigits } from '../typed/plainDigits.js';
+import { answerBefore, asPattern } from './answersJson.js';
 
 // A photo's address and a point's digits would match by chance.
 const UNSEARCHED_TYPES = ['photo', 'gps', 'yesno', 'note'];
+const MAX_LABELS_TRIED = 100;
+const MAX_REMEMBERED = 2500;
 
 /** All that an answer may be shown as, in any of the form's languages. */
 const wordingsOf = (form, field, value) => {
@@ -21,45 +23,66 @@ const wordingsOf = (form, field, value) => {
   return [digits, digits.replace('.', ','), ...labels.map(({ label }) => label)];
 };
 
+const foldedWording = (form, field, values) =>
+  UNSEARCHED_TYPES.includes(field.type)
+    ? ''
+    : foldForSearch(values.flatMap((value) => wordingsOf(form, field, value)).join(' '));
+
+/** Whether one of a question's codes may stand for a word. With a long list, any might. */
+const mayBeLabelled = (form, field, word) => {
+  if (field.list && !(listNamed(form, field.list)?.rows?.length <= MAX_LABELS_TRIED)) return true;
+  const coded = hasOptions(field) ? choicesOf(form, field) : (field.specialValues ?? []);
+  return foldedWording(
+    form,
+    field,
+    coded.map(({ value }) => value),
+  ).includes(word);
+};
+
+/** Finds where a word may be in a record's JSON: spelt out, under accents, or behind a code. */
+const placesOf = (form, word) => {
+  const spelt = asPattern(JSON.stringify(word).slice(1, -1)).replaceAll(',', '[,.]');
+  const coded = form.fields
+    .filter((field) => mayBeLabelled(form, field, word))
+    .map(({ key }) => `"${asPattern(key)}":`);
+  return [new RegExp([spelt, ...coded].join('|'), 'gi'), /[^ -~]/g];
+};
+
 /**
- * Makes `(form, answers, repeatKey?) => boolean`: whether each word of `query` is in some answer or
- * choice label of a record, or of one row of a repeat. Case and accents are ignored.
+ * Makes `(form, json) => boolean`: whether each word of `query` is in some answer or choice label,
+ * given the answers of a record or a row as JSON. Case and accents are ignored.
  */
 export const searchFor = (query) => {
   const words = [...new Set(foldForSearch(query).split(' ').filter(Boolean))];
-  const hasDigits = words.some((word) => /\d/.test(word));
-  const mayMatch = ({ field }) =>
-    !UNSEARCHED_TYPES.includes(field?.type) &&
-    (field?.type !== 'number' || hasDigits || field.specialValues?.length > 0);
-  // Most answers recur from record to record, so each question remembers what its answers held.
-  const searchedIn = oncePerObject((holder) =>
-    membersOf(holder)
-      .filter(mayMatch)
-      .map((node) => ({ node, wordsByValue: new Map() })),
+  const searchesIn = oncePerObject((form) =>
+    words.map((word) => ({ word, patterns: placesOf(form, word) })),
   );
+  // Most answers recur from record to record.
+  const wordingsByText = oncePerObject(() => new Map());
+  const wordingOf = (form, { field, text }) => {
+    const known = wordingsByText(field);
+    if (known.size > MAX_REMEMBERED) known.clear();
+    return entryOf(known, text, () => foldedWording(form, field, [JSON.parse(text)].flat()));
+  };
 
-  return (form, answers, repeatKey) => {
-    const missing = new Set(words);
-    const look = ({ node, wordsByValue }, value) => {
-      let found = wordsByValue.get(value);
-      if (!found) {
-        const text = foldForSearch(wordingsOf(form, node.field, value).join(' '));
-        found = words.filter((word) => text.includes(word));
-        wordsByValue.set(value, found);
+  const isFoundBy = (places, word, form, json) => {
+    places.lastIndex = 0;
+    while (places.test(json)) {
+      const answer = answerBefore(form, json, places.lastIndex);
+      if (answer?.end >= places.lastIndex) {
+        if (wordingOf(form, answer).includes(word)) return true;
+        places.lastIndex = answer.end;
       }
-      for (const word of found) missing.delete(word);
-    };
-    const visit = (holder, held) => {
-      for (const member of searchedIn(holder)) {
-        if (missing.size === 0) return;
-        const answer = answerTo(held, member.node.key);
-        if (member.node.isRepeat) answer?.forEach((row) => visit(member.node, row));
-        else if (Array.isArray(answer)) answer.forEach((choice) => look(member, choice));
-        else if (answer !== undefined) look(member, answer);
-      }
-    };
-    const { root, sectionOf } = outlineOf(form);
-    visit(repeatKey ? sectionOf(repeatKey) : root, answers);
-    return missing.size === 0;
+    }
+    return false;
+  };
+  return (form, json) => {
+    const searches = searchesIn(form);
+    const missing = searches.findIndex(
+      ({ word, patterns }) => !patterns.some((places) => isFoundBy(places, word, form, json)),
+    );
+    // The rarest word moves to the front, where it settles most records by itself.
+    if (missing > 0) searches.unshift(...searches.splice(missing, 1));
+    return missing < 0;
   };
 };

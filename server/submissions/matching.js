@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { pathText } from '../../domain/answers/paths.js';
 import { compareSortValues } from '../../domain/records/sorting.js';
 import { inChunks } from '../db/rows.js';
@@ -17,7 +18,7 @@ export { keysOf } from './scanning.js';
  *   row's `place` among those of its record, settle ties.
  */
 
-const RECORDS_PER_JOB = 500;
+const RECORDS_PER_JOB = 1250;
 
 /** Whether the database alone cannot answer these filters. */
 export const needsScan = (query) =>
@@ -54,7 +55,9 @@ export const scanSelection = async (app, selection) => {
     keys.sort((one, other) => one - other),
     RECORDS_PER_JOB,
   );
-  const matches = (await app.threads.runOnPages('scanRecords', pages, scan).toArray()).flat();
+  const matches = (
+    await app.threads.runOnPages('scanRecords', pages, scan, randomUUID()).toArray()
+  ).flat();
   return matches.filter((match) => narrowed.every((kept) => keepsRow(kept, match)));
 };
 

@@ -1,16 +1,17 @@
+import { LruMap } from 'toad-cache';
 import { answerAt } from '../../domain/answers/paths.js';
-import { readRecord } from '../../domain/engine/index.js';
-import { outlineOf, repeatsAround } from '../../domain/forms/outline.js';
-import { searchFor } from '../../domain/records/search.js';
-import { sortValueOfAnswer, sortValueOfText } from '../../domain/records/sorting.js';
+import { comparisonsIn } from '../../domain/forms/conditions.js';
+import { rowFinderFor } from '../../domain/records/finding.js';
+import { sortValueOfText } from '../../domain/records/sorting.js';
 import { findPublishedVersion } from '../forms/versions.js';
+import { withEntryLabels } from '../registers/labels.js';
 import { describeSubmission, nameOf, withNames } from './describe.js';
 import { hasKeyIn } from './filters.js';
 
 // Answers are stored once, as JSON, with no search index. To filter or sort by them, threads read
 // each record and ask the engine. So there is nothing to keep in step, and no second copy to erase.
 
-const FACTS = ['id', 'capturedAt', 'startedAt', 'language'];
+const FACTS = ['id', 'capturedAt', 'startedAt', 'language', 'submittedByName'];
 const TIMES = ['capturedAt', 'syncedAt', 'startedAt'];
 
 export const SORTED_PROPERTIES = [
@@ -22,34 +23,26 @@ export const SORTED_PROPERTIES = [
 /** The `seq` of each record among some matches, once each and in order. */
 export const keysOf = (matches) => [...new Set(matches.map(({ seq }) => seq))];
 
-const rowPathsOf = (form, answers, repeatKey) => {
-  const repeat = outlineOf(form).sectionOf(repeatKey);
-  if (!repeat?.isRepeat) return [];
-  const inside = (paths, { key }) =>
-    paths.flatMap((path) =>
-      (answerAt(answers, [...path, key]) ?? []).map((_, at) => [...path, key, at]),
-    );
-  return [...repeatsAround(repeat), repeat].reduce(inside, [[]]);
+const sortValueOfProperty = (row, property) => {
+  const value = TIMES.includes(property) ? Date.parse(row[property]) : row[property];
+  if (typeof value === 'string') return sortValueOfText(value);
+  return value === null ? null : Number(value);
 };
 
-const sortValueOf = ({ key, property, language }, { form, row, answers, path }) => {
-  if (property) {
-    const value = TIMES.includes(property) ? Date.parse(row[property]) : row[property];
-    if (typeof value === 'string') return sortValueOfText(value);
-    return value === null ? null : Number(value);
-  }
-  const node = outlineOf(form).nodeOf(key);
-  const answer = node && answerAt(answers, node.repeat ? [...path, key] : [key]);
-  return node ? sortValueOfAnswer(form, node, answer, language) : null;
-};
-
-/** A thread's job: the `Match`es that a `Scan` finds among the submissions with these keys. */
-export const scanRecords = async (db, keys, { q, where, repeat, sort }) => {
-  const columns = new Set(['seq', 'capturedMs', 'formId', 'formVersion', ...(where ? FACTS : [])]);
+/** Each column adds to the time of a scan, so it reads only those that it needs. */
+const readScanned = (db, keys, { q, where, repeat, sort }) => {
+  const hasFormula = where && comparisonsIn(where).some((part) => 'formula' in part);
+  const columns = new Set([
+    'seq',
+    'capturedMs',
+    'formId',
+    'formVersion',
+    ...(hasFormula ? FACTS : []),
+  ]);
   if (q || where || repeat || sort?.key) columns.add('answers');
   if (sort?.property) columns.add(sort.property);
-  const needsAuthor = columns.delete('submittedByName') || Boolean(where);
-  const rows = await db
+  const needsAuthor = columns.delete('submittedByName');
+  return db
     .selectFrom('submissions')
     .select([...columns])
     .$if(needsAuthor, (query) =>
@@ -57,24 +50,37 @@ export const scanRecords = async (db, keys, { q, where, repeat, sort }) => {
     )
     .where(hasKeyIn(db, keys))
     .execute();
+};
 
-  const holdsWords = q && searchFor(q);
+const findersByRun = new LruMap(2);
+
+/**
+ * A thread's job: the `Match`es that a `Scan` finds among the submissions with these keys. Jobs with
+ * the same `runId` share what they have worked out.
+ */
+export const scanRecords = async (db, keys, scan, runId) => {
+  const property = scan.sort?.property;
+  const finders = findersByRun.get(runId) ?? {};
+  findersByRun.set(runId, finders);
   const matches = [];
-  let form;
-  for (const row of rows) {
+  for (const row of await readScanned(db, keys, scan)) {
     const { seq, capturedMs, formId, formVersion } = row;
-    if (form?.formId !== formId || form.version !== formVersion)
-      form = await findPublishedVersion(db, formId, formVersion);
-    const answers = row.answers && JSON.parse(row.answers);
-    const reading = where && readRecord(form, answers, { ...row, username: row.submittedByName });
-    for (const [place, path] of (repeat ? rowPathsOf(form, answers, repeat) : [[]]).entries()) {
-      const isMatch =
-        (!where || reading.holds(where, path)) &&
-        (!q || holdsWords(form, answerAt(answers, path), repeat));
-      if (isMatch) {
-        const value = sort ? sortValueOf(sort, { form, row, answers, path }) : null;
-        matches.push({ seq, capturedMs, place, value, path: repeat && path });
-      }
+    finders[formId] ??= [];
+    if (!finders[formId][formVersion]) {
+      const form = await findPublishedVersion(db, formId, formVersion);
+      finders[formId][formVersion] = rowFinderFor(
+        await withEntryLabels(db, form, { personal: true }),
+        scan,
+      );
+    }
+    for (const { place, path, value } of finders[formId][formVersion](row.answers, row)) {
+      matches.push({
+        seq,
+        capturedMs,
+        place,
+        path,
+        value: property ? sortValueOfProperty(row, property) : value,
+      });
     }
   }
   return matches;

@@ -26,8 +26,11 @@ const ROWS_BEFORE_END = 15;
 const placeColumns = (columns) => {
   let right = 0;
   return columns.map(({ width = USUAL_WIDTH, ...column }) => {
+    const left = right;
     right += width;
-    return { ...column, width, left: right - width, right };
+    // With a place of its own, a cell is not laid out again when its neighbours come and go.
+    const box = left === 0 ? { width } : { position: 'absolute', left, width };
+    return { ...column, width, left, right, box };
   });
 };
 
@@ -60,7 +63,7 @@ const Table = ({ label, rows, rowKey, columns, sort, currentKey, selection, list
     const [first, ...others] = placed;
     const [from, to] = [(stepX - 1) * STEP.x + first.width, (stepX + 2) * STEP.x + size.width];
     const shown = others.filter(({ left, right }) => right > from && left < to);
-    return { first, shown, gap: (shown[0]?.left ?? first.width) - first.width };
+    return { first, shown };
   }, [placed, stepX, size.width]);
   const start = Math.max(0, ((stepY - 1) * STEP.y) / ROW_HEIGHT);
   const end = Math.ceil(((stepY + 2) * STEP.y + size.height) / ROW_HEIGHT);

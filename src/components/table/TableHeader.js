@@ -12,12 +12,12 @@ import { TickBox } from './TableRow';
 const ARROWS = { ascending: 'arrow-upward', descending: 'arrow-downward' };
 
 const Heading = ({ column, sort, actions }) => {
-  const { title, width, isNumeric, sortKey, onFilter } = column;
+  const { title, box, isNumeric, sortKey, onFilter } = column;
   const direction = sortKey && { [sortKey]: 'ascending', [`-${sortKey}`]: 'descending' }[sort];
   const next = direction ? { ascending: `-${sortKey}` }[direction] : sortKey;
   const Title = sortKey ? Touchable : View;
   return (
-    <View role='columnheader' aria-sort={direction} style={[styles.heading, { width }]}>
+    <View role='columnheader' aria-sort={direction} style={[styles.heading, box]}>
       <Title
         style={styles.title}
         {...(sortKey && { label: t('data.sortBy', { title }), onPress: () => actions.sort(next) })}
@@ -40,7 +40,7 @@ const Heading = ({ column, sort, actions }) => {
   );
 };
 
-const TableHeader = ({ first, shown, gap, isTicked, ...heading }) => (
+const TableHeader = ({ first, shown, isTicked, ...heading }) => (
   <View role='row' aria-rowindex={1} style={[shared.row, styles.header]}>
     <StuckLeft style={[shared.fixed, styles.ground]}>
       {isTicked !== undefined && (
@@ -54,7 +54,6 @@ const TableHeader = ({ first, shown, gap, isTicked, ...heading }) => (
       )}
       <Heading column={first} {...heading} />
     </StuckLeft>
-    <View style={{ width: gap }} />
     {shown.map((column) => (
       <Heading key={column.id} column={column} {...heading} />
     ))}
@@ -64,7 +63,12 @@ const TableHeader = ({ first, shown, gap, isTicked, ...heading }) => (
 const styles = StyleSheet.create({
   header: { height: HEADER_HEIGHT, backgroundColor: colors.quietTint, borderTopWidth: 1 },
   ground: { backgroundColor: colors.quietTint },
-  heading: { flexDirection: 'row', borderRightWidth: 1, borderColor: colors.divider },
+  heading: {
+    height: '100%',
+    flexDirection: 'row',
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+  },
   title: {
     flex: 1,
     flexDirection: 'row',

@@ -24,9 +24,9 @@ export const TickBox = ({ isTicked, ...rest }) => (
 );
 
 // A cell of text is a single element, since hundreds are in view.
-const Cell = memo(({ column: { width, isNumeric, text, render }, row, role }) =>
+const Cell = memo(({ column: { box, isNumeric, text, render }, row, role }) =>
   render ? (
-    <View role={role} style={[shared.cell, { width }]}>
+    <View role={role} style={[shared.cell, box]}>
       {render(row)}
     </View>
   ) : (
@@ -34,16 +34,39 @@ const Cell = memo(({ column: { width, isNumeric, text, render }, row, role }) =>
       role={role}
       variant='small'
       numberOfLines={1}
-      style={[styles.text, isNumeric ? shared.numeric : shared.words, { width }]}
+      style={[styles.text, isNumeric ? shared.numeric : shared.words, box]}
     >
       {text(row)}
     </Text>
   ),
 );
 
-const TableRow = ({ row, index, first, shown, gap, isCurrent, isTicked, opens, actions }) => {
+// Apart, so that it is not drawn again as the other cells come and go.
+const FixedCells = memo(({ row, first, ground, isTicked, opens, actions }) => (
+  <StuckLeft style={[shared.fixed, ground]}>
+    {isTicked !== undefined && (
+      <View role='cell'>
+        <TickBox
+          label={t('review.select', { name: first.text(row) })}
+          isTicked={isTicked}
+          onPress={() => actions.toggle(row)}
+        />
+      </View>
+    )}
+    <View role='rowheader'>
+      {opens ? (
+        <Touchable label={first.text(row)} onPress={() => actions.open(row)}>
+          <Cell column={first} row={row} />
+        </Touchable>
+      ) : (
+        <Cell column={first} row={row} />
+      )}
+    </View>
+  </StuckLeft>
+));
+
+const TableRow = ({ row, index, first, shown, isCurrent, isTicked, opens, actions }) => {
   const ground = isCurrent ? styles.current : (isTicked && styles.ticked) || styles.plain;
-  const open = () => actions.open(row);
   const Line = opens ? Pressable : View;
   return (
     <Line
@@ -51,29 +74,9 @@ const TableRow = ({ row, index, first, shown, gap, isCurrent, isTicked, opens, a
       aria-rowindex={index + 2}
       aria-current={isCurrent}
       style={[shared.row, styles.row, ground, { top: index * ROW_HEIGHT }]}
-      {...(opens && { onPress: open, tabIndex: -1, accessible: false })}
+      {...(opens && { onPress: () => actions.open(row), tabIndex: -1, accessible: false })}
     >
-      <StuckLeft style={[shared.fixed, ground]}>
-        {isTicked !== undefined && (
-          <View role='cell'>
-            <TickBox
-              label={t('review.select', { name: first.text(row) })}
-              isTicked={isTicked}
-              onPress={() => actions.toggle(row)}
-            />
-          </View>
-        )}
-        <View role='rowheader'>
-          {opens ? (
-            <Touchable label={first.text(row)} onPress={open}>
-              <Cell column={first} row={row} />
-            </Touchable>
-          ) : (
-            <Cell column={first} row={row} />
-          )}
-        </View>
-      </StuckLeft>
-      <View style={{ width: gap }} />
+      <FixedCells {...{ row, first, ground, isTicked, opens, actions }} />
       {shown.map((column) => (
         <Cell key={column.id} role='cell' column={column} row={row} />
       ))}

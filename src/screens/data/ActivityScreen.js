@@ -33,9 +33,18 @@ const ActivityRow = ({ entry, onOpen }) => {
     submissionId && t('data.activity.record', { id: submissionId.slice(0, 8) }),
     paths?.slice(0, PATHS_NAMED).join(', '),
     format?.toUpperCase(),
-    count !== undefined && t('data.total', { count, shown: formatNumber(count) }),
+    count !== undefined &&
+      t(details.registerName ? 'data.rowTotal' : 'data.total', {
+        count,
+        shown: formatNumber(count),
+      }),
   ];
-  const facts = formatFacts(formatTime(createdAt), projectName, formName, ...what);
+  const facts = formatFacts(
+    formatTime(createdAt),
+    projectName,
+    formName ?? details.registerName,
+    ...what,
+  );
   const isThere = ['edited', 'restored'].includes(action) && submissionId;
   return (
     <Row

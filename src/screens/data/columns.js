@@ -11,7 +11,7 @@ import { formatDateTime, formatFacts, formatNumber, formatPoint } from '../../i1
 import { flagsOf } from '../review/FlagBadges';
 
 const NUMERIC_TYPES = ['number', 'rows', 'photo'];
-const WIDTHS = { text: 200, multiselect: 220, gps: 180 };
+const WIDTHS = { text: 180, multiselect: 220, gps: 180, number: 140, yesno: 140 };
 
 /** What a row is called: its record's name, and its own if it is a repeat's. */
 export const nameOfRow = ({ source, record, path }) =>
@@ -58,9 +58,9 @@ export const columnsOf = (table, { form, timeZone, onFilter }) => {
   const questions = table.columns.filter(({ key, part, option }) => key && !part && !option);
   return [
     { id: 'meta/name', title: t('review.submission'), width: 220, text: nameOfRow },
-    fact('status', 170, String, { render: drawStatus }),
-    fact('submittedByName', 150, String),
-    fact('capturedAt', 190, time),
+    fact('status', 160, String, { render: drawStatus }),
+    fact('submittedByName', 130, String),
+    fact('capturedAt', 165, time),
     ...questions.map((column) => ({
       id: column.key,
       sortKey: column.key,
@@ -71,7 +71,7 @@ export const columnsOf = (table, { form, timeZone, onFilter }) => {
       onFilter: outlineOf(form).nodeOf(column.key) && (() => onFilter(column.key)),
     })),
     fact('openSeconds', 110, (seconds) => formatNumber(seconds / 60, 0), { isNumeric: true }),
-    fact('syncedAt', 190, time),
+    fact('syncedAt', 165, time),
     fact('formVersion', 100, String, { isNumeric: true }),
   ];
 };

@@ -140,6 +140,7 @@ export default {
       deleted: '%{name} deleted a submission',
       restored: '%{name} restored a submission',
       erased: '%{name} erased a submission',
+      entryErased: '%{name} erased an entry of a register',
       downloaded: '%{name} downloaded data',
       linkCreated: '%{name} made a data link',
       linkRevoked: '%{name} revoked a data link',

@@ -148,6 +148,7 @@ export default {
       deleted: '%{name} a supprimé un envoi',
       restored: '%{name} a restauré un envoi',
       erased: '%{name} a effacé un envoi',
+      entryErased: '%{name} a effacé une fiche d’un registre',
       downloaded: '%{name} a téléchargé des données',
       linkCreated: '%{name} a créé un lien de données',
       linkRevoked: '%{name} a révoqué un lien de données',

@@ -7,6 +7,7 @@ import DayList from '../../../components/DayList';
 import IconButton from '../../../components/IconButton';
 import Page from '../../../components/Page';
 import Row from '../../../components/Row';
+import Text from '../../../components/Text';
 import { toast, toastError } from '../../../components/toast';
 import useAttempt from '../../../hooks/useAttempt';
 import useFormVersion from '../../../hooks/useFormVersion';
@@ -34,7 +35,7 @@ const DeletedRow = ({ record, onErase }) => {
   return (
     <Row
       title={name}
-      subtitle={`${made}\n${fate}`}
+      subtitle={made}
       avatar={false}
       trailing={
         <>
@@ -55,7 +56,9 @@ const DeletedRow = ({ record, onErase }) => {
           )}
         </>
       }
-    />
+    >
+      <Text variant='small'>{fate}</Text>
+    </Row>
   );
 };
 
