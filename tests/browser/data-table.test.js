@@ -8,6 +8,7 @@ const IN_PANEL = { within: 'Open submission' };
 
 const seeFirstRows = ({ page }, ...names) =>
   eventually(async () => {
+    await page.locator('[role=table] > div').evaluate((box) => box.scrollBy(0, -box.scrollTop));
     const shown = await page.getByRole('rowheader').allInnerTexts();
     assert.deepEqual(shown.slice(0, names.length), names);
   });
