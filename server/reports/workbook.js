@@ -54,7 +54,7 @@ const addTrackingTable = (workbook, report, by) => {
   const pagesAcross = Math.ceil(periods.length / PERIODS_PER_PAGE);
   const sheet = addSheet(workbook, report, {
     title: words.tracking,
-    note: report.dates,
+    note: fillIn(words.made, { date: labels.date(report.today) }),
     widths,
     pagesAcross,
   });
@@ -96,7 +96,7 @@ const addTrackingTable = (workbook, report, by) => {
     addRow(sheet, cells, { fill: COLORS.card, color: COLORS.ink, bold: true });
     for (const row of own) addIndicator(sheet, report, columns, row);
   }
-  addRow(sheet, [{ value: `${words.method} ${words.periodMethod}`, across: 5 }], {
+  addRow(sheet, [{ value: `${report.dates}\n${words.method} ${words.periodMethod}`, across: 2 }], {
     color: COLORS.muted,
   });
   // A number that is wider than its column shows only as ###.

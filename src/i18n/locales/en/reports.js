@@ -62,7 +62,7 @@ export default {
   latestSoFar: 'The actual is the value for %{period} so far.',
   noRecords: '%{value}, because no records came',
   outOf: '%{top} of %{bottom}',
-  meanOf: 'mean of %{bottom}',
+  meanOf: 'n = %{bottom}',
   leftOut: {
     all: 'Left out: %{reasons}.',
     noRows: '%{number} with no rows',

@@ -62,7 +62,7 @@ export default {
   latestSoFar: 'Le réalisé est la valeur pour %{period} à ce jour.',
   noRecords: '%{value}, car aucun envoi n’a été reçu',
   outOf: '%{top} sur %{bottom}',
-  meanOf: 'moyenne sur %{bottom}',
+  meanOf: 'n = %{bottom}',
   leftOut: {
     all: 'Écartés : %{reasons}.',
     noRows: '%{number} sans aucune ligne',
