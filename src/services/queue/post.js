@@ -5,7 +5,12 @@ const unconfirmed = () => new ApiError({ code: 'notOurServer' });
 
 const postOne = async (client, item) => {
   const headers = { 'Idempotency-Key': item.id };
-  const reply = await client.request({ ...item.request, data: bodyOf(item), headers });
+  const { method, params } = item.request;
+  // Not every proxy passes on the body of a DELETE, so its revision goes in the query.
+  const content = /delete/i.test(method)
+    ? { params: { ...params, ...bodyOf(item) }, data: undefined }
+    : { data: bodyOf(item) };
+  const reply = await client.request({ ...item.request, ...content, headers });
   const namesIt = item.creates && reply.data?.id === item.creates;
   if (!namesIt && reply.headers['idempotency-key'] !== item.id) throw unconfirmed();
   return [{ item, reply: reply.data }];

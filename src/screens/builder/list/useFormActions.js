@@ -7,6 +7,9 @@ import useAccount from '../../../redux/useAccount';
 import useWrite from '../../../redux/useWrite';
 import useExport from '../xlsform/useExport';
 
+// A refusal that comes later is told only in the sync sheet, and without what has changed.
+const DISCARD_PATIENCE_MS = 15_000;
+
 /** What has happened to a form since it was `seen`, in words. */
 const newsOf = async (seen, theirs) => {
   const words = (name, params) => t(`builder.notDiscarded.${name}`, params);
@@ -42,12 +45,10 @@ const useFormActions = (form, session) => {
   const discardWording = isPublished ? 'discardDraft' : 'deleteForm';
   const discard = async () => {
     const seen = { ...form, ...session?.stop() };
-    const { conflict } = await writeDiscard({
-      id,
-      name,
-      publishedVersion,
-      revision: seen.revision,
-    });
+    const { conflict } = await writeDiscard(
+      { id, name, publishedVersion, revision: seen.revision },
+      { patienceMs: DISCARD_PATIENCE_MS },
+    );
     if (!conflict) {
       session?.leave();
       return;
