@@ -30,12 +30,12 @@ const keyboardUser = ({ page, withControl }) => {
 journey(
   'a form is built, published, filled and read by keyboard alone',
   async ({ app, server }) => {
-    const { admin, org, portfolio, project } = await seedProject(server);
+    const { admin, portfolio, project } = await seedProject(server);
     const { press, type } = keyboardUser(app);
     await app.open();
     await type('Email', admin.email);
     await type('Password', `${admin.password}\n`);
-    for (const { name } of [org, portfolio, project]) await press(name);
+    for (const { name } of [portfolio, project]) await press(name);
 
     await press('New form');
     await type('Form name', 'Well visit\n');
