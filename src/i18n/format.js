@@ -50,6 +50,9 @@ export const formatExact = (value) =>
 export const formatPercent = (percent) =>
   t('common.percent', { value: formatNumber(wholePercentOf(percent), 0) });
 
+export const formatDuration = (seconds) =>
+  seconds < 120 ? `${formatNumber(seconds, 0)} s` : `${formatNumber(seconds / 60, 0)} min`;
+
 /** Five decimals are about a metre on the ground. */
 export const formatPoint = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 

@@ -14,6 +14,8 @@ export const colors = {
   warningTint: '#FFF1DE',
   errorTint: '#FDEBEF',
   quietTint: '#F2F6F8',
+  grid: '#D3DEE5',
+  other: '#8C9BA5',
   scrim: 'rgba(0, 30, 50, 0.55)',
 };
 
@@ -25,6 +27,20 @@ export const tones = {
   warning: { color: colors.warning, tint: colors.warningTint, icon: 'warning' },
   error: { color: colors.error, tint: colors.errorTint, icon: 'error' },
 };
+
+/** The colours of groups in a chart or on the map. The first six stay apart for colour-blind eyes. */
+export const series = [
+  '#0072B2',
+  '#D98200',
+  '#009E73',
+  '#CC79A7',
+  '#56B4E9',
+  '#8C3B00',
+  '#5B3FA8',
+  '#8A9400',
+  '#E0504A',
+  '#1F2933',
+];
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

@@ -48,6 +48,9 @@ export default {
   invitation_needed: 'You need an invitation to join this server',
   invalid_reset: 'This link is used or expired. Ask for a new one.',
   no_mail: 'This server sends no email. Ask your organisation’s admin for a password-reset link.',
+  cannot_split: 'This question cannot be used for that. Choose another.',
+  too_many_groups:
+    'That question has too many different answers to split by. Filter first, or choose another.',
   sso_refused: 'Single sign-on was cancelled or could not be verified. Start again.',
   sso_unavailable: 'The sign-in provider is not answering. Try again in a moment.',
   sso_no_email: 'The sign-in provider did not give your email address. Tell your admin.',

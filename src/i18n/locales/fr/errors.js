@@ -55,6 +55,9 @@ export default {
   invalid_reset: 'Ce lien a déjà servi ou a expiré. Demandez-en un nouveau.',
   no_mail:
     'Ce serveur n’envoie pas d’e-mails. Demandez un lien de réinitialisation à l’administrateur de votre organisation.',
+  cannot_split: 'Cette question ne peut pas servir à cela. Choisissez-en une autre.',
+  too_many_groups:
+    'Cette question a trop de réponses différentes pour une ventilation. Filtrez d’abord, ou choisissez-en une autre.',
   sso_refused: 'L’authentification unique a été annulée ou n’a pas pu être vérifiée. Recommencez.',
   sso_unavailable: 'Le fournisseur d’identité ne répond pas. Réessayez dans un instant.',
   sso_no_email:

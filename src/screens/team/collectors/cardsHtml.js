@@ -1,3 +1,4 @@
+import { escapeHtml } from '../../../components/escapeHtml';
 import { t } from '../../../i18n';
 import { formatDay } from '../../../i18n/format';
 import { qrPath } from './qrPath';
@@ -16,8 +17,6 @@ const STYLE = `<style>
   .card .code { font: bold 17pt ui-monospace, monospace }
   .card .small { font-size: 7.5pt }
 </style>`;
-
-const escapeHtml = (text) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 const line = (kind, text) => `<p class="${kind}" dir="auto">${escapeHtml(text)}</p>`;
 
