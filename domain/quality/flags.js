@@ -54,13 +54,16 @@ const isAtSpot = (one, other) => {
   );
 };
 
+export const neighboursIn = (trail, at) =>
+  trail.slice(Math.max(at - NEIGHBOURS_EACH_WAY, 0), at + NEIGHBOURS_EACH_WAY + 1);
+
 /**
  * The `sameSpot` flag, if any, of the interview `at` a place in one person's `trail`: each of their
  * interviews that has a point, as `{ capturedMs, lat, lng, isRejected }`, in the order of capture.
  */
 export const flagsOfPlace = (trail, at) => {
-  const count = trail
-    .slice(Math.max(at - NEIGHBOURS_EACH_WAY, 0), at + NEIGHBOURS_EACH_WAY + 1)
-    .filter((one) => one === trail[at] || (!one.isRejected && isAtSpot(one, trail[at]))).length;
+  const count = neighboursIn(trail, at).filter(
+    (one) => one === trail[at] || (!one.isRejected && isAtSpot(one, trail[at])),
+  ).length;
   return count >= FEWEST_AT_A_SPOT ? [{ code: 'sameSpot', count, metres: SPOT_METRES }] : [];
 };

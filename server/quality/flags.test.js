@@ -18,6 +18,24 @@ const codesOf = async ({ id }) => codesIn(await officer.get(`/submissions/${id}`
 const flagged = async (form, flag = 'any') =>
   idsOf(await readAll(officer, `/submissions?formId=${form.id}&flag=${flag}`)).sort();
 
+/** Checks a record's flags after `change()` to others, and that devices are told to fetch it. */
+const assertFlagsAfter = async (record, expected, change) => {
+  const { cursor } = await officer.get('/changes');
+  await change();
+  assert.deepEqual(await codesOf(record), expected);
+  const { changes } = await officer.get(`/changes?cursor=${cursor}`);
+  assert.ok(changes.some(({ ids }) => ids?.includes(record.id)));
+};
+
+test('a third interview at one spot flags the first', async () => {
+  const form = await publishForm(team);
+  const sendAs = (person) =>
+    submit(person, form, { village: 'Dunga', place: { lat: 1, lng: 2, accuracyM: 5 } });
+  const [first] = await Promise.all([field, field, officer].map(sendAs));
+  assert.deepEqual(await codesOf(first), []);
+  await assertFlagsAfter(first, ['sameSpot'], () => sendAs(field));
+});
+
 test('under 2% of a simulated honest survey is flagged, and every planted fault is', async (t) => {
   const people = [field, manager, officer, admin];
   const form = await publishForm(team, SIMULATED_FORM);
@@ -82,8 +100,9 @@ test('flags follow arrivals, edits, rejections, deletions and a new mark at once
   const wild = await submit(field, first, { card: 1, litres: 8000 });
   const twin = await submit(field, first, { card: 1, litres: 0 });
   assert.deepEqual(await codesOf(wild), []);
-  for (let n = 0; n < 12; n += 1) await submit(field, first, { card: 0, litres: 40 + 5 * n });
-  assert.deepEqual(await codesOf(wild), ['outlier litres']);
+  await assertFlagsAfter(wild, ['outlier litres'], async () => {
+    for (let n = 0; n < 12; n += 1) await submit(field, first, { card: 0, litres: 40 + 5 * n });
+  });
 
   const marked = [{ ...fields[0], unique: true }, fields[1]];
   await admin.put(`/forms/${first.id}/draft`, {
@@ -100,14 +119,7 @@ test('flags follow arrivals, edits, rejections, deletions and a new mark at once
   assert.deepEqual(codesIn(await officer.patch(`/submissions/${wild.id}`, edit)), [
     'duplicate card',
   ]);
-  const { cursor } = await officer.get('/changes');
-  await manager.delete(`/submissions/${twin.id}`);
-  assert.deepEqual(await codesOf(wild), []);
-  const { changes } = await officer.get(`/changes?cursor=${cursor}`);
-  assert.ok(
-    changes.some(({ ids }) => ids?.includes(wild.id)),
-    'devices hear of the other record',
-  );
+  await assertFlagsAfter(wild, [], () => manager.delete(`/submissions/${twin.id}`));
   await manager.post(`/submissions/${twin.id}/restore`);
   assert.deepEqual(await codesOf(wild), ['duplicate card']);
   await officer.post(`/submissions/${twin.id}/review`, { decision: 'reject', reason: 'Twice' });

@@ -48,13 +48,15 @@ export const readTraces = async (db, keys, uniqueKeys) => {
   });
 };
 
-/** The `Norms` of these records. */
+/** The `norms` of these records, and the ids of those that are `unusual` by them. */
 export const readNorms = async (db, keys, uniqueKeys) => {
-  const rows = await readWithForms(db, keys, TIMED);
-  return normsOf(
-    rows.map(({ form, row }) => ({ form, record: withAnswers(row) })),
-    uniqueKeys,
+  const rows = await readWithForms(db, keys, ['id', ...TIMED]);
+  const sample = rows.map(({ form, row }) => ({ form, record: withAnswers(row) }));
+  const norms = normsOf(sample, uniqueKeys);
+  const unusual = sample.filter(
+    ({ form, record }) => flagsAgainstNorms(form, record, norms).length,
   );
+  return { norms, unusual: new Set(unusual.map(({ record }) => record.id)) };
 };
 
 /**

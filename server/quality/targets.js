@@ -1,8 +1,9 @@
+import { NOT_REJECTED, statusesIn } from '../../domain/reviews.js';
 import { choicesAmong } from '../../domain/summary/questions.js';
 import { summarise } from '../../domain/summary/summarise.js';
 import { findRow, upsertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
-import { NOT_REJECTED, tallyPages } from '../summary/counting.js';
+import { tallyPages } from '../summary/counting.js';
 import { findQuestions } from '../summary/records.js';
 
 /**
@@ -61,7 +62,7 @@ export const readTargetProgress = async (app, userId, query) => {
     .selectFrom('submissions')
     .select((eb) => eb.fn.countAll().as('count'))
     .where('formId', '=', query.formId)
-    .where('status', 'in', NOT_REJECTED)
+    .where('status', 'in', statusesIn(NOT_REJECTED))
     .executeTakeFirst();
   return {
     total: stored.total ?? null,

@@ -1,4 +1,4 @@
-import { flagsOfPlace } from '../../domain/quality/flags.js';
+import { flagsOfPlace, neighboursIn } from '../../domain/quality/flags.js';
 import { entryOf } from '../../domain/memoize.js';
 
 /**
@@ -45,16 +45,18 @@ export const createTraces = () => {
     trail.isInOrder = false;
   };
 
-  const placeFlagsOf = (trace) => {
-    if (trace.lat === null) return [];
+  const orderedTrailOf = (trace) => {
     const trail = trailOf(trace);
     if (!trail.isInOrder) {
       trail.traces = trail.traces.filter((one) => byId.get(one.id) === one).sort(byCapture);
       trail.traces.forEach((one, place) => Object.assign(one, { place }));
       trail.isInOrder = true;
     }
-    return flagsOfPlace(trail.traces, trace.place);
+    return trail.traces;
   };
+
+  const placeFlagsOf = (trace) =>
+    trace.lat === null ? [] : flagsOfPlace(orderedTrailOf(trace), trace.place);
 
   /** All the flags of a record, given its `Inspection`. */
   const flagsOf = ({ id, flags, uniques }) => {
@@ -66,7 +68,9 @@ export const createTraces = () => {
       const otherId = ids.find((other) => other !== id);
       return count > 1 ? { code: 'duplicate', ...about, count, otherId } : [];
     });
-    return [...duplicates, ...flags, ...placeFlagsOf(trace)];
+    const ofPlace = placeFlagsOf(trace);
+    trace.wasAtSpot = ofPlace.length > 0;
+    return [...duplicates, ...flags, ...ofPlace];
   };
 
   /** The records that are duplicates only because of this one. */
@@ -75,5 +79,13 @@ export const createTraces = () => {
       .map((digest) => holders.get(digest))
       .flatMap((ids) => (ids.length === 2 ? ids.filter((other) => other !== id) : []));
 
-  return { put, remove, flagsOf, twinsOf, byId };
+  /** The records around this one that have gained or lost `sameSpot` since their flags were read. */
+  const changedAround = (trace) => {
+    if (trace.lat === null) return [];
+    return neighboursIn(orderedTrailOf(trace), trace.place)
+      .filter((one) => 'wasAtSpot' in one && one.wasAtSpot !== placeFlagsOf(one).length > 0)
+      .map(({ id }) => id);
+  };
+
+  return { put, remove, flagsOf, twinsOf, changedAround, byId };
 };

@@ -17,7 +17,8 @@ import { createTraces } from './traces.js';
  * @property {string[]} uniqueKeys The questions marked unique.
  * @property {object} traces See `createTraces`.
  * @property {object} [norms] The form's `Norms`.
- * @property {number} changed How many records have come, gone or changed since those were taken.
+ * @property {Set<string>} unusual The ids of the sampled records that those flag.
+ * @property {number} changed How many records have come, gone or changed since the norms were taken.
  */
 
 const WATCHED_FORMS = 100;
@@ -52,6 +53,7 @@ const touch = (app, ids) =>
     })
     .catch(({ code }) => app.log.warn({ code }, 'devices were not told of changed flags'));
 
+/** Brings the traces up to a position. Gives the ids that have `changed`, and `others` whose flags follow. */
 const takeInChanges = async (app, watch, form, position) => {
   const { traces, uniqueKeys } = watch;
   const behind = position - (watch.position ?? 0);
@@ -63,11 +65,11 @@ const takeInChanges = async (app, watch, form, position) => {
     form,
     ...range,
   );
-  const [gone, twins] = [new Set(ids), new Set()];
+  const [gone, others] = [new Set(ids), new Set()];
   const change = (id, apply) => {
     const before = traces.twinsOf(id);
     apply();
-    [...before, ...traces.twinsOf(id)].forEach((twin) => twins.add(twin));
+    [...before, ...traces.twinsOf(id)].forEach((twin) => others.add(twin));
     watch.changed += 1;
   };
   const pages =
@@ -83,8 +85,9 @@ const takeInChanges = async (app, watch, form, position) => {
     }
   }
   gone.forEach((id) => traces.byId.has(id) && change(id, () => traces.remove(id)));
-  ids.forEach((id) => twins.delete(id));
-  if (ids.length > 0 && twins.size > 0) await touch(app, [...twins]);
+  const present = ids.flatMap((id) => traces.byId.get(id) ?? []);
+  present.flatMap(traces.changedAround).forEach((id) => others.add(id));
+  return { changed: new Set(ids), others };
 };
 
 const catchUp = async (app, formId, earlier) => {
@@ -95,14 +98,18 @@ const catchUp = async (app, formId, earlier) => {
   const watch =
     earlier?.uniqueKeys.join() === uniqueKeys.join()
       ? earlier
-      : { uniqueKeys, traces: createTraces(), changed: 0 };
+      : { uniqueKeys, traces: createTraces(), unusual: new Set(), changed: 0 };
   const projectId = versions[0]?.projectId ?? '';
-  await takeInChanges(app, watch, { formId, projectId }, position);
+  const { changed, others } = await takeInChanges(app, watch, { formId, projectId }, position);
   if (!watch.norms || watch.changed > watch.traces.byId.size * NORMS_STALE_SHARE) {
     const sample = sampleOf(watch.traces);
-    watch.norms = await run(app, sample.length, readNorms, sample, uniqueKeys);
-    watch.changed = 0;
+    const { norms, unusual } = await run(app, sample.length, readNorms, sample, uniqueKeys);
+    for (const id of [...unusual, ...watch.unusual])
+      if (unusual.has(id) !== watch.unusual.has(id)) others.add(id);
+    Object.assign(watch, { norms, unusual, changed: 0 });
   }
+  const untold = [...others].filter((id) => !changed.has(id));
+  if (earlier && untold.length > 0) await touch(app, untold);
   return Object.assign(watch, { position });
 };
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { dayBounds } from '../../domain/calendar.js';
+import { NOT_REJECTED, statusesIn } from '../../domain/reviews.js';
 import { can } from '../../domain/roles.js';
 import { visibleProjects } from '../access/roles.js';
 import { isPostgres } from '../db/dialect.js';
@@ -9,7 +10,6 @@ export const BY_CAPTURE = { capturedMs: 'number', seq: 'number' };
 
 // Later times are written with a sign, and would sort first as text.
 const LAST_ISO_MS = Date.UTC(9999, 11, 31);
-const SHOWN_ON_MAP = ['submitted', 'approved'];
 
 /** Stops the database from choosing an index on this column, where a better one exists. */
 const unindexed = (column) => sql`${sql.ref(`submissions.${column}`)} || ''`;
@@ -81,7 +81,7 @@ const isWithinDates = (eb, projects, { from, to }) => {
  * their own. Dates are the project's, and include both ends.
  */
 export const matchingIn = (db, userId, projects, filters) => {
-  const { formId, onMap, status = onMap && SHOWN_ON_MAP, submittedBy, withIds, keys } = filters;
+  const { formId, onMap, status = onMap && NOT_REJECTED, submittedBy, withIds, keys } = filters;
   const ownOnly = isOwnOnly(projects[0], filters);
   const isNarrow = ownOnly || submittedBy || withIds || keys;
   const column = (name) => (isNarrow ? unindexed(name) : `submissions.${name}`);
@@ -92,7 +92,7 @@ export const matchingIn = (db, userId, projects, filters) => {
     ownOnly && eb('submittedBy', '=', userId),
     submittedBy && eb('submittedBy', '=', submittedBy),
     eb(column(owner), 'in', ids),
-    status && eb(column('status'), 'in', [status].flat()),
+    status && eb(column('status'), 'in', statusesIn(status)),
     onMap && eb('lat', 'is not', null),
     (filters.from ?? filters.to) && isWithinDates(eb, projects, filters),
   ];

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
+import { NOT_REJECTED } from '../../domain/reviews.js';
 import { versionNumber } from '../forms/schemas.js';
 import * as is from '../http/schemas.js';
 import { NARROWINGS } from './narrowings.js';
@@ -10,7 +11,7 @@ const described = (description, more) => ({ ...is.text, description, ...more });
 /** What the list, exports, the summary and the map all take. */
 export const filters = {
   formId: is.id,
-  status,
+  status: is.oneOf([...status.enum, NOT_REJECTED]),
   from: is.date,
   to: is.date,
   mine: is.flag,

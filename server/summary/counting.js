@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_SUMMARY_GROUPS } from '../../domain/limits.js';
+import { NOT_REJECTED } from '../../domain/reviews.js';
 import { SPLITTING_TYPES } from '../../domain/summary/conditions.js';
 import { groupsIn, summarise, totalOf } from '../../domain/summary/summarise.js';
 import { startTally } from '../../domain/summary/tally.js';
@@ -7,8 +8,6 @@ import { inChunks } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
 import { findMatches, keysOf } from '../submissions/matching.js';
 import { findQuestions, readWithForms, RECORDS_PER_JOB } from './records.js';
-
-export const NOT_REJECTED = ['submitted', 'approved'];
 
 const FACTS = ['id', 'capturedAt', 'startedAt', 'language', 'username'];
 

@@ -1,5 +1,4 @@
 import { REPORT_FILES } from '../../domain/reports/files.js';
-import wording from '../../domain/summary/wording.js';
 import { needs } from '../access/permissions.js';
 import { inProjectOf } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
@@ -40,7 +39,7 @@ export default async (app) => {
     schema: {
       summary: 'Export the summary for Excel',
       params: is.byId,
-      querystring: is.object({}, { by, locale: is.oneOf(Object.keys(wording)), ...filters }),
+      querystring: is.object({}, { by, locale: is.text, ...filters }),
       response: { 200: is.fileOf(XLSX) },
     },
     handler: async ({ userId, params, query: { locale, ...query } }, reply) => {

@@ -15,13 +15,9 @@ const cellsOf = ({ value, share } = {}) => [
 ];
 
 /** A thread's job: a summary as an Excel file, with a table for each question. */
-export const makeSummaryWorkbook = async (
-  db,
-  summary,
-  { locale = 'en', isFiltered, ...filters },
-) => {
+export const makeSummaryWorkbook = async (db, summary, { locale, isFiltered, ...filters }) => {
   const { default: ExcelJS } = await import('exceljs');
-  const words = wording[locale];
+  const words = wording[Object.hasOwn(wording, locale) ? locale : 'en'];
   const { count, note } = describeSummary(summary, filters, words, write);
   const pairs = Array(1 + (summary.by?.groups.length ?? 0)).fill([13, 9]);
   const workbook = new ExcelJS.Workbook();

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { recordFor } from './serverSeed.js';
+import { addPerson, publishForm, recordFor, seedTeam } from './serverSeed.js';
 
 // A made-up household survey, for trying the quality rules. Amounts are log-normal, rounded as
 // people report them, and often zero. No real interview is behind any of it.
@@ -140,4 +140,20 @@ export const sendInterviews = async (form, people, interviews) => {
     }
   }
   return records;
+};
+
+/** A team with such a survey under way. The first two interviews share a number, and the third has 8,000 litres. */
+export const seedSurvey = async (server, length) => {
+  const team = await seedTeam(server, { sites: [{ name: 'Field office', lat: 0.08, lng: 34.62 }] });
+  const people = [team.field, await addPerson(team, 'field', 'Second collector'), team.officer];
+  await addPerson(team, 'field', 'Silent collector');
+  const form = await publishForm(team, SIMULATED_FORM);
+  const interviews = simulateInterviews(length, {
+    collectors: 3,
+    firstDay: team.project.startDate,
+  });
+  interviews[1].answers.household = interviews[0].answers.household;
+  Object.assign(interviews[2].answers, { consent: true, litres: 8000 });
+  const records = await sendInterviews(form, people, interviews);
+  return { ...team, form, records, dataPath: `projects/${team.project.id}/forms/${form.id}/data` };
 };
