@@ -59,7 +59,7 @@ export const buildsUp = (indicator) => indicator.source === 'form' && !isRatio(i
 export const addsUp = (indicator) => indicator.cumulative && !isRatio(indicator);
 
 /** Rising counts and sums usually add up over the project; anything else is a reading. */
-export const isUsuallyCumulative = (indicator) =>
+const isUsuallyCumulative = (indicator) =>
   buildsUp(indicator) && indicator.direction === 'increase';
 
 /** With no records, events are 0 (no cases were reported), but a survey has no data (nobody asked). */
