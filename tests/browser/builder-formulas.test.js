@@ -40,6 +40,10 @@ journey(
     );
     await app.see('In the preview: 2.3');
     await app.screenshot('formula-reading');
+    // The preview's answers outlast it.
+    await app.press('Hide preview');
+    await app.see('In the preview: 2.3');
+    await app.press('Preview');
 
     await addQuestion(app, 'Who carries', 'Text');
     await app.press('Insert an earlier answer');

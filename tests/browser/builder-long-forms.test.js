@@ -121,3 +121,17 @@ journey(
   },
   { width: 'desktop', browser: { viewport: { width: 1000, height: 800 } } },
 );
+
+journey(
+  'columns pasted into an option are first shown, to choose among',
+  async ({ app, server }) => {
+    const fields = [textField('Place', { type: 'select', options: [''] })];
+    const { saved } = await openBuilder({ app, server }, { fields });
+    await app.page.getByLabel('Option 1', { exact: true }).focus();
+    await paste(app, 'code\tdistrict\tvillage\n7\tKita\tBadinko\n8\tNara\tDilly');
+    await app.choose('Labels from', 'Column 3: village');
+    await app.press('Add 2 options');
+    await saved((form) => form.fields[0].optionLabels, { 7: 'Badinko', 8: 'Dilly' });
+  },
+  DESK,
+);

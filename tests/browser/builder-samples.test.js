@@ -25,8 +25,9 @@ for (const workbook of workbooks) {
         `/forms/import?projectId=${project.id}`,
         readFileSync(path.join(folder, workbook)),
       );
-      const { id, fields, sections } = body.form;
+      const { id, fields, sections, lists } = body.form;
       await app.signIn(admin, `projects/${project.id}/forms/${id}/edit`);
+      if (lists?.some(({ file }) => file)) await app.press('Finish later');
       await app.see('Saved');
       for (let item = 1; item < fields.length + sections.length; item += 1) {
         await app.page.keyboard.press('Alt+ArrowDown');
