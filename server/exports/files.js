@@ -14,8 +14,8 @@ const withOptions = (plan, more) => ({ ...plan, options: { ...plan.options, ...m
 
 async function* chunksOf({ threads }, plan, writer) {
   const { table, options } = plan;
-  const pages = threads.runOnPages('writeExportPage', pagesOf(plan, table), writer, table, options);
-  for await (const { text } of pages) yield text;
+  const job = ['writeExportPage', pagesOf(plan, table), writer, table, options];
+  for await (const { text } of threads.runOnPagesSparingly(...job)) yield text;
 }
 
 const csv = (app, plan) =>
@@ -35,7 +35,8 @@ async function* xlsx(app, plan) {
 /** Each photo of an `ExportPlan`, as its `name` in an export and its `path` on disk. */
 export async function* photosOf({ threads, settings }, plan) {
   for (const table of plan.tables) {
-    for await (const page of threads.runOnPages('listExportPhotos', pagesOf(plan, table), table))
+    const pages = threads.runOnPagesSparingly('listExportPhotos', pagesOf(plan, table), table);
+    for await (const page of pages)
       yield* page.map(({ id, name }) => ({ name, path: photoPath(settings.photosDir, id) }));
   }
 }
@@ -74,5 +75,5 @@ export const sendExport = ({ server, method }, reply, plan, format) => {
   return reply
     .type(format === 'csv' ? `${EXPORT_TYPES.csv}; charset=utf-8` : EXPORT_TYPES[format])
     .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(chunks, { objectMode: false }));
+    .send(Readable.from(chunks, { highWaterMark: 1 }));
 };

@@ -5,4 +5,5 @@ import { keepingErrorCodes } from './keepingErrorCodes.js';
 
 const db = await openReader(settings);
 
-export default keepingErrorCodes(({ name, args }) => jobs[name](db, ...args));
+// The result goes in a list, for `takeResult` in pool.js.
+export default keepingErrorCodes(async ({ name, args }) => [await jobs[name](db, ...args)]);
