@@ -1,3 +1,4 @@
+import ExportButton from '../exports/ExportButton';
 import RecordsView from './RecordsView';
 
 // What the data screen is made of. Each component gets `form` (the newest published version),
@@ -7,7 +8,7 @@ import RecordsView from './RecordsView';
 export const VIEWS = [{ name: 'table', icon: 'table-rows', component: RecordsView }];
 
 /** Components that stand at the end of the views' bar. */
-export const ACTIONS = [];
+export const ACTIONS = [ExportButton];
 
 /** Filters that are one choice among a few: `{ name, label: () => text, options: () => [{ value, label }] }`. */
 export const EXTRA_FILTERS = [];

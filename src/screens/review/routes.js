@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { screens as exportScreens } from '../exports/routes';
 
 export const screens = [
   {
@@ -6,6 +7,7 @@ export const screens = [
     path: 'submissions/:submissionId',
     component: lazy(() => import('./SubmissionScreen')),
   },
+  ...exportScreens,
 ];
 
 export const tabs = { Review: lazy(() => import('./ReviewTab')) };

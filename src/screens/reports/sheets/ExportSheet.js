@@ -1,7 +1,8 @@
 import { projectForms } from '../../../api/publishedForms';
-import { formTables } from '../../../api/tables';
-import FormSheet from '../../../components/FormSheet';
+import Button from '../../../components/Button';
+import ErrorNotice from '../../../components/ErrorNotice';
 import SelectField from '../../../components/SelectField';
+import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import useAttempt from '../../../hooks/useAttempt';
 import useInputs from '../../../hooks/useInputs';
@@ -9,10 +10,13 @@ import useProject from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import useFileDownload from '../../../redux/useFileDownload';
 import useRead from '../../../redux/useRead';
+import ExportChoices from '../../exports/ExportChoices';
+import ExportProgress from '../../exports/ExportProgress';
+import useRecordExport from '../../exports/useRecordExport';
 
 const STATUSES = ['submitted', 'approved', 'rejected'];
 
-/** Saves a CSV file for the chosen `period`: indicator values, a form's submissions, or a repeat's rows. */
+/** Saves a file for the chosen `period`: the indicator values, or a form's submissions. */
 const ExportSheet = ({ period, hasIndicators, onClose }) => {
   const { project, projectId, allows } = useProject();
   const { data: forms = [] } = useRead(
@@ -20,21 +24,26 @@ const ExportSheet = ({ period, hasIndicators, onClose }) => {
     { projectId },
     { skip: !allows('viewAllSubmissions') },
   );
-  const download = useFileDownload();
-  const { values, picked } = useInputs({ formId: undefined, repeat: undefined, status: undefined });
+  const { values, picked } = useInputs({ formId: undefined, status: undefined });
   const published = forms.filter(({ publishedVersion }) => publishedVersion);
   const { formId = hasIndicators ? null : (published[0]?.id ?? null), status } = values;
   const form = published.find(({ id }) => id === formId);
-  const tables = useRead(formTables, { projectId, formId }, { skip: !form }).data?.items ?? [];
-  const repeats = tables.filter(({ key }) => key);
-  const repeat = repeats.find(({ key }) => key === values.repeat);
+  const suffix = period.range && period.label;
+  const exporting = useRecordExport({
+    form,
+    filters: { ...period.range, status },
+    initial: { format: 'csv', labels: false },
+    suffix,
+    onDone: onClose,
+  });
 
+  const download = useFileDownload();
   const attempt = useAttempt(async () => {
-    const name = form?.name ?? t('reports.export.indicatorFile', { name: project.name });
+    const name = t('reports.export.indicatorFile', { name: project.name });
     await download({
-      url: form ? '/submissions.csv' : `/projects/${projectId}/indicators.csv`,
-      params: { ...period.range, ...(form && { formId, status, repeat: repeat?.key }) },
-      fileName: `${[name, repeat?.key, period.range && period.label].filter(Boolean).join(' ')}.csv`,
+      url: `/projects/${projectId}/indicators.csv`,
+      params: period.range,
+      fileName: `${[name, suffix].filter(Boolean).join(' ')}.csv`,
       type: 'text/csv',
     });
     onClose();
@@ -51,35 +60,28 @@ const ExportSheet = ({ period, hasIndicators, onClose }) => {
     { value: undefined, label: t('common.all') },
     ...STATUSES.map((value) => ({ value, label: t(`common.submissionStatus.${value}`) })),
   ];
-  const lines = [
-    { value: undefined, label: t('tables.record') },
-    ...repeats.map(({ key, title }) => ({ value: key, label: t('tables.row', { title }) })),
-  ];
+  const footer = form ? (
+    <ExportProgress exporting={exporting} />
+  ) : (
+    <>
+      <ErrorNotice error={attempt.error} />
+      <Button title={t('tables.export')} busy={attempt.busy} onPress={attempt.run} />
+    </>
+  );
   return (
-    <FormSheet
-      title={t('reports.export.title')}
-      action={t('reports.export.action')}
-      {...{ attempt, onClose }}
-    >
+    <Sheet title={t('tables.exportTitle')} {...{ footer, onClose }}>
       <SelectField
         label={t('reports.export.contents')}
         options={contents}
         {...picked('formId')}
         value={formId}
       />
-      {repeats.length > 0 && (
-        <SelectField
-          label={t('tables.eachLine')}
-          options={lines}
-          {...picked('repeat')}
-          value={repeat?.key}
-        />
-      )}
       {form && (
         <SelectField label={t('reports.export.status')} options={statuses} {...picked('status')} />
       )}
       <Text color='muted'>{t('reports.export.period', { period: period.label })}</Text>
-    </FormSheet>
+      {form && <ExportChoices exporting={exporting} onLeave={onClose} />}
+    </Sheet>
   );
 };
 

@@ -10,8 +10,10 @@ import {
   stat,
   writeFile,
 } from 'node:fs/promises';
+import { get } from 'node:http';
 import path from 'node:path';
-import { phone } from '../phone';
+import { emit } from '../nativeEvents';
+import { canReach, phone } from '../phone';
 
 /** The path of the app's 'cache' or 'files' folder, which Android makes before the app starts. */
 export const appFolder = (name) => {
@@ -27,7 +29,34 @@ const entryOf = async (file) => {
   return { name: path.basename(file), path: file, size: stats.size, mtime, type };
 };
 
+const stopped = new Set();
+
+/** As Android's does, it says nothing of a refusal but its status, and stops between two chunks. */
+const downloadFile = async ({ jobId, fromUrl, toFile, headers }) => {
+  if (!canReach(fromUrl)) throw new Error(`Failed to connect to ${fromUrl}`);
+  const response = await new Promise((resolve, reject) => {
+    get(fromUrl, { headers, agent: false }, resolve).on('error', reject);
+  });
+  const { statusCode } = response;
+  const contentLength = Number(response.headers['content-length'] ?? -1);
+  let bytesWritten = 0;
+  if (statusCode < 300) {
+    emit('DownloadBegin', { jobId, statusCode, contentLength, headers: response.headers });
+    await writeFile(toFile, '');
+    for await (const chunk of response) {
+      if (stopped.has(jobId)) throw new Error('Download has been aborted');
+      bytesWritten += chunk.length;
+      emit('DownloadProgress', { jobId, contentLength, bytesWritten });
+      await appendFile(toFile, chunk);
+    }
+  }
+  response.destroy();
+  return { jobId, statusCode, bytesWritten };
+};
+
 export default {
+  downloadFile,
+  stopDownload: (jobId) => stopped.add(jobId),
   addListener: () => {},
   removeListeners: () => {},
   RNFSFileTypeRegular: 0,
