@@ -1,7 +1,9 @@
 import { dayInZone, isCalendarDate } from '../calendar.js';
 import { readRecord } from '../engine/index.js';
 import { outlineOf } from '../forms/outline.js';
+import { readPropertyKey } from '../registers/breakdowns.js';
 import { plainText } from '../typed/plainText.js';
+import { readNumber } from '../typed/readNumber.js';
 import { groupsOf } from './breakdowns.js';
 import { periodOf } from './periods.js';
 import { answerIn, meets, statedIn } from './rowAnswers.js';
@@ -9,7 +11,8 @@ import { answerIn, meets, statedIn } from './rowAnswers.js';
 /**
  * What one record, or one row of its repeat, gives an indicator. Entries are not kept for every
  * record: a change is undone by working out the old record's entries again. So they must depend on
- * nothing but the record, its form version and the indicator.
+ * nothing but the record, its form version, the indicator, and the register entries that the record
+ * chose, a change to which starts a recount.
  * @typedef {object} Entry
  * @property {string} periodStart The period that it counts in.
  * @property {Array} [row] The row's path; empty for the record itself.
@@ -28,8 +31,12 @@ const instantOf = ({ clockFlagged, syncedAt, capturedMs }) =>
 /** The project's date when a record was collected. Its receipt stands in for a wrong clock. */
 export const dayOfRecord = (submission, timeZone) => dayInZone(instantOf(submission), timeZone);
 
-/** Prepares a submission, with its own version of the form, for any number of indicators. */
-export const openRecord = (form, submission, answers, timeZone) => ({
+/**
+ * Prepares a submission, with its own version of the form, for any number of indicators.
+ * `chosen` maps the ids of register entries in its answers to those entries as they are now.
+ */
+export const openRecord = (form, submission, answers, timeZone, chosen = new Map()) => ({
+  chosen,
   answers,
   timeZone,
   seq: submission.seq,
@@ -70,7 +77,10 @@ const timeOf = ({ dateKey }, record, row) => {
 const identitiesIn = (record, row, key) => {
   const answer = statedIn(record, row, key);
   if (answer === undefined) return [];
-  if (record.outline.nodeOf(key).field.type.endsWith('select')) return [answer].flat();
+  if (record.outline.nodeOf(key).field.type.endsWith('select')) {
+    // Merged duplicates are one.
+    return [...new Set([answer].flat().map((value) => record.chosen.get(value)?.id ?? value))];
+  }
   return [plainText(String(answer)).normalize('NFC').toLowerCase()];
 };
 
@@ -81,19 +91,43 @@ const positionOf = ({ day, ms }, seq, row) => {
   return [day, padded(ms, 13), padded(seq, 11), ...rowNumbers].join('-');
 };
 
+/** A row's groups in a breakdown. Split by a property, a counted `identity` has only its own. */
+const groupsIn = (breakdown, record, row, { oncePer, identity }) => {
+  const { pickKey, property } = readPropertyKey(breakdown.key);
+  const answer = statedIn(record, row, pickKey);
+  if (!property || answer === undefined) return groupsOf(breakdown, answer);
+  const isCounted = (id) => pickKey !== oncePer || (record.chosen.get(id)?.id ?? id) === identity;
+  const groups = [answer]
+    .flat()
+    .filter(isCounted)
+    .flatMap((id) => {
+      const text = record.chosen.get(id)?.properties[property];
+      const amount = breakdown.bands && text && readNumber(text).value;
+      return groupsOf(breakdown, amount ?? text);
+    });
+  return [...new Set(groups)];
+};
+
 const entriesOfRow = (indicator, record, row) => {
   const { where, oncePer, breakdowns } = indicator;
   const time = timeOf(indicator, record, row);
   const periodStart = periodOf(indicator, time.day);
   if (where && !record.reading.holds(where, row)) return [{ periodStart, row, leftOut: 'where' }];
 
-  const groups = breakdowns.map((by) => groupsOf(by, statedIn(record, row, by.key)));
-  const entry = { periodStart, row, groups, ...amountOf(indicator, record, row) };
-  if (!oncePer) return [entry];
+  const groupsFor = (identity) =>
+    breakdowns.map((by) => groupsIn(by, record, row, { oncePer, identity }));
+  const entry = { periodStart, row, ...amountOf(indicator, record, row) };
+  if (!oncePer) return [{ ...entry, groups: groupsFor() }];
   const identities = identitiesIn(record, row, oncePer);
   if (identities.length === 0) return [{ periodStart, row, leftOut: 'noIdentity' }];
   const position = positionOf(time, record.seq, row);
-  return identities.map((identity) => ({ ...entry, identity, position, seq: record.seq }));
+  return identities.map((identity) => ({
+    ...entry,
+    groups: groupsFor(identity),
+    identity,
+    position,
+    seq: record.seq,
+  }));
 };
 
 /** The entries of a record from `openRecord`. The indicator carries its project's `yearStartMonth`. */

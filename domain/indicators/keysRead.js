@@ -1,5 +1,6 @@
 import { comparisonsIn } from '../forms/conditions.js';
 import { keysIn } from '../formulas/references.js';
+import { readPropertyKey } from '../registers/breakdowns.js';
 
 /** The comparisons in an indicator's conditions. */
 export const comparisonsOf = ({ where, numerator }) =>
@@ -14,6 +15,12 @@ export const keysReadBy = (indicator) => {
     rows,
     ...keysIn(formula ?? ''),
   ]);
-  const keys = [repeat, fieldKey, oncePer, dateKey, ...breakdowns.map(({ key }) => key)];
+  const keys = [
+    repeat,
+    fieldKey,
+    oncePer,
+    dateKey,
+    ...breakdowns.map(({ key }) => readPropertyKey(key).pickKey),
+  ];
   return [...new Set([...keys, ...inConditions].filter(Boolean))];
 };

@@ -7,6 +7,8 @@ import { isWithin, outlineOf } from '../forms/outline.js';
 import { answerTypeOf } from '../forms/resultType.js';
 import { nameOf } from '../forms/texts.js';
 import { inEnglish } from '../problems.js';
+import { registerPickedBy } from '../registers/asList.js';
+import { readPropertyKey } from '../registers/breakdowns.js';
 
 const oneOf =
   (...types) =>
@@ -55,6 +57,10 @@ export const needsBands = (form, key) => {
 };
 
 const breakdownProblem = (indicator, form, { key, bands }) => {
+  const { pickKey, property } = readPropertyKey(key);
+  if (property && registerPickedBy(form, outlineOf(form).nodeOf(pickKey)?.field)) {
+    return questionProblem('breakdowns', indicator, form, pickKey);
+  }
   const problem = questionProblem('breakdowns', indicator, form, key);
   if (problem || Boolean(bands) === needsBands(form, key)) return problem;
   const question = nameOf(outlineOf(form).nodeOf(key).field);

@@ -45,6 +45,12 @@ export const isPropertyName = (name) =>
 /** `names`, and after them those of `more` that they lack. */
 export const withNames = (names, more) => [...new Set([...names, ...more])];
 
+/** `depth_m` as "Depth m". */
+export const titleOfProperty = (name) => {
+  const spaced = name.replace(/_/g, ' ').trim();
+  return spaced.charAt(0).toUpperCase() + spaced.slice(1);
+};
+
 export const valueOf = (entry, name) =>
   (name === LABEL ? entry?.label : entry?.properties[name]) ?? '';
 

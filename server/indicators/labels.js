@@ -1,10 +1,14 @@
-import { choicesOf } from '../../domain/forms/lists.js';
+import { choiceLabel, choicesOf } from '../../domain/forms/lists.js';
 import { outlineOf } from '../../domain/forms/outline.js';
 import { answerTypeOf } from '../../domain/forms/resultType.js';
 import { nameOf } from '../../domain/forms/texts.js';
 import { NOT_STATED } from '../../domain/indicators/breakdowns.js';
 import { comparisonsOf, keysReadBy } from '../../domain/indicators/keysRead.js';
+import { registerPickedBy } from '../../domain/registers/asList.js';
+import { readPropertyKey } from '../../domain/registers/breakdowns.js';
+import { titleOfProperty } from '../../domain/registers/register.js';
 import { distinct, findRow } from '../db/rows.js';
+import { withEntryLabels } from '../registers/labels.js';
 import { versionsOf } from './sources.js';
 import { rowsBy } from './stored.js';
 
@@ -27,16 +31,28 @@ const excerptOfField = (form, field, wanted) => {
   const choices = choicesOf(form, field).filter(({ value }) => wanted.delete(value));
   wanted.delete(NOT_STATED);
   wanted.delete(undefined);
+  for (const value of registerPickedBy(form, field) ? wanted : []) {
+    choices.push({ value, label: choiceLabel(form, field, value) });
+    wanted.delete(value);
+  }
   if (!type.endsWith('select')) wanted.clear();
   const { key, integer, specialValues } = field;
   return { key, type, label: nameOf(field), integer, specialValues, choices };
 };
 
+/** A property of a register's entries that splits an indicator is named as a question would be. */
+const propertiesAsFields = ({ breakdowns }) =>
+  breakdowns.flatMap(({ key }) => {
+    const { property } = readPropertyKey(key);
+    return property ? { key, type: 'text', label: titleOfProperty(property), choices: [] } : [];
+  });
+
 const readExcerpt = async (db, formId, indicators) => {
   const row = await findRow(db, 'forms', formId);
   const wanted = choicesNamedBy(indicators);
-  const excerpt = { name: '', fields: [], sections: [] };
-  for await (const form of row ? versionsOf(db, row) : []) {
+  const excerpt = { name: '', fields: indicators.flatMap(propertiesAsFields), sections: [] };
+  for await (const version of row ? versionsOf(db, row) : []) {
+    const form = version.projectId ? await withEntryLabels(db, version) : version;
     excerpt.name ||= form.name;
     for (const [key, values] of wanted) {
       const { field, section } = outlineOf(form).nodeOf(key) ?? {};

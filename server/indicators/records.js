@@ -1,5 +1,6 @@
 import { entriesOf, openRecord } from '../../domain/indicators/entries.js';
 import { findPublishedVersion } from '../forms/versions.js';
+import { findChosenEntries } from '../registers/namedEntries.js';
 
 /** A query on a form's submissions with one status. It follows an index in the orders below. */
 export const recordsOf = (db, formId, status) =>
@@ -17,6 +18,10 @@ export const countRecords = async (db, query) => {
 /** Makes a function that gives the entries of a row of `submissions`, for any indicator of its form. */
 export const readEntries = async (db, row, { timeZone }) => {
   const form = await findPublishedVersion(db, row.formId, row.formVersion);
-  const record = openRecord(form, row, JSON.parse(row.answers), timeZone);
+  const answers = JSON.parse(row.answers);
+  const chosen = (await findChosenEntries(db, form, answers)).flatMap(([, entries]) => [
+    ...entries,
+  ]);
+  const record = openRecord(form, row, answers, timeZone, new Map(chosen));
   return (indicator) => entriesOf(indicator, record);
 };

@@ -5,6 +5,7 @@ import { LABEL, MAX_ENTRIES } from '../../domain/registers/register.js';
 import { planSheet } from '../../domain/registers/sheets.js';
 import { distinct, inChunks } from '../db/rows.js';
 import { ApiError, breaksRule, notFound } from '../errors.js';
+import { recountAfter } from './indicators.js';
 import { refuse, requireProperties } from './registers.js';
 import { addChanges, saveEntries, settleEntries } from './settling.js';
 import {
@@ -107,6 +108,7 @@ export const mergeEntry = async (trx, userId, registerId, id, { into }) => {
     ...[duplicate, ...earlier.map(entryFrom)].map(asMerged),
     { ...kept, sinceMs: Math.min(kept.sinceMs, duplicate.sinceMs) },
   ]);
+  await recountAfter(trx, [{ before: duplicate, after: asMerged(duplicate) }]);
   await makeChanges(trx, userId, registerId, [{ entryId: kept.id, kind: 'merge' }]);
 };
 

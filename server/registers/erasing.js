@@ -1,4 +1,5 @@
 import { distinct, inChunks } from '../db/rows.js';
+import { recountAfter } from './indicators.js';
 import { findVisits, settleVisited } from './records.js';
 import { saveEntries } from './settling.js';
 import { entriesIn, entryFrom, findEntries, selectAmong } from './stored.js';
@@ -22,10 +23,12 @@ export const eraseEntries = async (trx, registerId, ids) => {
     const inRegister = trx.deleteFrom(table).where('registerId', '=', registerId);
     for (const chunk of inChunks(ids)) await inRegister.where('entryId', 'in', chunk).execute();
   }
+  const moves = rows.map(entryFrom).map((before) => ({ before, after: { ...before, ...ERASED } }));
+  await recountAfter(trx, moves);
   await saveEntries(
     trx,
     registerId,
-    rows.map((row) => ({ ...entryFrom(row), ...ERASED })),
+    moves.map(({ after }) => after),
   );
   await noteErasure(trx, registerId);
 };

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { entryOf } from '../../domain/memoize.js';
 import { findUnseen, replay } from '../../domain/registers/replay.js';
 import { distinct, insertRows, upsertRows } from '../db/rows.js';
+import { recountAfter } from './indicators.js';
 import {
   changeRow,
   entryRow,
@@ -75,4 +76,5 @@ export const settleEntries = async (trx, registerId, ids, { sinceMs } = {}) => {
     registerId,
     moves.map(({ after }) => after),
   );
+  await recountAfter(trx, moves);
 };
