@@ -34,6 +34,7 @@ const SETTINGS_BY_PART = {
   appearance: ['appearance', 'shuffle', 'orOther', 'richText'],
   languages: ['languages'],
   recordName: ['recordName'],
+  register: ['entry', 'saveTo'],
   size: ['hash', 'columns'],
 };
 const PART_OF = new Map(
@@ -127,8 +128,8 @@ const listEntry = ({ name, file, ...list }, { files }) => {
 
 const KINDS = {
   form: {
-    entriesOf: ({ name, languages, recordName, metadata, translations }) => [
-      { key: '', name, languages, recordName, metadata, translations },
+    entriesOf: ({ name, languages, recordName, entry, metadata, translations }) => [
+      { key: '', name, languages, recordName, entry, metadata, translations },
     ],
   },
   question: { entriesOf: ({ fields }) => fields, choicesOf },

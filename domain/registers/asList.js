@@ -1,4 +1,5 @@
 import { listNamed, valueColumnOf } from '../forms/lists.js';
+import { oncePerObject } from '../memoize.js';
 import { isActive, LABEL } from './register.js';
 
 // To the engine, a register is one more list.
@@ -36,14 +37,24 @@ export const tableOfEntries = (register, entries) => ({
   unlistedLabels: unlistedLabelsIn(entries),
 });
 
-/** The form with its registers' rows in place. `readTable(key)` gives a `tableOfEntries`, if it can. */
+const lastLoaded = oncePerObject(() => ({ tables: [] }));
+
+/**
+ * The form with its registers' rows in place. `readTable(key)` gives a `tableOfEntries`, if it can.
+ * It is the same object while the tables are, since the engine compiles each form object anew.
+ */
 export const withRegisterRows = async (form, readTable) => {
   if (registerListsOf(form).length === 0) return form;
-  const load = async (list) =>
-    list.register
-      ? { columns: ['name', LABEL], rows: [], ...list, ...(await readTable(list.register)) }
-      : list;
-  return { ...form, lists: await Promise.all(form.lists.map(load)) };
+  const tables = await Promise.all(
+    form.lists.map(({ register }) => register && readTable(register)),
+  );
+  const last = lastLoaded(form);
+  if (!last.form || tables.some((table, at) => table !== last.tables[at])) {
+    const load = (list, at) =>
+      list.register ? { columns: ['name', LABEL], rows: [], ...list, ...tables[at] } : list;
+    Object.assign(last, { tables, form: { ...form, lists: form.lists.map(load) } });
+  }
+  return last.form;
 };
 
 export const lacksFile = ({ files }, { file, rows }) =>

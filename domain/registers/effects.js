@@ -101,3 +101,11 @@ export const seenBy = (form, effects) => {
   const cellOf = (name) => [name, list.rows[position][list.columns.indexOf(name)] ?? ''];
   return position === undefined ? {} : Object.fromEntries(Object.keys(values).map(cellOf));
 };
+
+/** The `{ path, value }` with which a new record chooses an entry, unless it does so only in rows. */
+export const answerChoosing = (form, { registerKey, entryId }) => {
+  const pickKey = usesOf(form).find(({ register }) => register === registerKey)?.pickKey;
+  const { field, repeat } = outlineOf(form).nodeOf(pickKey) ?? {};
+  if (!field || repeat) return undefined;
+  return { path: [pickKey], value: field.type === 'multiselect' ? [entryId] : entryId };
+};

@@ -5,6 +5,7 @@ import { myOrgs } from './orgs.js';
 import { myPortfolios } from './portfolios.js';
 import { myProjects } from './projects.js';
 import { projectForms } from './publishedForms.js';
+import { projectRegisters } from './registers.js';
 import { mySubmissions } from './submissions.js';
 import { projectTasks } from './tasks.js';
 
@@ -14,7 +15,10 @@ import { projectTasks } from './tasks.js';
  * `{ projectId }`, and `ledTo` names the reads that others reach through `leadsTo`.
  */
 export const fieldKit = {
-  toCollect: { once: [myOrgs, myPortfolios, myProjects], perProject: [projectForms] },
+  toCollect: {
+    once: [myOrgs, myPortfolios, myProjects],
+    perProject: [projectForms, projectRegisters],
+  },
   toConsult: {
     once: [inbox, unreadItems],
     perProject: [projectTasks, projectLogframe, projectIndicators, mySubmissions],

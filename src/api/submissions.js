@@ -11,9 +11,13 @@ export const createSubmission = {
   ...shared,
   name: 'submissions.create',
   request: ({ id, formId, formVersion, taskId, answers, capturedAt, ...interview }) => {
-    const { startedAt, openSeconds, language } = interview;
+    const { startedAt, openSeconds, language, entrySeen } = interview;
     const data = { id, formId, formVersion, answers, capturedAt, startedAt, openSeconds, language };
-    return { method: 'post', url: '/submissions', data: { ...data, ...(taskId && { taskId }) } };
+    return {
+      method: 'post',
+      url: '/submissions',
+      data: { ...data, ...(taskId && { taskId }), ...(entrySeen && { entrySeen }) },
+    };
   },
   batch: '/submissions/batch',
   dependsOn: ({ taskId }) => (taskId ? [`task:${taskId}`] : []),
@@ -34,7 +38,7 @@ export const correctSubmission = {
 };
 
 /** A record made or corrected on this device, shown before the server's copy is read. */
-const asRow = (stored, { localPhotos, about, capturedAt, ...change }) => ({
+const asRow = (stored, { localPhotos, about, entryEffects, entrySeen, capturedAt, ...change }) => ({
   capturedAt,
   lat: null,
   lng: null,

@@ -2,8 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { FORM_FORMAT } from '../../domain/forms/format';
 import { withListRows } from '../../domain/forms/lists';
 import { entryOf, oncePerObject } from '../../domain/memoize';
+import { registerListsOf, withRegisterRows } from '../../domain/registers/asList';
 import { formFile } from '../api/publishedForms';
 import useAccount from '../redux/useAccount';
+import useProject from './useProject';
 
 const TOO_NEW = { code: 'app_too_old' };
 
@@ -37,7 +39,7 @@ const loadOnce = (account, form) =>
   );
 
 /**
- * A form as the engine needs it, with the rows of its list files, from the device if they are there.
+ * A form as the engine needs it, with the rows of its list files and registers, from the device if it can.
  * It gives a read's `{ data, error, refetch }`. A form of a later format than this app's is an error.
  */
 const useLoadedForm = (form) => {
@@ -45,19 +47,29 @@ const useLoadedForm = (form) => {
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
   const isTooNew = form?.format > FORM_FORMAT;
-  const needsLists = !isTooNew && listFilesOf(form).length > 0;
+  const hasRegisters = registerListsOf(form).length > 0;
+  const needsLists = !isTooNew && (hasRegisters || listFilesOf(form).length > 0);
+  const projectId = useProject()?.projectId ?? form?.projectId;
 
   useEffect(() => {
     if (!needsLists || !account) return undefined;
     let isWanted = true;
-    loadOnce(account, form).then(
-      (data) => isWanted && setResult({ form, data }),
-      (error) => isWanted && setResult({ form, error }),
-    );
+    const withRegisters = (loaded) =>
+      withRegisterRows(loaded, (key) => account.registers.tableOf(projectId, key));
+    const load = () =>
+      loadOnce(account, form)
+        .then(withRegisters)
+        .then(
+          (data) => isWanted && setResult((last) => (last.data === data ? last : { form, data })),
+          (error) => isWanted && setResult({ form, error }),
+        );
+    load();
+    const unsubscribe = hasRegisters ? account.registers.subscribe(load) : undefined;
     return () => {
       isWanted = false;
+      unsubscribe?.();
     };
-  }, [account, form, needsLists, attempt]);
+  }, [account, form, needsLists, hasRegisters, projectId, attempt]);
 
   return useMemo(() => {
     const refetch = () => {

@@ -9,6 +9,7 @@ import * as notifications from '../screens/notifications/routes';
 import * as people from '../screens/people/routes';
 import * as portfolios from '../screens/portfolios/routes';
 import * as projects from '../screens/projects/routes';
+import * as registers from '../screens/registers/routes';
 import * as reports from '../screens/reports/routes';
 import * as rescue from '../screens/rescue/routes';
 import * as review from '../screens/review/routes';
@@ -28,6 +29,7 @@ const AREAS = [
   map,
   notifications,
   projects,
+  registers,
   reports,
   rescue,
   review,

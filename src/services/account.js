@@ -1,6 +1,7 @@
 import { createDownload } from './download.js';
 import { openOutbox } from './outbox.js';
 import { createReader } from './reader.js';
+import { createRegisterCopies } from './registers/registerCopies.js';
 import { createChangeFeed } from './sync/changeFeed.js';
 
 /**
@@ -27,17 +28,19 @@ export const openAccount = ({ refreshReads, ...signIn }) => {
   const parts = { ...outbox, clock: signIn.device.clock };
   const feed = createChangeFeed(parts);
   const reader = createReader({ ...parts, feed });
-  const download = createDownload({ ...parts, feed, reader, refreshReads });
+  const registers = createRegisterCopies({ ...parts, feed, reader });
+  const download = createDownload({ ...parts, feed, reader, registers, refreshReads });
   const checkForChanges = checkAfterSending(queue, download);
 
   /** Deletes all copies but the forms. If that fails, the next start tries again. */
-  const forgetIfSessionEnded = () => signIn.credentials.get() || feed.reset().catch(() => {});
+  const forgetIfSessionEnded = () =>
+    signIn.credentials.get() || Promise.allSettled([feed.reset(), registers.forgetAll()]);
   outbox.onSessionEnd(forgetIfSessionEnded);
   feed.subscribe(({ hasNewRoles }) => hasNewRoles && queue.checkAccess());
 
   return {
     ...outbox,
-    ...{ feed, reader, download, refreshReads, checkForChanges, forgetIfSessionEnded },
+    ...{ feed, reader, registers, download, refreshReads, checkForChanges, forgetIfSessionEnded },
     start: async () => {
       await Promise.all([queue.load(), download.load()]);
       await forgetIfSessionEnded();

@@ -26,7 +26,7 @@ const needsTheUser = ({ code }) => ['signInAgain', 'storageFull'].includes(code)
  * any of it, and brings the stored field kit up to date. See docs/sync.md.
  */
 export const createDownload = (parts) => {
-  const { store, queue, feed, reader, clock, drafts, refreshReads } = parts;
+  const { store, queue, feed, reader, registers, clock, drafts, refreshReads } = parts;
   const changed = createSignal();
   // The marks at which the forms, and the whole kit, were last complete.
   let last = {};
@@ -64,11 +64,13 @@ export const createDownload = (parts) => {
 
   const storeKit = sharedRuns(async () => {
     const log = feed.log();
-    const pass = startKitPass(parts, () => {
+    const onFetch = () => {
       lacksCopies = true;
       report({ isRunning: true });
-    });
+    };
+    const pass = startKitPass(parts, onFetch);
     await pass.store(fieldKit.toCollect);
+    await registers.sync(log, onFetch);
     if (!status.hasForms) await remember({ formsMark: markOf(log) });
     await pass.store(fieldKit.toConsult);
     lacksCopies = false;

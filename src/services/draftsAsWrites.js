@@ -7,6 +7,7 @@ import {
   withAnswerAt,
 } from '../../domain/answers/paths.js';
 import { localPhotoName } from '../../domain/localPhotos.js';
+import { effectsOf, seenBy } from '../../domain/registers/effects.js';
 import { correctSubmission } from '../api/submissions.js';
 import { newId } from './newId.js';
 
@@ -27,7 +28,7 @@ const withoutPhoto = (answers, { key, index }) => {
 
 /** The draft that a refused queue item goes back to being, less a photo that was to blame. */
 export const toDraft = ({ write, arg, refusal }) => {
-  const { id, localPhotos, about, answers, ...details } = arg;
+  const { id, localPhotos, about, answers, entryEffects, entrySeen, ...details } = arg;
   const isCorrection = write === correctSubmission.name;
   // After a 409 the server holds another record under this id.
   const keepsId = !isCorrection && refusal.status !== 409;
@@ -41,6 +42,12 @@ export const toDraft = ({ write, arg, refusal }) => {
   };
 };
 
+/** What a record does to registers. The device shows that at once, and tells the server what it saw. */
+const registerDetails = (form, answers, record) => {
+  const entryEffects = effectsOf(form, answers, record);
+  return entryEffects.length > 0 && { entryEffects, entrySeen: seenBy(form, entryEffects) };
+};
+
 /** The argument of the write that sends a draft. */
 export const toSubmission = (draft, { form, answers, capturedAt }) => {
   const { id, corrects, projectId, formId, formVersion, formName, taskId } = draft;
@@ -50,6 +57,7 @@ export const toSubmission = (draft, { form, answers, capturedAt }) => {
     ...{ startedAt, language, openSeconds: openSeconds && Math.round(openSeconds) },
     about: tellingName(form, answers, { id, startedAt, capturedAt }),
     localPhotos: photosToUpload(form, answers),
+    ...registerDetails(form, answers, { id: corrects ?? id, startedAt, capturedAt, language }),
     capturedAt: draft.capturedAt ?? capturedAt,
   };
 };

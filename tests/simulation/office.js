@@ -15,7 +15,7 @@ const FORM = {
 };
 
 /** An organisation of its own, so that a schedule hears nothing of those that run beside it. */
-const seedTeam = async (server, admin) => {
+export const seedTeam = async (server, admin) => {
   const org = await admin.post('/orgs', { name: 'Wells' });
   const portfolio = await admin.post('/portfolios', { orgId: org.id, name: 'Water' });
   const invites = [1, 2].map(() => ({ email: `${randomUUID()}@example.org`, role: 'manager' }));

@@ -1,11 +1,12 @@
 import { textLiteral } from '../../formulas/literals.js';
+import { ENTRY_FORMULAS } from '../../registers/entryProblems.js';
 import { hasOptions } from '../fieldTypes.js';
 import { linksIn, linkTo, mapEntries, mapLinks } from './links.js';
 import { mentionsIn, referencesIn } from './mentions.js';
 
 // What a setting holds is known by its name, at any depth: in a condition, a trigger or a recipe.
 const KEYS = ['field', 'otherField', 'rows', 'choicesFrom', 'on'];
-const FORMULAS = ['formula', 'defaultFormula', 'filter', 'count', 'recordName'];
+const FORMULAS = ['formula', 'defaultFormula', 'filter', 'count', 'recordName', ...ENTRY_FORMULAS];
 const OWN_CHOICES = ['default', 'exclusiveOptions'];
 
 /** The settings that people read, which can be translated and can quote an answer. */

@@ -26,10 +26,10 @@ const FromFile = ({ form: { id, files }, list, ...rest }) => {
   return <ReadState read={read}>{(loaded) => <AtHand form={loaded} {...rest} />}</ReadState>;
 };
 
-/** Draws `children(choices)` for a select or a yes/no, first reading the file of a long list. */
+/** Draws `children(choices)` for a select or a yes/no, first reading a long list or a register. */
 const WithChoices = ({ form, field, children }) => {
   const list = field.list && listNamed(form, field.list);
-  const Source = list?.file && !list.rows ? FromFile : AtHand;
+  const Source = (list?.file || list?.register) && !list.rows ? FromFile : AtHand;
   return <Source {...{ form, field, list }}>{children}</Source>;
 };
 

@@ -8,7 +8,7 @@ import { inFlow } from '../webLayout';
 import { choiceIcon } from './choices';
 
 /** An option of a question. A chosen one turns dark, which shows in sunlight where a tick does not. */
-const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }) => (
+const OptionButton = ({ value, label, hint, role = 'radio', checked, onChoose, style }) => (
   <Touchable
     role={role}
     label={label}
@@ -22,6 +22,7 @@ const OptionButton = ({ value, label, role = 'radio', checked, onChoose, style }
     <Icon name={choiceIcon(role, checked)} color={checked ? colors.page : colors.muted} />
     <Text variant='strong' color={checked ? 'page' : 'ink'} style={styles.label}>
       {label}
+      {hint ? <Text variant='small' color={checked ? 'page' : 'muted'}>{`\n${hint}`}</Text> : null}
     </Text>
   </Touchable>
 );

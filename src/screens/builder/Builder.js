@@ -8,6 +8,7 @@ import useIsWide from '../../hooks/useIsWide';
 import { t } from '../../i18n';
 import useRead from '../../redux/useRead';
 import { colors } from '../../themes';
+import RegisterPane from '../registers/builder/RegisterPane';
 import ItemPane from './editor/ItemPane';
 import ItemSheet from './editor/ItemSheet';
 import FormSettingsPane from './FormSettingsPane';
@@ -32,7 +33,12 @@ const THREE_PANES_FROM = 1200;
 const renderLiveValue = (formula) => <LiveValue {...formula} />;
 
 // Each of these takes the place of the outline and the settings.
-const PANES = { lists: ListsPane, languages: LanguagesPane, settings: FormSettingsPane };
+const PANES = {
+  lists: ListsPane,
+  languages: LanguagesPane,
+  register: RegisterPane,
+  settings: FormSettingsPane,
+};
 
 /**
  * Edits the form as it was `opened`; `form` is its latest known state. A desk shows the outline,

@@ -44,6 +44,11 @@ const FormMenu = ({ form, opened, autosave }) => {
       label: t('builder.formSettings.title'),
       onPress: () => editor.show('settings'),
     },
+    {
+      icon: 'contacts',
+      label: t('registers.builder.title'),
+      onPress: () => editor.show('register'),
+    },
     actions.history,
     // The export is made from the server's copy.
     isSaved && actions.export,

@@ -5,7 +5,13 @@ import { formProblemText } from '../../i18n/formProblemText';
 import { useEditor, useEditorState } from './state/editorHooks';
 import { numberedName } from './wording';
 
-const VIEW_OF_PART = { lists: 'lists', languages: 'languages', recordName: 'settings' };
+const VIEW_OF_PART = {
+  lists: 'lists',
+  languages: 'languages',
+  recordName: 'settings',
+  entry: 'register',
+  saveTo: 'register',
+};
 
 /** The form's problems. Each leads to the setting at fault, after `onLeave` has closed the list. */
 const ProblemList = ({ header, onLeave }) => {
@@ -13,7 +19,7 @@ const ProblemList = ({ header, onLeave }) => {
   const problems = useEditorState(({ review }) => review.problems);
   const goTo = ({ item, part, params }) => {
     onLeave();
-    if (item) editor.select(item.id, { part: part ?? 'label' });
+    if (item && !VIEW_OF_PART[part]) editor.select(item.id, { part: part ?? 'label' });
     else editor.show(VIEW_OF_PART[part] ?? 'questions', params?.list);
   };
   return (

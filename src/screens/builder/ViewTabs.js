@@ -2,17 +2,22 @@ import { StyleSheet } from 'react-native';
 import Inline from '../../components/Inline';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { t } from '../../i18n';
 import { colors, sizes, space } from '../../themes';
 import { useEditor, useEditorState } from './state/editorHooks';
 import { wordedOptions } from './wording';
 
-/** Switches between a form's questions, lists and languages, on a wide screen. */
+/** Switches between a form's questions, lists, languages and register, on a wide screen. */
 const ViewTabs = () => {
   const editor = useEditor();
   const view = useEditorState((state) => state.view);
+  const views = [
+    ...wordedOptions('views', ['questions', 'lists', 'languages']),
+    { value: 'register', label: t('registers.builder.title') },
+  ];
   return (
     <Inline gap='xs' role='tablist' style={styles.tabs}>
-      {wordedOptions('views', ['questions', 'lists', 'languages']).map(({ value, label }) => (
+      {views.map(({ value, label }) => (
         <Touchable
           key={value}
           role='tab'

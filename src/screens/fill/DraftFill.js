@@ -1,9 +1,12 @@
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { deviceTimestamp } from '../../../domain/answers/deviceTime';
+import { answerChoosing } from '../../../domain/registers/effects';
 import Page from '../../components/Page';
 import { t } from '../../i18n';
+import useAccount from '../../redux/useAccount';
 import useDraftStore from '../../redux/useDraftStore';
 import useSession from '../../redux/useSession';
+import { confirmRecordsEntry } from '../registers/confirmNewEntry';
 import DraftNotices from './DraftNotices';
 import { createInterview } from './form/createInterview';
 import Filler from './form/Filler';
@@ -15,10 +18,11 @@ import SaveState from './SaveState';
 import useFormLanguage from './useFormLanguage';
 import useLeavingGuard, { isSavingPhoto } from './useLeavingGuard';
 
-/** Fills one draft, saving every change. One that has no `answers` is new. */
-const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, ...events }) => {
+/** Fills one draft, saving every change. One that has no `answers` is new, and may be `about` an entry. */
+const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, about, ...events }) => {
   const { onSubmitted, onReload, onTouched, onStored } = events;
   const store = useDraftStore();
+  const registers = useAccount()?.registers;
   const { user } = useSession();
   const [usualLanguage, rememberLanguage] = useFormLanguage(form);
 
@@ -34,6 +38,8 @@ const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, ...events })
       language: language ?? usualLanguage,
     };
     const parts = { draft: opened, interview: createInterview(form, start) };
+    const chosen = about && answerChoosing(form, about);
+    if (chosen) parts.interview.filling.answer(chosen.path, chosen.value);
     return { ...parts, keeper: keepDraft({ ...parts, store, onTouched, onStored }) };
   });
   useEffect(() => keeper.start(), [keeper]);
@@ -42,8 +48,13 @@ const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, ...events })
   const onBack = useLeavingGuard(interview, Boolean(failure) && !isOvertaken(failure));
   const awaitsPhoto = useWatched(isSavingPhoto, interview);
   const onSubmit = useCallback(
-    async (result) => onSubmitted(await keeper.submit(result)),
-    [onSubmitted, keeper],
+    async (result) => {
+      const record = { id: draft.corrects ?? draft.id, capturedAt: result.capturedAt };
+      const isWanted =
+        !form.entry || (await confirmRecordsEntry(registers, form, result.answers, record));
+      if (isWanted) onSubmitted(await keeper.submit(result));
+    },
+    [onSubmitted, keeper, registers, form, draft],
   );
   const notices = useMemo(() => <DraftNotices draft={draft} />, [draft]);
 

@@ -46,11 +46,11 @@ const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew, onReload }
   const draft = isNew
     ? !obstacleTo(listed) && { id, projectId, formId, taskId, formVersion: listed.publishedVersion }
     : stored.data?.draft;
-  const version = useFormVersion(draft?.formId, draft?.formVersion);
 
   // Reads can be emptied at any time, and opening the form again would lose what was typed since.
   const [opened, setOpened] = useState();
   const form = draft && opened?.version === draft.formVersion ? opened?.form : undefined;
+  const version = useFormVersion(form ? undefined : draft?.formId, draft?.formVersion);
   if (draft && !form && version.data) setOpened({ version: draft.formVersion, form: version.data });
 
   if (form && stored.data) {
@@ -59,6 +59,7 @@ const DraftLoader = ({ id, params, onStored, onSubmitted, onStartNew, onReload }
         key={draft.formVersion}
         form={form}
         draft={{ formName: form.name, ...draft }}
+        about={isNew && params.entryId ? params : undefined}
         lastSaved={stored.data.lastSaved}
         wasInterrupted={stored.data.wasInterrupted}
         onTouched={() => setBegunOn(listed)}

@@ -8,7 +8,7 @@ const FillScreen = ({ route: { params }, navigation }) => {
   const [nextId, setNextId] = useState(newId);
   const [saved, setSaved] = useState();
   const [reloads, setReloads] = useState(0);
-  const { formId, taskId, draftId } = params;
+  const { formId, taskId, entryId, draftId } = params;
   const id = draftId ?? nextId;
   // Once this id is a stored draft's, a new form must never be given it.
   if (draftId === nextId) setNextId(newId());
@@ -17,7 +17,7 @@ const FillScreen = ({ route: { params }, navigation }) => {
     (submissionId) => {
       setSaved(submissionId && { submissionId, formId });
       setNextId(newId());
-      navigation.setParams({ draftId: undefined });
+      navigation.setParams({ draftId: undefined, registerKey: undefined, entryId: undefined });
     },
     [navigation, formId],
   );
@@ -29,7 +29,7 @@ const FillScreen = ({ route: { params }, navigation }) => {
   }
   return (
     <DraftLoader
-      key={`${id} ${formId} ${taskId} ${reloads}`}
+      key={`${id} ${formId} ${taskId} ${entryId} ${reloads}`}
       {...{ id, params }}
       onStored={() => navigation.isFocused() && navigation.setParams({ draftId: id })}
       onSubmitted={startNew}

@@ -21,6 +21,7 @@ import useSession from '../../redux/useSession';
 import { space, widths } from '../../themes';
 import DraftRow from '../fill/mine/DraftRow';
 import SubmissionRow from '../fill/mine/SubmissionRow';
+import RegisterRow from '../registers/RegisterRow';
 import DaySummary from './DaySummary';
 import DueTaskRow from './DueTaskRow';
 import FormToFill from './FormToFill';
@@ -68,6 +69,11 @@ const WorkScreen = () => {
           )
         }
       </ReadState>
+      <WorkSection
+        title={t('registers.title')}
+        items={work.registers}
+        renderRow={(register) => <RegisterRow register={register} detail={projectName(register)} />}
+      />
     </>
   );
   const toFinish = (

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { deviceDate } from '../../../domain/answers/deviceTime';
 import { sortedByName } from '../../../domain/typed/compareNames';
 import { projectForms } from '../../api/publishedForms';
+import { projectRegisters } from '../../api/registers';
 import { mySubmissions } from '../../api/submissions';
 import { projectTasks } from '../../api/tasks';
 import useRead from '../../redux/useRead';
@@ -12,9 +13,10 @@ const ProjectReader = ({ projectId, onRead }) => {
   const { data: forms, error, refetch } = useRead(projectForms, { projectId });
   const { data: tasks } = useRead(projectTasks, { projectId });
   const { data: records } = useRead(mySubmissions, { projectId });
+  const { data: registers } = useRead(projectRegisters, { projectId });
   useEffect(() => {
-    onRead(projectId, { forms, tasks, records, error, refetch });
-  }, [onRead, projectId, forms, tasks, records, error, refetch]);
+    onRead(projectId, { forms, tasks, records, registers, error, refetch });
+  }, [onRead, projectId, forms, tasks, records, registers, error, refetch]);
   return null;
 };
 
@@ -28,6 +30,7 @@ const gather = (projects, lists) => {
   return {
     forms: sortedByName(fromOpen('forms').filter(isFillable)),
     formsRead: unread ? { ...lists[unread.id] } : { data: true },
+    registers: sortedByName(fromOpen('registers')),
     tasks: fromOpen('tasks')
       .filter(({ status }) => status !== 'done')
       .sort((one, other) => one.dueDate.localeCompare(other.dueDate)),
@@ -41,7 +44,7 @@ const gather = (projects, lists) => {
 };
 
 /**
- * The user's work across these projects. Forms and tasks carry their `project`, and come only from
+ * The user's work across these projects. Forms, registers and tasks carry their `project`, and come only from
  * projects that are not closed. The caller must draw `readers`, which keep it all current.
  */
 const useWork = (projects) => {

@@ -1,7 +1,15 @@
 import { StyleSheet } from 'react-native';
+import { nameOf } from '../../../domain/forms/texts';
 import { MAX_BREAKDOWNS } from '../../../domain/indicators/problems';
 import { fieldsFor, needsBands } from '../../../domain/indicators/questions';
 import { personalKeysOf } from '../../../domain/records/personal';
+import {
+  personalKeysFrom,
+  propertiesChosenIn,
+  readPropertyKey,
+} from '../../../domain/registers/breakdowns';
+import { titleOfProperty } from '../../../domain/registers/register';
+import { projectRegisters } from '../../api/registers';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Inline from '../../components/Inline';
@@ -9,19 +17,28 @@ import SelectField from '../../components/SelectField';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
+import useRead from '../../redux/useRead';
 import { space } from '../../themes';
 import { questionOptions } from './FormSourceFields';
 
-const optionsIn = (form, indicator) => {
-  const personal = personalKeysOf([form]);
-  return questionOptions(
-    fieldsFor('breakdowns', indicator, form).filter(({ key }) => !personal.has(key)),
+const optionsIn = (form, indicator, registers = []) => {
+  const personal = new Set([...personalKeysOf([form]), ...personalKeysFrom(registers, form)]);
+  const fields = fieldsFor('breakdowns', indicator, form);
+  const properties = propertiesChosenIn({ ...form, fields }, registers).map(
+    ({ key, field, property }) => ({
+      value: key,
+      label: t('fill.labelled', { label: nameOf(field), text: titleOfProperty(property) }),
+    }),
   );
+  return [...questionOptions(fields), ...properties].filter(({ value }) => !personal.has(value));
 };
 
 const Breakdown = ({ breakdown: { key, typed }, number, form, options, onChange }) => {
   const word = (name) => t(`indicators.breakdown.${name}`, { number });
+  // Nothing says whether a register's property is a number, so its bands are optional.
+  const takesBands = form && Boolean(needsBands(form, key) || readPropertyKey(key).property);
   const list = (name) => (
     <TextField
       label={word(name)}
@@ -47,7 +64,7 @@ const Breakdown = ({ breakdown: { key, typed }, number, form, options, onChange 
             onChangeText={(text) => onChange({ key: text, typed })}
           />
         )}
-        {form ? needsBands(form, key) && list('bands') : list('groups')}
+        {form ? takesBands && list('bands') : list('groups')}
       </Stack>
       <IconButton
         icon='close'
@@ -63,8 +80,9 @@ const Breakdown = ({ breakdown: { key, typed }, number, form, options, onChange 
 const BreakdownFields = ({ editor: { values, indicator, source, set, attempt } }) => {
   const { breakdowns } = values;
   const form = values.source === 'form' ? source.version.data : undefined;
+  const registers = useRead(projectRegisters, { projectId: useProject().projectId });
   if (values.source === 'form' && !form) return null;
-  const options = form && optionsIn(form, indicator);
+  const options = form && optionsIn(form, indicator, registers.data);
   const replace = (index, changed) =>
     set({
       breakdowns: breakdowns.map((one, at) => (at === index ? changed : one)).filter(Boolean),

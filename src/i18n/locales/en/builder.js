@@ -132,6 +132,7 @@ export default {
       appearance: 'look',
       languages: 'languages',
       recordName: 'name of records',
+      register: 'register',
       size: 'contents',
       translations: 'translations',
       other: 'other settings',

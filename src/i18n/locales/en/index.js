@@ -14,6 +14,7 @@ import notifications from './notifications';
 import people from './people';
 import portfolios from './portfolios';
 import projects from './projects';
+import registers from './registers';
 import reports from './reports';
 import rescue from './rescue';
 import review from './review';
@@ -40,6 +41,7 @@ export default {
   people,
   portfolios,
   projects,
+  registers,
   reports,
   rescue,
   review,

@@ -138,6 +138,7 @@ export default {
       appearance: 'présentation',
       languages: 'langues',
       recordName: 'nom des fiches',
+      register: 'registre',
       size: 'contenu',
       translations: 'traductions',
       other: 'autres réglages',

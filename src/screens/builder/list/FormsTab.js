@@ -3,6 +3,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { compareNames } from '../../../../domain/typed/compareNames';
 import { listedForms } from '../../../api/forms';
+import { projectRegisters } from '../../../api/registers';
 import Button from '../../../components/Button';
 import Inline from '../../../components/Inline';
 import Page from '../../../components/Page';
@@ -26,7 +27,8 @@ const openFirstThenByName = (one, other) =>
 
 const FormsPage = ({ read }) => {
   const navigation = useNavigation();
-  const { allows } = useProject();
+  const { projectId, allows } = useProject();
+  const registers = useRead(projectRegisters, { projectId }).data;
   const builds = allows('editForms');
   const forms = useMemo(
     () => read.data?.filter((form) => builds || isFillable(form)).sort(openFirstThenByName),
@@ -61,6 +63,15 @@ const FormsPage = ({ read }) => {
             <Inline wrap style={styles.links}>
               {linkTo('MySubmissions', 'outbox')}
               {allows('review') && linkTo('Review', 'fact-check')}
+              {(allows('editRegisters') || registers?.length > 0) && (
+                <Button
+                  kind='plain'
+                  compact
+                  icon='contacts'
+                  title={t('registers.title')}
+                  onPress={() => navigation.navigate('Registers', { projectId })}
+                />
+              )}
             </Inline>
             <DraftsToResume />
           </>

@@ -7,6 +7,7 @@ import SearchBox from '../../../components/SearchBox';
 import Text from '../../../components/Text';
 import useSearch from '../../../hooks/useSearch';
 import { t } from '../../../i18n';
+import RegisterPane from '../../registers/builder/RegisterPane';
 import Pane from '../Pane';
 import { useEditor, useEditorState, useForm } from '../state/editorHooks';
 import ListEditor from './ListEditor';
@@ -26,6 +27,7 @@ const ListsPane = () => {
   const lists = form.lists ?? NONE;
   const search = useSearch(lists, nameOf);
   const [isAdding, setAdding] = useState(false);
+  if (listNamed(form, name)?.register) return <RegisterPane />;
   if (listNamed(form, name)) return <ListEditor key={name} name={name} />;
 
   return (

@@ -16,6 +16,7 @@ export const rowCountText = (count) =>
 /** A list's size, and its first labels. */
 export const listFacts = (form, name) => {
   const [list, table] = [listNamed(form, name), tableOf(form, name)];
+  if (list?.register) return t('registers.builder.listFacts');
   if (!table) return list ? t('builder.lists.fileMissing', list) : '';
   const start = { lists: [{ ...list, rows: list.rows?.slice(0, LABELS_NAMED) }] };
   const labels = choicesOf(start, { list: name })

@@ -69,7 +69,7 @@ export const duplicate = (editor, id) =>
   editor.edit((draft) => duplicateItem(draft, id, editor.publishedKeys), openingNew(editor));
 
 /** Applies an edit that takes an item away. If the selection goes too, a neighbour gets it. */
-const removeWith = (editor, id, change, view) => {
+export const removeWith = (editor, id, change, view) => {
   const { draft, selectedId } = editor.getState();
   const after = change(draft, id);
   const neighbour = after.items[Math.max(0, spanOf(draft, id).start - 1)];

@@ -3,6 +3,7 @@ import { BOUNDS_FOR_TYPE, hasOptions } from '../../../../domain/forms/fieldTypes
 import { choicesOf } from '../../../../domain/forms/lists';
 import { outlineOf } from '../../../../domain/forms/outline';
 import { isSet } from '../../../../domain/forms/values';
+import { ENTRY_FORMULAS } from '../../../../domain/registers/entryProblems';
 import { describeCondition } from '../../../components/conditions/describeCondition';
 import { nameOfEntry, quotedName, valueName } from '../../../components/conditions/wording';
 import { describeFormula } from '../../../components/formulas/describeFormula';
@@ -57,6 +58,12 @@ const FACTS = {
     return [node ? nameOfEntry(node.section) : words('noSection')];
   },
   languages: ({ languages }) => languages ?? [],
+  register: ({ saveTo, entry }, form) => [
+    saveTo && t('registers.builder.savedAs', { name: saveTo }),
+    entry?.register,
+    ...ENTRY_FORMULAS.map((name) => entry?.[name] && inWords(entry[name], {}, form)),
+    entry?.skipBlank && t('registers.builder.skipBlank'),
+  ],
   recordName: (entry, form) => [inWords(entry.recordName, entry, form)],
   size: ({ rowCount = 0, columns }) => [rowCountText(rowCount), columns.join(', ')],
 
