@@ -46,6 +46,7 @@ export const checkRecord = async (db, userId, record, authorId = userId) => {
     formVersion: record.formVersion,
     taskId: record.taskId ?? null,
     submittedBy: authorId,
+    deliveredBy: null,
     revision: 0,
     capturedAt,
     capturedMs: Date.parse(capturedAt),

@@ -34,7 +34,7 @@ test('the server derives the place and photos, and takes nothing else from the s
   );
   const names = { formName: 'Well visit', submittedByName: 'Test field', reviewedByName: null };
   const { events, ...read } = await field.get(`/submissions/${sent.id}`);
-  assert.deepEqual(read, { ...sent, ...names, history: [] });
+  assert.deepEqual(read, { ...sent, ...names, deliveredByName: null, history: [] });
   assert.equal((await submit(field, form)).lat, null);
 });
 

@@ -94,7 +94,7 @@ test('a correction keeps the id, the capture time and the earlier answers', asyn
 
   assert.deepEqual((await correct(original, answers)).body, body);
   assert.equal((await field.send('POST', '/submissions', original)).status, 200);
-  assert.deepEqual(await officer.get(`/submissions/${original.id}`), body);
+  assert.deepEqual(await officer.get(`/submissions/${original.id}`), { ...body, flags: [] });
 });
 
 test('only its author corrects a record, only when rejected, and only with valid answers', async () => {

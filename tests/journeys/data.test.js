@@ -1,6 +1,9 @@
+/* eslint-disable no-template-curly-in-string -- Formulas name a question so. */
 import assert from 'node:assert/strict';
 import { eventually, journey } from '#journey';
 import { seedHouseholds } from '../support/dataSeed.js';
+import { photoFile } from '../support/filling.js';
+import { publishForm, seedTeam } from '../support/serverSeed.js';
 
 journey(
   'an officer finds a record by name, corrects it in the form, and undoes that',
@@ -23,6 +26,9 @@ journey(
     await app.see('10000');
     await app.screenshot('data-edit');
     await app.type('Litres a day', 80);
+    await app.supplyPhotos(photoFile(server));
+    await app.press('Take photo');
+    await app.see('Photo 1');
     await app.press('Save');
     await app.type('Reason', 'Checked by phone');
     await app.screenshot('data-reason');
@@ -30,8 +36,8 @@ journey(
     await app.press('History (2)');
     await app.see('Reason: Checked by phone');
     await app.screenshot('data-history');
-    const { litres, weekly } = (await stored(0)).answers;
-    assert.deepEqual([litres, weekly], [80, 560]);
+    const { litres, weekly, photos } = (await stored(0)).answers;
+    assert.deepEqual([litres, weekly, photos.length], [80, 560, 1]);
 
     await app.press('Undo this edit');
     await app.see('Edit undone by Test officer');
@@ -79,11 +85,17 @@ journey(
 journey(
   "an erased record leaves its collector's device at the next sync",
   async ({ app, server }) => {
-    const { admin, field, project, form } = await seedHouseholds(server, 0);
+    const { admin, field, project } = await seedTeam(server);
+    const head = {
+      key: 'head',
+      label: 'Head of household',
+      type: 'text',
+      defaultFormula: '${last-saved#head}',
+    };
+    const form = await publishForm({ admin, project }, { name: 'Water use', fields: [head] });
     await app.signIn(field, `projects/${project.id}/forms`);
     await app.press('Fill Water use');
     await app.type('Head of household', 'Zeinabou Quenum');
-    await app.press('Next');
     await app.press('Review answers');
     await app.press('Submit');
     const { id } = await eventually(

@@ -74,7 +74,7 @@ journey('offline decisions are sent later, unless the answers changed', async ({
   await app.press(/^Manyatta/);
   await app.see('Sent again after this rejection: Wrong village');
   await app.see('1 answer was changed');
-  await app.see('Before the correction');
+  await app.see('Before');
   await app.see('Nyalenda');
   await app.press('Approve');
   await eventually(async () =>

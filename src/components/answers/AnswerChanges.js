@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatFacts } from '../../i18n/format';
-import { colors, space } from '../../themes';
+import { colors, sizes, space } from '../../themes';
+import Inline from '../Inline';
 import Stack from '../Stack';
 import Text from '../Text';
-import Answer from './Answer';
+import { AnswerValue } from './Answer';
 import useRecordSource from './useRecordSource';
 import { describeAnswer, labelAt, rowNamesAround } from './wording';
 
@@ -17,6 +18,15 @@ const RowChange = ({ source, path, wording }) => (
   </Stack>
 );
 
+const Side = ({ title, answer, style }) => (
+  <View style={[styles.side, style]}>
+    <Text variant='caption' color='muted'>
+      {title}
+    </Text>
+    <AnswerValue {...answer} />
+  </View>
+);
+
 const Change = ({ change: { field, before, after }, was, now }) => {
   if (!before) return <RowChange source={now} path={after} wording='fill.rows.added' />;
   if (!after) return <RowChange source={was} path={before} wording='fill.rows.removed' />;
@@ -26,10 +36,13 @@ const Change = ({ change: { field, before, after }, was, now }) => {
   const answer = describeAnswer(now, after);
   return (
     <Stack gap='xs'>
-      <Answer {...answer} label={formatFacts(rowNamesAround(now, after), answer.label)} />
-      <View style={styles.before}>
-        <Answer {...describeAnswer(was, before)} label={t('review.before')} />
-      </View>
+      <Text variant='small' color='muted'>
+        {formatFacts(rowNamesAround(now, after), answer.label)}
+      </Text>
+      <Inline style={styles.sides}>
+        <Side title={t('data.before')} answer={describeAnswer(was, before)} style={styles.before} />
+        <Side title={t('data.after')} answer={answer} style={styles.after} />
+      </Inline>
     </Stack>
   );
 };
@@ -44,7 +57,10 @@ const AnswerChanges = ({ form, record, language, before, after, changes }) => {
 };
 
 const styles = StyleSheet.create({
-  before: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.muted },
+  sides: { alignItems: 'stretch' },
+  side: { flex: 1, padding: space.sm, borderRadius: sizes.corner },
+  before: { backgroundColor: colors.quietTint },
+  after: { backgroundColor: colors.goodTint },
 });
 
 export default AnswerChanges;

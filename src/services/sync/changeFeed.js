@@ -8,6 +8,14 @@ import { dropErasedCopies } from './copies.js';
 
 const RECORD = 'changes';
 
+/** A form may remember answers for its next record. They go when the record that gave them does. */
+const dropErasedAnswers = async (store, log, mark) => {
+  for (const name of await store.namesIn('lastSaved/')) {
+    const interest = { follows: ['submissions'], rowId: (await store.read(name))?.id };
+    if (changesSince(log, mark, interest)?.erased) await store.commit({ remove: [name] });
+  }
+};
+
 /** Asks the server what has changed, and keeps the device's change log. */
 export const createChangeFeed = ({ client, store, tabs }) => {
   const changed = createSignal();
@@ -34,6 +42,8 @@ export const createChangeFeed = ({ client, store, tabs }) => {
     try {
       if (!from.cursor || changesSince(next, from)?.erased)
         await dropErasedCopies({ store, tabs }, next);
+      if (from.cursor && changesSince(next, from)?.erased)
+        await dropErasedAnswers(store, next, from);
       isSaved = await store.commit({ put: { [RECORD]: next } }).then(
         () => true,
         () => false,

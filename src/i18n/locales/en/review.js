@@ -31,9 +31,7 @@ export default {
   reviewed: 'Reviewed by %{name}, %{time}',
   resentAfter: 'Sent again after this rejection: %{reason}',
   changed: { one: '1 answer was changed', other: '%{count} answers were changed' },
-  before: 'Before the correction',
   unchanged: 'No answer was changed',
-  answersBefore: 'Answers before the correction of %{time}',
   flags: { clock: 'Wrong clock', mocked: 'Mock location', lowAccuracy: 'Low GPS accuracy' },
   flagMeanings: {
     clock: 'The device’s clock looks wrong, so this counts on the day that it was received.',

@@ -31,9 +31,7 @@ export default {
   reviewed: 'Examiné par %{name}, le %{time}',
   resentAfter: 'Renvoyé après ce rejet : %{reason}',
   changed: { one: '1 réponse a été modifiée', other: '%{count} réponses ont été modifiées' },
-  before: 'Avant la correction',
   unchanged: 'Aucune réponse n’a été modifiée',
-  answersBefore: 'Réponses avant la correction du %{time}',
   flags: { clock: 'Horloge fausse', mocked: 'Position simulée', lowAccuracy: 'GPS peu précis' },
   flagMeanings: {
     clock: 'L’horloge de l’appareil semble fausse : cet envoi compte au jour de sa réception.',
