@@ -195,6 +195,8 @@ test('a failed download tries again by itself, and has the forms before the hist
   await finished;
 });
 
+const ownRowsOf = async ({ person }) => (await person.get('/submissions?limit=1000')).items;
+
 test('a rejection costs that one record, and can be read offline with its notice', async () => {
   const trip = await startTrip();
   const [rejected] = await submitMany(trip, trip.person, 100);
@@ -204,7 +206,7 @@ test('a rejection costs that one record, and can be read offline with its notice
   assert.deepEqual(received.match(/"village":"\w+"/g), ['"village":"V0"']);
 
   const arg = { projectId: trip.project.id };
-  assert.deepEqual((await reader.stored(mySubmissions, arg)).data, await trip.rows());
+  assert.deepEqual((await reader.stored(mySubmissions, arg)).data, await ownRowsOf(trip));
   assert.equal((await reader.stored(submission, rejected)).data.rejectReason, 'Counted twice');
   assert.equal((await reader.stored(inbox, {})).data[0].entityId, rejected.id);
 });
@@ -306,5 +308,5 @@ test('a long history goes on from where the link dropped, with what has changed 
   const received = await receivedDuring(trip, trip.app.download.check);
   assert.equal(received.match(/"village":"V/g).length, 51);
   const { data } = await reader.stored(mySubmissions, { projectId: trip.project.id });
-  assert.deepEqual(data, await trip.rows());
+  assert.deepEqual(data, await ownRowsOf(trip));
 });
