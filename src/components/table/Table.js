@@ -10,6 +10,7 @@ import TableRow from './TableRow';
  * @typedef {object} TableColumn
  * @property {string} id Unique in its table.
  * @property {string} title Its heading.
+ * @property {string} [note] A line below its heading.
  * @property {(row: object) => string} text What a row holds there.
  * @property {(row: object) => object} [render] Draws a cell that is more than text.
  * @property {number} [width] In pixels.
@@ -21,15 +22,16 @@ import TableRow from './TableRow';
 const USUAL_WIDTH = 160;
 // What is drawn reaches one step beyond the view, and is renewed after each step of scrolling.
 const STEP = { x: USUAL_WIDTH, y: 4 * ROW_HEIGHT };
+const SCROLL_BAR_WIDTH = 18;
 const ROWS_BEFORE_END = 15;
 
-const placeColumns = (columns) => {
-  let right = 0;
+const placeColumns = (columns, start) => {
+  let right = start;
   return columns.map(({ width = USUAL_WIDTH, ...column }) => {
     const left = right;
     right += width;
     // With a place of its own, a cell is not laid out again when its neighbours come and go.
-    const box = left === 0 ? { width } : { position: 'absolute', left, width };
+    const box = left === start ? { width } : { position: 'absolute', left, width };
     return { ...column, width, left, right, box };
   });
 };
@@ -58,10 +60,11 @@ const Table = ({ label, rows, rowKey, columns, sort, currentKey, selection, list
     setStepY(Math.floor(y / STEP.y));
   };
 
-  const placed = useMemo(() => placeColumns(columns), [columns]);
+  const indent = selection ? TICK_WIDTH : 0;
+  const placed = useMemo(() => placeColumns(columns, indent), [columns, indent]);
   const inView = useMemo(() => {
     const [first, ...others] = placed;
-    const [from, to] = [(stepX - 1) * STEP.x + first.width, (stepX + 2) * STEP.x + size.width];
+    const [from, to] = [(stepX - 1) * STEP.x + first.right, (stepX + 2) * STEP.x + size.width];
     const shown = others.filter(({ left, right }) => right > from && left < to);
     return { first, shown };
   }, [placed, stepX, size.width]);
@@ -88,7 +91,7 @@ const Table = ({ label, rows, rowKey, columns, sort, currentKey, selection, list
     if (current >= 0) scrollDownTo(Math.min(top, Math.max(offset.current.y, lowest)));
   }, [current, size.height]);
 
-  const width = Math.max(placed.at(-1).right + TICK_WIDTH, size.width - TICK_WIDTH);
+  const width = Math.max(placed.at(-1).right, size.width - SCROLL_BAR_WIDTH);
   return (
     <View
       role='table'

@@ -12,9 +12,10 @@ import { TickBox } from './TableRow';
 const ARROWS = { ascending: 'arrow-upward', descending: 'arrow-downward' };
 
 const Heading = ({ column, sort, actions }) => {
-  const { title, box, isNumeric, sortKey, onFilter } = column;
+  const { title, note, box, isNumeric, sortKey, onFilter } = column;
   const direction = sortKey && { [sortKey]: 'ascending', [`-${sortKey}`]: 'descending' }[sort];
   const next = direction ? { ascending: `-${sortKey}` }[direction] : sortKey;
+  const side = isNumeric ? shared.numeric : shared.words;
   const Title = sortKey ? Touchable : View;
   return (
     <View role='columnheader' aria-sort={direction} style={[styles.heading, box]}>
@@ -22,13 +23,16 @@ const Heading = ({ column, sort, actions }) => {
         style={styles.title}
         {...(sortKey && { label: t('data.sortBy', { title }), onPress: () => actions.sort(next) })}
       >
-        <Text
-          variant='caption'
-          numberOfLines={2}
-          style={[styles.words, isNumeric ? shared.numeric : shared.words]}
-        >
-          {title}
-        </Text>
+        <View style={styles.words}>
+          <Text variant='caption' numberOfLines={2} style={[styles.strong, side]}>
+            {title}
+          </Text>
+          {note ? (
+            <Text variant='caption' color='muted' numberOfLines={1} style={side}>
+              {note}
+            </Text>
+          ) : null}
+        </View>
         {direction && <Icon name={ARROWS[direction]} size={16} />}
       </Title>
       {onFilter && (
@@ -76,7 +80,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.xs,
   },
-  words: { flex: 1, fontWeight: '600' },
+  words: { flex: 1 },
+  strong: { fontWeight: '600' },
   filter: { width: space.xl, alignItems: 'center', justifyContent: 'center' },
 });
 

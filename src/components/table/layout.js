@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, space } from '../../themes';
 
 export const ROW_HEIGHT = 36;
-export const HEADER_HEIGHT = 48;
+export const HEADER_HEIGHT = 56;
 export const TICK_WIDTH = 36;
 
 /** What the header and the rows of a table share. */

@@ -10,6 +10,8 @@ import { t } from '../../i18n';
 import { formatDateTime, formatFacts, formatNumber, formatPoint } from '../../i18n/format';
 import { flagsOf } from '../review/FlagBadges';
 
+const LONG_LABEL = 28;
+const LONG_LABEL_WIDTH = 200;
 const NUMERIC_TYPES = ['number', 'rows', 'photo'];
 const WIDTHS = { text: 180, multiselect: 220, gps: 180, number: 140, yesno: 140 };
 
@@ -66,6 +68,8 @@ export const columnsOf = (table, { form, timeZone, onFilter }) => {
       sortKey: column.key,
       title: column.label,
       width: WIDTHS[column.type],
+      // Long questions often begin alike, and their headings are cut short.
+      ...(column.label.length > LONG_LABEL && { note: column.key, width: LONG_LABEL_WIDTH }),
       isNumeric: NUMERIC_TYPES.includes(column.type),
       text: answerText(column),
       onFilter: outlineOf(form).nodeOf(column.key) && (() => onFilter(column.key)),
