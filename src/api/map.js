@@ -1,8 +1,8 @@
-/** A project's points as GeoJSON, by `bbox`, `formId`, `status`, `from` and `to`. */
+/** A project's points as GeoJSON, by `bbox` and the list's filters, with a `legend` for `colorBy`. */
 export const mapPoints = {
   name: 'map.points',
   follows: ['submissions', 'projects'],
-  // Without a connection there are no tiles to draw them on.
+  // Every move of a crowded map would leave another copy.
   cache: false,
   request: ({ projectId, ...params }) => ({ url: `/projects/${projectId}/map`, params }),
 };

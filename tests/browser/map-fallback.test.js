@@ -2,6 +2,8 @@ import { journey } from '#journey';
 import { installGoogleMapsStandIn } from '../support/browser/googleMaps.js';
 import { publishForm, seedProject, submit } from '../support/serverSeed.js';
 
+const A_POINT = /^Test \w+ · .* · Submitted$/;
+
 const openMap = async (app, server, inPage = () => {}) => {
   const team = await seedProject(server);
   const place = { lat: 1.5, lng: 35.25, accuracyM: 5 };
@@ -22,7 +24,7 @@ journey(
   'a refused maps key gives the list of points',
   async ({ app, server }) => {
     await openMap(app, server);
-    await app.see('Open this submission');
+    await app.see(A_POINT);
     await app.page.evaluate(() => window.gm_authFailure());
     await seeList(app);
   },

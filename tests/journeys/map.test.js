@@ -4,6 +4,8 @@ import { publishForm, seedTeam, submit } from '../support/serverSeed.js';
 
 const env = { GOOGLE_MAPS_API_KEY: 'a-test-key' };
 
+const A_POINT = /^Test \w+ · .* · Submitted$/;
+
 const openMap = async (app, server) => {
   if (app.page) await app.page.addInitScript(installGoogleMapsStandIn);
   else Object.assign(app.phone.config, env);
@@ -27,13 +29,13 @@ journey(
   async ({ app, server }) => {
     await openMap(app, server);
     await app.see('Field office');
-    await app.press('2 submissions');
+    await app.press('2 points');
     if (app.page) {
-      await app.notSee('Open this submission');
-      await app.press('2 submissions');
+      await app.notSee(A_POINT);
+      await app.press('2 points');
     }
-    await app.notSee('2 submissions');
-    await app.press('Open this submission', { nth: 0 });
+    await app.notSee('2 points');
+    await app.press(A_POINT, { nth: 0 });
     await app.see('Dunga');
   },
   { env },

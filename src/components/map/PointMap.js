@@ -1,13 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ClusteredMap from 'react-native-map-clustering';
 import { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { t } from '../../i18n';
-import { colors, space } from '../../themes';
-import Text from '../Text';
 import { boundsAround, boundsOfRegion, regionOfBounds } from './bounds';
+import { addColorCounts, colorCountsOf } from './clusters';
+import { Dot, Ring } from './Marks';
 
 const ZOOM_STEP = 2;
+const MIDDLE = { x: 0.5, y: 0.5 };
 
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -16,21 +17,18 @@ const countMarker = ({ key, coordinate, count, ...marker }) => (
     key={key}
     coordinate={coordinate}
     accessibilityLabel={t('map.pointCount', { count })}
+    anchor={MIDDLE}
     {...marker}
   >
-    <View style={styles.bubble}>
-      <Text variant='strong' color='page'>
-        {count}
-      </Text>
-    </View>
+    <Ring count={count} colorCounts={marker.colorCounts} />
   </Marker>
 );
 
 /**
- * A Google map of `sites` and of clustered `points`, each `{ lat, lng }` with a submission's `id`,
- * or the `count` of those that it stands for. Mounting one without a key crashes the app.
+ * A Google map of `sites`, as pins, and of clustered `points`: `MapPoint`s with a `color` or
+ * `colorCounts`. Mounting one without a key crashes the app.
  */
-const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
+const PointMap = ({ points, sites, nameOf, onOpen, onMove, onLoaded }) => {
   const [map, setMap] = useState();
   const index = useRef();
   const [initialRegion] = useState(() => regionOfBounds(boundsAround([...points, ...sites])));
@@ -41,18 +39,25 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
       const { zoom } = await map.getCamera();
       map.animateCamera({ center, zoom: zoom + ZOOM_STEP });
     };
-    const pointMarker = ({ id, count, ...place }) => {
+    const pointMarker = (point) => {
+      const { id, count, color, ...place } = point;
+      const colorCounts = colorCountsOf(point);
       const coordinate = coordinateOf(place);
-      const key = id ?? `${place.lat} ${place.lng} ${count}`;
+      // Google draws a marker's view once, so one with new colours needs a new key.
+      const key = JSON.stringify([id ?? coordinate, colorCounts]);
       return id ? (
         <Marker
           key={key}
           coordinate={coordinate}
-          accessibilityLabel={t('map.point')}
+          anchor={MIDDLE}
+          colorCounts={colorCounts}
+          accessibilityLabel={nameOf(point)}
           onPress={() => onOpen?.(id)}
-        />
+        >
+          <Dot color={color} />
+        </Marker>
       ) : (
-        countMarker({ key, coordinate, count, weight: count, onPress: () => zoomInOn(coordinate) })
+        countMarker({ key, coordinate, count, colorCounts, onPress: () => zoomInOn(coordinate) })
       );
     };
     const siteMarker = (site) => (
@@ -61,22 +66,25 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
         coordinate={coordinateOf(site)}
         title={site.name}
         accessibilityLabel={site.name}
-        pinColor={colors.good}
         cluster={false}
       />
     );
     return [...points.map(pointMarker), ...sites.map(siteMarker)];
-  }, [map, points, sites, onOpen]);
+  }, [map, points, sites, nameOf, onOpen]);
 
   // The library counts markers, but one marker may stand for many submissions.
   const drawCluster = ({ id, geometry, onPress }) => {
     const leaves = index.current.getLeaves(id, Infinity);
-    const count = leaves.reduce((sum, { properties }) => sum + (properties.weight ?? 1), 0);
+    const colorCounts = leaves
+      .map(({ properties }) => properties.colorCounts)
+      .reduce(addColorCounts);
+    const count = Object.values(colorCounts).reduce((sum, one) => sum + one);
     const [lng, lat] = geometry.coordinates;
     return countMarker({
-      key: `${id} ${count}`,
+      key: JSON.stringify([id, colorCounts]),
       coordinate: coordinateOf({ lat, lng }),
       count,
+      colorCounts,
       onPress,
     });
   };
@@ -103,15 +111,6 @@ const PointMap = ({ points, sites, onOpen, onMove, onLoaded }) => {
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  bubble: {
-    minWidth: 44,
-    height: 44,
-    paddingHorizontal: space.sm,
-    borderRadius: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.ink,
-  },
 });
 
 export default PointMap;

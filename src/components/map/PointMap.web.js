@@ -1,9 +1,9 @@
 import { APIProvider, Map as GoogleMap, Marker, useMap } from '@vis.gl/react-google-maps';
 import { useEffect, useMemo, useState } from 'react';
-import Supercluster from 'supercluster';
 import { t } from '../../i18n';
 import { colors } from '../../themes';
 import { bboxOf, boundsAround } from './bounds';
+import { arcsOf, clusterIndexOf, RING_SIZE, shortCount } from './clusters';
 
 const ZOOM_STEP = 2;
 const CIRCLE = 'M -1 0 a 1 1 0 1 0 2 0 a 1 1 0 1 0 -2 0';
@@ -17,36 +17,41 @@ const dot = (fillColor, scale) => ({
   strokeWeight: 2,
 });
 
-const indexOf = (points) =>
-  new Supercluster({
-    radius: 80,
-    maxZoom: 19,
-    map: ({ count }) => ({ count }),
-    reduce: (sum, { count }) => Object.assign(sum, { count: sum.count + count }),
-  }).load(
-    points.map(({ id, count = 1, lat, lng }) => ({
-      type: 'Feature',
-      properties: { id, count },
-      geometry: { type: 'Point', coordinates: [lng, lat] },
-    })),
-  );
+const CLUSTERING = { radius: 80, maxZoom: 19 };
 
-const Clusters = ({ points, view, onOpen }) => {
+const ring = ({ colorCounts, count }) => {
+  const circleOf = ({ cx, cy, r, stroke, strokeWidth, strokeDasharray, strokeDashoffset }, at) =>
+    `<circle cx="${cx}" cy="${cy}" r="${r}" fill="${at ? 'none' : colors.page}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-dasharray="${strokeDasharray}" stroke-dashoffset="${strokeDashoffset}"/>`;
+  const circles = arcsOf(colorCounts, count).map(circleOf).join('');
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${RING_SIZE}" height="${RING_SIZE}">${circles}</svg>`;
+  return {
+    url: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+    anchor: new window.google.maps.Point(RING_SIZE / 2, RING_SIZE / 2),
+  };
+};
+
+const Clusters = ({ points, view, nameOf, onOpen }) => {
   const map = useMap();
-  const index = useMemo(() => indexOf(points), [points]);
+  const index = useMemo(() => clusterIndexOf(points, CLUSTERING), [points]);
   return index.getClusters(bboxOf(view.bounds), view.zoom).map(({ geometry, properties }) => {
-    const { id, count } = properties;
+    const { point, count } = properties;
     const [lng, lat] = geometry.coordinates;
     const center = { lat, lng };
-    return id ? (
-      <Marker key={id} position={center} title={t('map.point')} onClick={() => onOpen?.(id)} />
+    return point?.id ? (
+      <Marker
+        key={point.id}
+        position={center}
+        title={nameOf(point)}
+        icon={dot(point.color, 9)}
+        onClick={() => onOpen?.(point.id)}
+      />
     ) : (
       <Marker
         key={`${lat} ${lng}`}
         position={center}
         title={t('map.pointCount', { count })}
-        icon={dot(colors.ink, 22)}
-        label={{ text: String(count), color: colors.page }}
+        icon={ring(properties)}
+        label={{ text: shortCount(count), color: colors.ink, fontSize: '12px' }}
         onClick={() => map.moveCamera({ center, zoom: view.zoom + ZOOM_STEP })}
       />
     );
@@ -54,10 +59,9 @@ const Clusters = ({ points, view, onOpen }) => {
 };
 
 /**
- * A Google map of `sites` and of clustered `points`, each `{ lat, lng }` with a submission's `id`,
- * or the `count` of those that it stands for.
+ * A Google map of `sites`, as pins, and of clustered `points`: `MapPoint`s with a `color` or `colorCounts`.
  */
-const PointMap = ({ apiKey, points, sites, onOpen, onMove, onLoaded, onFailed }) => {
+const PointMap = ({ apiKey, points, sites, nameOf, onOpen, onMove, onLoaded, onFailed }) => {
   const [view, setView] = useState(null);
 
   // Google reports a refused key only by calling this global.
@@ -81,14 +85,9 @@ const PointMap = ({ apiKey, points, sites, onOpen, onMove, onLoaded, onFailed })
         onIdle={settle}
         style={{ flex: 1 }}
       >
-        {view && <Clusters points={points} view={view} onOpen={onOpen} />}
+        {view && <Clusters {...{ points, view, nameOf, onOpen }} />}
         {sites.map(({ name, lat, lng }) => (
-          <Marker
-            key={`${name} ${lat} ${lng}`}
-            position={{ lat, lng }}
-            title={name}
-            icon={dot(colors.good, 10)}
-          />
+          <Marker key={`${name} ${lat} ${lng}`} position={{ lat, lng }} title={name} />
         ))}
       </GoogleMap>
     </APIProvider>

@@ -4,7 +4,7 @@ import useMapsKey from './useMapsKey';
 const TILE_PATIENCE_MS = 10_000;
 
 /**
- * Whether a map can be shown. Google Maps reports no failure of its tiles, so a map that is
+ * Whether Google's map can be shown. Google Maps reports no failure of its tiles, so a map that is
  * `mounted` and has drawn none in time counts as failed. `mapProps` are for PointMap.
  */
 const useMapState = (mounted) => {
@@ -23,7 +23,6 @@ const useMapState = (mounted) => {
     onFailed: () => setTiles('failed'),
   });
   return {
-    hasNoKey: apiKey === null,
     hasFailed: tiles === 'failed',
     isAvailable: Boolean(apiKey) && tiles !== 'failed',
     retry: () => setTiles('awaited'),

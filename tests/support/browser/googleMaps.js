@@ -62,7 +62,11 @@ export const installGoogleMapsStandIn = () => {
     return marker;
   }
 
+  function Point(x, y) {
+    return { x, y };
+  }
+
   const Settings = { getInstance: () => ({}) };
-  const maps = { event, Settings, Map: GoogleMap, Marker, importLibrary: async () => maps };
+  const maps = { event, Settings, Map: GoogleMap, Marker, Point, importLibrary: async () => maps };
   window.google = { maps };
 };
