@@ -13,3 +13,6 @@ export const quantileOf = (sorted, share) =>
 
 /** Adds to the count that a Map holds under a key. */
 export const addCount = (counts, key, count = 1) => counts.set(key, (counts.get(key) ?? 0) + count);
+
+export const sumOf = (items, numberOf) =>
+  items.reduce((sum, item) => sum + (numberOf(item) ?? 0), 0);

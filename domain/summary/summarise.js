@@ -3,7 +3,7 @@ import { withoutNoise } from '../formulas/arithmetic.js';
 import { plainTextIn } from '../forms/texts.js';
 import { dateBins, hourBins, numberBins } from './bins.js';
 import { choicesAmong, kindOf } from './questions.js';
-import { addCount, medianOf } from './statistics.js';
+import { addCount, medianOf, sumOf } from './statistics.js';
 import { EVERYONE, NOT_STATED, TEXT_SAMPLES } from './tally.js';
 
 /**
@@ -22,8 +22,6 @@ import { EVERYONE, NOT_STATED, TEXT_SAMPLES } from './tally.js';
 // A calculated text with more values than this is a name or an id, and not a category.
 const MAX_CATEGORIES = 30;
 const SAMPLE_LENGTH = 300;
-
-const sumOf = (items, numberOf) => items.reduce((sum, item) => sum + (numberOf(item) ?? 0), 0);
 
 const countsOf = (tallies, most = Infinity) => {
   const counts = new Map();

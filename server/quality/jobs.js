@@ -79,7 +79,7 @@ export const inspect = (form, record, { norms, uniqueKeys }, measures) => ({
 /** The `Inspection` of each of these records, with what field progress counts. */
 export const inspectRecords = async (db, keys, rules, timeZone) =>
   (await readWithForms(db, keys, [...TIMED, ...DATED])).map(({ form, row }) => {
-    const { seq, status, submittedBy } = row;
+    const { seq, status, submittedBy, syncedAt } = row;
     const record = withAnswers(row);
     const measures = measureInterview(form, record);
     const day = timeZone && dayOfRecord(row, timeZone);
@@ -87,6 +87,7 @@ export const inspectRecords = async (db, keys, rules, timeZone) =>
       seq,
       status,
       submittedBy,
+      syncedAt,
       day,
       ...measures,
       ...inspect(form, record, rules, measures),

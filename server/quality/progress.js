@@ -12,9 +12,15 @@ const startWork = () => ({
   ...{ total: 0, rejected: 0, flagged: 0, answered: 0, dontKnow: 0 },
   days: new Map(),
   durations: [],
+  lastSyncedAt: null,
 });
 
-const addRecord = (work, { status, day, seconds, answered, dontKnow }, flags) => {
+const noteSync = (work, syncedAt) => {
+  if (syncedAt > (work.lastSyncedAt ?? '')) work.lastSyncedAt = syncedAt;
+};
+
+const addRecord = (work, { status, syncedAt, day, seconds, answered, dontKnow }, flags) => {
+  noteSync(work, syncedAt);
   work.total += 1;
   work.rejected += Number(status === 'rejected');
   work.flagged += Number(flags.length > 0);
@@ -53,9 +59,9 @@ export const readProgress = async (app, { userId, access }, query) => {
 
   const users = await findRows(db, 'users', [...byPerson.keys()], ['name']);
   const syncs = await findRows(db, 'lastSyncs', [...byPerson.keys()], ['syncedAt']);
+  syncs.forEach(({ id, syncedAt }) => noteSync(byPerson.get(id), syncedAt));
   const people = [...byPerson].map(([id, work]) => ({
     ...users.get(id),
-    lastSyncedAt: syncs.get(id)?.syncedAt ?? null,
     ...describeWork(work),
   }));
   return {

@@ -1,5 +1,6 @@
 import { NOT_REJECTED, statusesIn } from '../../domain/reviews.js';
 import { choicesAmong } from '../../domain/summary/questions.js';
+import { sumOf } from '../../domain/summary/statistics.js';
 import { summarise } from '../../domain/summary/summarise.js';
 import { findRow, upsertRows } from '../db/rows.js';
 import { breaksRule } from '../errors.js';
@@ -58,16 +59,18 @@ export const readTargetProgress = async (app, userId, query) => {
   const row = await findRow(app.db, 'sampleTargets', query.formId);
   if (!row) return null;
   const stored = JSON.parse(row.target);
-  const { count } = await app.db
-    .selectFrom('submissions')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('formId', '=', query.formId)
-    .where('status', 'in', statusesIn(NOT_REJECTED))
-    .executeTakeFirst();
-  return {
-    total: stored.total ?? null,
-    target: stored.total ?? stored.parts.reduce((sum, { target }) => sum + target, 0),
-    count,
-    ...(await countParts(app, userId, query, stored)),
-  };
+  const split = await countParts(app, userId, query, stored);
+  if (stored.total) {
+    const { count } = await app.db
+      .selectFrom('submissions')
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('formId', '=', query.formId)
+      .where('status', 'in', statusesIn(NOT_REJECTED))
+      .executeTakeFirst();
+    return { total: stored.total, target: stored.total, count, ...split };
+  }
+  if (split.parts.length === 0) return null;
+  // A surplus in one district does not make up for a lack in another.
+  const count = sumOf(split.parts, (part) => Math.min(part.count, part.target));
+  return { total: null, target: sumOf(split.parts, ({ target }) => target), count, ...split };
 };

@@ -1,4 +1,4 @@
-import { STATUS_AFTER } from '../../domain/reviews.js';
+import { keepsStatus, STATUS_AFTER } from '../../domain/reviews.js';
 import { eachChange } from './previews.js';
 
 /** A submission as it will be once the server has this decision, unless it has changed since. */
@@ -27,7 +27,7 @@ export const submissionPages = {
     'submissions.review': (rows, review, { status }) =>
       rows
         .map((row) => afterReview(row, review))
-        .filter((row) => !status || row.status === status || row.unsent),
+        .filter((row) => keepsStatus(status, row.status) || row.unsent),
   }),
 };
 

@@ -1,3 +1,4 @@
+import { UNIQUE_TYPES } from '../../quality/interview.js';
 import { BOUNDS_FOR_TYPE, hasOptions } from '../fieldTypes.js';
 import { isSet } from '../values.js';
 import { hasOwnOptions, namesIn } from './names.js';
@@ -16,6 +17,7 @@ const APPLIES = Object.entries({
   max: ({ type }) => BOUNDS_FOR_TYPE[type],
   integer: isType('number', 'calculated'),
   specialValues: isType('number'),
+  unique: isType(...UNIQUE_TYPES),
   precision: isType('date'),
   drawn: isType('photo'),
   resultType: isType('calculated'),

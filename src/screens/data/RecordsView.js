@@ -57,7 +57,7 @@ const Total = ({ count, isOfRows }) =>
     </Text>
   );
 
-const PhoneList = ({ filters, setFilters, asksAboutFlags }) => {
+const PhoneList = ({ filters, setFilters }) => {
   const navigation = useNavigation();
   const { timeZone } = useProject().project;
   const pages = useRead(submissionPages, filters);
@@ -79,14 +79,14 @@ const PhoneList = ({ filters, setFilters, asksAboutFlags }) => {
         <Inline wrap style={styles.bar}>
           {total.data && <Total count={total.data.total} isOfRows={filters.repeat} />}
           <View style={styles.rest} />
-          <ApproveAllButton {...{ filters, pages, asksAboutFlags }} />
+          <ApproveAllButton {...{ filters, pages }} />
         </Inline>
       }
     />
   );
 };
 
-const DeskTable = ({ form, tables, language, filters, setFilters, asksAboutFlags, ...on }) => {
+const DeskTable = ({ form, tables, language, filters, setFilters, ...on }) => {
   const { timeZone } = useProject().project;
   const { params, setParams } = useDataFilters();
   const { pages, rows } = useRows(form, filters, language);
@@ -122,7 +122,7 @@ const DeskTable = ({ form, tables, language, filters, setFilters, asksAboutFlags
                 hidden={hidden}
                 onChange={(ids) => setHiddenColumns({ ...hiddenColumns, [tableId]: ids })}
               />
-              <ApproveAllButton {...{ filters, pages, asksAboutFlags }} />
+              <ApproveAllButton {...{ filters, pages }} />
             </>
           )}
         </Inline>
@@ -165,18 +165,12 @@ const DeskTable = ({ form, tables, language, filters, setFilters, asksAboutFlags
 };
 
 /** The filtered records: a table at a desk, and a list on a phone. */
-const RecordsView = ({ filters: given, extraFilters, ...props }) => {
+const RecordsView = ({ filters: given, ...props }) => {
   const Records = useIsWide() ? DeskTable : PhoneList;
   const { language } = props;
   // Choices are sorted by their labels.
   const filters = useMemo(() => (given.sort ? { ...given, language } : given), [given, language]);
-  return (
-    <Records
-      {...props}
-      filters={filters}
-      asksAboutFlags={extraFilters.some(({ name }) => name === 'flag')}
-    />
-  );
+  return <Records {...props} filters={filters} />;
 };
 
 const styles = StyleSheet.create({

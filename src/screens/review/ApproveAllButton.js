@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { keepsStatus } from '../../../domain/reviews';
 import { fetchRevisions } from '../../api/data';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
@@ -54,7 +55,7 @@ const Question = ({ awaiting, flagged, onClose }) => {
  * Approves all that the `filters` keep and that await review, beyond the loaded `pages` too. They are
  * listed before the user is asked, so a record that arrives or changes after that is left alone.
  */
-const ApproveAllButton = ({ filters, pages, asksAboutFlags }) => {
+const ApproveAllButton = ({ filters, pages }) => {
   const { client } = useAccount();
   const [found, setFound] = useState(null);
   const find = async () => {
@@ -63,13 +64,13 @@ const ApproveAllButton = ({ filters, pages, asksAboutFlags }) => {
     const awaiting = (await fetchRevisions(client, wanted))
       .map((record) => shown.get(record.id) ?? record)
       .filter(({ status }) => status === 'submitted');
-    const flagged = asksAboutFlags ? await fetchRevisions(client, { flag: 'any', ...wanted }) : [];
+    const flagged = await fetchRevisions(client, { flag: 'any', ...wanted });
     if (awaiting.length > 0) setFound({ awaiting, flagged });
     else toast(t('data.approveAll.none'));
   };
   const finding = useAttempt(() => find().catch(toastError));
   const mayHaveAny =
-    (filters.status ?? 'submitted') === 'submitted' &&
+    keepsStatus(filters.status, 'submitted') &&
     (pages.hasMore || pages.data?.some(({ status }) => status === 'submitted'));
 
   return (

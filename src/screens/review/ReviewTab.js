@@ -67,7 +67,7 @@ const ReviewTab = ({ navigation }) => {
   const search = useSearchFilter(filters, setFilters);
   const [ticked, setTicked] = useState({});
   const pages = useRead(submissionPages, filters);
-  const { approve } = useApproval();
+  const { approveTicked } = useApproval();
 
   const isNarrowed =
     wanted !== 'submitted' || ['formId', 'from', 'to', 'q'].some((name) => filters[name]);
@@ -76,7 +76,7 @@ const ReviewTab = ({ navigation }) => {
   const tickAll = (on) =>
     setTicked(Object.fromEntries(awaiting.map((record) => [tickOf(record), on])));
 
-  const approval = useAttempt(() => approve(chosen).then(() => setTicked({})));
+  const approval = useAttempt(() => approveTicked(chosen, () => setTicked({})));
 
   const whoAndWhen = ({ formName, submittedByName, capturedAt }) =>
     formatFacts(formatTime(capturedAt, project.timeZone), submittedByName, formName);

@@ -8,7 +8,8 @@ import UnsentMark from '../../components/UnsentMark';
 import useProject from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { formatDateTime, formatFacts } from '../../i18n/format';
-import { flagsOf } from './FlagBadges';
+import { deviceFlagsOf } from './FlagBadges';
+import FlagNotices from './FlagNotices';
 
 const howItWasFilled = ({ openSeconds, language }) => {
   const count = Math.round(openSeconds / 60);
@@ -50,7 +51,8 @@ const SubmissionFacts = ({ record }) => {
           text={t('review.rejectedBecause', { reason: record.rejectReason })}
         />
       )}
-      {flagsOf(record).map((flag) => (
+      <FlagNotices record={record} />
+      {deviceFlagsOf(record).map((flag) => (
         <Notice key={flag} tone='warning' text={t(`review.flagMeanings.${flag}`)} />
       ))}
     </>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { asSeen, reviewSubmissions } from '../../api/review';
+import { confirm } from '../../components/confirm';
 import { toast, toastError } from '../../components/toast';
 import { t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
@@ -7,7 +8,10 @@ import useWrite from '../../redux/useWrite';
 // Each approval moves indicators, and other people's writes wait for the whole request.
 const RECORDS_PER_REQUEST = 200;
 
-/** `approve(records)` approves any number, each as it was read. `progress` is `{ done, total }` meanwhile. */
+/**
+ * `approve(records)` approves any number, each as it was read. `progress` is `{ done, total }` meanwhile.
+ * `approveTicked(records, onDone)` first asks, if any of them is flagged.
+ */
 const useApproval = () => {
   const review = useWrite(reviewSubmissions);
   const [progress, setProgress] = useState(null);
@@ -25,7 +29,16 @@ const useApproval = () => {
     if (outcomes.some(({ split }) => split)) toastError({ message: t('review.someChanged') });
     else toast(t('review.approvedCount', { count: records.length }));
   };
-  return { approve, progress };
+  const approveTicked = async (records, onDone) => {
+    const count = records.filter(({ flags }) => flags?.length > 0).length;
+    const question = {
+      title: t('quality.approveFlagged'),
+      message: t('data.approveAll.flagged', { count }),
+      action: t('quality.approveAnyway'),
+    };
+    if (count === 0 || (await confirm(question))) await approve(records).then(onDone);
+  };
+  return { approve, approveTicked, progress };
 };
 
 export default useApproval;

@@ -14,10 +14,12 @@ import notifications from './notifications';
 import people from './people';
 import portfolios from './portfolios';
 import projects from './projects';
+import quality from './quality';
 import registers from './registers';
 import reports from './reports';
 import rescue from './rescue';
 import review from './review';
+import summary from './summary';
 import sync from './sync';
 import tables from './tables';
 import tasks from './tasks';
@@ -41,10 +43,12 @@ export default {
   people,
   portfolios,
   projects,
+  quality,
   registers,
   reports,
   rescue,
   review,
+  summary,
   sync,
   tables,
   tasks,

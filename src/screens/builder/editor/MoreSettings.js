@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { isQuestion, itemOf, setRichText } from '../../../../domain/forms/editing/items';
 import { hasOptions } from '../../../../domain/forms/fieldTypes';
 import { isBlank, isSet } from '../../../../domain/forms/values';
+import { UNIQUE_TYPES } from '../../../../domain/quality/interview';
 import Button from '../../../components/Button';
 import Choice from '../../../components/Choice';
 import { t } from '../../../i18n';
@@ -45,6 +46,10 @@ const RichTextFlag = ({ id }) => {
   );
 };
 
+const UniqueFlag = (setting) => (
+  <FlagInput {...setting} label={t('quality.unique')} hint={t('quality.uniqueHint')} />
+);
+
 const isSection = (item) => !isQuestion(item);
 const isSeen = ({ type }) => type !== 'calculated';
 const isSeenQuestion = (item) => isQuestion(item) && isSeen(item);
@@ -55,6 +60,7 @@ const canBeSet = (item) =>
 /** Each setting, with the items that it `fits`. Those that are `folded` stay so even when in use. */
 const SETTINGS = {
   personal: { fits: (item) => isQuestion(item) && item.type !== 'note', Input: PersonalFlag },
+  unique: { fits: ({ type }) => UNIQUE_TYPES.includes(type), Input: UniqueFlag },
   default: { fits: canBeSet, Input: DefaultEditor },
   requiredIf: { fits: isSeenQuestion, Input: RequiredIf },
   requiredMessage: {

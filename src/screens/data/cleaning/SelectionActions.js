@@ -19,7 +19,7 @@ import useEachRecord from './useEachRecord';
 const SelectionActions = ({ form, table, filters, ticks, total }) => {
   const { allows } = useProject();
   const { client } = useAccount();
-  const { approve } = useApproval();
+  const { approveTicked } = useApproval();
   const { send, progress } = useEachRecord();
   const [replacing, setReplacing] = useState(false);
   const { chosen } = ticks;
@@ -28,7 +28,7 @@ const SelectionActions = ({ form, table, filters, ticks, total }) => {
 
   const { run, busy } = useAttempt((work) => work().catch(toastError));
   const selectAll = async () => ticks.choose(await fetchRevisions(client, filters));
-  const approveChosen = () => approve(awaiting).then(ticks.clear);
+  const approveChosen = () => approveTicked(awaiting, ticks.clear);
   const deleteChosen = async () => {
     if (!(await confirmDeletion(chosen.length))) return;
     const outcomes = await send(
