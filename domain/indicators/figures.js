@@ -151,7 +151,8 @@ export const withClosedValues = (indicator, present, closed) => {
     const late = presentAt.get(periodStart) ?? none;
     if (!isClosed(indicator, spanAround(indicator, periodStart))) return late;
     const kept = closedAt.get(periodStart) ?? none;
-    const isSame = textOf(kept) === textOf(late);
+    // A zero is withheld while a record awaits review, which is no adjustment until it is approved.
+    const isSame = (kept.noRecords && late === none) || textOf(kept) === textOf(late);
     return { ...kept, closed: true, ...(!isSame && { late }) };
   });
 };

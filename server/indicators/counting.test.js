@@ -191,4 +191,15 @@ test('months with no cases are 0 until the project ends, unless records wait', a
 
   await admin.patch(`/indicators/${cases.id}`, { countsEvents: false });
   assert.deepEqual(await months(), ['08: 2']);
+
+  await admin.patch(`/indicators/${cases.id}`, { countsEvents: true });
+  await admin.post(`/projects/${project.id}/closings`, { through: '2025-12-31' });
+  const december = async () => {
+    const { value, lateValue } = (await admin.get(`/indicators/${cases.id}/values`)).items.at(-1);
+    return [value, lateValue];
+  };
+  const late = await report('12');
+  assert.deepEqual(await december(), [0, undefined]);
+  await review(admin, late, 'approve');
+  assert.deepEqual(await december(), [0, 1]);
 });
