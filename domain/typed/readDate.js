@@ -2,20 +2,21 @@ import { foldForSearch } from './foldForSearch.js';
 import { isCalendarDate } from './isCalendarDate.js';
 import { plainText } from './plainText.js';
 
+// In each of the app's languages, since a date box shows its date with the month in letters.
 const MONTH_NAMES = [
-  ['january', 'janvier'],
-  ['february', 'fevrier'],
-  ['march', 'mars'],
-  ['april', 'avril'],
-  ['may', 'mai'],
-  ['june', 'juin'],
-  ['july', 'juillet'],
-  ['august', 'aout'],
-  ['september', 'septembre'],
-  ['october', 'octobre'],
-  ['november', 'novembre'],
-  ['december', 'decembre'],
-];
+  'january janvier enero januari يناير',
+  'february fevrier febrero februari فبراير',
+  'march mars marzo machi مارس',
+  'april avril abril aprili أبريل',
+  'may mai mayo mei مايو',
+  'june juin junio juni يونيو',
+  'july juillet julio julai يوليو',
+  'august aout agosto agosti أغسطس',
+  'september septembre septiembre setiembre septemba سبتمبر',
+  'october octobre octubre oktoba أكتوبر',
+  'november novembre noviembre novemba نوفمبر',
+  'december decembre diciembre desemba ديسمبر',
+].map((names) => foldForSearch(names).split(' '));
 
 const LIKELY_YEARS = { min: 1850, max: 2150 };
 
@@ -32,8 +33,8 @@ const monthNamed = (word) => {
 const split = (text) =>
   text
     .replace(/(\d)(?:st|nd|rd|th|er)\b/g, '$1')
-    .replace(/\b(?:of|le|the)\b/g, '')
-    .replace(/([a-z]+)/g, ' $1 ')
+    .replace(/\b(?:of|le|the|del?)\b/g, '')
+    .replace(/([a-z\u0621-\u064a]+)/g, ' $1 ')
     .split(/[ /.,،]+/)
     .filter(Boolean);
 

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import usePageHeading from '../hooks/usePageHeading';
 import { t } from '../i18n';
 import { colors, space, widths } from '../themes';
+import { alignStart } from './Direction';
 import IconButton from './IconButton';
 import PageContext from './PageContext';
 import SearchBox from './SearchBox';
@@ -28,12 +29,12 @@ const PageHeader = ({ title, actions, search, ...own }) => {
             role='heading'
             aria-level={1}
             numberOfLines={1}
-            style={styles.text}
+            style={alignStart}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant='small' numberOfLines={1} style={styles.text}>
+            <Text variant='small' numberOfLines={1} style={alignStart}>
               {subtitle}
             </Text>
           ) : null}
@@ -55,8 +56,7 @@ const styles = StyleSheet.create({
   band: { backgroundColor: colors.band },
   line: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: space.xs },
   titles: { flex: 1, paddingVertical: space.xs },
-  indented: { paddingLeft: space.md },
-  text: { textAlign: 'left' },
+  indented: { paddingStart: space.md },
   search: {
     width: '100%',
     maxWidth: widths.list,

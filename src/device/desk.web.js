@@ -101,6 +101,7 @@ export const setWindowTitle = (title) => {
 };
 
 /** Screen readers choose their voice by this, and browsers whether to offer a translation. */
-export const setWindowLanguage = (language) => {
+export const setWindowLanguage = (language, direction) => {
   document.documentElement.lang = language;
+  document.documentElement.dir = direction;
 };

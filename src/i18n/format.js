@@ -1,10 +1,11 @@
 import { zoneIfKnown } from '../../domain/calendar';
 import { wholePercentOf } from '../../domain/reports/labels';
 import { plainDigits } from '../../domain/typed/plainDigits';
-import { currentLanguage, t } from '.';
+import { currentLanguage, isAppRightToLeft, t } from '.';
 
-// Day before month, with the month in letters, reads the same in every country.
-const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+// Day before month, with the month in letters, reads the same in every country. Arabic keeps
+// the digits 0 to 9, which answers, codes and counts use too.
+const LOCALES = { en: 'en-GB', fr: 'fr-FR', es: 'es', sw: 'sw', ar: 'ar-u-nu-latn' };
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' };
 const TIME = { hour: '2-digit', minute: '2-digit' };
 const MINUTE = 60_000;
@@ -61,13 +62,13 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 export const hasRightToLeftLetters = (text) => RIGHT_TO_LEFT.test(text);
 
 // A browser takes a line's direction from its first letter, isolated or not, so a mark comes first.
-const isolated = (text) => `\u200E\u2068${text}\u2069`;
+const isolated = (text) => `${isAppRightToLeft() ? '\u200F' : '\u200E'}\u2068${text}\u2069`;
 
-/** Facts on one line. One in Arabic or Hebrew script is isolated, or it would reorder the others. */
+/** Facts on one line. Where directions may mix, each is isolated, or it would reorder the others. */
 export const formatFacts = (...facts) =>
   facts
     .filter(Boolean)
-    .map((fact) => (hasRightToLeftLetters(fact) ? isolated(fact) : fact))
+    .map((fact) => (isAppRightToLeft() || hasRightToLeftLetters(fact) ? isolated(fact) : fact))
     .join(' · ');
 
 /** How long ago an instant was, such as "5 minutes ago". Hermes has no RelativeTimeFormat. */

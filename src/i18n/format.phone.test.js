@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import { readDate } from '../../domain/typed/readDate';
 import { readNumber } from '../../domain/typed/readNumber';
-import { applyLanguage } from '.';
+import { applyLanguage, LANGUAGES } from '.';
 import { answerProblemText } from './answerProblemText';
-import { formatFacts } from './format';
+import { formatDate, formatFacts } from './format';
 import { numberToEdit } from './numberToEdit';
 
 test('a right-to-left name is isolated from the facts around it, and others are left alone', () => {
@@ -35,4 +36,20 @@ test('a number put in an input has that mark, and reads back as itself', () => {
     },
   );
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('in every language, a date that an input shows reads back as itself', () => {
+  for (const { value: code } of LANGUAGES) {
+    applyLanguage(code);
+    for (let month = 1; month <= 12; month += 1) {
+      const value = `2025-${String(month).padStart(2, '0')}-05`;
+      assert.deepEqual(readDate(formatDate(value)), { value }, formatDate(value));
+    }
+  }
+  assert.deepEqual(readDate('25 de Diciembre del 2025'), { value: '2025-12-25' });
+});
+
+test('in Arabic, facts run from the right and each keeps its own order', () => {
+  applyLanguage('ar');
+  assert.equal(formatFacts('09:22', 'Well'), '\u200F\u206809:22\u2069 · \u200F\u2068Well\u2069');
 });

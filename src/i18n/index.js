@@ -1,10 +1,20 @@
 import { I18n } from 'i18n-js';
+import { ar } from 'make-plural';
 import en from './locales/en';
 import translations from './translations';
 
-export const LANGUAGES = [
+/** The languages of every screen, and of reports and email. */
+export const DESK_LANGUAGES = [
   { value: 'en', label: 'English' },
   { value: 'fr', label: 'Français' },
+];
+
+/** The others cover the screens that a collector sees. English stands in for the rest. */
+export const LANGUAGES = [
+  ...DESK_LANGUAGES,
+  { value: 'es', label: 'Español' },
+  { value: 'sw', label: 'Kiswahili' },
+  { value: 'ar', label: 'العربية' },
 ];
 
 const atHand = Object.entries(translations).filter(([, texts]) => typeof texts !== 'function');
@@ -18,6 +28,8 @@ i18n.interpolate = (_, message, params) =>
   bindPunctuation(message).replace(/%\{(\w+)\}/g, (__, name) => String(params[name] ?? ''));
 
 i18n.pluralization.register('fr', (_, count) => (count < 2 ? ['one'] : ['other']));
+// Arabic has six forms. A text that reads the same for any count gives only `other`.
+i18n.pluralization.register('ar', (_, count) => [ar(count), 'other']);
 
 const deviceLanguage = () => new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
 
@@ -36,6 +48,12 @@ export const applyLanguage = (chosen) => {
 };
 
 export const currentLanguage = () => i18n.locale;
+
+/** The language of what the current one may not cover. */
+export const deskLanguage = () =>
+  DESK_LANGUAGES.some(({ value }) => value === i18n.locale) ? i18n.locale : 'en';
+
+export const isAppRightToLeft = () => i18n.locale === 'ar';
 
 export const t = (key, params) => i18n.t(key, params);
 

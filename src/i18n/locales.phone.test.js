@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { applyLanguage, t } from '.';
 import en from './locales/en';
-import fr from './locales/fr';
+import translations from './translations';
+
+const { fr, ...forCollectors } = translations;
 
 const flatten = (texts, scope = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -25,4 +27,49 @@ test('French has the keys of English, with the same placeholders', () => {
 test('French punctuation stays on the line of its word, and typed text stays as it is', () => {
   applyLanguage('fr');
   assert.equal(t('builder.retire.title', { name: 'Qui ?' }), 'Retirer «\u00a0Qui ?\u00a0»\u00a0?');
+});
+
+const PLURAL_FORM = /\.(zero|one|two|few|many|other)$/;
+
+/** Each text's key with its placeholders. Its plural forms count as one, and may spell the number. */
+const textsOf = (locale) => {
+  const lines = flatten(locale).map(([key, text]) => {
+    const names = new Set(text.match(/\{\w+\}/g));
+    if (PLURAL_FORM.test(key)) ['{count}', '{number}'].forEach((name) => names.delete(name));
+    return [key.replace(PLURAL_FORM, ' (counted)'), ...[...names].sort()].join(' ');
+  });
+  return new Set(lines);
+};
+
+Object.entries(forCollectors).forEach(([code, locale]) => {
+  test(`${code} has only texts that English has, with the same placeholders`, () => {
+    const english = textsOf(en);
+    assert.deepEqual(
+      [...textsOf(locale)].filter((text) => !english.has(text)),
+      [],
+    );
+  });
+
+  test(`${code} has each plural form of the language, or one text that shows any count`, () => {
+    applyLanguage(code);
+    const texts = Object.fromEntries(flatten(locale));
+    const rules = new Intl.PluralRules(code);
+    const counted = Object.keys(texts).filter((key) => key.endsWith('.other'));
+    for (const key of counted.map((other) => other.replace(PLURAL_FORM, ''))) {
+      for (const count of [1, 2, 3, 10, 11, 99, 100, 103]) {
+        const form = texts[`${key}.one`] ? rules.select(count) : 'other';
+        const expected = texts[`${key}.${form}`].replace(/%\{(count|number)\}/, count);
+        assert.equal(t(key, { count, number: count }), expected);
+        if (count > 2) assert.ok(expected.includes(count), key);
+      }
+    }
+  });
+});
+
+test('English stands in for desk texts, with its own plurals', () => {
+  applyLanguage('ar');
+  assert.deepEqual(
+    [1, 2, 11].map((count) => t('builder.problemCount', { count })),
+    ['1 problem', '2 problems', '11 problems'],
+  );
 });

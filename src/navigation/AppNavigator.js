@@ -1,8 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ConfirmHost from '../components/ConfirmHost';
+import Direction from '../components/Direction';
 import SyncSheetHost from '../components/sync/SyncSheetHost';
+import ToastHost from '../components/ToastHost';
 import { setWindowLanguage } from '../device/desk';
-import { applyLanguage, fetchLanguage } from '../i18n';
+import { applyLanguage, fetchLanguage, isAppRightToLeft } from '../i18n';
 import usePreferences from '../redux/usePreferences';
 import ReturnFromCamera from '../screens/fill/ReturnFromCamera';
 import LiveUpdates from '../screens/notifications/LiveUpdates';
@@ -33,22 +37,29 @@ const AppNavigator = () => {
   const { language: chosen } = usePreferences();
   const language = useLanguage(chosen);
   const [place] = useState({});
-  useEffect(() => language && setWindowLanguage(language), [language]);
+  const direction = isAppRightToLeft() ? 'rtl' : 'ltr';
+  useEffect(() => language && setWindowLanguage(language, direction), [language, direction]);
   if (!language) return null;
   return (
-    <NavigationContainer
-      key={language}
-      linking={linking}
-      documentTitle={documentTitle}
-      initialState={place.state}
-      onStateChange={(state) => Object.assign(place, { state })}
-    >
-      <RootStack />
-      <SyncSheetHost />
-      <ReturnFromCamera />
-      <LiveUpdates />
-    </NavigationContainer>
+    <Direction key={language} isRightToLeft={isAppRightToLeft()} style={styles.app}>
+      <NavigationContainer
+        direction={direction}
+        linking={linking}
+        documentTitle={documentTitle}
+        initialState={place.state}
+        onStateChange={(state) => Object.assign(place, { state })}
+      >
+        <RootStack />
+        <SyncSheetHost />
+        <ReturnFromCamera />
+        <LiveUpdates />
+      </NavigationContainer>
+      <ConfirmHost />
+      <ToastHost />
+    </Direction>
   );
 };
+
+const styles = StyleSheet.create({ app: { flex: 1 } });
 
 export default AppNavigator;

@@ -6,6 +6,7 @@ import { SCREENS } from './areas';
 import HeaderTools from './HeaderTools';
 import { toTab } from './places';
 import ScreenBoundary from './ScreenBoundary';
+import ScreenDirection from './ScreenDirection';
 
 /** Where Back leads when there is no earlier screen, as after a reload or a link. */
 const parentOf = (screen, params = {}) => {
@@ -30,7 +31,11 @@ const ScreenFrame = ({ route, navigation, children }) => {
     };
   }, [navigation, screen, params, home, isFirst, name]);
 
-  const content = <ScreenBoundary>{children}</ScreenBoundary>;
+  const content = (
+    <ScreenDirection needs={screen?.needs}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </ScreenDirection>
+  );
   return (
     <PageContext value={page}>
       {params?.projectId ? (

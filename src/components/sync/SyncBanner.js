@@ -77,14 +77,14 @@ const Banner = () => {
 const SyncBanner = () => (useAccount() ? <Banner /> : null);
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  banner: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.sm },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     minHeight: sizes.target,
-    paddingLeft: space.lg,
+    paddingStart: space.lg,
     paddingVertical: space.xs,
   },
   words: { flex: 1 },

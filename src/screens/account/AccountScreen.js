@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Chips from '../../components/Chips';
+import LanguageChoice from '../../components/LanguageChoice';
 import Page from '../../components/Page';
 import Stack from '../../components/Stack';
 import useSignOut from '../../components/sync/useSignOut';
 import Text from '../../components/Text';
-import { currentLanguage, LANGUAGES, t } from '../../i18n';
-import usePreferences from '../../redux/usePreferences';
+import { t } from '../../i18n';
 import useSession from '../../redux/useSession';
 import ChangePasswordSheet from './ChangePasswordSheet';
 
 const AccountScreen = ({ navigation }) => {
   const { user, serverUrl } = useSession();
-  const { setLanguage } = usePreferences();
   const signOut = useSignOut();
   const [changing, setChanging] = useState(false);
   return (
@@ -25,12 +23,7 @@ const AccountScreen = ({ navigation }) => {
       </Card>
       <Stack gap='sm'>
         <Text variant='strong'>{t('auth.language')}</Text>
-        <Chips
-          label={t('auth.language')}
-          options={LANGUAGES}
-          value={currentLanguage()}
-          onChange={setLanguage}
-        />
+        <LanguageChoice />
       </Stack>
       {user.hasPassword ? (
         <Button

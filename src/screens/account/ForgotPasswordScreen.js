@@ -9,7 +9,7 @@ import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import useAttempt, { checkInputs } from '../../hooks/useAttempt';
 import useInputs from '../../hooks/useInputs';
-import { currentLanguage, t } from '../../i18n';
+import { deskLanguage, t } from '../../i18n';
 import useSession from '../../redux/useSession';
 import ServerField from '../auth/ServerField';
 import useOpenRead from '../auth/useOpenRead';
@@ -26,7 +26,7 @@ const ForgotPasswordScreen = ({ navigation }) => {
       serverUrl: !values.serverUrl.trim() && t('auth.serverNeeded'),
       email: problemWithEmail(email),
     });
-    await askForResetLink(readServerUrl(values.serverUrl), { email, language: currentLanguage() });
+    await askForResetLink(readServerUrl(values.serverUrl), { email, language: deskLanguage() });
     setSentTo(email);
   });
 

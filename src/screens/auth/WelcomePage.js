@@ -1,20 +1,18 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Chips from '../../components/Chips';
 import Icon from '../../components/Icon';
 import Inline from '../../components/Inline';
+import LanguageChoice from '../../components/LanguageChoice';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import useIsWide from '../../hooks/useIsWide';
 import usePageHeading from '../../hooks/usePageHeading';
-import { currentLanguage, LANGUAGES, t } from '../../i18n';
-import usePreferences from '../../redux/usePreferences';
+import { t } from '../../i18n';
 import { colors, space, widths } from '../../themes';
 import DeviceNotices from '../people/DeviceNotices';
 
 /** The frame of the screens that come before signing in. */
 const WelcomePage = ({ title, children }) => {
-  const { setLanguage } = usePreferences();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
   const heading = usePageHeading(title);
@@ -38,13 +36,7 @@ const WelcomePage = ({ title, children }) => {
             </Text>
             <DeviceNotices />
             {children}
-            <Chips
-              label={t('auth.language')}
-              options={LANGUAGES}
-              value={currentLanguage()}
-              onChange={setLanguage}
-              style={styles.languages}
-            />
+            <LanguageChoice centred />
           </Stack>
         </View>
       </ScrollView>
@@ -66,7 +58,6 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   side: { alignItems: 'center', justifyContent: 'center' },
   form: { width: '100%', maxWidth: widths.narrow, padding: space.xl },
-  languages: { justifyContent: 'center' },
 });
 
 export default WelcomePage;

@@ -64,10 +64,10 @@ const IndicatorLine = ({ indicator, open }) => {
 const styles = StyleSheet.create({
   line: {
     marginTop: space.xs,
-    marginRight: -space.sm,
-    paddingLeft: space.md,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.band,
+    marginEnd: -space.sm,
+    paddingStart: space.md,
+    borderStartWidth: 3,
+    borderStartColor: colors.band,
   },
   words: { flex: 1 },
 });

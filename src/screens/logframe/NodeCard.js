@@ -51,7 +51,10 @@ const NodeCard = ({ node, plan, open, handle }) => {
   );
 
   return (
-    <Card outlined={node.level !== 'goal'} style={[styles.card, { marginLeft: space.lg + indent }]}>
+    <Card
+      outlined={node.level !== 'goal'}
+      style={[styles.card, { marginStart: space.lg + indent }]}
+    >
       <Inline>
         <View style={styles.words}>
           <Text variant='small' color='muted' role='heading' aria-level={2}>
@@ -88,9 +91,9 @@ const NodeCard = ({ node, plan, open, handle }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { marginTop: space.md, marginRight: space.lg, padding: space.md, gap: space.xs },
+  card: { marginTop: space.md, marginEnd: space.lg, padding: space.md, gap: space.xs },
   words: { flex: 1 },
-  controls: { gap: 0, alignSelf: 'flex-start', marginRight: -space.sm },
+  controls: { gap: 0, alignSelf: 'flex-start', marginEnd: -space.sm },
   add: { paddingHorizontal: space.xs },
 });
 

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: space.xs,
-    right: 0,
+    end: 0,
     minWidth: 20,
     paddingHorizontal: space.xs,
     paddingVertical: 2,

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: space.xs,
+    paddingEnd: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingLeft: space.lg,
+    paddingStart: space.lg,
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: 2 },

@@ -61,6 +61,6 @@ const InboxScreen = () => {
   );
 };
 
-const styles = StyleSheet.create({ markAll: { alignSelf: 'flex-end', marginRight: space.sm } });
+const styles = StyleSheet.create({ markAll: { alignSelf: 'flex-end', marginEnd: space.sm } });
 
 export default InboxScreen;

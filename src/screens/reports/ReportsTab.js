@@ -13,7 +13,7 @@ import ReadState from '../../components/ReadState';
 import { printInstead } from '../../device/printer';
 import useOrg from '../../hooks/useOrg';
 import useProject from '../../hooks/useProject';
-import { currentLanguage, t } from '../../i18n';
+import { deskLanguage, t } from '../../i18n';
 import useRead from '../../redux/useRead';
 import DeletedSheet from '../indicators/DeletedSheet';
 import CardList from './cards/CardList';
@@ -80,7 +80,7 @@ const usePrintedReport = (given) => {
   const { org } = useOrg(project.orgId);
   const { data: tasks } = useRead(projectTasks, { projectId }, { skip: !allows('viewAllTasks') });
   const makeBlocks = useEffectEvent(() =>
-    documentOf(prepareReport({ ...given, project, language: currentLanguage() }), {
+    documentOf(prepareReport({ ...given, project, language: deskLanguage() }), {
       orgName: org?.name,
       tasks,
     }),

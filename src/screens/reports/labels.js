@@ -1,8 +1,8 @@
 import { labelsIn } from '../../../domain/reports/labels';
-import { currentLanguage, t } from '../../i18n';
+import { deskLanguage, t } from '../../i18n';
 
 /** How values, periods and groups are written in the user's language. */
-export const labels = () => labelsIn(currentLanguage());
+export const labels = () => labelsIn(deskLanguage());
 
 /** A figure's span by its name, or as "Up to Mar 2025". */
 export const spanLabel = (indicator, span) =>

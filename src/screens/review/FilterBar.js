@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: widths.list,
     alignSelf: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
   },
   summary: { flex: 1, paddingVertical: space.xs },
 });

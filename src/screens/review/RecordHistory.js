@@ -75,7 +75,7 @@ const RecordHistory = ({ form, record, language }) => {
 };
 
 const styles = StyleSheet.create({
-  step: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.band },
+  step: { paddingStart: space.md, borderStartWidth: 3, borderStartColor: colors.band },
 });
 
 export default RecordHistory;

@@ -5,7 +5,7 @@ import { confirm } from '../../components/confirm';
 import MenuButton from '../../components/MenuButton';
 import Row from '../../components/Row';
 import { toastError } from '../../components/toast';
-import { currentLanguage, t } from '../../i18n';
+import { deskLanguage, t } from '../../i18n';
 import useSession from '../../redux/useSession';
 import useWrite from '../../redux/useWrite';
 import InvitationBadge, { hasExpired } from './InvitationBadge';
@@ -40,7 +40,7 @@ const useMemberActions = (member, onOpen) => {
     if (agreed) change({ status: 'removed' });
   };
   const renew = () =>
-    invite({ orgId, invites: [{ email, role }], language: currentLanguage() }).then(
+    invite({ orgId, invites: [{ email, role }], language: deskLanguage() }).then(
       ({ data }) => onOpen({ invitations: data.items }),
       toastError,
     );

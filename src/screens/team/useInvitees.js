@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { isEmail, splitEmails } from '../../../domain/emails';
 import { invitePeople } from '../../api/orgs';
 import { checkInputs } from '../../hooks/useAttempt';
-import { currentLanguage, t } from '../../i18n';
+import { deskLanguage, t } from '../../i18n';
 import useWrite from '../../redux/useWrite';
 
 const problemWith = (emails) => {
@@ -35,7 +35,7 @@ const useInvitees = () => {
     changeRow: (key, change) =>
       setRows((now) => now.map((row) => (row.key === key ? { ...row, ...change } : row))),
     send: async (orgId) => {
-      const language = currentLanguage();
+      const language = deskLanguage();
       const { data } = await invite({ orgId, invites, language }).catch(nameTheMember);
       setSent(data.items);
     },

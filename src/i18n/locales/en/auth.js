@@ -2,6 +2,8 @@ export default {
   tagline: 'From the field to the results',
   welcome: 'Welcome',
   language: 'Language',
+  modelWritten:
+    'An AI model wrote this translation, and it may have mistakes. Management screens are in English.',
   server: 'Server address',
   serverHint: 'Your admin can tell you, for example fieldframe.example.org',
   serverNeeded: 'Enter your server’s address',

@@ -2,6 +2,8 @@ export default {
   tagline: 'Du terrain aux résultats',
   welcome: 'Bienvenue',
   language: 'Langue',
+  modelWritten:
+    'Un modèle d’IA a écrit cette traduction, qui peut contenir des erreurs. Les écrans de gestion sont en anglais.',
   server: 'Adresse du serveur',
   serverHint: 'Votre administrateur la connaît, par exemple fieldframe.example.org',
   serverNeeded: 'Saisissez l’adresse de votre serveur',

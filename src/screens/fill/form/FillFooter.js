@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { shortened } from '../../../../domain/answers/overview';
 import { rowNameAt } from '../../../components/answers/wording';
 import Button from '../../../components/Button';
-import { useIsRightToLeft } from '../../../components/Direction';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
@@ -108,12 +107,9 @@ const percentOf = ({ filling }) => {
 /** The bar moves once the answer has been shown. */
 const Progress = ({ interview }) => {
   const percent = useDeferredValue(useWatched(percentOf, interview));
-  const mirror = useIsRightToLeft() && styles.mirrored;
   return useMemo(
-    () => (
-      <ProgressBar label={t('fill.progress')} percent={percent} style={[styles.progress, mirror]} />
-    ),
-    [percent, mirror],
+    () => <ProgressBar label={t('fill.progress')} percent={percent} style={styles.progress} />,
+    [percent],
   );
 };
 
@@ -164,7 +160,6 @@ const styles = StyleSheet.create({
   },
   shortcut: { minHeight: sizes.target },
   progress: { height: 4, borderRadius: 0 },
-  mirrored: { transform: [{ scaleX: -1 }] },
   controls: { gap: space.sm, paddingVertical: space.sm },
   square: { width: sizes.control, height: sizes.control, backgroundColor: colors.card },
   wide: { flex: 1 },

@@ -6,7 +6,7 @@ import Row from '../../../components/Row';
 import SubmissionBadge from '../../../components/SubmissionBadge';
 import useFormVersion from '../../../hooks/useFormVersion';
 import { t } from '../../../i18n';
-import { formatDateTime, formatTime } from '../../../i18n/format';
+import { formatDateTime, formatFacts, formatTime } from '../../../i18n/format';
 import { space } from '../../../themes';
 import CorrectButton from '../CorrectButton';
 import RefusalNotice from './RefusalNotice';
@@ -24,7 +24,7 @@ const SubmissionRow = ({ submission }) => {
     <View>
       <Row
         title={name || formName}
-        subtitle={name ? `${formName} · ${time}` : time}
+        subtitle={formatFacts(name && formName, time)}
         onPress={() => navigation.navigate('Submission', { submissionId: id })}
       >
         <SubmissionBadge status={status} />

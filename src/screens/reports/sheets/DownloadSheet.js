@@ -10,7 +10,7 @@ import Text from '../../../components/Text';
 import { printPage, printVerb } from '../../../device/printer';
 import useAttempt from '../../../hooks/useAttempt';
 import useProject from '../../../hooks/useProject';
-import { currentLanguage, LANGUAGES, t } from '../../../i18n';
+import { DESK_LANGUAGES, deskLanguage, t } from '../../../i18n';
 import useFileDownload from '../../../redux/useFileDownload';
 
 const word = (key, params) => t(`reports.download.${key}`, params);
@@ -41,12 +41,12 @@ const FileButton = ({ file, period, params, ...look }) => {
 /** Saves the chosen `period` as a Word report or an Excel tracking table, or prints it. */
 const DownloadSheet = ({ period, onClose }) => {
   const { by } = useRoute().params ?? {};
-  const [language, setLanguage] = useState(currentLanguage());
+  const [language, setLanguage] = useState(deskLanguage());
   return (
     <Sheet title={word('title', { period: period.label })} onClose={onClose}>
       <SelectField
         label={word('language')}
-        options={LANGUAGES}
+        options={DESK_LANGUAGES}
         value={language}
         onChange={setLanguage}
       />

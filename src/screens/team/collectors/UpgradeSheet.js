@@ -5,7 +5,7 @@ import SelectField from '../../../components/SelectField';
 import Text from '../../../components/Text';
 import useAttempt, { checkInputs } from '../../../hooks/useAttempt';
 import useInputs from '../../../hooks/useInputs';
-import { currentLanguage, t } from '../../../i18n';
+import { deskLanguage, t } from '../../../i18n';
 import useWrite from '../../../redux/useWrite';
 import { roleOptions } from '../roleOptions';
 
@@ -16,12 +16,10 @@ const UpgradeSheet = ({ member: { orgId, userId, name }, onInvited, onClose }) =
   const attempt = useAttempt(async () => {
     checkInputs({ email: problemWithEmail(values.email) });
     const invites = [{ ...values, collectorId: userId }];
-    const { data } = await invite({ orgId, invites, language: currentLanguage() }).catch(
-      (error) => {
-        checkInputs({ email: error.code === 'already_member' && t('team.alreadyMember', values) });
-        throw error;
-      },
-    );
+    const { data } = await invite({ orgId, invites, language: deskLanguage() }).catch((error) => {
+      checkInputs({ email: error.code === 'already_member' && t('team.alreadyMember', values) });
+      throw error;
+    });
     onInvited(data.items);
   }, values);
 
