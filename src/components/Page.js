@@ -24,7 +24,7 @@ const Page = ({
   children,
   ...header
 }) => {
-  const { aboveTabs } = useContext(PageContext);
+  const { aboveTabs, guide } = useContext(PageContext);
   const { bottom, left, right } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: widths[width] }];
   const clear = { paddingBottom: aboveTabs ? 0 : bottom, paddingLeft: left, paddingRight: right };
@@ -34,6 +34,7 @@ const Page = ({
       <StandInNotice />
       <SyncBanner />
       <View style={[styles.page, clear]}>
+        {guide}
         <View style={styles.page}>
           {scroll ? (
             <ScrollView
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   content: { padding: space.lg, gap: space.lg },
   clearOfButton: { paddingBottom: 88 },
-  floating: { position: 'absolute', right: space.lg, bottom: space.lg },
+  floating: { position: 'absolute', end: space.lg, bottom: space.lg },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** What navigation adds to the page in view: `{ onBack, subtitle, tools, aboveTabs, steady }`. */
+/** What navigation adds to the page in view: `{ onBack, subtitle, tools, guide, aboveTabs, steady }`. */
 export default createContext({});

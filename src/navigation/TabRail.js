@@ -4,11 +4,20 @@ import Text from '../components/Text';
 import useProject from '../hooks/useProject';
 import { t } from '../i18n';
 import { colors, sizes, space } from '../themes';
+import { TABS } from './areas';
 import TabButton from './TabButton';
 import useProjectTabs from './useProjectTabs';
 
+const MAIN_TABS = TABS.slice(0, 6);
+
 const renderLabel = (label, current) => (
   <Text variant={current ? 'strong' : 'body'} style={styles.label}>
+    {label}
+  </Text>
+);
+
+const renderLesserLabel = (label, current) => (
+  <Text variant='small' color={current ? 'ink' : 'muted'} style={styles.label}>
     {label}
   </Text>
 );
@@ -17,6 +26,8 @@ const renderLabel = (label, current) => (
 const TabRail = ({ state, navigation, insets }) => {
   const { project } = useProject();
   const { all, leave, leavesForHome } = useProjectTabs();
+  const main = all.filter((tab) => MAIN_TABS.includes(tab));
+  const lesser = all.slice(main.length);
   return (
     <View role='navigation' style={[styles.rail, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -31,8 +42,16 @@ const TabRail = ({ state, navigation, insets }) => {
           {project.name}
         </Text>
         <View role='tablist' aria-orientation='vertical'>
-          {all.map((tab) => (
+          {main.map((tab) => (
             <TabButton key={tab.name} {...{ tab, state, navigation, styles, renderLabel }} />
+          ))}
+          {lesser.length > 0 && <View style={styles.divider} />}
+          {lesser.map((tab) => (
+            <TabButton
+              key={tab.name}
+              {...{ tab, state, navigation, styles }}
+              renderLabel={renderLesserLabel}
+            />
           ))}
         </View>
       </ScrollView>
@@ -43,8 +62,8 @@ const TabRail = ({ state, navigation, insets }) => {
 const styles = StyleSheet.create({
   rail: {
     width: sizes.rail,
-    borderRightWidth: 1,
-    borderRightColor: colors.divider,
+    borderEndWidth: 1,
+    borderEndColor: colors.divider,
     backgroundColor: colors.quietTint,
   },
   content: { padding: space.sm },
@@ -57,6 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: sizes.corner,
   },
+  divider: { height: 1, margin: space.md, backgroundColor: colors.band },
   current: { backgroundColor: colors.band },
   label: { flex: 1 },
 });

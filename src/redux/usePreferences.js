@@ -10,6 +10,7 @@ const usePreferences = () => {
       setLanguage: (language) => dispatch(preferencesChanged({ language })),
       setFormLanguages: (formLanguages) => dispatch(preferencesChanged({ formLanguages })),
       setHiddenColumns: (hiddenColumns) => dispatch(preferencesChanged({ hiddenColumns })),
+      setHiddenSteps: (hiddenSteps) => dispatch(preferencesChanged({ hiddenSteps })),
       setOrgId: (orgId) => dispatch(preferencesChanged({ orgId })),
     }),
     [dispatch],

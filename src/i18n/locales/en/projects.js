@@ -29,6 +29,19 @@ export default {
   latitudeHint: 'Decimal degrees; south is negative, as in -1.2921',
   longitude: 'Longitude',
   longitudeHint: 'Decimal degrees; west is negative, as in -17.4467',
+  firstSteps: {
+    position: 'Step %{number} of %{total}: %{name}',
+    names: { plan: 'Plan', form: 'Form', team: 'Team', collect: 'Collect', report: 'Report' },
+    advice: {
+      plan: 'Start with the log frame: a goal, and an indicator to measure it.',
+      form: 'Build a form, or import one, and publish it.',
+      team: 'Add the people who will collect.',
+      collect: 'Ready to collect. Fill a form yourself to try it.',
+      report: 'Approve the first submissions, and they count in Reports.',
+    },
+    goTo: 'Go to %{tab}',
+    hide: 'Hide the first steps',
+  },
   sync: 'Project: %{name}',
   syncSite: 'Site: %{name}',
   conflict: {

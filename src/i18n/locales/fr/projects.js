@@ -27,6 +27,25 @@ export default {
   latitudeHint: 'Degrés décimaux ; le sud est négatif, comme -1,2921',
   longitude: 'Longitude',
   longitudeHint: 'Degrés décimaux ; l’ouest est négatif, comme -17,4467',
+  firstSteps: {
+    position: 'Étape %{number} sur %{total} : %{name}',
+    names: {
+      plan: 'Plan',
+      form: 'Formulaire',
+      team: 'Équipe',
+      collect: 'Collecte',
+      report: 'Rapport',
+    },
+    advice: {
+      plan: 'Commencez par le cadre logique : un objectif, et un indicateur pour le mesurer.',
+      form: 'Créez ou importez un formulaire, puis publiez-le.',
+      team: 'Ajoutez les personnes qui feront la collecte.',
+      collect: 'La collecte peut commencer. Remplissez un formulaire pour l’essayer.',
+      report: 'Approuvez les premiers envois : ils compteront dans les rapports.',
+    },
+    goTo: 'Ouvrir « %{tab} »',
+    hide: 'Masquer les premières étapes',
+  },
   sync: 'Projet : %{name}',
   syncSite: 'Site : %{name}',
   conflict: {
