@@ -129,7 +129,7 @@ journey(
     await app.restart();
     await app.see('Sync: Offline');
   },
-  { start: withReleases, storesAppAtOnce: true },
+  { start: withReleases },
 );
 
 journey('a sign-out made offline ends the session once it can', async ({ app, server }) => {
@@ -149,20 +149,16 @@ journey('a sign-out made offline ends the session once it can', async ({ app, se
   await eventually(async () => assert.equal(await renew(), 401));
 });
 
-journey(
-  'the browser finds nothing against installing the app',
-  async ({ app }) => {
-    await app.open();
-    await app.see('Password');
-    const session = await app.page.context().newCDPSession(app.page);
-    const { errors, data } = await session.send('Page.getAppManifest');
-    assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
-    const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
-    // A test's browser profile is a private one.
-    assert.deepEqual(
-      installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
-      [],
-    );
-  },
-  { storesAppAtOnce: true },
-);
+journey('the browser finds nothing against installing the app', async ({ app }) => {
+  await app.open();
+  await app.see('Password');
+  const session = await app.page.context().newCDPSession(app.page);
+  const { errors, data } = await session.send('Page.getAppManifest');
+  assert.deepEqual([errors, JSON.parse(data).display], [[], 'standalone']);
+  const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
+  // A test's browser profile is a private one.
+  assert.deepEqual(
+    installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
+    [],
+  );
+});

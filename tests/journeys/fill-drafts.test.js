@@ -36,6 +36,7 @@ journey('a draft resumes where it was left, on its own version', async ({ app, s
   await app.see('Draft saved');
 
   await app.open(fillPath);
+  assert.equal(await app.valueOf('Name'), '');
   await app.notSee('Draft saved');
   await app.type('Name', 'Fanta');
   await app.see('Draft saved');

@@ -164,5 +164,5 @@ journey(
     await app.notSee('Not loaded');
     await app.screenshot('main-job-submission');
   },
-  { width: 'both', storesAppAtOnce: true },
+  { width: 'both' },
 );

@@ -4,7 +4,6 @@ import { seedProject } from '../support/serverSeed.js';
 
 const WITH_PROVIDER = {
   start: async ({ load }) => (await load('tests/support/identityProvider.js')).startWithProvider(),
-  storesAppAtOnce: true,
 };
 
 /** Signs in at the provider as `login`, or refuses. A phone's system browser is outside the app. */

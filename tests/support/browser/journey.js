@@ -6,7 +6,6 @@ import { withDeadline } from '../journey/withDeadline.js';
 import { withServer } from '../journey/withServer.js';
 import { driveApp } from './app.js';
 import { launchChromium, openPage, VIEWPORTS } from './chromium.js';
-import { putOffServiceWorker } from './putOffServiceWorker.js';
 
 export { eventually } from '../journey/eventually.js';
 
@@ -47,7 +46,6 @@ export const journey = (title, steps, { width = 'phone', expectedLogs = [], ...o
       await withServer(load, options, async ({ origins, ...given }) => {
         const page = await openPage(browser, { width: size, ...options.browser });
         const problems = watchForProblems(page.context(), origins);
-        if (!options.storesAppAtOnce) await page.context().addInitScript(putOffServiceWorker);
         const app = await driveApp(page, given.server.url);
         try {
           await withDeadline(steps({ app, ...given }));

@@ -58,7 +58,9 @@ export const userActions = (screen) => {
     /** Waits until the text is gone. `see` something first, or a blank screen will do. */
     notSee: async (text, where) =>
       eventually(async () => {
-        const found = findShown(await screen.read(), text, where);
+        const elements = await screen.read();
+        assert(elements.length > 0, 'The screen is blank');
+        const found = findShown(elements, text, where);
         assert(found.length === 0, `"${text}" is still shown: ${describeScreen(found)}`);
       }),
 

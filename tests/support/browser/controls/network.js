@@ -9,13 +9,12 @@ const announce = ({ flag, isOff }) => {
   window.dispatchEvent(new Event(isOff ? 'offline' : 'online'));
 };
 
-/** Asking for `ready` starts a worker that the journey has put off. */
 const isStored = () => {
   const { serviceWorker } = navigator;
-  return !serviceWorker || (serviceWorker.ready && Boolean(serviceWorker.controller));
+  return !serviceWorker || Boolean(serviceWorker.controller);
 };
 
-export default async ({ app: { see }, page }) => {
+export default async ({ page }) => {
   await page.addInitScript(reportFromFlag, FLAG);
   const setOffline = async (isOff) => {
     await page.context().setOffline(isOff);
@@ -26,11 +25,6 @@ export default async ({ app: { see }, page }) => {
     for (const tab of tabs) await tab.evaluate(announce, { flag: FLAG, isOff });
   };
   return {
-    /** The tick waits for the app to be stored, so waiting for the tick lets that happen. */
-    see: async (text, where) => {
-      if (/(Everything|work) is sent/.test(text)) await page.evaluate(isStored);
-      return see(text, where);
-    },
     /** Like a user, this leaves the network only once the app has had time to store itself. */
     goOffline: async () => {
       await page.waitForFunction(isStored);
