@@ -2,6 +2,7 @@ import { readRecord } from '../engine/index.js';
 import { membersOf, outlineOf } from '../forms/outline.js';
 import { keysIn } from '../formulas/references.js';
 import { oncePerObject } from '../memoize.js';
+import { usesOf } from '../registers/effects.js';
 
 // How a record and its rows are named in lists. A `reading` is the engine's filling, or
 // its reading of a stored record.
@@ -63,9 +64,18 @@ const tidyTitle = (text) => {
   return /[\p{L}\p{N}]/u.test(title) ? title.replace(/^[ ,;:·–-]+|[ ,;:·–-]+$/g, '') : '';
 };
 
+/** The label of the register entry that a record is about. */
+const entryLabel = (form, reading) => {
+  const key = form.entry?.idFormula && usesOf(form)[0]?.pickKey;
+  const id = key && reading.valueAt([key]);
+  return id && typeof id === 'string' ? shortened(reading.labelAt([key], id)) : '';
+};
+
 /** Tells a record from its siblings, by the form's own name for it or as "Awa Diallo · Kati". */
 export const recordTitle = ({ form, reading }) =>
-  tidyTitle(reading.recordName()) || firstAnswers(reading, outlineOf(form).root, []);
+  tidyTitle(reading.recordName()) ||
+  entryLabel(form, reading) ||
+  firstAnswers(reading, outlineOf(form).root, []);
 
 /** The same for the stored `answers` of a `record`. */
 export const tellingName = (form, answers, record) =>

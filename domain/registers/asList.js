@@ -27,6 +27,7 @@ const unlistedLabelsIn = (entries) => {
  */
 export const tableOfEntries = (register, entries) => ({
   columns: columnsOf(register),
+  personal: register.personal,
   rows: entries
     .filter(isActive)
     .map(({ id, label, properties }) => [
@@ -53,6 +54,25 @@ export const withRegisterRows = async (form, readTable) => {
     const load = (list, at) =>
       list.register ? { columns: ['name', LABEL], rows: [], ...list, ...tables[at] } : list;
     Object.assign(last, { tables, form: { ...form, lists: form.lists.map(load) } });
+  }
+  return last.form;
+};
+
+const lastMarked = oncePerObject(() => ({}));
+
+/** The form with the present `columns` and `personal` marks of those of its registers that have any. */
+export const withPersonalMarks = (form, registers) => {
+  const marks = (form.lists ?? []).map((list) => {
+    const register = registers.find(({ key }) => key === list.register);
+    return (
+      register?.personal.length > 0 && { columns: columnsOf(register), personal: register.personal }
+    );
+  });
+  if (!marks.some(Boolean)) return form;
+  const [last, signature] = [lastMarked(form), JSON.stringify(marks)];
+  if (last.signature !== signature) {
+    const lists = form.lists.map((list, at) => (marks[at] ? { ...list, ...marks[at] } : list));
+    Object.assign(last, { signature, form: { ...form, lists } });
   }
   return last.form;
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inEnglish } from '../../domain/problems.js';
 import messages from '../../domain/registers/messages.js';
 import { LABEL, MAX_ENTRIES } from '../../domain/registers/register.js';
@@ -32,6 +33,8 @@ const makeChanges = async (trx, userId, registerId, given, options) => {
       chunk.map((change) => ({ ...change, userId, atMs })),
     );
     await settleEntries(trx, registerId, distinct(chunk, 'entryId'), options);
+    // SQLite's driver never yields by itself, and reads must go on during a long sheet.
+    await letOthersRun();
   }
 };
 

@@ -1,6 +1,10 @@
 import { keysIn } from '../../domain/formulas/references.js';
 import { personalKeysOf } from '../../domain/records/personal.js';
-import { lacksFile, withRegistersLinked } from '../../domain/registers/asList.js';
+import {
+  lacksFile,
+  withPersonalMarks,
+  withRegistersLinked,
+} from '../../domain/registers/asList.js';
 import { savedBy, usesOf } from '../../domain/registers/effects.js';
 import { LABEL, MAX_PROPERTIES, withNames } from '../../domain/registers/register.js';
 import { upsertRows } from '../db/rows.js';
@@ -42,7 +46,8 @@ export const noteRegistersUsed = async (trx, { id: formId, projectId }, content)
     const { id } =
       registers.find((register) => register.key === key) ??
       (await createRegister(trx, projectId, { key, name: key }));
-    if (content.entry?.register === key) await addProperties(trx, id, content);
+    if (content.entry?.register === key)
+      await addProperties(trx, id, withPersonalMarks(content, registers));
     uses.push({ registerId: id, formId, ...use });
   }
   await upsertRows(trx, 'registerForms', ['registerId', 'formId'], uses);

@@ -12,7 +12,7 @@ import { projectTasks } from './tasks.js';
 /**
  * The reads that every sync keeps on the device, so that they open offline unvisited. What
  * collecting needs comes first, in case the link does not last. `perProject` reads take
- * `{ projectId }`, and `ledTo` names the reads that others reach through `leadsTo`.
+ * `{ projectId }`.
  */
 export const fieldKit = {
   toCollect: {
@@ -25,4 +25,4 @@ export const fieldKit = {
   },
 };
 
-export const readsIn = ({ once, perProject, ledTo = [] }) => [...once, ...perProject, ...ledTo];
+export const readsIn = ({ once, perProject }) => [...once, ...perProject];

@@ -68,7 +68,7 @@ export const createDrafts = ({ store, queue, tabs, photoFiles, clock }) => {
       await checkAsLastSeen(id);
       await queue.add(trx, corrects ? correctSubmission : createSubmission, arg, {
         remove: [FOLDER + id],
-        put: lastSaved && !corrects ? { [LAST_SAVED + formId]: { answers: lastSaved } } : {},
+        put: lastSaved && !corrects ? { [LAST_SAVED + formId]: { id, answers: lastSaved } } : {},
       });
       noteSeen(draft);
     });

@@ -92,6 +92,9 @@ journey(
     await app.signIn(admin, `projects/${project.id}/registers/${register.id}`);
     await app.see('Chao');
     await app.screenshot('registers-table');
+    await app.press('Map');
+    await app.see(/12 of 13/);
+    await app.screenshot('registers-map');
     await app.press('Coverage');
     await app.see('2 of 13');
     await app.screenshot('registers-coverage');

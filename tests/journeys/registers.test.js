@@ -66,6 +66,9 @@ journey(
     await reviewAndSubmit(app);
     await app.see('Fill another');
 
+    await app.open(`projects/${team.project.id}/mine`);
+    await app.see(/Well 4/);
+
     await app.goOnline();
     await eventually(async () => {
       const entries = await readEntries(admin, register);

@@ -4,6 +4,7 @@ import { readRecord } from '../../../domain/engine';
 import { languageFor } from '../../../domain/forms/languages';
 import { withListRows } from '../../../domain/forms/lists';
 import { oncePerObject } from '../../../domain/memoize';
+import { withRegisterRows } from '../../../domain/registers/asList';
 import { formFile, formVersion } from '../../api/publishedForms';
 import { submissionPages } from '../../api/review';
 import useAccount from '../../redux/useAccount';
@@ -11,7 +12,7 @@ import useRead from '../../redux/useRead';
 
 /** The earlier versions that these records were made on, by number, as they come in. */
 const useEarlierVersions = ({ id: formId, version: newest }, records) => {
-  const { reader } = useAccount();
+  const { reader, registers } = useAccount();
   const [loaded, setLoaded] = useState({});
   const numbers = new Set(records.map((record) => record.formVersion));
   const version = [...numbers].find((number) => number !== newest && !loaded[number]);
@@ -20,10 +21,11 @@ const useEarlierVersions = ({ id: formId, version: newest }, records) => {
     const fetch = async (read, arg) => (await reader.fetch(read, { formId, ...arg })).data;
     fetch(formVersion, { version })
       .then((form) => withListRows(form, ({ hash, kind }) => fetch(formFile, { hash, kind })))
+      .then((form) => withRegisterRows(form, (key) => registers.tableOf(form.projectId, key)))
       .then((form) => setLoaded((others) => ({ ...others, [version]: form })))
       // The newest version's labels then stand in.
       .catch(() => {});
-  }, [reader, formId, version]);
+  }, [reader, registers, formId, version]);
   return loaded;
 };
 

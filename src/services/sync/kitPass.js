@@ -49,13 +49,6 @@ export const startKitPass = ({ client, store, feed, reader }, onFetch) => {
           .catch((error) => isRefusal(error) || Promise.reject(error)),
       ),
     );
-
-    const further = [];
-    for (const [read, arg] of wanted.filter(([{ leadsTo }]) => leadsTo)) {
-      const copy = await readCopy(store, nameOf(read, arg));
-      if (copy) further.push(...read.leadsTo(copy.data, arg));
-    }
-    if (further.length > 0) await storeAll(further);
   };
 
   return {

@@ -1,5 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { pointOf } from '../../../../domain/registers/places';
 import { searchTextOf } from '../../../../domain/registers/register';
 import Chips from '../../../components/Chips';
 import Inline from '../../../components/Inline';
@@ -19,6 +20,7 @@ import useShownEntries from './useShownEntries';
 // Collectors need none of these.
 const DESK_VIEWS = {
   table: lazy(() => import('./EntryTable')),
+  map: lazy(() => import('./EntryMap')),
   coverage: lazy(() => import('./Coverage')),
 };
 const SHEETS = {
@@ -37,6 +39,7 @@ const EntriesPage = ({ register, entries, navigation, params }) => {
 
   const views = [
     useIsWide() && isOfficer ? 'table' : 'list',
+    isOfficer && entries.some(pointOf) && 'map',
     isOfficer && register.forms.some(({ frequency }) => frequency) && 'coverage',
   ].filter(Boolean);
   const view = views.includes(params.view) ? params.view : views[0];
