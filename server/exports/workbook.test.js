@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import XLSX from '@e965/xlsx';
 import fc from 'fast-check';
 import { sheetRows } from './sheetXml.js';
@@ -117,4 +119,22 @@ test('a failure midway fails the ZIP, so that a part is not taken for the whole'
     throw new Error('The database went away');
   }
   await assert.rejects(buffer(zipOf([{ name: 'data.csv', content: content() }])), /went away/);
+});
+
+test('a ZIP keeps no file in memory once it has passed', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  const passed = [];
+  let kept;
+  async function* files() {
+    while (passed.length < 50) {
+      const content = randomBytes(10_000);
+      yield { name: `${passed.push(new WeakRef(content))}`, content };
+    }
+    await nextTurn();
+    collectGarbage();
+    kept = passed.filter((file) => file.deref()).length;
+  }
+  await buffer(zipOf(files()));
+  assert.ok(kept < 5, `${kept} were kept`);
 });

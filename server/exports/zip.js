@@ -1,33 +1,31 @@
-import { once } from 'node:events';
 import { addAbortSignal, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 
-const COMPRESSION_LEVEL = 3;
+// Photos are compressed too, since some programs cannot find the end of a streamed, uncompressed file.
+const OPTIONS = { compressionLevel: 3 };
+
+/** yazl keeps whatever it was given until the ZIP ends, so this lets go of the stream once asked. */
+const givingOnce =
+  (...streams) =>
+  (give) =>
+    give(null, streams.pop());
 
 /**
- * Streams a ZIP of `files`, each `{ name, content }`. A Buffer, such as a photo, is stored as it is;
- * text or chunks are compressed. Each is asked for only as the reader takes the last, and a failure
- * destroys the stream.
+ * Streams a ZIP of `files`, each `{ name, content }`. Each file, and each chunk of its content, is
+ * asked for only as the reader takes the last. A failure destroys the stream.
  */
 export const zipOf = (files) => {
   const zip = new yazl.ZipFile();
   const output = zip.outputStream;
   const leaving = new AbortController();
-  const { signal } = leaving;
   output.once('close', () => leaving.abort());
 
   const addFiles = async () => {
     for await (const { name, content } of files) {
-      signal.throwIfAborted();
-      if (Buffer.isBuffer(content)) {
-        zip.addBuffer(content, name, { compress: false });
-        if (output.writableNeedDrain) await once(output, 'drain', { signal });
-      } else {
-        const stream = addAbortSignal(signal, Readable.from(content, { objectMode: false }));
-        zip.addReadStream(stream, name, { compressionLevel: COMPRESSION_LEVEL });
-        await finished(stream);
-      }
+      const stream = addAbortSignal(leaving.signal, Readable.from(content, { objectMode: false }));
+      zip.addReadStreamLazy(name, OPTIONS, givingOnce(stream));
+      await finished(stream);
     }
     zip.end();
   };
