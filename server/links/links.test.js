@@ -126,3 +126,13 @@ test('an unknown question or a filter that makes no sense is refused', async () 
   await refused(create({ keys: [], where: { field: 'gone', op: 'answered' } }), 400, 'malformed');
   await refused(create({ keys: [], repeat: 'card' }), 404, 'not_found');
 });
+
+test("an erasure ends the links whose filters hold that person's name, and no others", async () => {
+  const { form, full } = await seedExports(team, field);
+  const where = { field: 'head', op: 'eq', value: full.answers.head };
+  const kept = await linkTo(form, { keys: [], q: 'river' });
+  for (const filters of [{ q: 'aicha NDEYE' }, { q: 'Juma' }, { where }])
+    await linkTo(form, { keys: [], filters });
+  await admin.post(`/submissions/${full.id}/erase`, { reason: 'They asked' });
+  assert.deepEqual(idsOf((await officer.get(`/forms/${form.id}/data-links`)).items), [kept.id]);
+});

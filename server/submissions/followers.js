@@ -1,4 +1,5 @@
 import { followRecords } from '../indicators/counting.js';
+import { eraseQuotingLinks } from '../links/erasing.js';
 import { eraseDismissals } from '../quality/dismissals.js';
 import { eraseSavedValues } from '../registers/erasing.js';
 import { reviseEntries } from '../registers/records.js';
@@ -12,7 +13,7 @@ import { reviseEntries } from '../registers/records.js';
 const FOLLOWERS = [followRecords, reviseEntries];
 
 /** Each is `(trx, rows)`, and removes its copies of records that were deleted and are now erased. */
-const ERASERS = [eraseDismissals, eraseSavedValues];
+const ERASERS = [eraseDismissals, eraseQuotingLinks, eraseSavedValues];
 
 const inTurn =
   (steps) =>
