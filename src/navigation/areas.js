@@ -2,6 +2,7 @@ import * as account from '../screens/account/routes';
 import * as auth from '../screens/auth/routes';
 import * as builder from '../screens/builder/routes';
 import * as data from '../screens/data/routes';
+import * as dataExports from '../screens/exports/routes';
 import * as fill from '../screens/fill/routes';
 import * as logframe from '../screens/logframe/routes';
 import * as map from '../screens/map/routes';
@@ -24,6 +25,7 @@ const AREAS = [
   account,
   builder,
   data,
+  dataExports,
   fill,
   logframe,
   map,

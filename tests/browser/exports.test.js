@@ -22,6 +22,7 @@ journey('a roster is exported as a file of its own', async ({ app, server }) => 
     await app.choose('One line for each', 'Row of “Members”');
   };
   const exported = async (...headings) => {
+    await app.see(/^1 submission, about/);
     const file = await app.saveFile('Export');
     const rows = parse(file.bytes, { bom: true, columns: true });
     return [file.name, ...rows.map((row) => headings.map((name) => row[name]))];

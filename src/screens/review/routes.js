@@ -1,5 +1,4 @@
 import { lazy } from 'react';
-import { screens as exportScreens } from '../exports/routes';
 
 export const screens = [
   {
@@ -7,7 +6,6 @@ export const screens = [
     path: 'submissions/:submissionId',
     component: lazy(() => import('./SubmissionScreen')),
   },
-  ...exportScreens,
 ];
 
 export const tabs = { Review: lazy(() => import('./ReviewTab')) };

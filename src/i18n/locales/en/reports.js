@@ -44,7 +44,6 @@ export default {
   noTasksDue: 'No tasks are due in this period.',
   export: {
     title: 'Export CSV',
-    action: 'Export',
     contents: 'What to export',
     indicators: 'Indicator values',
     indicatorFile: '%{name} indicators',

@@ -44,7 +44,6 @@ export default {
   noTasksDue: 'Aucune tâche n’arrive à échéance dans cette période.',
   export: {
     title: 'Exporter en CSV',
-    action: 'Exporter',
     contents: 'Données à exporter',
     indicators: 'Valeurs des indicateurs',
     indicatorFile: '%{name} indicateurs',

@@ -12,9 +12,9 @@ export default ({ app }) => ({
   },
   /** Presses a button that opens the share sheet, and gives its file's `name` and `bytes`. */
   saveFile: async (name) => {
-    const { length } = phone.shared;
+    const { length } = phone.shared ?? [];
     await app.press(name);
-    const path = fileURLToPath((await eventually(() => phone.shared[length])).url);
+    const path = fileURLToPath(await eventually(() => phone.shared[length].url));
     return { name: basename(path), bytes: readFileSync(path) };
   },
 });
