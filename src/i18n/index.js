@@ -47,6 +47,8 @@ export const applyLanguage = (chosen) => {
   return i18n.locale;
 };
 
+export const addEnglish = (texts) => i18n.store({ en: texts });
+
 export const currentLanguage = () => i18n.locale;
 
 /** The language of what the current one may not cover. */

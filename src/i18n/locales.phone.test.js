@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { applyLanguage, t } from '.';
-import en from './locales/en';
+import first from './locales/en';
+import desk from './locales/en/desk';
 import translations from './translations';
 
 const { fr, ...forCollectors } = translations;
@@ -9,6 +12,8 @@ const flatten = (texts, scope = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
     typeof text === 'string' ? [[scope + key, text]] : flatten(text, `${scope}${key}.`),
   );
+
+const en = Object.fromEntries([first, desk].flatMap((texts) => flatten(texts)));
 
 /** Each key with its placeholders. French says "0 photo", so only its singular needs the count. */
 const outlineOf = (locale) =>
@@ -72,4 +77,26 @@ test('English stands in for desk texts, with its own plurals', () => {
     [1, 2, 11].map((count) => t('builder.problemCount', { count })),
     ['1 problem', '2 problems', '11 problems'],
   );
+});
+
+test('what comes with the first file names no text that is loaded later', () => {
+  const files = new Set(['App.js']);
+  const later = flatten(desk).map(([key]) => key.replace(PLURAL_FORM, ''));
+  const named = [];
+  for (const file of files) {
+    const code = readFileSync(file, 'utf8');
+    for (const [, path] of code.matchAll(/(?:from|import) '(\.[^']*)'/g)) {
+      const base = join(dirname(file), path).replace(/\.js$/, '');
+      files.add([`${base}.js`, `${base}/index.js`, base].find(existsSync));
+    }
+    // Reads and writes have names that look like keys.
+    for (const [, start, end] of code
+      .replace(/name: '.*'/g, '')
+      .matchAll(/['`](\w+\.[\w.]+)('|\$)/g)) {
+      if (later.some((key) => (end === '$' ? key.startsWith(start) : key === start)))
+        named.push(`${file}: ${start}`);
+    }
+  }
+  assert.ok(files.has('src/screens/fill/FillScreen.js'));
+  assert.deepEqual(named, []);
 });

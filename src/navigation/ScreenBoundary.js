@@ -1,9 +1,17 @@
-import { Component, Suspense } from 'react';
+import { Component, lazy, Suspense } from 'react';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Loading from '../components/Loading';
 import Page from '../components/Page';
 import { t } from '../i18n';
+
+const WithDeskTexts = lazy(async () => {
+  await import('../i18n/deskTexts');
+  return { default: ({ children }) => children };
+});
+
+/** What `lazy` gives is an object, and any other screen is a function. */
+const loadsOnDemand = (screen) => typeof screen?.component === 'object';
 
 /** Holds a screen's place while its code loads, and keeps its failure from blanking the app. */
 class ScreenBoundary extends Component {
@@ -17,7 +25,7 @@ class ScreenBoundary extends Component {
   }
 
   render() {
-    const { children, title = 'Fieldframe' } = this.props;
+    const { screen, children, title = 'Fieldframe' } = this.props;
     const { failed } = this.state;
     if (failed) {
       return (
@@ -33,7 +41,11 @@ class ScreenBoundary extends Component {
         <Loading />
       </Page>
     );
-    return <Suspense fallback={waiting}>{children}</Suspense>;
+    return (
+      <Suspense fallback={waiting}>
+        {loadsOnDemand(screen) ? <WithDeskTexts>{children}</WithDeskTexts> : children}
+      </Suspense>
+    );
   }
 }
 

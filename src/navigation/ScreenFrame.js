@@ -33,7 +33,7 @@ const ScreenFrame = ({ route, navigation, children }) => {
 
   const content = (
     <ScreenDirection needs={screen?.needs}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenBoundary screen={screen}>{children}</ScreenBoundary>
     </ScreenDirection>
   );
   return (

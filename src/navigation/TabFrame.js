@@ -23,7 +23,7 @@ const TabFrame = ({ route, navigation, children }) => {
   const { inMenu, leave } = useProjectTabs();
   const wide = useIsWide();
   const focused = useIsFocused();
-  const { needs } = TABS.find(({ name }) => name === route.name);
+  const tab = TABS.find(({ name }) => name === route.name);
   const isGuided = allows('editProject') && GUIDED_TABS.includes(route.name);
 
   const page = useMemo(() => {
@@ -44,8 +44,10 @@ const TabFrame = ({ route, navigation, children }) => {
 
   return (
     <PageContext value={page}>
-      <ScreenDirection needs={needs} style={!focused && styles.hidden}>
-        <ScreenBoundary title={t(`common.tabs.${route.name}`)}>{children}</ScreenBoundary>
+      <ScreenDirection needs={tab.needs} style={!focused && styles.hidden}>
+        <ScreenBoundary screen={tab} title={t(`common.tabs.${route.name}`)}>
+          {children}
+        </ScreenBoundary>
       </ScreenDirection>
     </PageContext>
   );

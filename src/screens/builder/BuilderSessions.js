@@ -2,6 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import useAccount from '../../redux/useAccount';
 import Builder from './Builder';
 import { readJournal } from './state/journal';
+import '../../i18n/deskTexts';
 
 /** Opens the form once it is there, and starts afresh whenever another copy is to replace it. */
 const BuilderSessions = ({ formId, form, waiting }) => {

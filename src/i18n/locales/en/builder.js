@@ -1,14 +1,6 @@
 import problems from '../../../../domain/forms/messages';
-import content from './builderContent';
-import editing from './builderEditing';
-import logic from './builderLogic';
-import recipes from './builderRecipes';
 
 export default {
-  ...content,
-  ...editing,
-  ...logic,
-  ...recipes,
   title: 'Form builder',
   formName: 'Form name',
   thisForm: 'This form',

@@ -1,12 +1,8 @@
 export default {
-  title: 'Data',
-  openData: 'Data of %{name}: %{text}',
   views: { table: 'Submissions', summary: 'Summary', progress: 'Progress', map: 'Map' },
   unpublished: 'This form has no data, since it has not been published.',
   empty: 'No submissions yet. They appear here as they arrive.',
-  total: { one: '%{shown} submission', other: '%{shown} submissions' },
   rowTotal: { one: '%{shown} row', other: '%{shown} rows' },
-  toReview: '%{shown} to review',
   reviewInTable: 'Review in a table:',
   search: 'Search answers',
   searchedFor: 'With the words “%{words}”',
@@ -123,7 +119,6 @@ export default {
     inherited: 'It is worked out from a personal answer. Untick this if it identifies nobody.',
   },
   activity: {
-    title: 'Activity log',
     empty: 'Edits, deletions, erasures and downloads of submissions will be listed here.',
     record: 'submission %{id}',
     personal: 'With personal answers',

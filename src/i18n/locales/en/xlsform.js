@@ -2,17 +2,6 @@ import problems from '../../../../domain/xlsform/messages';
 
 export default {
   problems,
-  export: 'Export as XLSForm',
-  exportUnsent:
-    'This draft has changes that are not on the server yet. Export it once they are sent.',
-  import: {
-    title: 'Import an XLSForm',
-    explanation:
-      'Choose a questionnaire made for ODK or KoboToolbox. You get a draft with its calculations, repeats, lists and languages, and a report of anything that was left out or changed.',
-    limits: 'An .xlsx or .xls file of up to 10 MB. You are asked for its lists and pictures next.',
-    choose: 'Choose a workbook',
-    complete: 'Imported. Nothing was left out or changed.',
-  },
   effects: {
     all: 'All',
     mustFix: 'To fix',

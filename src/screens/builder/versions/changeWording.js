@@ -2,6 +2,7 @@ import { diffVersions } from '../../../../domain/forms/diffVersions';
 import { nameOf } from '../../../../domain/forms/texts';
 import { t } from '../../../i18n';
 import { settingText } from './settingText';
+import '../../../i18n/deskTexts';
 
 const OPTIONS_NAMED = 8;
 const CHANGES_SUMMARIZED = 6;

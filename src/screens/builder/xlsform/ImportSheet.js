@@ -9,6 +9,7 @@ import useAttempt from '../../../hooks/useAttempt';
 import { t } from '../../../i18n';
 import useWrite from '../../../redux/useWrite';
 import { rethrowTranslated } from './wording';
+import '../../../i18n/deskTexts';
 
 /** Makes a draft from an XLSForm workbook. */
 const ImportSheet = ({ projectId, onImported, onClose }) => {

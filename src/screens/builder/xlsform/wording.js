@@ -1,6 +1,7 @@
 import { guessedValuesIn, REPORT_EFFECTS } from '../../../../domain/xlsform/report';
 import { hasText, t } from '../../../i18n';
 import { formProblemText } from '../../../i18n/formProblemText';
+import '../../../i18n/deskTexts';
 
 /** A workbook's own problem, or else one that any form can have. */
 const textOf = (problem) => {

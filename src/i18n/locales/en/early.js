@@ -1,0 +1,70 @@
+/** The texts of desk areas that the first screens and the sync sheet show too. */
+export default {
+  data: {
+    title: 'Data',
+    openData: 'Data of %{name}: %{text}',
+    total: { one: '%{shown} submission', other: '%{shown} submissions' },
+    toReview: '%{shown} to review',
+    activity: { title: 'Activity log' },
+  },
+  indicators: {
+    properties: {
+      name: 'Name',
+      code: 'Code',
+      unit: 'Unit',
+      definition: 'Definition',
+      meansOfVerification: 'Means of verification',
+      nodeId: 'Log frame entry',
+      baseline: 'Baseline',
+      target: 'Target',
+      targets: 'Targets for periods',
+      direction: 'Direction',
+      frequency: 'Frequency',
+      source: 'Data source',
+      formId: 'Form',
+      aggregation: 'Calculation',
+      repeat: 'What is counted',
+      fieldKey: 'Question',
+      where: 'Only count when',
+      numerator: 'Counts as met when',
+      oncePer: 'Count once for each',
+      dateKey: 'Date that sets the period',
+      breakdowns: 'Breakdowns',
+      cumulative: 'Covers every period so far',
+      countsEvents: 'A period with no records is 0',
+      threshold: 'Alert threshold',
+      values: {
+        increase: 'Increase',
+        decrease: 'Decrease',
+        monthly: 'Monthly',
+        quarterly: 'Quarterly',
+        annual: 'Annual',
+        manual: 'Entered by hand',
+        form: 'Answers to a form',
+        count: 'Count',
+        sum: 'Sum',
+        average: 'Average',
+        percent: 'Percentage',
+      },
+    },
+    sync: {
+      create: 'New indicator: %{name}',
+      change: 'Edit of indicator: %{name}',
+      delete: 'Delete indicator: %{name}',
+    },
+  },
+  xlsform: {
+    import: {
+      title: 'Import an XLSForm',
+      explanation:
+        'Choose a questionnaire made for ODK or KoboToolbox. You get a draft with its calculations, repeats, lists and languages, and a report of anything that was left out or changed.',
+      limits:
+        'An .xlsx or .xls file of up to 10 MB. You are asked for its lists and pictures next.',
+      choose: 'Choose a workbook',
+      complete: 'Imported. Nothing was left out or changed.',
+    },
+    export: 'Export as XLSForm',
+    exportUnsent:
+      'This draft has changes that are not on the server yet. Export it once they are sent.',
+  },
+};
