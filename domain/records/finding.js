@@ -19,6 +19,14 @@ const rowPathsOf = (repeat, answers) => {
   return repeat?.isRepeat ? [...repeatsAround(repeat), repeat].reduce(inside, [[]]) : NONE;
 };
 
+/** A row's answers with those of the rows and the record around it, but none of any other row. */
+const answersAround = (outline, answers, path) => {
+  if (path.length === 0) return answers;
+  const around = Object.entries(answersAround(outline, answers, path.slice(0, -2)));
+  const shared = around.filter(([key]) => !outline.nodeOf(key)?.isRepeat);
+  return { ...Object.fromEntries(shared), ...answerAt(answers, path) };
+};
+
 /**
  * Makes the function that puts a `Scan` to the records of one version. It takes a record's answers
  * as JSON, and its other properties. It gives `{ place, path, value }` for each row that matches or,
@@ -43,7 +51,8 @@ export const rowFinderFor = (form, { q, where, repeat, sort }) => {
     const found = [];
     (repeat ? rowPathsOf(outline.sectionOf(repeat), answers) : [NONE]).forEach((path, place) => {
       if (where && !reading.holds(where, path)) return;
-      if (q && repeat && !holdsWords(form, JSON.stringify(answerAt(answers, path)))) return;
+      const searched = q && repeat && answersAround(outline, answers, path);
+      if (searched && !holdsWords(form, JSON.stringify(searched))) return;
       found.push({ place, path: repeat && path, value: sorted ? valueIn(answers, path) : null });
     });
     return found;
@@ -65,7 +74,7 @@ export const rowFinderFor = (form, { q, where, repeat, sort }) => {
   return (json, record) => {
     if (q && !holdsWords(form, json)) return NONE;
     if (!where && !repeat && !sorted) return WHOLE_RECORD;
-    if (hasFormula) return judge(json, record);
+    if (hasFormula || (q && repeat)) return judge(json, record);
     const needed = cutDown(json);
     if (needed.length > MAX_REMEMBERED_LENGTH) return judge(needed, record);
     return entryOf(verdicts, needed, () => judge(needed, record));

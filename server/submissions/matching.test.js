@@ -154,6 +154,22 @@ test('a later page leaves out what no longer matches, and a first page has what 
   assert.deepEqual(await headsIn(form, filters), ['A', 'B', 'D']);
 });
 
+test('a row is found by its own answers and those around it, but not by another row’s', async () => {
+  const form = await publishForm(team, WATER_FORM);
+  await submit(field, form, { head: 'Awa', members: [{ name: 'Binta' }, { name: 'Omar' }] });
+  await submit(field, form, { head: 'Kofi', members: [{ name: 'Omar' }] });
+  const rowsWith = async (q) =>
+    (await readAll(officer, listOf(form, { repeat: 'members', q })))
+      .map(({ answers, path }) => `${answers.head} ${answers.members[path[1]].name}`)
+      .sort();
+  assert.deepEqual(await rowsWith('awa'), ['Awa Binta', 'Awa Omar']);
+  assert.deepEqual(await rowsWith('omar'), ['Awa Omar', 'Kofi Omar']);
+  assert.deepEqual(await rowsWith('omar awa'), ['Awa Omar']);
+  assert.deepEqual(await rowsWith('omar binta'), []);
+  const csv = await officer.get(`/submissions.csv?formId=${form.id}&repeat=members&q=awa`);
+  assert.deepEqual(csv.match(/Binta|Omar/g), ['Binta', 'Omar']);
+});
+
 test('a record with a wrong clock is listed and exported on the day of its receipt', async () => {
   const form = await publishForm(team, WATER_FORM);
   const record = await submit(field, form, { head: 'Awa' }, { capturedAt: '1980-01-06T10:00:00Z' });
