@@ -6,7 +6,7 @@ import { viewsOf } from './views.js';
 // works out a finished one again, and `readRecord` asks questions of one that is stored.
 
 export { startFilling } from './startFilling.js';
-export { editAnswers, validateAnswers } from './validateAnswers.js';
+export { editAnswers, validateAnswers, withKeptResults } from './validateAnswers.js';
 
 /** Reads stored answers as they are. It costs only what is asked, so it suits a scan of many records. */
 export const readRecord = (form, answers, record) =>

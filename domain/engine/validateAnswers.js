@@ -1,11 +1,12 @@
-import { answerAt, parsePath, pathText, withAnswerAt } from '../answers/paths.js';
-import { membersOf } from '../forms/outline.js';
+import { answerAt, listAnswers, parsePath, pathText, withAnswerAt } from '../answers/paths.js';
+import { membersOf, outlineOf } from '../forms/outline.js';
 import { isSet } from '../forms/values.js';
 import { MAX_REPEAT_DEPTH, MAX_REPEAT_ROWS } from '../limits.js';
 import { oncePerObject } from '../memoize.js';
 import { answersIn } from './collect.js';
 import Interview from './Interview.js';
 import { problemsIn } from './problems.js';
+import { rulesOf } from './rules.js';
 
 const MAX_UNKNOWN_NAMED = 20;
 const MAX_PROBLEMS_NAMED = 1000;
@@ -70,4 +71,24 @@ export const editAnswers = (form, stored, changes, record) => {
     );
   };
   return verdictOn(new Interview(form, { mode: 'checking', answers, record, isOutdated }));
+};
+
+/**
+ * The answers `given` in place of stored ones, with each result that they leave out and that cannot
+ * be worked out again, such as a random draw. Rows are matched only while their number is the same.
+ */
+export const withKeptResults = (form, stored, given) => {
+  const isKept = ({ path, field }) => {
+    const { isOfDevice, isEditable } = rulesOf(form)(outlineOf(form).nodeOf(field.key));
+    const rowCount = (answers, at) => answerAt(answers, path.slice(0, at))?.length;
+    return (
+      isOfDevice &&
+      !isEditable &&
+      !isSet(answerAt(given, path)) &&
+      path.every((_, at) => at % 2 === 0 || rowCount(stored, at) === rowCount(given, at))
+    );
+  };
+  return listAnswers(form, stored)
+    .filter(isKept)
+    .reduce((answers, { path, value }) => withAnswerAt(answers, path, value), given);
 };

@@ -1,7 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
+import { withKeptResults } from '../../domain/engine/index.js';
+import { entriesChosenIn } from '../../domain/registers/effects.js';
 import { updateRow } from '../db/rows.js';
 import { conflict, notYourRecord } from '../errors.js';
 import { findPublishedVersion } from '../forms/versions.js';
 import { notifyOfSubmissions } from '../notifications/submissionEvents.js';
+import { listsChosenIn } from '../registers/namedEntries.js';
 import { areSameAnswers, checkAnswers } from './answers.js';
 import { followChanges } from './followers.js';
 import { addEvents, readAnswerChanges } from './history.js';
@@ -14,7 +18,13 @@ export const checkCorrection = async (db, userId, id, answers) => {
   const stored = await requireSubmission(db, id);
   if (stored.submittedBy !== userId) throw notYourRecord();
   const version = await findPublishedVersion(db, stored.formId, stored.formVersion);
-  return { version, ...(await checkAnswers(db, version, stored, answers)) };
+  const earlier = JSON.parse(stored.answers);
+  const [chosenBefore, chosen] = [earlier, answers].map((one) => entriesChosenIn(version, one));
+  // A record that is now about another register entry must not keep what it read of the first.
+  const checked = isDeepStrictEqual(chosenBefore, chosen)
+    ? await checkAnswers(db, version, stored, withKeptResults(version, earlier, answers))
+    : await checkAnswers(db, version, stored, answers, await listsChosenIn(db, version, answers));
+  return { version, ...checked };
 };
 
 /** Whether a checked correction has arrived before, even if it has been rejected or replaced since. */

@@ -59,6 +59,16 @@ test('a second copy is a repeat although a random calculation comes out differen
   await refused(post({ ...record, answers: { members: [juma] } }), 409, 'id_taken');
 });
 
+test('a correction that leaves out a random draw does not draw again', async () => {
+  const stored = await submit(field, form, { members: [amina] });
+  await review(officer, stored, 'reject');
+  const { answers } = await field.put(`/submissions/${stored.id}`, {
+    answers: { members: [amina, juma] },
+  });
+  assert.ok(stored.answers.draw);
+  assert.deepEqual([answers.draw, answers.total], [stored.answers.draw, 0.3]);
+});
+
 test('a refusal names the row, and only a few of very many unknown keys', async () => {
   const unknown = Array.from({ length: 15_000 }, (_, n) => [`k${n}`, 1]);
   const members = [amina, { income: 1, illnesses: [{ days: 31 }] }];
