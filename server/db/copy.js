@@ -45,6 +45,11 @@ const advanceCounters = async (postgres, tables) => {
       await sql`select setval(${counter}, ${highest}) from ${sql.id(table)}`.execute(postgres);
     }
   }
+  // A deleted record takes its number back when it is restored.
+  await sql`select setval(pg_get_serial_sequence('submissions', 'seq'), max(seq)) from
+    (select seq from submissions union all select seq from "deletedSubmissions") used`.execute(
+    postgres,
+  );
 };
 
 /** Copies every row between two transactions on the same schema. Gives the count by table. */

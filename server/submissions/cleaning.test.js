@@ -131,6 +131,17 @@ test('a deleted record is nowhere, stays so when sent again, and comes back whol
   );
 });
 
+test('a restored record keeps its place among those of the same moment', async () => {
+  const own = await publishForm(team, WATER_FORM);
+  const atOnce = { capturedAt: project.createdAt };
+  const first = await submit(field, own, { head: 'Awa' }, atOnce);
+  const second = await submit(field, own, { head: 'Awa' }, atOnce);
+  await manager.delete(urlOf(first));
+  await manager.post(urlOf(first, '/restore'));
+  const { items } = await officer.get(`/submissions?formId=${own.id}`);
+  assert.deepEqual(idsOf(items), [second.id, first.id]);
+});
+
 const anyAnswers = fc.record(
   {
     litres: fc.constantFrom(0, 0.1, 12.5, 99, null),

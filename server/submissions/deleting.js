@@ -70,8 +70,8 @@ export const restoreSubmission = async (trx, userId, id) => {
   const deleted = await findRow(trx, 'deletedSubmissions', id);
   if (!deleted) return;
 
-  const { seq, ...row } = JSON.parse(deleted.content);
-  await avoidRemovedKeys(trx, [row]);
+  // It keeps its `seq`, which says which of two records of one moment is the later.
+  const row = JSON.parse(deleted.content);
   // The project may have another start by now.
   const project = await findRow(trx, 'projects', row.projectId);
   row.clockFlagged = isWrongClock(row.capturedMs, Date.parse(row.syncedAt), project);

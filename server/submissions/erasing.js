@@ -1,5 +1,7 @@
+import { rmSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { findRow, findRows, insertRows, updateRow } from '../db/rows.js';
+import { announce } from '../db/transactions.js';
 import { repeatWhileServing } from '../upkeep/repeat.js';
 import { photoPath } from '../uploads/photoFolder.js';
 import { idOfUpload } from '../uploads/queries.js';
@@ -80,6 +82,7 @@ export const eraseLateCopy = async (trx, { id, submittedBy }, photos) => {
   if (deleted.length === 0) return;
   const uploadIds = JSON.stringify([...(JSON.parse(erased.uploadIds) ?? []), ...deleted]);
   await updateRow(trx, 'erasedSubmissions', id, { uploadIds });
+  announce(trx, 'uploads:erased', deleted);
 };
 
 /** Removes what erased records have left on disk. Gives whether all of it has gone. */
@@ -117,8 +120,12 @@ const eraseOneExpired = async (trx) => {
   return Boolean(expired);
 };
 
-export const eraseRegularly = (app) =>
+export const eraseRegularly = (app) => {
+  app.store.events.on('uploads:erased', (ids) => {
+    for (const id of ids) rmSync(photoPath(app.settings.photosDir, id), { force: true });
+  });
   repeatWhileServing(app, { name: 'erasing', everyMs: UPKEEP_MS }, async ({ isClosing }) => {
     while (!isClosing() && (await app.store.write(eraseOneExpired)));
     if (!isClosing()) await clearErased(app);
   });
+};

@@ -48,6 +48,10 @@ const changeOf = (name, method, action = '') => ({
 
 export const editSubmission = changeOf('edit', 'patch');
 export const undoEdit = changeOf('undo', 'post', '/undo');
-export const deleteSubmission = changeOf('delete', 'delete');
+export const deleteSubmission = {
+  name: 'submissions.delete',
+  needsConnection: true,
+  request: ({ id }) => ({ method: 'delete', url: `/submissions/${id}` }),
+};
 export const restoreSubmission = changeOf('restore', 'post', '/restore');
 export const eraseSubmission = changeOf('erase', 'post', '/erase');
