@@ -1,7 +1,7 @@
 import { answerAt } from '../answers/paths.js';
 import { answerTo, specialValueOf } from '../answers/values.js';
 import { readRecord } from '../engine/index.js';
-import { outlineOf, repeatsAround } from '../forms/outline.js';
+import { membersOf, outlineOf, repeatsAround } from '../forms/outline.js';
 import { answerTypeOf } from '../forms/resultType.js';
 import { entryOf, oncePerObject } from '../memoize.js';
 import { addCount } from './statistics.js';
@@ -50,30 +50,42 @@ const ADDERS = {
   },
 };
 
-/** Gives `(node) => step`: the part of a version's outline that holds the wanted `keys`, ready to count. */
-const stepsOf = (form, keys) => {
-  const stepFor = oncePerObject((node) => {
-    const { key, field, section, index, isRepeat, children } = node;
-    return {
-      key,
-      field,
-      index,
-      isRepeat,
-      add: field && ADDERS[answerTypeOf(form, field)],
-      isConditional: Boolean((field ?? section)?.showIf),
-      // The server refuses a record with such a blank, so there is no need to ask the engine.
-      isNeverBlank: Boolean(
-        field?.required && field.type !== 'calculated' && !field.readOnly && !field.readOnlyIf,
-      ),
-      steps: children
-        .map(stepFor)
-        .filter((step) =>
-          step.field ? keys.has(step.key) : step.isRepeat || step.steps.length > 0,
-        ),
-    };
+// The server refuses a record that leaves such a question blank while it shows.
+const isNeverBlank = ({ type, required, readOnly, readOnlyIf }) =>
+  required && type !== 'calculated' && !readOnly && !readOnlyIf;
+
+/** What can be left blank under a node, as a tree of `{ key, index, isConditional, inside? }`. */
+const optionalPartsOf = ({ children }, keys) =>
+  children.flatMap((node) => {
+    const { key, index, field, section } = node;
+    const inside = section && !node.isRepeat ? optionalPartsOf(node, keys) : undefined;
+    const isOptional = field ? keys.has(key) && !isNeverBlank(field) : inside?.length > 0;
+    return isOptional
+      ? { key, index, isConditional: Boolean((field ?? section).showIf), inside }
+      : [];
   });
-  return stepFor;
-};
+
+/** How to count the wanted `keys` in a record or a repeat's row. It is worked out once for a version. */
+const planOf = (form, table, keys) => ({
+  repeats: membersOf(table).filter(({ isRepeat }) => isRepeat),
+  optional: optionalPartsOf(table, keys),
+  questions: new Map(
+    membersOf(table)
+      .filter(({ key, field }) => field && keys.has(key))
+      .map(({ key, field, index }) => [
+        key,
+        {
+          field,
+          index,
+          hasCodes: Boolean(field.specialValues),
+          add: ADDERS[answerTypeOf(form, field)],
+        },
+      ]),
+  ),
+});
+
+const lacksAnswer = (held, { key, inside }) =>
+  inside ? inside.some((part) => lacksAnswer(held, part)) : !Object.hasOwn(held, key);
 
 /** A row's groups. A question in a repeat splits only its own rows, and those inside them. */
 const groupsOf = (form, answers, path, by) => {
@@ -89,12 +101,12 @@ const fieldTallyIn = ({ fields }, { index }) => {
   return fields[index];
 };
 
-const countAnswer = (tally, step, value) => {
-  const counted = fieldTallyIn(tally, step);
-  if (specialValueOf(step.field, value)) countOne(counted, value);
+const countAnswer = (tally, question, value) => {
+  const counted = fieldTallyIn(tally, question);
+  if (question.hasCodes && specialValueOf(question.field, value)) countOne(counted, value);
   else {
     counted.answered += 1;
-    step.add?.(counted, value, step.field);
+    question.add?.(counted, value, question.field);
   }
 };
 
@@ -103,7 +115,8 @@ const countAnswer = (tally, step, value) => {
  * `add` takes a record, or the row at a path in it. `tallies` maps each group to its `Tally` by version.
  */
 export const startTally = ({ keys, by }) => {
-  const stepsIn = oncePerObject((form) => stepsOf(form, new Set(keys)));
+  const wanted = new Set(keys);
+  const plansOf = oncePerObject((form) => oncePerObject((table) => planOf(form, table, wanted)));
   const tallies = new Map();
 
   const add = (form, answers, record, startPath = []) => {
@@ -123,31 +136,35 @@ export const startTally = ({ keys, by }) => {
       const into = (by ? groupsOf(form, answers, path, by) : NO_SPLIT).map(tallyOf);
       for (const { rows } of into) addCount(rows, table.key);
 
-      // Answers are counted wherever they are. Whether a part showed matters only for its blanks.
-      const visit = ({ steps }, isShown) => {
-        for (const step of steps) {
-          const { key, field } = step;
-          const value = field || step.isRepeat ? answerTo(held, key) : undefined;
-          if (step.isRepeat) value?.forEach((row, at) => countRow(step, row, [...path, key, at]));
-          else if (!field)
-            visit(step, isShown && (!step.isConditional || engine().isSectionShown(key, path)));
-          else if (value !== undefined) for (const tally of into) countAnswer(tally, step, value);
-          else if (
-            isShown &&
-            !step.isNeverBlank &&
-            (!step.isConditional || engine().isShown([...path, key]))
-          )
-            for (const tally of into) fieldTallyIn(tally, step).blank += 1;
-        }
+      const { questions, optional, repeats } = plansOf(form)(table);
+      for (const key of Object.keys(held)) {
+        const question = questions.get(key);
+        if (question) for (const tally of into) countAnswer(tally, question, held[key]);
+      }
+      // The engine is the dearest part, so it is asked only where a blank could be a skip.
+      const countBlanks = (part) => {
+        const { key, isConditional, inside } = part;
+        if (!lacksAnswer(held, part)) return;
+        if (
+          isConditional &&
+          !(inside ? engine().isSectionShown(key, path) : engine().isShown([...path, key]))
+        )
+          return;
+        if (inside) inside.forEach(countBlanks);
+        else for (const tally of into) fieldTallyIn(tally, part).blank += 1;
       };
-      visit(table, true);
+      optional.forEach(countBlanks);
+      for (const repeat of repeats)
+        answerTo(held, repeat.key)?.forEach((row, at) =>
+          countRow(repeat, row, [...path, repeat.key, at]),
+        );
     };
 
     const { root, sectionOf } = outlineOf(form);
     const table = startPath.length > 0 ? sectionOf(startPath.at(-2)) : root;
     const held = answerAt(answers, startPath);
     // An edit may have taken the row away since it was found.
-    if (held) countRow(stepsIn(form)(table), held, startPath);
+    if (held) countRow(table, held, startPath);
   };
 
   return { add, tallies };
