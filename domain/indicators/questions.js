@@ -58,7 +58,10 @@ export const needsBands = (form, key) => {
 
 const breakdownProblem = (indicator, form, { key, bands }) => {
   const { pickKey, property } = readPropertyKey(key);
-  if (property && registerPickedBy(form, outlineOf(form).nodeOf(pickKey)?.field)) {
+  const picker = outlineOf(form).nodeOf(pickKey)?.field;
+  if (registerPickedBy(form, picker)) {
+    // Entries are often people, whose names a report's viewers must not get.
+    if (!property) return { code: 'notAGrouping', params: { question: nameOf(picker) } };
     return questionProblem('breakdowns', indicator, form, pickKey);
   }
   const problem = questionProblem('breakdowns', indicator, form, key);

@@ -7,7 +7,7 @@ import { refused, serverForFile } from '../../tests/support/serverTest.js';
 const server = await serverForFile();
 const team = await seedTeam(server);
 const { manager, officer, field, project } = team;
-const { register, points, newPoint } = await seedWaterPoints(team, 4);
+const { register, points, newPoint, visit } = await seedWaterPoints(team, 4);
 const [listUrl, url] = [`/projects/${project.id}/registers`, `/registers/${register.id}`];
 
 const labelsOf = (entries) => entries.map(({ label }) => label);
@@ -93,4 +93,17 @@ test('an export leaves out personal properties unless asked, and uploads again u
     updated: 0,
     unchanged: 7,
   });
+});
+
+test('what a form looks up in a personal property is personal too', async () => {
+  await manager.patch(url, { personal: ['village'] });
+  await submit(officer, visit, { point: points[2].id, keeper: 'Ali' });
+  const csvUrl = `/submissions.csv?formId=${visit.id}`;
+  assert.match(await officer.get(`${csvUrl}&personal=true`), /Kibera/);
+  const shown = JSON.stringify([
+    await officer.get(csvUrl),
+    await officer.get(`/forms/${visit.id}/summary`),
+  ]);
+  assert.match(shown, /Ali/);
+  assert.doesNotMatch(shown, /Kibera/);
 });

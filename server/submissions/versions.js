@@ -1,4 +1,13 @@
+import { registerListsOf, withPersonalMarks } from '../../domain/registers/asList.js';
 import { findPublishedVersion } from '../forms/versions.js';
+import { findRegistersOf } from '../registers/stored.js';
+
+/** A register's marks can change after a version is published, and `personalKeysOf` needs them. */
+const findMarkedVersion = async (db, { formId, version: number }) => {
+  const version = await findPublishedVersion(db, formId, number);
+  if (registerListsOf(version).length === 0) return version;
+  return withPersonalMarks(version, await findRegistersOf(db, version.projectId));
+};
 
 /** The loaded, published versions of one form or of all the forms of some projects, oldest first. */
 export const findPublishedVersions = async (db, { formId, projectIds }) => {
@@ -14,6 +23,6 @@ export const findPublishedVersions = async (db, { formId, projectIds }) => {
     .orderBy('version')
     .execute();
   const versions = [];
-  for (const row of rows) versions.push(await findPublishedVersion(db, row.formId, row.version));
+  for (const row of rows) versions.push(await findMarkedVersion(db, row));
   return versions;
 };

@@ -3,6 +3,7 @@ import { nameOf } from '../../../domain/forms/texts';
 import { MAX_BREAKDOWNS } from '../../../domain/indicators/problems';
 import { fieldsFor, needsBands } from '../../../domain/indicators/questions';
 import { personalKeysOf } from '../../../domain/records/personal';
+import { registerPickedBy } from '../../../domain/registers/asList';
 import {
   personalKeysFrom,
   propertiesChosenIn,
@@ -32,7 +33,10 @@ const optionsIn = (form, indicator, registers = []) => {
       label: t('fill.labelled', { label: nameOf(field), text: titleOfProperty(property) }),
     }),
   );
-  return [...questionOptions(fields), ...properties].filter(({ value }) => !personal.has(value));
+  return [
+    ...questionOptions(fields.filter((field) => !registerPickedBy(form, field))),
+    ...properties,
+  ].filter(({ value }) => !personal.has(value));
 };
 
 const Breakdown = ({ breakdown: { key, typed }, number, form, options, onChange }) => {
