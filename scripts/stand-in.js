@@ -19,6 +19,7 @@ console.log(`The stand-in is at ${standIn.url}
 Nothing is kept: all data is lost when it stops.
 
 Sign in with any password as ${standIn.emails.join(', ')}
+To be a collector, open ${standIn.url}/app/code/${standIn.collectorCode}
 ${switchHelp}`);
 
 createInterface({ input: process.stdin }).on('line', (line) => {

@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addPeriods, periodStartOf, todayOf } from '../../domain/calendar.js';
-import { SITES, VISIT_FORM } from './sampleForm.js';
+import { makeInterviews } from './sampleInterviews.js';
+import { seedRegister, SITES, VILLAGES } from './samplePlaces.js';
 import { seedPlan } from './samplePlan.js';
-import { seedVisits } from './sampleVisits.js';
+import { review, send } from './sampleRecords.js';
+import { makeVisits } from './sampleVisits.js';
 import { FIXED_EMAIL } from './signIn.js';
+import { SURVEY_FORM } from './surveyForm.js';
+import { VISIT_FORM } from './visitForm.js';
 
 const TIME_ZONE = 'Africa/Nairobi';
 const MONTHS_PAST = 8;
 const MONTHS_AHEAD = 16;
+const UNREVIEWED = { visits: 4, interviews: 12 };
+const INTERVIEWS_IN_AN_AREA = 40;
+const REJECT_EVERY = 90;
 
 const COLLEAGUES = {
   manager: { name: 'Project manager', role: 'manager' },
@@ -43,12 +50,51 @@ const seedTeam = async (app) => {
   return { org, people };
 };
 
+/** A signed-in collector for each surveyed area, and the code of one more, whose card is unused. */
+const seedCollectors = async (app, { call }, project) => {
+  const areas = Object.keys(VILLAGES);
+  const names = [...areas, 'Relief'].map((area) => `${area} collector`);
+  const { items } = await call('POST', `/projects/${project.id}/collectors`, { names });
+  const codes = names.map((name) => items.find((card) => card.name === name).code);
+  const collectors = {};
+  for (const [at, area] of areas.entries()) {
+    const { token } = await callerOf(app)('POST', '/auth/code', { code: codes[at] });
+    collectors[area] = { call: callerOf(app, token) };
+  }
+  return { collectors, collectorCode: codes.at(-1) };
+};
+
+/** Most records are approved, a few are rejected, and the latest await review. */
+const seedRecords = async (scene) => {
+  const { officer } = scene.people;
+  const visits = makeVisits(scene);
+  const interviews = makeInterviews(scene);
+  const latest = [
+    ...visits.splice(-UNREVIEWED.visits),
+    ...interviews.splice(-UNREVIEWED.interviews),
+  ];
+  const older = [...visits, ...interviews];
+  const rejected = visits.filter((_, at) => (at + 1) % REJECT_EVERY === 0);
+
+  await send(older);
+  await review(
+    officer,
+    older.filter((record) => !rejected.includes(record)),
+  );
+  await review(officer, rejected, 'Please check these answers with the caretaker');
+  const { newestIds } = await officer.call('GET', '/notifications/unread');
+  await officer.call('POST', '/notifications/read', { upTo: newestIds[0] });
+  await send(latest);
+};
+
 /** Makes up a project that is a third of the way through, whatever today's date. */
 export const seedSample = async (app) => {
   const { org, people } = await seedTeam(app);
   const { call } = people.admin;
   const today = todayOf({ timeZone: TIME_ZONE });
   const month = (offset) => addPeriods(periodStartOf(today, 'monthly'), 'monthly', offset);
+  const quarter = (offset) => addPeriods(periodStartOf(today, 'quarterly'), 'quarterly', offset);
+  const months = Array.from({ length: MONTHS_PAST + 1 }, (_, at) => month(at - MONTHS_PAST));
 
   const portfolio = await call('POST', '/portfolios', { orgId: org.id, name: 'Rural water' });
   const project = await call('POST', '/projects', {
@@ -61,11 +107,23 @@ export const seedSample = async (app) => {
     sites: SITES,
     memberIds: Object.values(people).map(({ id }) => id),
   });
-  const draft = await call('POST', '/forms', { projectId: project.id, ...VISIT_FORM });
-  const form = await call('POST', `/forms/${draft.id}/publish`);
+  const { collectors, collectorCode } = await seedCollectors(app, people.manager, project);
+  const register = await seedRegister(people.manager, project);
+  const publish = async (form) => {
+    const { id } = await call('POST', '/forms', { projectId: project.id, ...form });
+    return call('POST', `/forms/${id}/publish`);
+  };
+  const forms = { visit: await publish(VISIT_FORM), survey: await publish(SURVEY_FORM) };
+  await call('PATCH', `/registers/${register.id}`, { due: { [forms.visit.id]: 'monthly' } });
+  const parts = Object.keys(VILLAGES).map((value) => ({ value, target: INTERVIEWS_IN_AN_AREA }));
+  await call('PUT', `/forms/${forms.survey.id}/target`, { key: 'area', parts });
 
-  const scene = { people, project, form, today, month };
-  await seedVisits(scene);
+  const scene = { people, collectors, project, register, forms, today, months, quarter };
   await seedPlan(scene);
-  return { projectId: project.id, emails: Object.values(people).map(({ email }) => email) };
+  await seedRecords(scene);
+  const closing = { through: addDays(quarter(0), -1) };
+  await people.manager.call('POST', `/projects/${project.id}/closings`, closing);
+
+  const emails = Object.values(people).map(({ email }) => email);
+  return { projectId: project.id, emails, collectorCode };
 };

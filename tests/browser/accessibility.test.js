@@ -96,7 +96,7 @@ const visitProjectTabs = async (app, { screen, sheet }, openTab) => {
     await screen(name, text);
     await sheet(...opener);
   }
-  await app.press(/^\w+ · (Sand dam|Hand pump)/, { nth: 0 });
+  await app.press(/^HH-\d+/, { nth: 0 });
   await screen('Submission', 'Approve');
   await sheet('Reject', 'Reason');
   await app.back();
@@ -114,7 +114,9 @@ const visitFormScreens = async (app, { inspect, screen, sheet }, openTab) => {
 
   await app.press('Fill Water point visit');
   await screen('Water point visit', 'Is it working today?');
-  for (const answer of ['Kabati', 'Sand dam', 'No', 'Run dry']) await app.press(answer);
+  await app.press(/Search 42 options/);
+  await inspect('Ikutha clinic pump');
+  for (const answer of [/^Ikutha clinic pump/, 'No', 'Run dry']) await app.press(answer);
   await inspect('When did it stop?');
   await app.press('Next');
   await inspect('Take photo');
@@ -124,7 +126,7 @@ const visitFormScreens = async (app, { inspect, screen, sheet }, openTab) => {
   await inspect('Fill another');
   await app.press('Done');
   await openTab('My submissions');
-  await screen('My submissions', 'Kabati · Sand dam');
+  await screen('My submissions', 'Ikutha clinic pump');
 
   await openTab('Forms');
   await app.press('Water point visit');

@@ -1,43 +1,41 @@
-export const SITES = [
-  { name: 'Mwingi', lat: -0.935, lng: 38.06 },
-  { name: 'Migwani', lat: -1.09, lng: 38.02 },
-  { name: 'Kabati', lat: -1.23, lng: 37.91 },
-  { name: 'Kisasi', lat: -1.54, lng: 38.02 },
-  { name: 'Mutomo', lat: -1.845, lng: 38.21 },
-  { name: 'Ikutha', lat: -2.07, lng: 38.18 },
-];
+import { choices } from '../../domain/forms/editing/readySections/parts.js';
+import { referenceTo } from '../../domain/formulas/references.js';
 
-export const SOURCES = { pump: 'Hand pump', borehole: 'Solar borehole', dam: 'Sand dam' };
+const REGISTER = 'water_points';
+
 export const FAULTS = { parts: 'Broken parts', dry: 'Run dry', dirty: 'Dirty water', leak: 'Leak' };
 
-const choices = (labels) => ({ options: Object.keys(labels), optionLabels: labels });
+const fromRegister = (key, label) => ({
+  key,
+  label,
+  type: 'calculated',
+  resultType: 'text',
+  formula: `instance('${REGISTER}')/root/item[name = ${referenceTo('point')}]/${key}`,
+});
 const whenWorking = (value) => ({ field: 'working', op: 'eq', value });
 const inSection = (section, fields) => fields.map((field) => ({ ...field, section }));
 
 export const VISIT_FORM = {
   name: 'Water point visit',
+  lists: [{ name: REGISTER, register: REGISTER }],
+  entry: { register: REGISTER, idFormula: referenceTo('point'), skipBlank: true },
   sections: [
-    { key: 'point', title: 'The water point' },
+    { key: 'state', title: 'The water point' },
     { key: 'use', title: 'Who uses it', showIf: whenWorking(true) },
     { key: 'evidence', title: 'Evidence' },
   ],
   fields: [
-    ...inSection('point', [
+    ...inSection('state', [
+      { key: 'point', label: 'Water point', type: 'select', required: true, list: REGISTER },
+      fromRegister('area', 'Area'),
+      fromRegister('kind', 'Kind of water point'),
       {
-        key: 'area',
-        label: 'Area',
-        type: 'select',
+        key: 'working',
+        label: 'Is it working today?',
+        type: 'yesno',
         required: true,
-        options: SITES.map(({ name }) => name),
+        saveTo: 'working',
       },
-      {
-        key: 'source',
-        label: 'Kind of water point',
-        type: 'select',
-        required: true,
-        ...choices(SOURCES),
-      },
-      { key: 'working', label: 'Is it working today?', type: 'yesno', required: true },
       {
         key: 'faults',
         label: 'What is wrong?',
