@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import { deliveryOf, readRescueFile } from '../../src/services/rescueFile.js';
 import { fieldTrips } from '../../tests/support/queue/fieldTrip.js';
 import { draftOn, renameDraft, submitDraft } from '../../tests/support/queue/records.js';
-import { addPerson, seedProject, submit } from '../../tests/support/serverSeed.js';
+import {
+  addPerson,
+  publishForm,
+  recordFor,
+  seedProject,
+  submit,
+  uploadPhoto,
+} from '../../tests/support/serverSeed.js';
 import { refused } from '../../tests/support/serverTest.js';
 
 const startTrip = fieldTrips();
@@ -91,4 +98,21 @@ test('an edited or incomplete file passes the same checks as any record', async 
   for (const other of [text.slice(0, -9), '', 'null', '[]', '{"format":1}', 'village,households']) {
     assert.equal(readRescueFile(other), undefined);
   }
+});
+
+test('a file cannot name a photo that its deliverer may not see', async () => {
+  const trip = await startTrip();
+  const { admin, person, project } = trip;
+  const content = { name: 'Wells', fields: [{ key: 'well', label: 'Well', type: 'photo' }] };
+  const { portfolioId, startDate, endDate } = project;
+  const elsewhere = await admin.post('/projects', { portfolioId, name: 'B', startDate, endDate });
+  await admin.patch(`/projects/${elsewhere.id}`, { addMemberIds: [person.id] });
+  const url = await uploadPhoto(person);
+  await submit(person, await publishForm({ admin, project: elsewhere }, content), { well: [url] });
+
+  const officer = await addPerson(trip, 'officer');
+  const record = recordFor(await publishForm(trip, content), { well: [url] });
+  const delivery = officer.send('POST', '/submissions/rescue', { ...record, authorId: person.id });
+  await refused(delivery, 422, 'photo_missing');
+  await refused(officer.send('GET', url), 403, 'forbidden');
 });
