@@ -1,7 +1,13 @@
-import { changeItem, changeSettings, isQuestion, newIdIn } from '../forms/editing/items.js';
+import {
+  changeItem,
+  changeSettings,
+  dependantsOf,
+  isQuestion,
+  newIdIn,
+} from '../forms/editing/items.js';
 import { namesIn } from '../forms/editing/names.js';
 import { listsOf, putList, readsList, removeList } from '../forms/editing/sharedLists.js';
-import { addItemAt, placeAfter } from '../forms/editing/structure.js';
+import { addItemAt, placeAfter, removeItem } from '../forms/editing/structure.js';
 import { firstFree } from '../forms/keys.js';
 import { escapeRichText } from '../forms/richText.js';
 import { referenceTo } from '../formulas/references.js';
@@ -42,6 +48,18 @@ const withoutUnusedLists = (draft) =>
     .filter(({ name, register }) => register && !draft.items.some((item) => readsList(item, name)))
     .reduce((tidied, { name }) => removeList(tidied, name), draft);
 
+/** Takes back the question that `withPicker` added for another use, if nothing has been made of it. */
+const withoutSparePickers = (draft, neededList) => {
+  const isOfRegister = ({ list }) =>
+    listsOf(draft).some((one) => one.register && one.name === list);
+  const isSpare = (item) =>
+    item.suggested &&
+    isOfRegister(item) &&
+    item.list !== neededList &&
+    dependantsOf(draft, [item.id]).length === 0;
+  return draft.items.filter(isSpare).reduce((tidied, { id }) => removeItem(tidied, id), draft);
+};
+
 const withPicker = (given, register, type, publishedKeys) => {
   const draft = withList(given, register);
   if (pickerIn(draft, register, type)) return draft;
@@ -53,8 +71,10 @@ const withPicker = (given, register, type, publishedKeys) => {
 };
 
 /** Makes the form use a register in one of the `USES`, adding its question; with none, stop saving. */
-export const setRegisterUse = (draft, register, use, publishedKeys) => {
+export const setRegisterUse = (given, register, use, publishedKeys) => {
   const type = register && PICKER_TYPES[use];
+  const unsaving = changeSettings(given, { entry: undefined });
+  const draft = withoutSparePickers(unsaving, type && listFor(given, register)?.name);
   const ready = type ? withPicker(draft, register, type, publishedKeys) : draft;
   const firstText = ready.items.find(
     (item) => isQuestion(item) && item.type === 'text' && item.key,

@@ -3,8 +3,11 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { POINT_VISIT_FORM } from '../../tests/support/registers.js';
 import { startFilling } from '../engine/index.js';
+import { openDraft } from '../forms/editing/openDraft.js';
+import { toForm } from '../forms/editing/toForm.js';
 import { tableOfEntries, withRegisterRows } from './asList.js';
 import { coverageOf, dueCheckerFor } from './coverage.js';
+import { setRegisterUse } from './editing.js';
 import { findLookAlikes } from './lookAlikes.js';
 import { pointOf } from './places.js';
 import { MAX_ENTRIES, newEntry, withValues } from './register.js';
@@ -27,6 +30,10 @@ test('edits made unseen by each other leave the latest, in any order of arrival,
     assert.equal(properties.size, String(Math.max(...times)));
     const flagged = flags.flatMap(({ kept, other }) => [kept.value, other.value]);
     assert.deepEqual(new Set(flagged), new Set(times.map(String)));
+
+    const [latest, next] = times.toSorted((one, other) => other - one);
+    const afterRejection = changes.map((change) => ({ ...change, counts: change.atMs !== latest }));
+    assert.equal(replay(afterRejection, true).properties.size, String(next));
   };
   fc.assert(fc.property(orders, check), { seed: 25 });
 });
@@ -139,4 +146,13 @@ test('a label stays as typed, and a draft keeps an entry that was archived meanw
     ['**Well** _1_'],
   );
   assert.deepEqual([filling.problems(), filling.labelAt(['point'], 'b')], [[], 'Dry well']);
+});
+
+test('a form that turns from being about an entry to adding one loses the question that picked it', () => {
+  const register = { key: 'wells', name: 'Wells', properties: [] };
+  const opened = openDraft({ name: 'Form', fields: [{ key: 'who', label: 'Who', type: 'text' }] });
+  const about = setRegisterUse(opened, register, 'about', []);
+  const typesAfter = (use) =>
+    toForm(setRegisterUse(about, register, use, [])).fields.map(({ type }) => type);
+  assert.deepEqual(['adds', 'ticks'].map(typesAfter), [['text'], ['multiselect', 'text']]);
 });

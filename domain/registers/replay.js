@@ -7,8 +7,8 @@ import { LABEL } from './register.js';
  * @property {string} id Its record's id, if a record made it.
  * @property {'record'|'sheet'|'edit'|'keep'|'archive'|'restore'|'merge'} kind Where it came from.
  * @property {Record<string, string>} values What it sets.
- * @property {Record<string, string>} unseen For each property that had changed since its author
- *   last saw it, the id of the change that they missed.
+ * @property {Record<string, string[]>} unseen For each property that had changed since its author
+ *   last saw it, the ids of the changes that they missed.
  * @property {number} atMs When it was captured, or received if the device's clock was wrong.
  * @property {boolean} creates Whether it makes the entry.
  * @property {boolean} counts False while its record is rejected or deleted.
@@ -29,7 +29,7 @@ const applyInOrder = (changes) => {
   for (const change of inOrder) {
     for (const [property, value] of Object.entries(change.values)) {
       const [present, incoming] = [held.get(property), { value, change }];
-      const isUnseen = present && present.change.id === change.unseen[property];
+      const isUnseen = present && change.unseen[property]?.includes(present.change.id);
       const isLate = isUnseen && present.change.atMs > change.atMs;
       const [kept, other] = isLate ? [present, incoming] : [incoming, present];
       held.set(property, kept);
@@ -49,19 +49,24 @@ const ownOf = (changes) => changes.filter(({ isMerged }) => !isMerged);
  * properties. A program sends none, and is taken to have seen all that was captured before it.
  */
 export const findUnseen = (changes, { values, atMs }, seen) => {
-  const { held } = applyInOrder(ownOf(changes));
-  const isUnseen = ([property, { value, change }]) =>
-    Object.hasOwn(values, property) &&
-    (seen && Object.hasOwn(seen, property)
-      ? seen[property] !== value
-      : !change.creates && change.atMs > atMs);
-  // Its author may have seen a newer value, from a record that has since been rejected.
-  const sawNewer = ([property, { change }]) =>
-    changes
-      .slice(changes.indexOf(change) + 1)
-      .some((one) => !one.counts && seen && one.values[property] === (seen[property] ?? null));
-  const missed = [...held].filter((one) => isUnseen(one) && !sawNewer(one));
-  return Object.fromEntries(missed.map(([property, { change }]) => [property, change.id]));
+  const own = ownOf(changes);
+  const { held } = applyInOrder(own);
+  const missedOf = (property) => {
+    const setters = own.filter((change) => Object.hasOwn(change.values, property));
+    if (!seen || !Object.hasOwn(seen, property)) {
+      return setters.filter((change) => !change.creates && change.atMs > atMs);
+    }
+    const present = held.get(property);
+    if (!present || present.value === seen[property]) return [];
+    const seenAt = setters.findLastIndex((change) => change.values[property] === seen[property]);
+    // What its author saw may itself have lost to a change that arrived before it.
+    return [...setters.slice(seenAt + 1), ...(setters[seenAt]?.counts ? [present.change] : [])];
+  };
+  return Object.fromEntries(
+    Object.keys(values)
+      .map((property) => [property, [...new Set(missedOf(property))].map(({ id }) => id)])
+      .filter(([, ids]) => ids.length > 0),
+  );
 };
 
 const filledIn = ({ held }) =>

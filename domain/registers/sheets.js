@@ -33,16 +33,14 @@ const tidy = (cell = '') => cell.trim().replace(/^'(?=[=+\-@])/, '');
  * The likeliest column of labels, and of codes by which to know rows again. With no codes, labels
  * serve, except in a register's first sheet, where two people may well share a name.
  */
-export const suggestColumns = (columns, { isFirst }) => {
-  const like = (pattern) => columns.find((heading) => pattern.test(slug(heading)));
+export const suggestColumns = (columns, register) => {
+  const among = (headings) => (pattern) => headings.find((one) => pattern.test(slug(one)));
+  const known = [ID_COLUMN, ...(register?.properties ?? [])].map(slug);
+  const unknown = columns.filter((heading) => !known.includes(slug(heading)));
   const labelColumn =
-    LABEL_HEADINGS.slice(0, isFirst ? undefined : -1)
-      .map(like)
-      .find(Boolean) ?? (isFirst ? columns[0] : null);
-  return {
-    labelColumn,
-    matchColumn: like(/^entry_id$/) ?? like(CODE_HEADING) ?? (isFirst ? null : labelColumn),
-  };
+    LABEL_HEADINGS.map(among(unknown)).find(Boolean) ?? (register ? null : columns[0]);
+  const codeColumn = [/^entry_id$/, CODE_HEADING].map(among(columns)).find(Boolean);
+  return { labelColumn, matchColumn: codeColumn ?? (register ? labelColumn : null) };
 };
 
 /** A property's name for a heading or a question's key. */

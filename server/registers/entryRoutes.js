@@ -1,6 +1,7 @@
 import { needs } from '../access/permissions.js';
 import { inProjectOf } from '../access/scopes.js';
 import * as is from '../http/schemas.js';
+import { awaitSmallRecounts } from '../indicators/recounting.js';
 import { addEntry, editEntry, mergeEntry, requireEntry } from './editing.js';
 import {
   describeEntry,
@@ -18,12 +19,15 @@ const inRegister = inProjectOf('registers');
 const changingEntry = (action, summary, body, change) => ({
   config: needs(action, inRegister),
   schema: { summary, params: entryParams, body, response: { 200: written } },
-  handler: (request) =>
-    request.write(async (trx) => {
-      const { id, entryId } = request.params;
-      await change(trx, request.userId, id, entryId, request.body);
-      return { id: entryId };
-    }),
+  handler: async (request) => {
+    const { server, access, userId, params } = request;
+    const result = await request.write(async (trx) => {
+      await change(trx, userId, params.id, params.entryId, request.body);
+      return { id: params.entryId };
+    });
+    await awaitSmallRecounts(server.db, access.projectId);
+    return result;
+  },
 });
 
 export default async (app) => {

@@ -4,6 +4,7 @@ import { inProjectOf } from '../access/scopes.js';
 import { logActivity } from '../activity/log.js';
 import { distinct } from '../db/rows.js';
 import * as is from '../http/schemas.js';
+import { awaitSmallRecounts } from '../indicators/recounting.js';
 import { clearErased, eraseRecords } from '../submissions/erasing.js';
 import { requireEntry } from './editing.js';
 import { eraseEntries } from './erasing.js';
@@ -50,6 +51,7 @@ export default async (app) => {
       await (result.erasedRecords > 0
         ? clearErased(app)
         : app.store.betweenWrites(app.threads.compact));
+      await awaitSmallRecounts(app.db, access.projectId);
       return result;
     },
   });

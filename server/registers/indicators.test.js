@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addPeriods, periodStartOf } from '../../domain/calendar.js';
-import { eventually } from '../../tests/support/journey/eventually.js';
 import {
   indicatorOn,
   reading,
@@ -93,11 +92,10 @@ test('sixty people at three trainings count as 60, split by their properties as 
     groups.map((present, round) => recordFor(training, { present }, on(round, '10'))),
   );
 
-  const shows = (value, parts) =>
-    eventually(async () => {
-      const [first] = (await admin.get(`/indicators/${indicator.id}/values`)).items;
-      assert.deepEqual([first.value, first.parts], [value, parts]);
-    });
+  const shows = async (value, parts) => {
+    const [first] = (await admin.get(`/indicators/${indicator.id}/values`)).items;
+    assert.deepEqual([first.value, first.parts], [value, parts]);
+  };
   const byAge = { 'present/age': { '<25': 10, '25+': 50 } };
   await shows(60, { 'present/sex': { F: 35, M: 25 }, ...byAge });
 
@@ -108,7 +106,7 @@ test('sixty people at three trainings count as 60, split by their properties as 
   await admin.patch(`/registers/${register.id}`, { personal: ['age'] });
   await shows(59, { 'present/sex': { F: 34, M: 25 } });
 
-  for (const key of ['present/age', 'present/height']) {
+  for (const key of ['present', 'present/age', 'present/height']) {
     await assert.rejects(
       saveIndicators(team, indicatorOn(output, { ...trained, breakdowns: [{ key }] })),
       /422/,

@@ -10,7 +10,7 @@ import EmptyState from './EmptyState';
 import SearchBox from './SearchBox';
 import Sheet from './Sheet';
 
-const labelOf = (option) => option.label;
+const searchTextOf = ({ label, hint }) => (hint ? `${label} ${hint}` : label);
 // Each key then rewords the rows on screen, which is far quicker than replacing them.
 const positionOf = (_, index) => String(index);
 /** More than the sheet has room for. */
@@ -34,7 +34,7 @@ const useRowsInViewFirst = (found) => {
  * With `multiple`, `value` is a list, `onChange` gets each option tapped, and the sheet stays open.
  */
 const ChoiceSheet = ({ title, options, multiple, value, onChange, onClose }) => {
-  const { query, setQuery, found, searching } = useSearch(options, labelOf, { picker: true });
+  const { query, setQuery, found, searching } = useSearch(options, searchTextOf, { picker: true });
   const list = useRef();
   const rows = useRowsInViewFirst(found);
   const { choose } = useLastingActions({

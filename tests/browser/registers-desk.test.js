@@ -25,7 +25,7 @@ journey(
     await app.type('Or paste rows', rows);
     await app.see('2 new entries');
     await app.press('Create');
-    await app.see('All (2)');
+    await app.see('2 entries');
 
     await app.open(`projects/${project.id}/forms/${draft.id}/edit`);
     await app.press('Register');

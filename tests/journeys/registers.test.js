@@ -46,7 +46,7 @@ journey(
     await app.see('Done this year');
     await app.back();
 
-    await app.press('New water point');
+    await app.press('Add');
     await app.type('Name of the water point', 'WELL 3');
     await reviewAndSubmit(app);
     await app.see(/“Water points” has:\s+Well 3 · WP-3/);

@@ -13,7 +13,7 @@ import useSearch from '../../../hooks/useSearch';
 import { t } from '../../../i18n';
 import { space } from '../../../themes';
 import WithRegister from '../WithRegister';
-import { words } from '../wording';
+import { counted, words } from '../wording';
 import EntryList from './EntryList';
 import useShownEntries from './useShownEntries';
 
@@ -74,13 +74,11 @@ const EntriesPage = ({ register, entries, navigation, params }) => {
   return (
     <Page
       title={register.name}
+      subtitle={filters.length === 1 ? counted('entryCount', shown.length) : undefined}
       scroll={false}
       search={view !== 'coverage' && { ...search, label: words('search') }}
       actions={<MenuButton name={register.name} items={menu} />}
-      add={
-        add &&
-        view === views[0] && { title: t('common.add'), label: add.label, onPress: add.onPress }
-      }
+      add={add && view === views[0] && { title: t('common.add'), onPress: add.onPress }}
     >
       <Inline wrap style={styles.bar}>
         {views.length > 1 && (
@@ -91,7 +89,7 @@ const EntriesPage = ({ register, entries, navigation, params }) => {
             onChange={(next) => navigation.setParams({ view: next })}
           />
         )}
-        {view !== 'coverage' && (
+        {view !== 'coverage' && filters.length > 1 && (
           <Chips
             label={words('show')}
             options={filters}

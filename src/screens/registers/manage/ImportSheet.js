@@ -33,7 +33,7 @@ const tableIn = (text) => {
 const sheetOf = ({ columns, rows }, chosen, register) => {
   const isOffered = ([, column]) => column === null || columns.includes(column);
   const roles = Object.fromEntries(Object.entries(chosen).filter(isOffered));
-  return { columns, rows, ...suggestColumns(columns, { isFirst: !register }), ...roles };
+  return { columns, rows, ...suggestColumns(columns, register), ...roles };
 };
 
 /** Brings an uploaded or pasted sheet into a register or, with no `register`, makes a new one. */
