@@ -57,7 +57,8 @@ export const createDownload = (parts) => {
    * for one sync. Others stay for the copies outside the kit, unless something has been erased.
    */
   const forgetReceipts = (log) => {
-    if (last.kitMark && changesSince(log, last.kitMark)?.erased) return queue.forgetSent(log.asOf);
+    const since = last.kitMark ?? { epoch: log.epoch, position: -1 };
+    if (changesSince(log, since)?.erased) return queue.forgetSent(log.asOf);
     const isRecent = ({ queuedAt }) => Math.abs(clock.now() - queuedAt) < RECEIPT_LIFE_MS;
     return queue.forgetSent(last.asOf ?? 0, (item) => !item.batch && isRecent(item));
   };
