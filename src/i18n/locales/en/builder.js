@@ -29,7 +29,7 @@ export default {
   retire: {
     title: 'Retire “%{name}”?',
     message:
-      'Nobody can start it any more. Records already begun or queued are still accepted, and you can reopen it.',
+      'Nobody can start it any more. Submissions already begun or queued are still accepted, and you can reopen it.',
     action: 'Retire',
   },
   discardDraft: {
@@ -123,7 +123,7 @@ export default {
       picture: 'picture',
       appearance: 'look',
       languages: 'languages',
-      recordName: 'name of records',
+      recordName: 'name of submissions',
       register: 'register',
       size: 'contents',
       translations: 'translations',

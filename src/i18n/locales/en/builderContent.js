@@ -175,9 +175,9 @@ export default {
   },
   formSettings: {
     title: 'Form settings',
-    recordName: 'Name each record after',
-    recordNameHelp: 'A record’s name tells it from the others in lists of drafts and submissions.',
-    metadataHelp: 'Every record has these facts. Tick those that a formula needs to read.',
+    recordName: 'Name each submission after',
+    recordNameHelp: 'The name tells it from the others in lists of drafts and submissions.',
+    metadataHelp: 'Every submission has these facts. Tick those that a formula needs to read.',
     sources: {
       start: 'When it was started',
       end: 'When it was submitted',

@@ -105,7 +105,7 @@ export default {
     range: '%{from}–%{to} of %{all}',
     showValues: 'Show the stored values',
     reworded:
-      'Records already hold the answer “%{old}”. Is “%{label}” the same answer in other words?',
+      'Submissions already hold the answer “%{old}”. Is “%{label}” the same answer in other words?',
     sameAnswer: 'The same answer',
     newAnswer: 'A new answer',
   },

@@ -111,8 +111,8 @@ export default {
     },
     stopIf: {
       title: 'When it stops the interview',
-      start: 'Stop the record from being submitted when…',
-      sentence: 'Stop the record when %{text}',
+      start: 'Stop the submission when…',
+      sentence: 'Stop the submission when %{text}',
     },
     readOnlyIf: {
       title: 'When it is read-only',
@@ -138,7 +138,7 @@ export default {
       blank: 'blank',
       thisAnswer: 'this answer',
       thisRow: 'this row',
-      lastSaved: '%{name} in the last record',
+      lastSaved: '%{name} in the last submission',
       where: '%{rows} where (%{test})',
       nth: 'row %{test} of %{rows}',
       within: '%{name} in %{rows}',

@@ -9,7 +9,7 @@ export default {
   tooMany: 'Add at most %{max} collectors at a time',
   tooLong: 'This is too long for one name: “%{start}…”',
   repeated:
-    'Two people would share a name: %{names}. Add an initial or a village to tell their records apart.',
+    'Two people would share a name: %{names}. Add an initial or a village to tell their submissions apart.',
   makeCards: 'Make cards',
   counted: { one: '1 name', other: '%{count} names' },
   signedInOf: 'Signed in: %{signedIn} of %{total}',

@@ -31,7 +31,7 @@ export default {
       dateKey: 'Date that sets the period',
       breakdowns: 'Breakdowns',
       cumulative: 'Covers every period so far',
-      countsEvents: 'A period with no records is 0',
+      countsEvents: 'A period with no submissions is 0',
       threshold: 'Alert threshold',
       values: {
         increase: 'Increase',

@@ -8,7 +8,7 @@ export default {
   fillNamed: 'Fill %{name}',
   searchForms: 'Search forms',
   noForms: 'No forms yet. They appear here when your manager publishes them.',
-  rejected: 'Rejected records',
+  rejected: 'Rejected submissions',
   drafts: 'Drafts to finish',
   tasks: 'Tasks due',
   due: 'Due %{date}',

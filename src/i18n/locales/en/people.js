@@ -4,7 +4,7 @@ export default {
   add: 'Add a person',
   expired: 'Must sign in again to send',
   sharing:
-    'Several people can stay signed in on this phone, and take turns with no signal. Everyone’s records are sent, whoever is using it.',
+    'Several people can stay signed in on this phone, and take turns with no signal. Everyone’s submissions are sent, whoever is using it.',
   signedInAlready: '%{name} is signed in on this phone, and must first choose a PIN.',
   choosePin: 'Choose your PIN',
   chooseHint: 'Choose 4 digits. They open your work on this phone.',
@@ -16,8 +16,8 @@ export default {
   pin: 'PIN',
   pinHint: 'Type your 4 digits.',
   wrongPin: {
-    one: 'That is not the right PIN (1 try).',
-    other: 'That is not the right PIN (%{count} tries).',
+    one: 'That is not the right PIN (1 wrong try).',
+    other: 'That is not the right PIN (%{count} wrong tries).',
   },
   wait: {
     one: 'Too many wrong tries. Wait 1 second. Nothing is deleted.',
@@ -31,7 +31,8 @@ export default {
   removeMeans: '%{name} must sign in again to use this phone. Any drafts are kept until then.',
   removeAction: 'Remove',
   needsSignIn: 'This phone holds no PIN for this person. Sign in with a code or a password.',
-  signInLater: 'With no signal, go on collecting. Your records wait here until you have signed in.',
+  signInLater:
+    'With no signal, go on collecting. Your submissions wait here until you have signed in.',
   goOnAs: 'Go on as %{name}',
   backToPeople: 'People on this phone',
 };

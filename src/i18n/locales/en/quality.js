@@ -12,7 +12,7 @@ export default {
   reasons,
   dismiss: 'Dismiss',
   dismissTitle: 'Dismiss this flag',
-  dismissHint: 'Say what you checked. The note stays with the record.',
+  dismissHint: 'Say what you checked. The note stays with the submission.',
   dismissedBy: 'Dismissed by %{name}: %{note}',
   raise: 'Flag again',
   seeOther: 'See the other',
@@ -21,7 +21,7 @@ export default {
   approveAnyway: 'Approve anyway',
   unique: 'Should be unique',
   uniqueHint:
-    'Records that share an answer, such as a household number, are flagged. None is refused.',
+    'Submissions that share an answer, such as a household number, are flagged. None is refused.',
   measures: {
     total: 'Sent',
     duration: 'Median duration',

@@ -40,7 +40,7 @@ export default {
   toVisit: 'To visit',
   flagged: 'Flagged',
   archived: 'Archived',
-  lastRecord: 'Last record',
+  lastRecord: 'Last submission',
   lastVisit: 'Last visit: %{day}',
   neverVisited: 'No visit yet',
   due: { monthly: 'Due this month', quarterly: 'Due this quarter', annual: 'Due this year' },
@@ -70,7 +70,7 @@ export default {
     back: 'Go back',
   },
   coverage: {
-    about: 'Entries with at least one record in the period. Rejected records do not count.',
+    about: 'Entries with at least one submission in the period. Rejected submissions do not count.',
     share: '%{visited} of %{expected}',
     left: { one: '%{number} to visit', other: '%{number} to visit' },
     missed: { one: '%{number} missed', other: '%{number} missed' },
@@ -82,7 +82,7 @@ export default {
     blank: 'blank',
     inUse: 'In use',
     orphan:
-      'The record that made this entry was rejected, deleted or erased. The entry stays because other records name it.',
+      'The submission that made this entry was rejected, deleted or erased. The entry stays because other submissions name it.',
     keepEntry: 'Keep the entry',
   },
   timeline: {
@@ -99,7 +99,7 @@ export default {
     title: 'Which entry does it repeat?',
     question: 'Merge “%{name}” into “%{kept}”?',
     message:
-      '“%{kept}” keeps its values, and gains the other’s records and any values that it lacks. This cannot be undone.',
+      '“%{kept}” keeps its values, and gains the other’s submissions and any values that it lacks. This cannot be undone.',
     action: 'Merge',
     done: 'Merged into “%{kept}”',
   },
@@ -107,8 +107,8 @@ export default {
     title: 'Erase “%{name}”?',
     warning:
       'Its name, properties and history go for good, from the server and from each device at its next sync.',
-    withRecords: 'Erase the records about it too',
-    withRecordsHint: 'Records that also name other entries, such as attendance lists, stay.',
+    withRecords: 'Erase the submissions about it too',
+    withRecordsHint: 'Submissions that also name other entries, such as attendance lists, stay.',
     reason: 'Reason',
     reasonHint: 'The reason is kept, so do not name the person.',
     reasonNeeded: 'Say why it is erased',
@@ -169,7 +169,7 @@ export default {
       'Follow the same people or places over time. A register is on each collector’s phone, and works offline.',
     register: 'Register of this form',
     none: 'None',
-    use: 'What a record does',
+    use: 'What a submission does',
     uses: {
       adds: 'Adds an entry',
       addsHint: 'Registers a new person or place',

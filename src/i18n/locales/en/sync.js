@@ -41,7 +41,7 @@ export default {
     noAccess: 'Waiting for access',
   },
   askManager:
-    'Ask your manager to add you to the project. The record is kept here, and then goes by itself.',
+    'Ask your manager to add you to the project. The submission is kept here, and then goes by itself.',
   progress: 'Items sent',
   lastSync: 'Last synced %{age}',
   neverSynced: 'Not synced yet',
@@ -69,12 +69,13 @@ export default {
   submitAgain: 'It is not sent until you submit it again.',
   decision: {
     rejected: 'Rejected: %{reason}',
-    approved: 'This record has been approved meanwhile, so it needs no correction.',
-    submitted: 'This record is already waiting for review again, so it cannot be corrected now.',
+    approved: 'This submission has been approved meanwhile, so it needs no correction.',
+    submitted:
+      'This submission is already waiting for review again, so it cannot be corrected now.',
   },
   dropCorrection: 'Drop the correction',
   dropQuestion: 'Drop this correction?',
-  dropLoses: 'Your changes are deleted. The record stays as it is on the server.',
+  dropLoses: 'Your changes are deleted. The submission stays as it is on the server.',
   conflict: 'Someone else changed this while you were editing. Choose which version to keep.',
   conflictInOtherWindow:
     'Another window has edits that clash with the saved version. Choose there, or under Sync, which to keep.',

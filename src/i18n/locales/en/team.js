@@ -12,7 +12,7 @@ export default {
     field: 'Fills forms and does their own tasks',
     officer: 'Also reviews submissions and reads reports',
     manager: 'Also plans projects and builds forms',
-    viewer: 'Reads the log frame and reports, and no records. For donors and partners',
+    viewer: 'Reads the log frame and reports, and no submissions. For donors and partners',
     admin: 'Also manages members and portfolios',
   },
   anotherRole: 'Add people with another role',
@@ -53,7 +53,7 @@ export default {
     'Give this link only to %{name}. It works once, for 24 hours. Using it signs them out of their other devices.',
   upgrade: 'Give an account with email',
   upgradeHelp:
-    '%{name} gets an invitation to choose a password or use single sign-on. They keep their records and projects, and no longer sign in with codes.',
+    '%{name} gets an invitation to choose a password or use single sign-on. They keep their submissions and projects, and no longer sign in with codes.',
   showRemoved: 'Show removed members',
   removed: 'Removed',
   bringBack: 'Bring back',

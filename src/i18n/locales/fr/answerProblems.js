@@ -46,7 +46,7 @@ export default {
   notADateTime: 'Saisissez une date et une heure.',
   notAllowed: 'Cette réponse n’est pas permise ici.',
   noteStops:
-    'Le formulaire ne peut pas être soumis tant que ce message s’affiche. Vérifiez les réponses précédentes.',
+    'Le formulaire ne peut pas être envoyé tant que ce message s’affiche. Vérifiez les réponses précédentes.',
   formulaTooCostly:
     'Une formule demande ici trop de calculs. Raccourcissez la réponse, ou demandez à l’auteur du formulaire de la simplifier.',
   formulaTooLong: 'Un motif est ici trop long. Demandez à l’auteur du formulaire de le simplifier.',
@@ -58,5 +58,5 @@ export default {
   rowsExactly: 'Lignes requises : exactement %{min}.',
   rowsAtLeast: 'Lignes requises : au moins %{min}.',
   rowsAtMost: 'Lignes permises : au plus %{max}.',
-  recordTooLarge: 'Cette fiche compte trop de lignes. Divisez-la en plusieurs fiches.',
+  recordTooLarge: 'Cet envoi compte trop de lignes. Divisez-le en plusieurs envois.',
 };

@@ -25,7 +25,7 @@ export default {
   list: {
     search: 'Chercher un formulaire',
     new: 'Nouveau formulaire',
-    empty: 'Aucun formulaire à remplir. Ils apparaissent ici dès qu’un responsable les publie.',
+    empty: 'Aucun formulaire à remplir. Ils apparaissent ici dès qu’un chef de projet les publie.',
     emptyForManager: 'Aucun formulaire – créez-en un',
     fill: 'Remplir',
     fillNamed: 'Remplir %{name}',
@@ -37,7 +37,7 @@ export default {
   retire: {
     title: 'Retirer « %{name} » ?',
     message:
-      'Plus personne ne pourra le commencer. Les fiches déjà commencées ou en attente restent acceptées, et vous pourrez le rouvrir.',
+      'Plus personne ne pourra le commencer. Les envois déjà commencés ou en attente restent acceptés, et vous pourrez le rouvrir.',
     action: 'Retirer',
   },
   discardDraft: {
@@ -137,7 +137,7 @@ export default {
       picture: 'image',
       appearance: 'présentation',
       languages: 'langues',
-      recordName: 'nom des fiches',
+      recordName: 'nom des envois',
       register: 'registre',
       size: 'contenu',
       translations: 'traductions',

@@ -179,11 +179,10 @@ export default {
   },
   formSettings: {
     title: 'Réglages du formulaire',
-    recordName: 'Nommer chaque fiche d’après',
-    recordNameHelp:
-      'Le nom d’une fiche la distingue des autres dans les listes de brouillons et d’envois.',
+    recordName: 'Nommer chaque envoi d’après',
+    recordNameHelp: 'Ce nom le distingue des autres dans les listes de brouillons et d’envois.',
     metadataHelp:
-      'Chaque fiche porte ces informations. Cochez celles qu’une formule doit pouvoir lire.',
+      'Chaque envoi porte ces informations. Cochez celles qu’une formule doit pouvoir lire.',
     sources: {
       start: 'Le moment où elle a été commencée',
       end: 'Le moment où elle a été envoyée',

@@ -105,7 +105,7 @@ export default {
     range: '%{from}–%{to} sur %{all}',
     showValues: 'Afficher les valeurs enregistrées',
     reworded:
-      'Des fiches contiennent déjà la réponse « %{old} ». « %{label} » est-elle la même réponse, autrement dite ?',
+      'Des envois contiennent déjà la réponse « %{old} ». « %{label} » est-elle la même réponse, autrement dite ?',
     sameAnswer: 'La même réponse',
     newAnswer: 'Une nouvelle réponse',
   },

@@ -111,8 +111,8 @@ export default {
     },
     stopIf: {
       title: 'Condition d’arrêt',
-      start: 'Empêcher l’envoi de la fiche si…',
-      sentence: 'Bloquer la fiche si %{text}',
+      start: 'Empêcher l’envoi si…',
+      sentence: 'Bloquer l’envoi si %{text}',
     },
     readOnlyIf: {
       title: 'Condition de lecture seule',
@@ -138,7 +138,7 @@ export default {
       blank: 'vide',
       thisAnswer: 'cette réponse',
       thisRow: 'cette ligne',
-      lastSaved: '%{name} dans la dernière fiche',
+      lastSaved: '%{name} dans le dernier envoi',
       where: '%{rows} où (%{test})',
       nth: 'la ligne %{test} de %{rows}',
       within: '%{name} dans %{rows}',

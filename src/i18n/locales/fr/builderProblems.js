@@ -51,7 +51,7 @@ export default {
   unknownProperty:
     'Le format des formulaires n’a pas de réglage « %{property} » : il est sans effet.',
   tooManyPhotosInRows:
-    'Une soumission contient %{limit} photos. Limitez le nombre de lignes, ou rendez cette photo facultative.',
+    'Un envoi contient %{limit} photos. Limitez le nombre de lignes, ou rendez cette photo facultative.',
   sectionTooDeep: 'Une section ne peut ni se contenir elle-même, ni dépasser %{limit} niveaux.',
   repeatTooDeep: 'Les répétitions s’imbriquent sur %{limit} niveaux au plus.',
   boundAboveRows: 'Une répétition compte au plus %{limit} lignes.',

@@ -6,8 +6,8 @@ export default {
   empty: 'Aucun envoi pour l’instant. Ils apparaissent ici dès leur arrivée.',
   total: { one: '%{shown} envoi', other: '%{shown} envois' },
   rowTotal: { one: '%{shown} ligne', other: '%{shown} lignes' },
-  toReview: '%{shown} à examiner',
-  reviewInTable: 'Examiner dans un tableau :',
+  toReview: '%{shown} à valider',
+  reviewInTable: 'Valider dans un tableau :',
   search: 'Chercher une réponse',
   searchedFor: 'Avec les mots « %{words} »',
   collector: 'Enquêteur',
@@ -103,7 +103,7 @@ export default {
   delete: {
     title: { one: 'Supprimer cet envoi ?', other: 'Supprimer %{count} envois ?' },
     message:
-      'Ce que vous supprimez quitte les listes, les chiffres et les exports. Un responsable peut le restaurer pendant %{days} jours. Ensuite, il est effacé.',
+      'Ce que vous supprimez quitte les listes, les chiffres et les exports. Un chef de projet peut le restaurer pendant %{days} jours. Ensuite, il est effacé.',
     done: { one: '%{count} envoi supprimé', other: '%{count} envois supprimés' },
   },
   deleted: {
@@ -148,7 +148,7 @@ export default {
       deleted: '%{name} a supprimé un envoi',
       restored: '%{name} a restauré un envoi',
       erased: '%{name} a effacé un envoi',
-      entryErased: '%{name} a effacé une fiche d’un registre',
+      entryErased: '%{name} a effacé une entrée d’un registre',
       downloaded: '%{name} a téléchargé des données',
       linkCreated: '%{name} a créé un lien de données',
       linkRevoked: '%{name} a révoqué un lien de données',

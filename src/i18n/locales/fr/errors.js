@@ -2,7 +2,7 @@ export default {
   forbidden: 'Vous n’avez pas accès à ce projet',
   role_too_low: 'Votre rôle ne le permet pas. Un administrateur peut le modifier.',
   not_your_record:
-    'Cette fiche appartient à quelqu’un d’autre. Vous ne pouvez ouvrir que les vôtres.',
+    'Cet envoi appartient à quelqu’un d’autre. Vous ne pouvez ouvrir que les vôtres.',
   not_your_task: 'Cette tâche est maintenant attribuée à quelqu’un d’autre.',
   not_in_organisation: 'Vous n’êtes pas membre de cette organisation.',
   unseen_entry:
@@ -42,7 +42,7 @@ export default {
   not_found: 'Cet élément n’existe pas, ou a été supprimé.',
   stale_revision: 'Quelqu’un d’autre a modifié cet élément depuis que vous l’avez ouvert.',
   recount_running: 'Des indicateurs sont en cours de recalcul. Réessayez ensuite.',
-  period_closed: 'Cette période est clôturée. Un responsable peut la rouvrir.',
+  period_closed: 'Cette période est clôturée. Un chef de projet peut la rouvrir.',
   no_draft: 'Le brouillon de ce formulaire a déjà été publié ou abandonné.',
   app_too_old:
     'Ce formulaire demande une version plus récente de Fieldframe. Mettez l’application à jour pour l’ouvrir.',

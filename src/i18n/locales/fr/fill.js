@@ -60,7 +60,7 @@ export default {
     removeMessage: 'Toutes les réponses et les photos de cette ligne seront supprimées.',
   },
 
-  savedAsYouGo: 'Réponses gardées au fil de la saisie',
+  savedAsYouGo: 'Enregistrement automatique',
   saving: 'Enregistrement…',
   draftSaved: 'Brouillon enregistré',
   notSaved: 'Non enregistré',
@@ -77,10 +77,11 @@ export default {
   refusedBecause: 'Non accepté : %{reason}',
 
   saved: 'Enregistré',
-  savedWaiting: 'La fiche est en sécurité sur cet appareil et partira dès qu’il y aura du réseau.',
-  savedSent: 'La fiche est arrivée sur le serveur.',
+  savedWaiting:
+    'Votre envoi est en sécurité sur cet appareil et partira dès qu’il y aura du réseau.',
+  savedSent: 'Votre envoi est arrivé sur le serveur.',
   savedRefused:
-    'La fiche est en sécurité sur cet appareil, mais n’a pas pu partir telle quelle. Voir Mes envois.',
+    'Votre envoi est en sécurité sur cet appareil, mais n’a pas pu partir tel quel. Voir Mes envois.',
   fillAnother: 'En remplir un autre',
 
   previewHides:
@@ -125,7 +126,7 @@ export default {
     stillNoFix:
       'Toujours rien. Sortez, tournez l’écran vers le ciel et désactivez l’économie de batterie. Sans réseau, une première position peut prendre cinq minutes.',
     stillPoor:
-      'La précision ne s’améliore pas. Essayez quelques pas plus loin, à découvert. Sinon, acceptez une précision faible : elle sera visible lors de la vérification.',
+      'La précision ne s’améliore pas. Essayez quelques pas plus loin, à découvert. Sinon, acceptez une précision faible : elle sera visible lors de la validation.',
     accept: 'Utiliser cette position',
     acceptLow: 'Accepter une précision faible',
     lowAccuracy: 'Précision faible',

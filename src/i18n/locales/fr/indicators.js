@@ -191,7 +191,7 @@ export default {
     periodRequired: 'Choisissez une période',
     notPeriodStart: 'Une période se désigne par son premier jour, ici %{start}',
     futurePeriod: 'Cette période n’a pas encore commencé',
-    periodClosed: 'Cette période est clôturée. Un responsable peut la rouvrir',
+    periodClosed: 'Cette période est clôturée. Un chef de projet peut la rouvrir',
     valueIsComputed: 'Cet indicateur est calculé à partir des envois approuvés',
     notAPercentage: 'Seul un pourcentage a un numérateur et un dénominateur',
     bottomNotPositive: 'Saisissez un nombre supérieur à 0',

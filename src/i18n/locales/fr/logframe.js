@@ -33,7 +33,7 @@ export default {
   assumptionsHint: 'Facultatif. Ce qui doit rester vrai pour réussir',
   assuming: 'Hypothèses : %{assumptions}',
   empty: 'Pas encore de cadre logique – commencez par l’objectif du projet',
-  none: 'Pas encore de cadre logique. Le responsable du projet s’en charge.',
+  none: 'Pas encore de cadre logique. Le chef de projet s’en charge.',
   moveUp: 'Monter',
   moveDown: 'Descendre',
   confirmDelete: {

@@ -38,7 +38,7 @@ export default {
   toVisit: 'À visiter',
   flagged: 'Signalée',
   archived: 'Archivée',
-  lastRecord: 'Dernière fiche',
+  lastRecord: 'Dernier envoi',
   lastVisit: 'Dernière visite : %{day}',
   neverVisited: 'Pas encore de visite',
   due: {
@@ -72,7 +72,7 @@ export default {
     back: 'Revenir',
   },
   coverage: {
-    about: 'Entrées ayant au moins une fiche dans la période. Les fiches rejetées ne comptent pas.',
+    about: 'Entrées ayant au moins un envoi dans la période. Les envois rejetés ne comptent pas.',
     share: '%{visited} sur %{expected}',
     left: { one: '%{number} à visiter', other: '%{number} à visiter' },
     missed: { one: '%{number} manquée', other: '%{number} manquées' },
@@ -85,7 +85,7 @@ export default {
     blank: 'vide',
     inUse: 'Valeur actuelle',
     orphan:
-      'La fiche qui a créé cette entrée a été rejetée, supprimée ou effacée. L’entrée reste, car d’autres fiches la mentionnent.',
+      'L’envoi qui a créé cette entrée a été rejeté, supprimé ou effacé. L’entrée reste, car d’autres envois la mentionnent.',
     keepEntry: 'Garder l’entrée',
   },
   timeline: {
@@ -102,7 +102,7 @@ export default {
     title: 'De quelle entrée est-ce un doublon ?',
     question: 'Fusionner « %{name} » avec « %{kept} » ?',
     message:
-      '« %{kept} » garde ses valeurs, et reçoit les fiches de l’autre ainsi que les valeurs qui lui manquent. Cette action est définitive.',
+      '« %{kept} » garde ses valeurs, et reçoit les envois de l’autre ainsi que les valeurs qui lui manquent. Cette action est définitive.',
     action: 'Fusionner',
     done: 'Fusionnée avec « %{kept} »',
   },
@@ -110,9 +110,9 @@ export default {
     title: 'Effacer « %{name} » ?',
     warning:
       'Son nom, ses propriétés et son historique disparaissent définitivement du serveur, et de chaque appareil à sa prochaine synchronisation.',
-    withRecords: 'Effacer aussi les fiches qui la concernent',
+    withRecords: 'Effacer aussi les envois qui la concernent',
     withRecordsHint:
-      'Les fiches qui mentionnent aussi d’autres entrées, comme les listes de présence, restent.',
+      'Les envois qui mentionnent aussi d’autres entrées, comme les listes de présence, restent.',
     reason: 'Motif',
     reasonHint: 'Le motif est conservé : n’y nommez pas la personne.',
     reasonNeeded: 'Indiquez le motif de l’effacement',
@@ -191,7 +191,7 @@ export default {
       'Suivez les mêmes personnes ou les mêmes lieux dans le temps. Le registre est sur le téléphone de chaque enquêteur, et fonctionne hors ligne.',
     register: 'Registre de ce formulaire',
     none: 'Aucun',
-    use: 'Ce que fait une fiche',
+    use: 'Ce que fait un envoi',
     uses: {
       adds: 'Ajoute une entrée',
       addsHint: 'Enregistre une nouvelle personne ou un nouveau lieu',

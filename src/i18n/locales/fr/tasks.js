@@ -31,7 +31,7 @@ export default {
   actionOn: '%{action} : %{title}',
   confirmDelete: 'Supprimer cette tâche ?',
   empty: 'Pas encore de tâche – ajoutez-en une',
-  noneForYou: 'Pas encore de tâche pour vous. Le responsable du projet les attribue.',
+  noneForYou: 'Pas encore de tâche pour vous. Le chef de projet les attribue.',
   noMatches: 'Aucune tâche ne correspond à ces filtres',
   gone: 'La tâche que vous avez ouverte a été supprimée, ou confiée à quelqu’un d’autre.',
   sync: {

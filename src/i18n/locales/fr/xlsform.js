@@ -46,7 +46,7 @@ export default {
     noType: 'La ligne n’a pas de type.',
     choiceWithoutName: 'Le choix n’a pas de nom.',
     entities:
-      'Une fiche crée ou modifie une seule entrée d’un seul registre, et aucune depuis une répétition. Cette liste reste inchangée.',
+      'Un envoi crée ou modifie une seule entrée d’un seul registre, et aucune depuis une répétition. Cette liste reste inchangée.',
     encryption: 'Les envois ne sont pas chiffrés avec cette clé.',
     misspeltColumn:
       'Cette colonne a été ignorée. S’il s’agit de « %{column} », renommez-la et importez de nouveau.',
