@@ -2,10 +2,10 @@
 export default {
   en: {
     title: 'Summary',
-    records: 'Records: %{total}',
+    records: 'Submissions: %{total}',
     rows: 'Rows: %{total}',
     method: 'Percentages are of those who answered. Personal answers are left out.',
-    withoutRejected: 'Rejected records are left out.',
+    withoutRejected: 'Rejected submissions are left out.',
     filtered: 'Filters were applied.',
     splitBy: 'Split by “%{label}”.',
     everyone: 'All',

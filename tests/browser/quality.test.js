@@ -46,7 +46,7 @@ journey(
     await app.press('Print');
     assert.match(
       await page.locator('#printed').textContent(),
-      /Records: 240.*Height in cmAllNorthLakeHills/s,
+      /Submissions: 240.*Height in cmAllNorthLakeHills/s,
     );
     const [file] = await Promise.all([
       page.waitForEvent('download'),

@@ -34,7 +34,7 @@ journey(
     await app.choose('Period', 'Q1 2025');
     await app.see('12 of 53');
     await inspect(app, 'report-cards');
-    await app.press('See records: Acute malnutrition in young children');
+    await app.press('See submissions: Acute malnutrition in young children');
     await app.see('53 rows');
     await app.see(/Left out: 20 outside what is counted; 6 with a blank/);
     await inspect(app, 'report-records');
@@ -90,7 +90,7 @@ journey(
     await app.see('now 11');
     await inspect(app, 'report-table');
     await app.press(/^Actual of People trained, Feb 2025/);
-    await app.see(/Late adjustment: its records now give 11/);
+    await app.see(/Late adjustment: its submissions now give 11/);
     await inspect(app, 'report-figure');
     await app.press('History');
     await app.see('Late adjustment for Feb 2025');
@@ -140,7 +140,8 @@ journey(
       .evaluate((title) => title.scrollIntoView());
     await app.see('6, from 3 values entered by hand');
     await inspect(app, 'report-trends');
-    for (const text of [/^Enter value/, /^See records/, 'Task completion']) await app.notSee(text);
+    for (const text of [/^Enter value/, /^See submissions/, 'Task completion'])
+      await app.notSee(text);
     await app.press('Table');
     await app.see('End target');
     assert.equal(

@@ -111,7 +111,7 @@ journey(
     await app.signIn(field);
     await app.see('Fill Kitchen check');
     await app.see('Overdue', { within: 'Tasks due' });
-    await app.see(/Wrong village/, { within: 'Rejected records' });
+    await app.see(/Wrong village/, { within: 'Rejected submissions' });
     await app.press('Fill Well visit');
     await app.type('Village', 'Migwani');
     await app.see('Draft saved');

@@ -10,7 +10,7 @@ journey(
     const { manager, records, dataPath } = await seedSurvey(server, 36);
     await app.signIn(manager, dataPath);
     await app.press('Summary', TAB);
-    await app.see('Records: 36');
+    await app.see('Submissions: 36');
     await app.screenshot('summary');
     await app.press('Lake: 12 (33.3%)');
     await app.see('12 submissions');

@@ -41,7 +41,7 @@ journey('an officer delivers a file of unsent work', async ({ app, server }) => 
 
   writeFileSync(file, text);
   await app.pickFile('Choose a file', file);
-  await app.press('Deliver 4 records');
+  await app.press('Deliver 4 submissions');
   await app.see('Already on the server');
   await app.screenshot('rescue-delivered');
   await app.press('Deliver without it');

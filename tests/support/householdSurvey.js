@@ -70,7 +70,7 @@ export const buildHouseholdSurvey = async (app) => {
   await app.screenshot('survey-outline');
 
   await act(app, 'This form', 'Form settings');
-  await app.press('Name each record after');
+  await app.press('Name each submission after');
   await app.press('7. Who is the respondent?');
   await app.press('Done');
   await app.screenshot('survey-settings');

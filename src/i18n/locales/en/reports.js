@@ -5,7 +5,7 @@ export default {
   baseline: 'Baseline',
   actual: 'Actual',
   target: 'Target',
-  expectedNow: 'Expected by now: %{percent}',
+  expectedNow: 'Progress expected by now: %{percent}',
   expectedBy: 'Expected by %{date}: %{percent}',
   periodTarget: 'Judged against the target for %{period}: %{value}',
   addsUp: 'The actual is the baseline plus every period.',

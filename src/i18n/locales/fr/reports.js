@@ -5,7 +5,7 @@ export default {
   baseline: 'Référence',
   actual: 'Réalisé',
   target: 'Cible',
-  expectedNow: 'Attendu à ce jour : %{percent}',
+  expectedNow: 'Avancement attendu à ce jour : %{percent}',
   expectedBy: 'Attendu au %{date} : %{percent}',
   periodTarget: 'Comparé à la cible pour %{period} : %{value}',
   addsUp: 'Le réalisé est la référence plus toutes les périodes.',
