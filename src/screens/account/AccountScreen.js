@@ -41,7 +41,7 @@ const AccountScreen = ({ navigation }) => {
         title={t('people.switch')}
         onPress={() => navigation.navigate('SwitchPerson')}
       />
-      <Button icon='logout' title={t('account.signOut')} onPress={signOut} />
+      <Button kind='outlined' icon='logout' title={t('account.signOut')} onPress={signOut} />
       {changing && <ChangePasswordSheet onClose={() => setChanging(false)} />}
     </Page>
   );
