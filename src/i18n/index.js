@@ -23,9 +23,15 @@ const i18n = new I18n({ en, ...Object.fromEntries(atHand) }, { enableFallback: t
 /** French sets some marks off with a space, where a line must not break. */
 const bindPunctuation = (message) => message.replace(/(«) | ([:;?!»])/g, '$1\u00a0$2');
 
+/** Latin text inside an Arabic sentence is isolated, or it would pull a number after it out of place. */
+const fitInto = (message, text) =>
+  /[\u0621-\u064a]/.test(message) && /[a-z]/i.test(text) ? `\u2068${text}\u2069` : text;
+
 // The library fills placeholders one after another, which would expand one typed by a user.
 i18n.interpolate = (_, message, params) =>
-  bindPunctuation(message).replace(/%\{(\w+)\}/g, (__, name) => String(params[name] ?? ''));
+  bindPunctuation(message).replace(/%\{(\w+)\}/g, (__, name) =>
+    fitInto(message, String(params[name] ?? '')),
+  );
 
 i18n.pluralization.register('fr', (_, count) => (count < 2 ? ['one'] : ['other']));
 // Arabic has six forms. A text that reads the same for any count gives only `other`.

@@ -71,6 +71,13 @@ Object.entries(forCollectors).forEach(([code, locale]) => {
   });
 });
 
+test('a Latin name is isolated in an Arabic sentence, and nothing else is', () => {
+  applyLanguage('ar');
+  const reviewed = (name) => t('review.reviewed', { name, time: '7 يناير' });
+  assert.equal(reviewed('Officer'), 'المراجعة: \u2068Officer\u2069، 7 يناير');
+  assert.equal(reviewed('مدير'), 'المراجعة: مدير، 7 يناير');
+});
+
 test('English stands in for desk texts, with its own plurals', () => {
   applyLanguage('ar');
   assert.deepEqual(

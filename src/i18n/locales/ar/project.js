@@ -118,6 +118,8 @@ export default {
       restored: 'الاستعادة: %{name}',
       reason: 'السبب: %{reason}',
     },
+    before: 'قبل',
+    after: 'بعد',
   },
   builder: {
     list: {

@@ -128,6 +128,8 @@ export default {
       restored: 'Restaurado por %{name}',
       reason: 'Motivo: %{reason}',
     },
+    before: 'Antes',
+    after: 'Después',
   },
   builder: {
     list: {

@@ -126,6 +126,8 @@ export default {
       restored: 'Ilirejeshwa na %{name}',
       reason: 'Sababu: %{reason}',
     },
+    before: 'Kabla',
+    after: 'Baada',
   },
   builder: {
     list: {
