@@ -15,7 +15,9 @@ const withOptions = (plan, more) => ({ ...plan, options: { ...plan.options, ...m
 async function* chunksOf({ threads }, plan, writer) {
   const { table, options } = plan;
   const job = ['writeExportPage', pagesOf(plan, table), writer, table, options];
-  for await (const { text } of threads.runOnPagesSparingly(...job)) yield text;
+  // Programs poll the CSV, so it gets both threads. The heavier formats need the memory more.
+  const runOnPages = writer === 'csv' ? threads.runOnPages : threads.runOnPagesSparingly;
+  for await (const { text } of runOnPages(...job)) yield text;
 }
 
 const csv = (app, plan) =>

@@ -1,29 +1,32 @@
 import { Readable } from 'node:stream';
+import Papa from 'papaparse';
 import { plainDigits } from '../../domain/typed/plainDigits.js';
 
 // Spreadsheets run a cell that starts with one of these signs, even after spaces or in full-width
 // form. A plain signed number is harmless.
 const FORMULA = /^(?![+-]\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
-// Spreadsheets in many countries also split on a semicolon or a tab.
-const NEEDS_QUOTES = /[",;\t\r\n\ufeff]|^ | $/;
-const BYTE_ORDER_MARK = '\ufeff';
+// Spreadsheets in many countries also split on these.
+const OTHER_SEPARATOR = /[;\t]/;
 
-const csvCell = (value) => {
-  if (typeof value === 'number') return Number.isSafeInteger(value) ? value : plainDigits(value);
-  if (value === null || value === undefined) return '';
-  const text = String(value);
-  if (FORMULA.test(text)) return `"'${text.replaceAll('"', '""')}"`;
-  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+const FORMAT = {
+  escapeFormulae: FORMULA,
+  quotes: (value) => typeof value === 'string' && OTHER_SEPARATOR.test(value),
 };
 
-/** A CSV line for an array of values. A number stays a number, and text can never run as a formula. */
-export const csvLine = (values) => `${values.map(csvCell).join(',')}\r\n`;
+const withoutExponent = (value) =>
+  typeof value === 'number' && !Number.isSafeInteger(value) ? plainDigits(value) : value;
 
-export const csvLines = (rows) => rows.map(csvLine).join('');
+/** CSV lines for arrays of values. A number stays a number, and text can never run as a formula. */
+export const csvLines = (rows) => {
+  const cells = rows.map((row) => row.map(withoutExponent));
+  return rows.length > 0 ? `${Papa.unparse(cells, FORMAT)}\r\n` : '';
+};
+
+export const csvLine = (values) => csvLines([values]);
 
 /** A whole CSV file, from its headings and the `chunks` of its lines. */
 export async function* withHeader(headings, chunks) {
-  yield BYTE_ORDER_MARK + csvLine(headings);
+  yield Papa.BYTE_ORDER_MARK + csvLine(headings);
   yield* chunks;
 }
 
