@@ -125,8 +125,8 @@ export const createQueue = (parts) => {
     /** Removes the receipts that lists downloaded at this value of the counter make needless. */
     forgetSent: async (upTo, isKept = () => false) => {
       // An open editor still needs its last receipt, to learn the revision from.
-      const isNeeded = ({ id, record, revision }) =>
-        revision !== undefined && merger.ownIds(record).includes(id);
+      const isNeeded = ({ id, record, revision, document }) =>
+        document && revision !== undefined && merger.ownIds(record).includes(id);
       const old = items
         .all()
         .filter((item) => item.sent <= upTo && !isNeeded(item) && !isKept(item));
