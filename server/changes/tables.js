@@ -56,7 +56,6 @@ export const UNLOGGED = [
   'dataLinks',
   'deletedIndicators',
   'devices',
-  'earlierAnswers',
   'earlierEntries',
   'erasedSubmissions',
   'entryChanges',
