@@ -36,7 +36,7 @@ export const Grid = ({ camera }) => {
   );
 };
 
-/** The named sites and the scale bar, which lie over the points and let taps through. */
+/** The named sites and the scale bar. A name stands clear of a cluster on its site. */
 export const Landmarks = ({ camera, sites }) => {
   const { metres, length } = scaleBarOf(camera);
   return (
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   name: {
     flexShrink: 1,
+    marginLeft: space.sm,
     paddingHorizontal: space.xs,
     borderRadius: sizes.corner,
     fontWeight: '600',

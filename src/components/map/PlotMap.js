@@ -76,8 +76,8 @@ const Plot = ({ size, points, sites, nameOf, onOpen, onMove }) => {
         {...gestures}
       >
         <Grid camera={camera} />
-        {index.getClusters(bboxOf(boundsOf(camera, RING_SIZE / 2)), camera.zoom).map(drawMarker)}
         <Landmarks {...{ camera, sites }} />
+        {index.getClusters(bboxOf(boundsOf(camera, RING_SIZE / 2)), camera.zoom).map(drawMarker)}
       </View>
       <View style={styles.controls}>
         <IconButton
