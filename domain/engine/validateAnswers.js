@@ -1,7 +1,6 @@
 import { answerAt, listAnswers, parsePath, pathText, withAnswerAt } from '../answers/paths.js';
 import { membersOf, outlineOf } from '../forms/outline.js';
 import { isSet } from '../forms/values.js';
-import { MAX_REPEAT_DEPTH, MAX_REPEAT_ROWS } from '../limits.js';
 import { oncePerObject } from '../memoize.js';
 import { answersIn } from './collect.js';
 import Interview from './Interview.js';
@@ -44,22 +43,36 @@ export const validateAnswers = (form, answers, record) =>
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
-const canExist = (path) =>
-  path.length % 2 === 1 &&
-  path.length <= 2 * MAX_REPEAT_DEPTH + 1 &&
-  path.every((step, at) => (at % 2 === 0 ? typeof step === 'string' : step < MAX_REPEAT_ROWS));
+/** Whether a path leads to a question or a repeat, in a row that is there or is the next one. */
+const canExist = (form, answers, path) => {
+  const { root, sectionOf } = outlineOf(form);
+  const fits = (step, at) => {
+    if (at % 2 === 0) return keysOf(at === 0 ? root : sectionOf(path[at - 2])).has(step);
+    const rowCount = answerAt(answers, path.slice(0, at))?.length ?? 0;
+    return sectionOf(path[at - 1]) && Number.isInteger(step) && step <= rowCount;
+  };
+  return path.length % 2 === 1 && path.every(fits);
+};
 
 /**
  * As `validateAnswers`, for stored answers with `changes` over them, by key or path text. An
  * editable question follows its formula when that gives something new, unless the edit sets it too.
  */
 export const editAnswers = (form, stored, changes, record) => {
-  const impossible = Object.keys(changes).find((text) => !canExist(parsePath(text)));
-  if (isSet(impossible)) return { answers: stored, problems: { [impossible]: UNKNOWN } };
-  const answers = Object.entries(changes).reduce(
-    (changed, [text, value]) => withAnswerAt(changed, parsePath(text), value),
-    stored,
-  );
+  const edits = Object.entries(changes);
+  const unknown = edits.filter(([text]) => !canExist(form, stored, parsePath(text)));
+  if (unknown.length > 0) {
+    const named = unknown.slice(0, MAX_UNKNOWN_NAMED).map(([text]) => [text, UNKNOWN]);
+    return { answers: stored, problems: Object.fromEntries(named) };
+  }
+  // Each path copies the whole record, so plain keys are set together.
+  const isInRow = ([text]) => text.includes('/');
+  const answers = edits
+    .filter(isInRow)
+    .reduce((changed, [text, value]) => withAnswerAt(changed, parsePath(text), value), {
+      ...stored,
+      ...Object.fromEntries(edits.filter((edit) => !isInRow(edit))),
+    });
   const before = new Interview(form, { mode: 'checking', answers: stored, record });
   const isOutdated = (question) => {
     const path = question.path();

@@ -5,7 +5,7 @@ import { CAPTURED_AT, randomForm, randomFormWithAnswers } from '../../tests/supp
 import { inEnglish } from '../problems.js';
 import { hasMockedPoint, locationOf, photosOf } from '../answers/derive.js';
 import messages from '../answers/messages.js';
-import { validateAnswers } from './validateAnswers.js';
+import { editAnswers, validateAnswers } from './validateAnswers.js';
 
 const validate = (fields, answers) =>
   validateAnswers({ fields }, answers, { capturedAt: CAPTURED_AT });
@@ -153,4 +153,24 @@ test('any JSON as an answer gives a worded problem or passes, and never throws',
     }),
     { seed: 1, numRuns: 200 },
   );
+});
+
+test('an edit may name the next row, but no row far past the last and no unknown key', () => {
+  const form = {
+    sections: [{ key: 'members', repeat: {} }],
+    fields: [
+      { key: 'size', type: 'number' },
+      { key: 'age', type: 'number', section: 'members' },
+    ],
+  };
+  const edit = (changes) => editAnswers(form, { members: [{ age: 1 }] }, changes, {});
+  assert.deepEqual(edit({ size: 2, 'members/1/age': 2 }), {
+    answers: { size: 2, members: [{ age: 1 }, { age: 2 }] },
+    problems: {},
+  });
+  for (const path of ['members/499/age', 'members/-1/age', 'members/0/size', 'size/0/age', 'age']) {
+    assert.deepEqual(Object.keys(edit({ [path]: 1 }).problems), [path]);
+  }
+  const many = Object.fromEntries(Array.from({ length: 20_000 }, (_, at) => [`k${at}`, 1]));
+  assert.equal(Object.keys(edit(many).problems).length, 20);
 });
