@@ -156,3 +156,16 @@ test('a form that turns from being about an entry to adding one loses the questi
     toForm(setRegisterUse(about, register, use, [])).fields.map(({ type }) => type);
   assert.deepEqual(['adds', 'ticks'].map(typesAfter), [['text'], ['multiselect', 'text']]);
 });
+
+test('a sheet may have 100 properties, and one of thousands is refused', () => {
+  const problemsWith = (count) => {
+    const columns = ['entry_id', 'title', 'entry_state', ...Array(count).fill('size')];
+    const sheet = { columns, rows: [['', 'Well']], labelColumn: 'title' };
+    return planSheet(sheet, { properties: [] }, []).problems.map(({ code }) => code);
+  };
+  assert.deepEqual([100, 101, 16_000].map(problemsWith), [
+    [],
+    ['tooManyProperties'],
+    ['tooManyProperties'],
+  ]);
+});

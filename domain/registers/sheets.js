@@ -17,6 +17,9 @@ import {
 export const ID_COLUMN = 'entry_id';
 export const STATE_COLUMN = 'entry_state';
 
+// Enough beside those two and the label to know that a sheet has too many properties.
+const MOST_COLUMNS_NAMED = MAX_PROPERTIES + 4;
+
 const LABEL_HEADINGS = [/^label$/, /^(name|nom|libelle)$/, /(^|_)(name|nom)(_|$)/];
 const CODE_HEADING =
   /^(id|code|no|number|numero)$|^(?!admin|village|district|region|ward).*_(id|code)$/;
@@ -94,7 +97,11 @@ const matcherFor = (entries, name, column) => {
  * its number, counting the headings as row 1, and its first cells as `text`.
  */
 export const planSheet = ({ columns, rows, labelColumn, matchColumn }, register, entries) => {
-  const names = namesOfColumns(columns, labelColumn, register.properties);
+  const names = namesOfColumns(
+    columns.slice(0, MOST_COLUMNS_NAMED),
+    labelColumn,
+    register.properties,
+  );
   const isSaved = (name) => name !== ID_COLUMN && name !== STATE_COLUMN;
   const properties = withNames(
     register.properties,
@@ -106,6 +113,9 @@ export const planSheet = ({ columns, rows, labelColumn, matchColumn }, register,
   if (properties.length > MAX_PROPERTIES) {
     return { ...plan, problems: [problem('tooManyProperties', { limit: MAX_PROPERTIES })] };
   }
+  const tooMany = problem('tooManyEntries', { limit: MAX_ENTRIES });
+  const filledRows = rows.filter((cells) => cells.some(Boolean)).length;
+  if (filledRows > Math.max(MAX_ENTRIES, entries.length)) return { ...plan, problems: [tooMany] };
 
   const matchAt = columns.indexOf(matchColumn);
   const match = matchColumn ? matcherFor(entries, names[matchAt], matchColumn) : () => ({});
@@ -132,7 +142,7 @@ export const planSheet = ({ columns, rows, labelColumn, matchColumn }, register,
     if (found) plan.problems.push({ ...found, row: at + 2, text });
   });
   if (plan.added.length > 0 && entries.length + plan.added.length > MAX_ENTRIES) {
-    plan.problems.unshift(problem('tooManyEntries', { limit: MAX_ENTRIES }));
+    plan.problems.unshift(tooMany);
   }
   return plan;
 };
