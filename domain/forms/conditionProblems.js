@@ -1,4 +1,6 @@
 import { ANSWER_TYPES } from '../answers/answerTypes.js';
+import { conditionToFormula } from '../formulas/conditionToFormula.js';
+import { parseFormula } from '../formulas/parseFormula.js';
 import { oncePerObject } from '../memoize.js';
 import { partsOf } from './conditions.js';
 import { comparesFields, hasOptions, OPS_FOR_TYPE } from './fieldTypes.js';
@@ -100,9 +102,20 @@ const problemsOf = (condition, scope) => {
   ];
 };
 
+/** A condition runs as one formula, which can be too long although each of its parts is sound. */
+export const findConditionLengthProblem = (form, condition) => {
+  const found = parseFormula(conditionToFormula(condition, form)).problem;
+  return found?.code === 'formulaTooLong' ? found : null;
+};
+
 /** What is wrong with a condition of the outline's node `owner`. */
-export const conditionProblemsAt = (form, condition, owner, readable) =>
-  condition ? problemsOf(condition, { form, owner: [owner], readable }).filter(Boolean) : [];
+export const conditionProblemsAt = (form, condition, owner, readable) => {
+  if (!condition) return [];
+  const ofParts = problemsOf(condition, { form, owner: [owner], readable }).filter(Boolean);
+  return ofParts.length > 0
+    ? ofParts
+    : [findConditionLengthProblem(form, condition)].filter(Boolean);
+};
 
 /** What is wrong with any value as a condition on whole records, or on the rows of one repeat. */
 export const findConditionProblems = (form, condition, repeatKey) => {

@@ -136,3 +136,12 @@ test('parts may not exceed an amount, and only a percentage has a top and a bott
   assert.deepEqual(check({ top: 1, bottom: 4 }, { aggregation: 'percent' }), []);
   assert.deepEqual(check({ top: 1, bottom: 0 }, { aggregation: 'percent' }), ['bottomNotPositive']);
 });
+
+test('a condition too long to be run is refused, where it would have counted nothing', () => {
+  const form = { fields: [{ key: 'code', label: 'Code', type: 'number' }] };
+  const problemWith = (length) => {
+    const any = Array.from({ length }, (_, value) => ({ field: 'code', op: 'eq', value }));
+    return findSourceProblems({ where: { any }, breakdowns: [] }, [form]).where?.cause.code;
+  };
+  assert.deepEqual([500, 1500].map(problemWith), [undefined, 'formulaTooLong']);
+});

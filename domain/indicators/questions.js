@@ -1,5 +1,5 @@
 import { isRepeatable } from '../engine/index.js';
-import { findConditionProblems } from '../forms/conditionProblems.js';
+import { findConditionLengthProblem, findConditionProblems } from '../forms/conditionProblems.js';
 import { partsOf } from '../forms/conditions.js';
 import { findConditionShapeProblem } from '../forms/findDraftProblem.js';
 import formMessages from '../forms/messages.js';
@@ -92,8 +92,11 @@ export const findSourceProblems = (indicator, versions) => {
       (!isRepeatable(versions[0], part) && { code: 'unrepeatableCondition' })
     );
   };
+  const lengthProblem = (given) =>
+    badCondition(versions.map((form) => findConditionLengthProblem(form, given)).find(Boolean));
   const condition = (given) =>
-    given && (badCondition(findConditionShapeProblem(given)) || partProblem(given));
+    given &&
+    (badCondition(findConditionShapeProblem(given)) || partProblem(given) || lengthProblem(given));
   const lacksRepeat = (form) => !outlineOf(form).sectionOf(repeat)?.isRepeat;
 
   const problems = {

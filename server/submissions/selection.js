@@ -1,4 +1,7 @@
-import { findConditionProblems } from '../../domain/forms/conditionProblems.js';
+import {
+  findConditionLengthProblem,
+  findConditionProblems,
+} from '../../domain/forms/conditionProblems.js';
 import { partsOf } from '../../domain/forms/conditions.js';
 import { findConditionShapeProblem } from '../../domain/forms/findDraftProblem.js';
 import messages from '../../domain/forms/messages.js';
@@ -49,7 +52,9 @@ const requireCondition = (text, versions, repeat) => {
     return found.every(Boolean) && found.at(-1);
   };
   const problem =
-    findConditionShapeProblem(condition) || leavesOf(condition).map(problemOf).find(Boolean);
+    findConditionShapeProblem(condition) ||
+    leavesOf(condition).map(problemOf).find(Boolean) ||
+    versions.map((form) => findConditionLengthProblem(form, condition)).find(Boolean);
   if (problem) throw badFilter('where', inEnglish(messages, problem));
   return condition;
 };
