@@ -181,3 +181,18 @@ test('erasing an entry can take its records along, and nothing brings it back', 
   await field.put(`/submissions/${other}`, { answers: { title: 'Again' } });
   assert.deepEqual([await entryOf(point), await entryOf(other)], [undefined, undefined]);
 });
+
+test('a look-up tells a field user nothing of an entry outside their areas', async () => {
+  const own = await seedTeam(server);
+  const { register: limited, points, visit: form } = await seedWaterPoints(own, 2);
+  await own.manager.patch(`/registers/${limited.id}`, {
+    areaProperty: 'village',
+    areas: { [own.field.id]: ['Kibera'] },
+  });
+  const villagesFor = (person) =>
+    Promise.all(
+      points.map(async ({ id }) => (await submit(person, form, { point: id })).answers.village),
+    );
+  assert.deepEqual(await villagesFor(own.field), ['Kibera', undefined]);
+  assert.deepEqual(await villagesFor(own.officer), ['Kibera', 'Mathare']);
+});

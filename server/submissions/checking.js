@@ -58,7 +58,7 @@ export const checkRecord = async (db, userId, record, authorId = userId) => {
   };
   const { answers, entrySeen: seen } = record;
   // A device has read its own copy of the register. A program may leave its look-ups to the server.
-  const registers = seen ? undefined : await listsChosenIn(db, version, answers);
+  const registers = seen ? undefined : await listsChosenIn(db, version, answers, userId);
   const { columns, photos, error } = await checkAnswers(db, version, row, answers, registers);
   if (error) throw error;
   return { row: Object.assign(row, columns), version, photos, seen };

@@ -21,10 +21,10 @@ export const checkCorrection = async (db, userId, id, answers) => {
   const earlier = JSON.parse(stored.answers);
   const [chosenBefore, chosen] = [earlier, answers].map((one) => entriesChosenIn(version, one));
   // A record that is now about another register entry must not keep what it read of the first.
-  const checked = isDeepStrictEqual(chosenBefore, chosen)
-    ? await checkAnswers(db, version, stored, withKeptResults(version, earlier, answers))
-    : await checkAnswers(db, version, stored, answers, await listsChosenIn(db, version, answers));
-  return { version, ...checked };
+  const [given, registers] = isDeepStrictEqual(chosenBefore, chosen)
+    ? [withKeptResults(version, earlier, answers)]
+    : [answers, await listsChosenIn(db, version, answers, userId)];
+  return { version, ...(await checkAnswers(db, version, stored, given, registers)) };
 };
 
 /** Whether a checked correction has arrived before, even if it has been rejected or replaced since. */
