@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
 import { colors, series, space } from '../../themes';
 import Button from '../Button';
+import Direction from '../Direction';
 import Inline from '../Inline';
 import Text from '../Text';
 import { addColorCounts } from './clusters';
@@ -110,11 +111,13 @@ const MapView = ({
           <Button kind='plain' compact title={t('common.retry')} onPress={google.retry} />
         </Inline>
       )}
-      {google.isAvailable ? (
-        <LazyPointMap {...shared} {...google.mapProps} />
-      ) : (
-        <PlotMap {...shared} />
-      )}
+      <Direction isLeftToRight style={styles.rest}>
+        {google.isAvailable ? (
+          <LazyPointMap {...shared} {...google.mapProps} />
+        ) : (
+          <PlotMap {...shared} />
+        )}
+      </Direction>
     </View>
   );
 };

@@ -13,7 +13,7 @@ const STYLE = `<style>
   .summary td, .summary th { padding: 2pt 4pt; border-bottom: 0.5pt solid ${colors.grid}; text-align: right; overflow-wrap: break-word }
   .summary tr > :first-child { width: 40%; text-align: start }
   .summary .base { color: ${colors.muted} }
-  .summary .bar { height: 4pt; background: ${series[0]} }
+  .summary .bar { height: 4pt; margin-left: auto; background: ${series[0]} }
 </style>`;
 
 const cellOf = ({ value, share }) =>
