@@ -45,6 +45,23 @@ export const slugOf = (label, maxLength = SUGGESTED_LENGTH) => {
   return slug.slice(0, lastBreak > 0 ? lastBreak : maxLength).replace(/[\ud800-\udbff]$/, '');
 };
 
+// English and French words that say little about a question, as a slug spells them.
+const FILLER_WORDS = new Set(
+  `a an and any are at by did do does for from has have how in is it its many much of on s the there
+  this to was were what which with you your au aux avez ce cette combien d dans de des du elle en est
+  et il l la le les ont pour qu que quel quelle quelles quels sont t un une vos votre vous y`.split(
+    /\s+/,
+  ),
+);
+
+/** A label that is too long loses its filler first, so that the cut is less likely to take its subject. */
+const shortSlugOf = (label) => {
+  const whole = slugOf(label, Infinity);
+  if (whole.length <= SUGGESTED_LENGTH) return whole;
+  const telling = whole.split('_').filter((word) => !FILLER_WORDS.has(word));
+  return slugOf(telling.join(' ') || label);
+};
+
 /** `base`, or else the first of `base_2`, `base_3`… that is not taken. */
 export const firstFree = (base, isTaken) => {
   let name = base;
@@ -54,7 +71,7 @@ export const firstFree = (base, isTaken) => {
 
 /** A valid key for a label, outside `takenKeys`: a Set of keys that went through `foldKey`. */
 export const suggestKey = (label, takenKeys, fallback = 'question') => {
-  const slug = slugOf(label) || fallback;
+  const slug = shortSlugOf(label) || fallback;
   return firstFree(
     isValidKey(slug) ? slug : `q${slug}`,
     (key) => takenKeys.has(foldKey(key)) || isReservedKey(key) || EXPORT_COLUMNS.includes(key),

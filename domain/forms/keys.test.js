@@ -20,7 +20,19 @@ test('labels in any script, and repeated labels, get distinct keys', () => {
 test('a suggestion is short, starts with a letter and avoids reserved names', () => {
   assert.deepEqual(
     keysFor(['Does the household have its own latrine?', '1.2 Roof', 'Status', '?']),
-    ['does_the_household_have_its', 'q1_2_roof', 'status_2', 'question'],
+    ['household_own_latrine', 'q1_2_roof', 'status_2', 'question'],
+  );
+});
+
+test('only a long label loses its filler words, in English or French', () => {
+  assert.deepEqual(
+    keysFor([
+      'Does the household have a latrine?',
+      'Does the household have a mosquito net?',
+      'Combien de litres collectez-vous par jour ?',
+      'Vitamin A',
+    ]),
+    ['household_latrine', 'household_mosquito_net', 'litres_collectez_par_jour', 'vitamin_a'],
   );
 });
 

@@ -15,7 +15,13 @@ export default (say) => {
       rowTitle: referenceTo('member_name'),
     },
     [
-      { key: 'member_name', label: say('Name', 'Nom'), type: 'text', required: true },
+      {
+        key: 'member_name',
+        label: say('Name', 'Nom'),
+        type: 'text',
+        required: true,
+        personal: true,
+      },
       {
         key: 'member_relation',
         label: say('Relationship to the head of the household', 'Lien avec le chef de ménage'),

@@ -68,6 +68,10 @@ export default {
     notYet: 'Not ready to publish',
     blocked: { one: 'Fix this problem first.', other: 'Fix these %{count} problems first.' },
     retired: 'This form is retired. Nobody can fill it until you reopen it.',
+    untranslated: {
+      one: '%{language} lacks 1 text, which will show in %{first}.',
+      other: '%{language} lacks %{count} texts, which will show in %{first}.',
+    },
     notOnServer:
       'Publishing needs a connection. Your draft is saved on this device: try again once it has been sent.',
     done: 'Version %{version} is published',

@@ -82,6 +82,10 @@ export default {
       other: 'Corrigez d’abord ces %{count} problèmes.',
     },
     retired: 'Ce formulaire est retiré. Personne ne peut le remplir avant sa réouverture.',
+    untranslated: {
+      one: '%{language} : 1 texte non traduit s’affichera en %{first}.',
+      other: '%{language} : %{count} textes non traduits s’afficheront en %{first}.',
+    },
     notOnServer:
       'La publication demande une connexion. Votre brouillon est enregistré sur cet appareil : réessayez une fois qu’il est envoyé.',
     done: 'La version %{version} est publiée',

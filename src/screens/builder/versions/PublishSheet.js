@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { textOfContent } from '../../../../domain/forms/editing/patches';
+import { isMissing, textsOf } from '../../../../domain/forms/editing/translations';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
@@ -20,6 +21,14 @@ import usePublishing from './usePublishing';
 import Acknowledgement from '../xlsform/Acknowledgement';
 import useAcknowledgement from '../xlsform/useAcknowledgement';
 
+const translationGaps = (draft) => {
+  const [first, ...others] = draft.settings.languages ?? [];
+  return others
+    .map((language) => ({ language, count: textsOf(draft, language).filter(isMissing).length }))
+    .filter(({ count }) => count > 0)
+    .map((gap) => t('builder.publish.untranslated', { ...gap, first }));
+};
+
 /** Shows what stops publishing or else what it would change, and publishes. */
 const PublishSheet = ({ form, autosave, onClose }) => {
   const navigation = useNavigation();
@@ -28,6 +37,8 @@ const PublishSheet = ({ form, autosave, onClose }) => {
   const published = useEditorState((state) => state.published);
   const publish = usePublishing(form, content, autosave);
   const { warnings, isChecking } = useIndicatorWarnings(form, content, published);
+  const draft = useEditorState((state) => state.draft);
+  const gaps = useMemo(() => translationGaps(draft), [draft]);
   // As it was on opening, since the form moves on a moment before the sheet closes.
   const [{ id, projectId, publishedVersion, version: newest }] = useState(form);
   const [isUnchanged] = useState(() =>
@@ -86,7 +97,7 @@ const PublishSheet = ({ form, autosave, onClose }) => {
       <Text>{t('builder.publish.explanation', { count: content.fields.length })}</Text>
       <Acknowledgement acknowledgement={acknowledgement} onLeave={onClose} />
       {form.retired && <Notice tone='warning' text={t('builder.publish.retired')} />}
-      {warnings.map((text) => (
+      {[...warnings, ...gaps].map((text) => (
         <Notice key={text} tone='warning' text={text} />
       ))}
       {publishedVersion && <ChangesSince formId={id} version={publishedVersion} form={content} />}
