@@ -10,7 +10,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Opens the actions for the thing called `name`. Items are `{ icon, label, onPress, danger }`, or false. */
-const MenuButton = ({ name, items, icon = 'more-vert' }) => {
+const MenuButton = ({ name, label, items, icon = 'more-vert' }) => {
   const [open, setOpen] = useState(false);
   const offered = items.filter(Boolean);
   if (offered.length === 0) return null;
@@ -19,7 +19,7 @@ const MenuButton = ({ name, items, icon = 'more-vert' }) => {
     <>
       <IconButton
         icon={icon}
-        label={name ? t('common.actionsFor', { name }) : t('common.menu')}
+        label={label ?? (name ? t('common.actionsFor', { name }) : t('common.menu'))}
         onPress={() => setOpen(true)}
       />
       {open && (

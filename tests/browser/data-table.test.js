@@ -20,7 +20,7 @@ journey(
     await app.signIn(officer, dataPath);
     await app.see('120 submissions');
     await app.screenshot('table');
-    await app.press('Sort by Litres a day');
+    await app.press(/^Sort by Litres a day/);
     await seeFirstRows(app, 'Koné 1 · River', 'Sangaré 2 · Tap');
     await app.press('Filter by Water source');
     await app.press('Apply');
@@ -28,7 +28,7 @@ journey(
     await app.screenshot('table-filter');
     await app.choose('Value', 'Tap');
     await app.press('Apply');
-    await app.press('Actions for Language of the questions');
+    await app.press('Language of the questions');
     await app.press('Français');
     await app.press('Columns');
     await app.press('Collector');

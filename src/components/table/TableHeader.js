@@ -16,13 +16,11 @@ const Heading = ({ column, sort, actions }) => {
   const direction = sortKey && { [sortKey]: 'ascending', [`-${sortKey}`]: 'descending' }[sort];
   const next = direction ? { ascending: `-${sortKey}` }[direction] : sortKey;
   const side = isNumeric ? shared.numeric : shared.words;
+  const label = t('data.sortBy', { title: note ? `${title}, ${note}` : title });
   const Title = sortKey ? Touchable : View;
   return (
     <View role='columnheader' aria-sort={direction} style={[styles.heading, box]}>
-      <Title
-        style={styles.title}
-        {...(sortKey && { label: t('data.sortBy', { title }), onPress: () => actions.sort(next) })}
-      >
+      <Title style={styles.title} {...(sortKey && { label, onPress: () => actions.sort(next) })}>
         <View style={styles.words}>
           <Text variant='caption' numberOfLines={2} style={[styles.strong, side]}>
             {title}

@@ -124,7 +124,12 @@ const DataScreen = ({ navigation, route: { params } }) => {
       actions={
         <>
           {languages.length > 1 && (
-            <MenuButton icon='translate' name={t('fill.language')} items={languageItems} />
+            <MenuButton
+              icon='translate'
+              name={t('fill.language')}
+              label={t('fill.language')}
+              items={languageItems}
+            />
           )}
           <MenuButton name={t('data.title')} items={places} />
         </>

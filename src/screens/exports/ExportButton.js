@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import Sheet from '../../components/Sheet';
+import useIsWide from '../../hooks/useIsWide';
 import { t } from '../../i18n';
 import ExportChoices from './ExportChoices';
 import ExportProgress from './ExportProgress';
@@ -24,18 +26,18 @@ const ExportSheet = ({ form, filters, language, onClose }) => {
   );
 };
 
-/** Exports whatever the data table's `filters` show. */
+/** Exports whatever the data table's `filters` show. On a phone, the tabs beside it need the room. */
 const ExportButton = (props) => {
   const [isOpen, setOpen] = useState(false);
+  const wide = useIsWide();
+  const opening = { icon: 'download', onPress: () => setOpen(true) };
   return (
     <>
-      <Button
-        kind='plain'
-        compact
-        icon='download'
-        title={t('tables.export')}
-        onPress={() => setOpen(true)}
-      />
+      {wide ? (
+        <Button kind='plain' compact title={t('tables.export')} {...opening} />
+      ) : (
+        <IconButton label={t('tables.export')} {...opening} />
+      )}
       {isOpen && <ExportSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );

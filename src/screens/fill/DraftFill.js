@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { deviceTimestamp } from '../../../domain/answers/deviceTime';
+import { textIn } from '../../../domain/forms/texts';
 import { answerChoosing } from '../../../domain/registers/effects';
 import Page from '../../components/Page';
 import { t } from '../../i18n';
@@ -17,6 +18,8 @@ import SaveFailure, { isOvertaken } from './SaveFailure';
 import SaveState from './SaveState';
 import useFormLanguage from './useFormLanguage';
 import useLeavingGuard, { isSavingPhoto } from './useLeavingGuard';
+
+const formNameOf = ({ form, filling }) => textIn(form, 'name', filling.language());
 
 /** Fills one draft, saving every change. One that has no `answers` is new, and may be `about` an entry. */
 const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, about, ...events }) => {
@@ -46,6 +49,7 @@ const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, about, ...ev
 
   const failure = useSyncExternalStore(keeper.subscribe, keeper.failure);
   const onBack = useLeavingGuard(interview, Boolean(failure) && !isOvertaken(failure));
+  const formName = useWatched(formNameOf, interview);
   const awaitsPhoto = useWatched(isSavingPhoto, interview);
   const onSubmit = useCallback(
     async (result) => {
@@ -60,7 +64,7 @@ const DraftFill = ({ form, draft: given, lastSaved, wasInterrupted, about, ...ev
 
   return (
     <Page
-      title={draft.formName}
+      title={formName}
       subtitle={awaitsPhoto ? t('fill.photo.saving') : <SaveState keeper={keeper} />}
       actions={<LanguageButton interview={interview} onChoose={rememberLanguage} />}
       onBack={onBack}

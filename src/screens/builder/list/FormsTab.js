@@ -37,11 +37,13 @@ const FormsPage = ({ read }) => {
   const search = useSearch(forms, nameOf);
   const [creating, setCreating] = useState(null);
 
+  // With their icons, the three links need a second line on a phone.
+  const wide = useIsWide();
+  const linkLook = (icon) => (wide ? { kind: 'plain', icon } : { kind: 'tinted' });
   const linkTo = (tab, icon) => (
     <Button
-      kind='plain'
       compact
-      icon={icon}
+      {...linkLook(icon)}
       title={t(`common.tabs.${tab}`)}
       onPress={() => navigation.navigate(tab)}
     />
@@ -65,9 +67,8 @@ const FormsPage = ({ read }) => {
               {allows('review') && linkTo('Review', 'fact-check')}
               {(allows('editRegisters') || registers?.length > 0) && (
                 <Button
-                  kind='plain'
                   compact
-                  icon='contacts'
+                  {...linkLook('contacts')}
                   title={t('registers.title')}
                   onPress={() => navigation.navigate('Registers', { projectId })}
                 />

@@ -28,11 +28,12 @@ const aboutRow = (interview, row) => {
 /** Stays above a row's questions, to say whom they are about. It leads back to the list. */
 const RowBar = ({ interview, row, actions }) => {
   const { listPath, name, title, number, total } = useWatched(aboutRow, interview, row);
+  const position = t('fill.rows.position', { number, total });
   return (
     <View style={styles.band}>
       <View style={styles.column}>
         <Touchable
-          label={t('fill.rows.backTo', { title })}
+          label={t('fill.rows.backTo', { title: [title, name, position].join(', ') })}
           onPress={() => actions.go(listPath)}
           style={styles.main}
         >
@@ -46,7 +47,7 @@ const RowBar = ({ interview, row, actions }) => {
                 {name}
               </Text>
               <Text variant='small' color='muted'>
-                {t('fill.rows.position', { number, total })}
+                {position}
               </Text>
             </Inline>
           </View>
