@@ -30,8 +30,9 @@ export const scalarOf = (value, { type }, answerType) => {
 const CONVERTERS = {
   number: (result, { field, context }) => {
     const number = withoutNoise(toNumber(result, context));
+    const limit = field.type === 'calculated' ? Number.MAX_VALUE : Number.MAX_SAFE_INTEGER;
     // Adding 0 turns -0 into 0.
-    return Number.isFinite(number) ? (field.integer ? Math.trunc(number) : number) + 0 : '';
+    return Math.abs(number) <= limit ? (field.integer ? Math.trunc(number) : number) + 0 : '';
   },
   yesno: (result) => !/^(false|no|0)$/i.test(toText(result).trim()),
   date: (result, { context }) => dateAt(toNumber(result, context)),

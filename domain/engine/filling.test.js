@@ -247,6 +247,8 @@ test('a question with a formula can be overtyped, until its inputs change', () =
   assert.deepEqual(stored, { months: 30, years: 3 });
   filling.answer(['months'], 60);
   assert.equal(filling.valueAt(['years']), 5);
+  const huge = { fields: [number('a', { formula: 'pow(10, 20)' })] };
+  assert.deepEqual(validateAnswers(huge, {}, record), { answers: {}, problems: {} });
   const yearsAfter = (changes) => editAnswers(form, stored, changes, record).answers.years;
   assert.deepEqual([{}, { months: 60 }, { months: 60, years: 3 }].map(yearsAfter), [3, 5, 3]);
 });
