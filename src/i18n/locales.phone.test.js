@@ -46,11 +46,23 @@ const textsOf = (locale) => {
   return new Set(lines);
 };
 
+// Every text of these areas can show to a collector. Other areas are translated in part.
+const FOR_COLLECTORS =
+  /^(account|auth|common|fill(?!\.preview)|home|map(?!\.howToAddKey)|people|sync)\./;
+
 Object.entries(forCollectors).forEach(([code, locale]) => {
   test(`${code} has only texts that English has, with the same placeholders`, () => {
     const english = textsOf(en);
     assert.deepEqual(
       [...textsOf(locale)].filter((text) => !english.has(text)),
+      [],
+    );
+  });
+
+  test(`${code} has every text of the collector's own areas`, () => {
+    const own = textsOf(locale);
+    assert.deepEqual(
+      [...textsOf(en)].filter((text) => FOR_COLLECTORS.test(text) && !own.has(text)),
       [],
     );
   });
