@@ -46,6 +46,7 @@ export const readBatch = async (request) => {
     if (size >= ENOUGH_CHARACTERS || performance.now() > deadline) break;
     // SQLite answers without waiting, so other requests would otherwise get no turn.
     await nextTurn();
+    if (!request.server.server.listening) break;
   }
   return `{"items":[${items}]}`;
 };

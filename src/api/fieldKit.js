@@ -20,7 +20,8 @@ export const fieldKit = {
     perProject: [projectForms, projectRegisters],
   },
   toConsult: {
-    once: [inbox, unreadItems],
+    // The count comes first, so that it never tells of an item that the inbox lacks.
+    once: [unreadItems, inbox],
     perProject: [projectTasks, projectLogframe, projectIndicators, mySubmissions],
   },
 };

@@ -14,6 +14,10 @@ const queryFor = ({ owner, reader, feed, download }, read, arg) => {
     if (!shown && (read.waitsForSync || (read.byRow && read.kind === 'list')))
       await download.settled();
     await feed.load();
+    // A request of its own could bring news that the sync has not stored yet.
+    const synced =
+      read.waitsForSync && download.status().isCurrent && (await reader.stored(read, arg));
+    if (synced && !changesTo(synced)) return { copy: synced };
     const mark = markOf(feed.log());
     try {
       return { copy: await reader.fetch(read, arg, shown) };
