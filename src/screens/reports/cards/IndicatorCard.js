@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lateValueOf } from '../../../../domain/indicators/figures';
+import { isClosed } from '../../../../domain/indicators/periods';
 import { commentsIn, reportOn, trendOf } from '../../../../domain/indicators/report';
 import { TONE_OF } from '../../../../domain/reports/labels';
 import { titleOf } from '../../../../domain/reports/order';
@@ -53,7 +54,12 @@ const IndicatorCard = ({ indicator, place, isAlone, today, range, open }) => {
   const trend = trendOf(indicator, { project, today, range });
   const late = trend.filter((one) => lateValueOf(one) !== undefined);
   const periods = trend.filter((one) => one.value !== null || late.includes(one));
-  const origin = [figure && originOf(indicator, figure, span), awaitingText(indicator)];
+  // What awaits review cannot move a closed figure.
+  const isSettled = range && isClosed(indicator, range);
+  const origin = [
+    figure && originOf(indicator, figure, span),
+    !isSettled && awaitingText(indicator),
+  ];
   const provenance = uncounted
     ? t('reports.uncounted')
     : origin.filter(Boolean).join(t('reports.separator'));
