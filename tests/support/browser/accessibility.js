@@ -1,9 +1,14 @@
 import axe from 'axe-core';
-// eslint-disable-next-line import-x/no-useless-path-segments -- Node does not import folders
 import { opacities } from '../../../src/themes/index.js';
 
-/** Runs in the page. A control stays faint for a moment after it is pressed. */
+/**
+ * Runs in the page. A control stays faint for a moment after it is pressed, and a sheet gets its role
+ * only once it has finished opening.
+ */
 const isAtRest = (faint) =>
+  [...document.querySelectorAll('[aria-modal]')]
+    .slice(-1)
+    .every((top) => top.hasAttribute('role')) &&
   [...document.querySelectorAll('[tabindex]')].every(
     (node) => Number(getComputedStyle(node).opacity) !== faint,
   );
