@@ -38,7 +38,7 @@ journey(
     await app.see('40 submissions');
     await seeFirstRows(app, 'Sangaré 2 · Robinet', 'Diallo 5 · Robinet');
     await app.notSee('Test field');
-    await app.press('Whole submissions');
+    await app.press('One row per submission');
     await app.press('Rows of “Members”');
     await app.see('120 rows');
     await app.screenshot('table-rows');

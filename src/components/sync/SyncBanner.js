@@ -45,13 +45,14 @@ const Banner = () => {
 
   const { state, needAttention } = status;
   const { icon, tone } = isWorthShowing ? LOOKS[state] : { icon: 'storage', tone: 'warning' };
+  // Under “needs attention”, the advice to install would read as the remedy.
+  const isWaiting = isWorthShowing && !['sending', 'attention'].includes(state);
   const [headline, ...notes] = [
     isWorthShowing && summaryOf(status),
     needAttention > 0 &&
       state !== 'attention' &&
       t('sync.state.attention', { count: needAttention }),
-    (warning === 'lowSpace' || (warning && isWorthShowing && state !== 'sending')) &&
-      t(`sync.${warning}Short`),
+    (warning === 'lowSpace' || (warning && isWaiting)) && t(`sync.${warning}Short`),
   ].filter(Boolean);
 
   if (!headline) return null;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import * as photoFiles from '../../device/photoFiles';
 import { shareFile } from '../../device/share';
@@ -56,9 +57,11 @@ const SyncSheet = ({ onClose }) => {
   const { user } = useSession();
   const status = useSyncStatus();
   const { drafts } = useDrafts();
+  const [isRescued, setRescued] = useState(false);
   const rescue = useAttempt(async () => {
     const files = await rescueFiles({ account, user, photoFiles, now: Date.now() });
     for (const file of files) await shareFile(file);
+    setRescued(true);
   });
 
   const { state, entries } = status;
@@ -67,6 +70,7 @@ const SyncSheet = ({ onClose }) => {
   const footer = (
     <>
       <ErrorNotice error={rescue.error} />
+      {isRescued && <Notice text={t('sync.handOverFile')} />}
       <Button {...action} busy={state === 'sending' || state === 'downloading'} />
       {entries.length + drafts.length > 0 && (
         <Button

@@ -35,7 +35,7 @@ const ViewTabs = ({ current, onChoose }) => {
           label={t(`data.views.${view.name}`)}
           aria-selected={view === current}
           onPress={() => onChoose(view === VIEWS[0] ? undefined : view.name)}
-          style={[styles.tab, view === current && styles.currentTab]}
+          style={[styles.tab, wide && styles.wideTab, view === current && styles.currentTab]}
         >
           {wide && <Icon name={view.icon} size={20} />}
           <Text variant={wide ? 'strong' : 'small'} color={view === current ? 'ink' : 'muted'}>
@@ -147,14 +147,16 @@ const DataScreen = ({ navigation, route: { params } }) => {
 const styles = StyleSheet.create({
   views: { paddingHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
   tab: {
+    minWidth: sizes.target,
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderBottomWidth: 3,
     borderColor: colors.page,
   },
+  wideTab: { paddingHorizontal: space.md },
   currentTab: { borderColor: colors.ink },
   rest: { flex: 1 },
 });

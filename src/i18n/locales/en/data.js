@@ -15,7 +15,7 @@ export default {
   removeFilter: 'Remove the filter: %{text}',
   clearFilters: 'Clear filters',
   chooseTable: 'What the table shows',
-  wholeRecords: 'Whole submissions',
+  wholeRecords: 'One row per submission',
   rowsOf: 'Rows of “%{title}”',
   columns: 'Columns',
   columnsHidden: 'Columns (%{count} hidden)',

@@ -53,6 +53,8 @@ export default {
   retake: 'Retake',
   fixFor: '%{fix}: %{title}',
   saveToFile: 'Save unsent work to a file',
+  handOverFile:
+    'Give the file to your M&E officer, who can deliver it for you. Your work also stays on this device.',
   submission: '%{formName}',
   submissionAbout: '%{formName}: %{about}',
   correctionAbout: 'Correction: %{formName}: %{about}',

@@ -38,7 +38,7 @@ export default {
   saved: 'Enregistré',
   savedCopy: 'Copie enregistrée %{age}',
   screenFailed: 'Cette page n’a pas pu s’afficher. Votre travail enregistré est intact.',
-  search: 'Rechercher',
+  search: 'Chercher',
   unsent: 'Pas encore envoyé',
   justNow: 'à l’instant',
   minutesAgo: { one: 'il y a 1 minute', other: 'il y a %{count} minutes' },

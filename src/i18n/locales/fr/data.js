@@ -19,7 +19,7 @@ export default {
   removeFilter: 'Retirer le filtre : %{text}',
   clearFilters: 'Retirer les filtres',
   chooseTable: 'Contenu du tableau',
-  wholeRecords: 'Envois entiers',
+  wholeRecords: 'Une ligne par envoi',
   rowsOf: 'Lignes de « %{title} »',
   columns: 'Colonnes',
   columnsHidden: 'Colonnes (masquées : %{count})',
@@ -49,7 +49,7 @@ export default {
   after: 'Après',
   reasonNeeded: 'Indiquez le motif',
   approveAll: {
-    title: 'Approuver tous les résultats',
+    title: 'Approuver ces envois',
     message: {
       one: '%{count} envoi correspond aux filtres et attend un examen.',
       other: '%{count} envois correspondent aux filtres et attendent un examen.',

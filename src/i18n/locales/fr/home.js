@@ -6,7 +6,7 @@ export default {
   forms: 'Formulaires à remplir',
   fill: 'Remplir',
   fillNamed: 'Remplir %{name}',
-  searchForms: 'Rechercher un formulaire',
+  searchForms: 'Chercher un formulaire',
   noForms: 'Aucun formulaire. Ils apparaîtront ici quand votre chef de projet les publiera.',
   rejected: 'Envois rejetés',
   drafts: 'Brouillons à terminer',

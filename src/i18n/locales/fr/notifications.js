@@ -64,7 +64,7 @@ export default {
     rule: 'Règle de notification',
     empty: 'Aucune règle – ajoutez-en une pour les échéances ou les indicateurs en baisse',
     builtIn:
-      'Même sans règle, chacun est averti de ses tâches nouvelles ou en retard, les chargés de S&E des nouveaux envois, et les auteurs des rejets. Une règle peut changer ces deux derniers messages et ajouter des destinataires.',
+      'Même sans règle, chacun est averti de ses tâches nouvelles ou en retard, ainsi que du rejet de ses envois. Les chargés de S&E le sont des nouveaux envois. Une règle peut changer ces deux derniers messages et ajouter des destinataires.',
     confirmDelete: 'Supprimer cette règle ?',
     on: 'Active',
     off: 'Inactive',

@@ -3,7 +3,7 @@ const statuses = { planned: 'Planifié', active: 'Actif', closed: 'Clôturé' };
 export default {
   title: 'Projets',
   project: 'Projet',
-  search: 'Rechercher un projet',
+  search: 'Chercher un projet',
   add: 'Ajouter un projet',
   new: 'Nouveau projet',
   empty: 'Aucun projet – créez-en un',

@@ -9,7 +9,7 @@ export default {
   entryCount: { one: '%{number} entrée', other: '%{number} entrées' },
   label: 'Nom',
   unnamed: 'Sans nom',
-  search: 'Rechercher dans le registre',
+  search: 'Chercher dans le registre',
   view: 'Affichage',
   views: { list: 'Liste', table: 'Tableau', map: 'Carte', coverage: 'Couverture' },
   show: 'Afficher',

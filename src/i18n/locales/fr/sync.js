@@ -59,6 +59,8 @@ export default {
   retake: 'Reprendre la photo',
   fixFor: '%{fix} : %{title}',
   saveToFile: 'Exporter le travail non envoyé',
+  handOverFile:
+    'Remettez le fichier à votre chargé de S&E, qui peut le déposer pour vous. Votre travail reste aussi sur cet appareil.',
   submission: '%{formName}',
   submissionAbout: '%{formName} : %{about}',
   correctionAbout: 'Correction : %{formName} : %{about}',
@@ -89,11 +91,11 @@ export default {
   blank: '(vide)',
   yes: 'Oui',
   no: 'Non',
-  keepMine: 'Garder ma version',
+  keepMine: 'Garder la mienne',
   keepMineQuestion: 'Garder votre version ?',
   keepMineLoses:
     'Votre version remplace celle du serveur, et les autres modifications sont perdues.',
-  takeTheirs: 'Prendre l’autre version',
+  takeTheirs: 'Prendre l’autre',
   takeTheirsQuestion: 'Prendre l’autre version ?',
   takeTheirsLoses: 'Vos modifications non envoyées sont perdues.',
   lowSpaceShort: 'Cet appareil est presque plein',

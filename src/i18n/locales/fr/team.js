@@ -1,6 +1,6 @@
 export default {
   members: 'Membres',
-  search: 'Rechercher une personne',
+  search: 'Chercher une personne',
   invite: 'Inviter',
   invitePeople: 'Inviter des personnes',
   emails: 'Adresses e-mail',
