@@ -20,8 +20,18 @@ export const valueText = (value) => {
   return pointIn(value) ? formatPoint(pointIn(value)) : value;
 };
 
-export const entryFacts = ({ properties }, entry) =>
-  formatFacts(...factsAmong(properties.map((name) => valueOf(entry, name))).map(valueText));
+const labelledValue = ({ optionLabels }, entry, name) => {
+  const value = valueOf(entry, name);
+  return optionLabels?.get(name)?.get(value) ?? value;
+};
+
+export const propertyText = (register, entry, name) =>
+  valueText(labelledValue(register, entry, name));
+
+export const entryFacts = (register, entry) => {
+  const values = register.properties.map((name) => labelledValue(register, entry, name));
+  return formatFacts(...factsAmong(values).map(valueText));
+};
 
 export const distanceText = (metres) =>
   metres < 1000

@@ -5,7 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import Table from '../../../components/table/Table';
 import useProject from '../../../hooks/useProject';
 import { formatDay } from '../../../i18n/format';
-import { entryName, propertyTitle, valueText, words } from '../wording';
+import { entryName, propertyText, propertyTitle, words } from '../wording';
 
 // No property has a slash in its name.
 const LAST_RECORD = '/last';
@@ -42,12 +42,12 @@ const EntryTable = ({ register, entries, empty, onOpen }) => {
       }),
       column(LAST_RECORD, lastDayOf, { title: words('lastRecord') }),
       ...register.properties.map((name) =>
-        column(name, (entry) => valueText(valueOf(entry, name)), {
+        column(name, (entry) => propertyText(register, entry, name), {
           isNumeric: typeOfProperty(entries, name) === 'number',
         }),
       ),
     ];
-  }, [register.properties, entries, timeZone]);
+  }, [register, entries, timeZone]);
 
   if (entries.length === 0) return <EmptyState {...empty} />;
   return (

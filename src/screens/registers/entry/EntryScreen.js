@@ -1,6 +1,6 @@
 import { lazy, Suspense, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { isActive, valueOf } from '../../../../domain/registers/register';
+import { isActive } from '../../../../domain/registers/register';
 import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import Chips from '../../../components/Chips';
@@ -12,7 +12,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import useProject from '../../../hooks/useProject';
 import WithRegister from '../WithRegister';
-import { entryName, propertyTitle, valueText, words } from '../wording';
+import { entryName, propertyText, propertyTitle, words } from '../wording';
 import EntryForms from './EntryForms';
 
 const EntryActions = lazy(() => import('./EntryActions'));
@@ -27,7 +27,7 @@ const Properties = ({ register, entry }) => (
           {propertyTitle(name)}
         </Text>
         <Text variant='strong' selectable>
-          {valueText(valueOf(entry, name)) || '–'}
+          {propertyText(register, entry, name) || '–'}
         </Text>
       </Stack>
     ))}
