@@ -70,7 +70,7 @@ const SyncSheet = ({ onClose }) => {
   const footer = (
     <>
       <ErrorNotice error={rescue.error} />
-      {isRescued && <Notice text={t('sync.handOverFile')} />}
+      {isRescued && entries.length > 0 && <Notice text={t('sync.handOverFile')} />}
       <Button {...action} busy={state === 'sending' || state === 'downloading'} />
       {entries.length + drafts.length > 0 && (
         <Button

@@ -77,6 +77,8 @@ export default {
   retake: 'إعادة الالتقاط',
   fixFor: '%{fix}: %{title}',
   saveToFile: 'حفظ العمل غير المُرسل في ملف',
+  handOverFile:
+    'سلّم الملف إلى مسؤول الرصد والتقييم ليرسله نيابةً عنك. يبقى عملك أيضًا على هذا الجهاز.',
   submission: '%{formName}',
   submissionAbout: '%{formName}: %{about}',
   correctionAbout: 'تصحيح: %{formName}: %{about}',

@@ -59,6 +59,8 @@ export default {
   retake: 'Repetir la foto',
   fixFor: '%{fix}: %{title}',
   saveToFile: 'Guardar lo no enviado en un archivo',
+  handOverFile:
+    'Entregue el archivo a su oficial de MyE, que puede enviarlo por usted. Su trabajo también queda en este dispositivo.',
   submission: '%{formName}',
   submissionAbout: '%{formName}: %{about}',
   correctionAbout: 'Corrección: %{formName}: %{about}',

@@ -59,6 +59,8 @@ export default {
   retake: 'Piga upya',
   fixFor: '%{fix}: %{title}',
   saveToFile: 'Hifadhi kazi isiyotumwa kwenye faili',
+  handOverFile:
+    'Mpe faili afisa wako wa ufuatiliaji na tathmini, ambaye anaweza kuiwasilisha kwa niaba yako. Kazi yako pia inabaki kwenye kifaa hiki.',
   submission: '%{formName}',
   submissionAbout: '%{formName}: %{about}',
   correctionAbout: 'Sahihisho: %{formName}: %{about}',
