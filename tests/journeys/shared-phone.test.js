@@ -62,8 +62,8 @@ journey('two people share a phone through a day offline', async ({ app, server }
 
   await app.press(/Amina Yusuf/);
   for (const [guess, answer] of [
-    [baraka.pin, /not the right PIN \(1 try\)/],
-    ['1234', /not the right PIN \(2 tries\)/],
+    [baraka.pin, /not the right PIN \(1 wrong try\)/],
+    ['1234', /not the right PIN \(2 wrong tries\)/],
     ['0000', /Too many wrong tries/],
   ]) {
     await app.type('PIN', guess);
