@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { journey } from '#journey';
+import { eventually, journey } from '#journey';
 import { openForm, reviewAndSubmit } from '../support/filling.js';
 import { submit, uploadPhoto } from '../support/serverSeed.js';
 
@@ -36,7 +36,7 @@ journey('a draft resumes where it was left, on its own version', async ({ app, s
   await app.see('Draft saved');
 
   await app.open(fillPath);
-  assert.equal(await app.valueOf('Name'), '');
+  await eventually(async () => assert.equal(await app.valueOf('Name'), ''));
   await app.notSee('Draft saved');
   await app.type('Name', 'Fanta');
   await app.see('Draft saved');
