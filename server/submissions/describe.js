@@ -1,9 +1,12 @@
+/** Parses the JSON columns of a row in place, since copying rows slows a long export. */
+export const parseSubmission = (row) => {
+  row.photoUrls = JSON.parse(row.photoUrls);
+  row.answers = JSON.parse(row.answers);
+  return row;
+};
+
 /** A row of `submissions` as the API shows it. */
-export const describeSubmission = ({ seq, capturedMs, photoUrls, answers, ...columns }) => ({
-  ...columns,
-  photoUrls: JSON.parse(photoUrls),
-  answers: JSON.parse(answers),
-});
+export const describeSubmission = ({ seq, capturedMs, ...columns }) => parseSubmission(columns);
 
 /** The name of the user whose id is in a column. */
 export const nameOf = (eb, column) =>

@@ -88,7 +88,7 @@ export const listSubmissions = async (app, userId, query) => {
   const selection = await requireSelection(app.db, userId, filters);
   const read = needsScan(filters) ? readScannedPage : readIndexedPage;
   const { rows, next, ...page } = await read(app, selection, { cursor, limit, total });
-  const items = rows.map(({ record: { seq, ...item }, path }) =>
+  const items = rows.map(({ record: { seq, capturedMs, ...item }, path }) =>
     filters.repeat ? { ...item, path } : item,
   );
   return { items, next, ...(total && { total: page.total }) };

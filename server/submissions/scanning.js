@@ -5,7 +5,7 @@ import { rowFinderFor } from '../../domain/records/finding.js';
 import { sortValueOfText } from '../../domain/records/sorting.js';
 import { findPublishedVersion } from '../forms/versions.js';
 import { withEntryLabels } from '../registers/labels.js';
-import { describeSubmission, nameOf, withNames } from './describe.js';
+import { nameOf, parseSubmission, withNames } from './describe.js';
 import { hasKeyIn } from './filters.js';
 
 // Answers are stored once, as JSON, with no search index. To filter or sort by them, threads read
@@ -91,9 +91,7 @@ export const readMatches = async (db, matches) => {
   const rows = await withNames(db.selectFrom('submissions').selectAll())
     .where(hasKeyIn(db, keysOf(matches)))
     .execute();
-  const records = new Map(
-    rows.map((row) => [row.seq, Object.assign(describeSubmission(row), { seq: row.seq })]),
-  );
+  const records = new Map(rows.map((row) => [row.seq, parseSubmission(row)]));
   return matches.flatMap(({ seq, path = [] }) => {
     const record = records.get(seq);
     const answers = record && answerAt(record.answers, path);

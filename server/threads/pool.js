@@ -3,6 +3,8 @@ import { Piscina } from 'piscina';
 import jobs from './jobs.js';
 
 const READING_THREADS = 2;
+// Results are taken in order, so with fewer a thread would wait for the other's page.
+const PAGES_AT_ONCE = 2 * READING_THREADS + 1;
 
 /** Threads start when they are needed, and end after an idle minute to give back their memory. */
 const startPool = (file, options) => {
@@ -59,9 +61,9 @@ export const openThreads = ({ databaseUrl, sqliteFile, photosDir }, db) => {
     Readable.from(pages).map((page) => run(name, page, ...args), { concurrency });
   return {
     run,
-    runOnPages: (...job) => mapPages(READING_THREADS + 1, ...job),
+    runOnPages: (...job) => mapPages(PAGES_AT_ONCE, ...job),
     runOnPagesSparingly: (...job) =>
-      mapPages(reading.size() < READING_THREADS ? 1 : READING_THREADS + 1, ...job),
+      mapPages(reading.size() < READING_THREADS ? 1 : PAGES_AT_ONCE, ...job),
     savePhoto: (userId, bytes) => saving.run({ photosDir, userId, bytes }),
     compact: async () =>
       Boolean(databaseUrl) || sqliteFile === ':memory:' || compacting.run(sqliteFile),
